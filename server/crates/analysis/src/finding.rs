@@ -1,0 +1,41 @@
+use serde::Serialize;
+use utoipa::ToSchema;
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, PartialOrd, Ord, Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum Dimension {
+    Voice,
+    Atmosphere,
+    Tension,
+    Rhythm,
+}
+
+/// The id of an essay in the content pack.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum EssayId {
+    Fog,
+    Silence,
+    Dread,
+    House,
+    Complicity,
+    Sea,
+}
+
+/// One phrase that fails, and why.
+#[derive(Debug, Clone, PartialEq, Eq, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Finding {
+    pub dimension: Dimension,
+    pub rule_id: &'static str,
+    pub title: &'static str,
+    /// The essay that teaches the rule's point.
+    pub essay_id: EssayId,
+    /// The passage from `start` to `end`, exactly as submitted.
+    pub quote: String,
+    /// Offset into the passage in UTF-16 code units.
+    pub start: usize,
+    /// Exclusive offset into the passage in UTF-16 code units.
+    pub end: usize,
+    pub reason: String,
+}
