@@ -72,7 +72,7 @@
   text: "The lifeboat needs eight to launch. Seven are on the slip, and they have heard whose trawler it is."
 - date: "2027-01-25"
   scene: house
-  text: "Asked to toast absent friends, the youngest guest innocently names one."
+  text: "Asked at a Burns supper to propose the toast to absent friends, the youngest guest innocently names one."
 - date: "2027-01-26"
   scene: fog
   text: "A signalman has accepted a train that the next box swears it never sent. He has four minutes to choose a line for it."

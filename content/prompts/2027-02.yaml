@@ -45,7 +45,7 @@
   text: "The chairlift halts for the night with you still on it, and the stranger alongside says that he arranged this."
 - date: "2027-02-16"
   scene: river
-  text: "Write the thaw as it is watched by someone who put something under the ice in December."
+  text: "The thaw has carried a neighbour’s house downstream and set it on your land, with the neighbour inside, still not speaking to you."
 - date: "2027-02-17"
   scene: moor
   text: "A vet is called out at three in the morning to a farm that sold its last animal years ago, and is told to bring the calving ropes."
@@ -63,7 +63,7 @@
   text: "A fraudulent medium, walking home, is stopped by a client’s dead son, who has notes on her performance."
 - date: "2027-02-22"
   scene: house
-  text: "We drew lots for who would sleep next to Grandmother, and I have kept the short straw up my sleeve ever since."
+  text: "We took turns sleeping next to Grandmother to keep her warm, until she began asking for the youngest every night and getting up for breakfast."
 - date: "2027-02-23"
   scene: river
   text: "The ferryman’s licence obliges him to carry anyone who rings the bell. He has cut the rope, and is listening to it ring."

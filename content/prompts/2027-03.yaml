@@ -81,7 +81,7 @@
   text: "A diver inside a sunken ferry, with twelve minutes of air, finds a cabin door being held shut."
 - date: "2027-03-28"
   scene: forest
-  text: "Twenty eggs were hidden in the shrubbery. The children have brought back twenty-three, and the smallest has already eaten hers."
+  text: "The Easter egg hunt follows rhyming clues, which Father wrote before he left. The adults have begun to see where they lead, and to run."
 - date: "2027-03-29"
   scene: house
   text: "Having been mourned, insured and replaced, a man raised from the dead tries to make himself useful about the house."

@@ -63,7 +63,7 @@
   text: "An army range opens its abandoned village one day a year. A former resident finds her mother’s step freshly scrubbed."
 - date: "2027-05-22"
   scene: forest
-  text: "A botanist has found the last specimen of an orchid, flourishing on ground that the police are about to ask her about."
+  text: "A botanist’s reputation rests on having declared an orchid extinct. She is kneeling in front of one, and her student is catching up."
 - date: "2027-05-23"
   scene: fog
   text: "The balloon has been in cloud for an hour and is still sinking. Everything has been thrown out except the passengers and one locked trunk."

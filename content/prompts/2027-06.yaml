@@ -1,6 +1,6 @@
 - date: "2027-06-01"
   scene: river
-  text: "A mudlark has been assembling a dinner service from the foreshore, piece by piece, and has begun to receive the cutlery, laid."
+  text: "The barge family have always taken their dead home by water, non-stop, with right of way. The new lock-keeper wants to see inside the coffin."
 - date: "2027-06-02"
   scene: moor
   text: "Having sold his wife at a fair for a joke, a man is visited twenty years later by the purchaser, who wants a refund."
@@ -9,7 +9,7 @@
   text: "When the registrar asks if anyone knows of an impediment, the entire congregation turns to look at an empty chair."
 - date: "2027-06-04"
   scene: forest
-  text: "The keeper of a hedge maze counts visitors in and out. For the first time, he is one over."
+  text: "From the high chair above a hedge maze, an attendant calls directions to a frightened woman and to the man who has tipped him."
 - date: "2027-06-05"
   scene: sea
   text: "On the first night of the honeymoon, the purser greets your husband by another name and asks if he would like the usual cabin."
@@ -21,13 +21,13 @@
   text: "The glacier has returned a young guide, perfectly preserved. His fiancée, now eighty, is asked to identify him and account for the rope."
 - date: "2027-06-08"
   scene: house
-  text: "Gardens are open for charity this afternoon, and a retired pathologist is lingering over the roses."
+  text: "A perfumer is commissioned to recreate the smell of a first wife, for the second to wear."
 - date: "2027-06-09"
   scene: river
   text: "Narrate a picnic by the weir in the voice of the aunt who was supposed to be counting the children."
 - date: "2027-06-10"
   scene: moor
-  text: "The mowers always leave one corner of the hayfield standing. A contractor, paid by the acre, has brought his son to learn the work."
+  text: "Rain is coming, the hay is down, and the only men available to get it in are the ones who burned her last barn."
 - date: "2027-06-11"
   scene: sea
   text: "Becalmed for nineteen days, a crew starts taking an interest in which of them came aboard last."
@@ -39,7 +39,7 @@
   text: "Your sister’s imaginary friend, unmentioned for thirty years, has sent regrets that he cannot attend her wedding and will call afterwards."
 - date: "2027-06-14"
   scene: mountain
-  text: "The astronomer’s assistant has been faking the nightly observations. Now another observatory has confirmed them."
+  text: "An astronomer has talked his captors into sparing him by predicting an eclipse. On the morning, he finds the slip in his arithmetic."
 - date: "2027-06-15"
   scene: fog
   text: "In a town where it never gets dark in June, a burglar and an insomniac have started nodding to each other."

@@ -18,7 +18,7 @@
   text: "Thunder is closing on the ridge, and the only shelter is a hut whose warden once swore to kill you."
 - date: "2027-07-07"
   scene: fog
-  text: "An old man who maintains the disused foghorn sounds it once, for a television crew, and something that has waited forty years answers."
+  text: "The foghorn is switched off after sixty years, and a couple who have always talked in its intervals must finish a sentence."
 - date: "2027-07-08"
   scene: sea
   text: "A poet’s friends, cremating him on the beach, fall out over who is to have the heart."
@@ -30,7 +30,7 @@
   text: "Drought lowers the reservoir until the drowned village shows. The water board’s engineer had certified that every house was empty."
 - date: "2027-07-11"
   scene: forest
-  text: "From inside the tent you listen to someone going round it, tightening the guy ropes against the coming storm. You came alone."
+  text: "At a silent retreat in the pines, you have six more days in which to warn the woman on the next cushion."
 - date: "2027-07-12"
   scene: moor
   text: "A horse dealer is offered a fine grey mare for nothing, provided that he takes her before dark and never lets her see water."
@@ -87,7 +87,7 @@
   text: "A taxidermist is brought a spaniel and a set of measurements that are much too large for it."
 - date: "2027-07-30"
   scene: fog
-  text: "Dust from the road hides whatever the refugees at the back of the column have started passing forward news about."
+  text: "Dust hides both ends of the refugee column. A woman who agreed to carry someone’s baby for a minute has now had it two days."
 - date: "2027-07-31"
   scene: mountain
   text: "The echo in this gorge is a tourist attraction. The woman who has secretly supplied it for years hears someone else get in first."

@@ -3,13 +3,13 @@
   text: "The first loaf of the harvest has been shared round the whole village when the miller takes a closer look at the rye."
 - date: "2027-08-02"
   scene: sea
-  text: "Returning to your towel after a swim, you find your family packing up, complete, with someone in your clothes."
+  text: "A beach photographer offers to sell you a snapshot of your family, and then, for much more, the one he took a second later."
 - date: "2027-08-03"
   scene: house
-  text: "A guide at a stately home has been inventing a murdered maid for the tourists. The wages book now lists her."
+  text: "The last of the line lives behind a rope in his own stately home, and has started passing notes to the visitors."
 - date: "2027-08-04"
   scene: forest
-  text: "The plum crop is too heavy for one woman, but hiring pickers would mean letting them into the far end of the orchard."
+  text: "A dying woman is bottling plums for the years that her husband will spend without her, and has dated the jars only as far as March."
 - date: "2027-08-05"
   scene: river
   text: "A swimming teacher recognises, in a nervous adult beginner, the man who stood on the bank and said he couldn’t swim."
@@ -42,7 +42,7 @@
   text: "Bedridden in a hot upstairs room, an old woman works out from the sounds below that her furniture is being sold."
 - date: "2027-08-15"
   scene: sea
-  text: "Each August the Virgin’s statue is rowed round the bay. This year the boat sits so low that the oarsmen ask who else has confessed nothing."
+  text: "By custom the sea is owed one life each summer. It is mid-August, nobody has drowned, and the hotel has begun offering free boats."
 - date: "2027-08-16"
   scene: forest
   text: "An elderly couple have always told guests that they met in these woods. Tonight she tells it with the van left in."

@@ -15,7 +15,7 @@
   text: "The herring have come back after fifty years. Only the oldest woman on the quay remembers what was promised if they did."
 - date: "2027-09-06"
   scene: mountain
-  text: "Bringing the herd down, the cheesemaker must explain to the valley why three men went up in June and four are returning."
+  text: "Three herdsmen made a straw woman for company on the high pasture. Tomorrow they go down, and she has asked which of them is staying."
 - date: "2027-09-07"
   scene: fog
   text: "I identify bodies for people who cannot face it, for a fee, and I always say yes."

@@ -36,7 +36,7 @@
   text: "Set down the house rules of a lodging where each rule was added after a particular tenant."
 - date: "2027-10-13"
   scene: moor
-  text: "A ploughman has always lifted the share at one spot, as his father did. The new tractor steers itself."
+  text: "A scarecrow has appeared in the next farm’s field wearing the coat that you threw down a mineshaft."
 - date: "2027-10-14"
   scene: river
   text: "The anonymous letters have reached everyone in the riverside terrace except you, and the neighbours have noticed."

@@ -54,7 +54,7 @@
   text: "A professional mourner, hired for a funeral with no other guests, is handed a script containing things that only her own daughter knew."
 - date: "2027-11-19"
   scene: moor
-  text: "The hounds have checked at the door of a cottage, and the woman who opens it is out of breath and bleeding from the ankle."
+  text: "The hounds have checked at a cottage gate, and the woman who comes out is short of breath and bleeding from the ankle."
 - date: "2027-11-20"
   scene: sea
   text: "Salvors board a drifting yacht and can claim it only if nobody is alive. The youngest thinks that he heard something forward."
@@ -75,13 +75,13 @@
   text: "At a family dinner where each must say what they are thankful for, the au pair thanks them for letting her telephone home, once, in May."
 - date: "2027-11-26"
   scene: fog
-  text: "A wildfowler on the saltings fires at a sound, and his dog, for the first time in her life, declines to fetch."
+  text: "A wildfowler on the saltings fires at a sound, and his dog, who has never refused before, declines to fetch."
 - date: "2027-11-27"
   scene: sea
   text: "The architect of a lighthouse has wished publicly to be in it during the worst storm ever known. Give the evening to the keeper who heard him."
 - date: "2027-11-28"
   scene: forest
-  text: "Marking Christmas trees for felling, a worker comes to a row planted closer than the rest, in the year that the owner’s partner left."
+  text: "Ordered to bring back the girl’s heart, the huntsman substituted a boar’s. Ten years on, the queen tells him that she knew, and has another errand."
 - date: "2027-11-29"
   scene: river
   text: "A pawnbroker by the docks is asked to lend on a shadow, and recognises it."

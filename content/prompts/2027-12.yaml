@@ -72,7 +72,7 @@
   text: "At midnight the cattle are given speech. The farmer has gone out to the byre beforehand, to ask what they intend to say."
 - date: "2027-12-25"
   scene: house
-  text: "In a game of sardines, you squeeze into the linen cupboard beside someone, and hear everybody else being called in to dinner by name, and answering."
+  text: "After Christmas dinner, the children put on a play of their own devising, about something that happened before any of them was born."
 - date: "2027-12-26"
   scene: forest
   text: "A page, treading in his master’s footprints through the snow, sees them change."
@@ -81,7 +81,7 @@
   text: "Thank an aunt, by letter, for a gift that shows she knows what you did."
 - date: "2027-12-28"
   scene: river
-  text: "The soldier billeted at the mill has orders concerning every boy under two. The family has put theirs in a dress, and he has been asked to hold her."
+  text: "The soldier billeted at the mill has orders concerning every boy under two. The family has put theirs in a dress, and he offers to help with her bath."
 - date: "2027-12-29"
   scene: mountain
   text: "Twelve strangers in a snowbound railway carriage discover that they all know the same man, and that he bought their tickets."
@@ -89,5 +89,5 @@
   scene: sea
   text: "An old woman settles every debt before the year ends. The last takes her down to the shore, with her shoes left on the wall."
 - date: "2027-12-31"
-  scene: house
+  scene: fog
   text: "The ringers must toll once for each of the year’s dead. The captain of the tower, with ten minutes left, tells them to add one."
