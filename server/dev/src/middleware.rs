@@ -1,0 +1,36 @@
+use actix_cors::Cors;
+use actix_web::body::BoxBody;
+use actix_web::dev::{ServiceRequest, ServiceResponse};
+use actix_web::http::header::ORIGIN;
+use actix_web::middleware::{Next, from_fn};
+use actix_web::web::ServiceConfig;
+use actix_web::{Error, Scope};
+use irongall_server::http::{ApiError, ErrorCode};
+
+/// Mounts `api` with CORS for the browser preview, and with the curator's routes kept local.
+pub fn mount_api(config: &mut ServiceConfig, api: Scope) {
+    config.service(
+        api.wrap(from_fn(restrict_curator_routes))
+            .wrap(Cors::permissive()),
+    );
+}
+
+/// The development curator token is committed, so it is refused from other machines, and from web
+/// pages (which send `Origin`) open on this one.
+async fn restrict_curator_routes(
+    request: ServiceRequest,
+    next: Next<BoxBody>,
+) -> Result<ServiceResponse, Error> {
+    // `match_info` holds the percent-decoded path that the router matches.
+    let is_curator_route = request.match_info().as_str().starts_with("/curator");
+    let is_loopback = request
+        .peer_addr()
+        .is_some_and(|peer| peer.ip().to_canonical().is_loopback());
+    let is_from_web_page = request.headers().contains_key(ORIGIN);
+
+    if is_curator_route && (!is_loopback || is_from_web_page) {
+        let message = "the development server accepts curator requests from local programs only";
+        return Ok(request.error_response(ApiError::new(ErrorCode::Forbidden, message)));
+    }
+    next.call(request).await
+}

@@ -1,0 +1,14 @@
+//! The HTTP API behind the Irongall app. Each domain module holds its routes and its queries.
+
+pub mod analysis;
+pub mod config;
+pub mod database;
+pub mod entitlements;
+pub mod env_vars;
+mod health;
+pub mod http;
+pub mod installs;
+pub mod jobs;
+mod routes;
+pub mod startup;
+pub mod telemetry;
