@@ -60,7 +60,7 @@ sections:
       - Van Helsing’s lecture lists what the enemy can and cannot do. Does a monster with rules frighten you less? What does the plot get in exchange?
       - Renfield pleads for release in the accents of a cultivated gentleman and will not give his reason. Why is sanity the most alarming of his symptoms?
       - Mina describes mist, a red light and a heavy sleep, and calls it a dream. Her husband notes that she is pale. They have both read Lucy’s case. Can their blindness be defended as psychology?
-      - In Chapter 21 Seward compares what he sees to a child forcing a kitten’s nose into a saucer of milk. Why does the nursery image succeed? What does Mina’s own telling add to his?
+      - In Chapter 21 Seward compares what he sees to “a child forcing a kitten’s nose into a saucer of milk”. Why does the nursery image succeed? What does Mina’s own telling add to his?
   - title: "Chapters 22–27: The pursuit"
     introduction: |-
       The Gothic novel turns into a thriller, and the weapons are those of a modern office: locksmiths, house agents, telegrams, shipping reports from Lloyd’s and a good deal of bribery. The journey of the first chapter is made again, by people who know the timetable.
@@ -70,5 +70,5 @@ sections:
       - The wafer meant to protect Mina burns her. How does a visible mark, which everyone keeps glancing at, serve the novel as a clock?
       - Cornered in Piccadilly, the Count is slashed and spills banknotes and gold. He has had very few lines since Chapter 4. Has absence enlarged him, and does this scene reduce him?
       - Under hypnosis Mina can report only darkness and the sound of water. What does Stoker make of so narrow a channel? Compare her memorandum on the rivers with Van Helsing’s theory of the “child-brain” as pieces of reasoning.
-      - The end is watched from a distance, through field glasses, and takes a few sentences, where Lucy’s took pages. Is that a failure of nerve? What do you make of the look of peace?
+      - The end is watched from a distance, through field glasses, and takes a few sentences, where Lucy’s took pages. Is that a failure of nerve? Why allow the Count a look of peace?
       - The closing note admits that there is “hardly one authentic document” in the whole record. Set it beside the note at the front. Why would a novelist spend so long on his proofs and then withdraw them?

@@ -34,7 +34,7 @@ sections:
 
       These chapters are a study of a man keeping silent. They are also where the landscape enters the book. Shelley had been to Chamonix and on to the glacier in July 1816, and she holds that scenery back until she has a conversation large enough to put in it.
     questions:
-      - Victor sees a figure by lightning and is instantly sure of its guilt, saying that the mere presence of the idea was proof. The court then condemns Justine on a good deal more evidence. What does Shelley gain by placing the two verdicts side by side?
+      - Victor sees a figure by lightning and is instantly sure of its guilt, taking the thought for its own proof. The court then condemns Justine on a good deal more evidence. What does Shelley gain by placing the two verdicts side by side?
       - He gives reasons for not speaking at the trial. Are they the reasons of a man at the time, or of a man explaining himself years later to an admirer?
       - “The tortures of the accused did not equal mine.” How does a writer signal, from inside a first-person narrative, that such a sentence is not to be accepted? Does Shelley do enough?
       - The mountains are repeatedly said to console him. Pick one paragraph of scenery and ask what it delays or lets him avoid.
@@ -60,7 +60,7 @@ sections:
       - Clerval responds to every view with delight, and Victor breaks off the journey to speak of him in the past tense. What kind of suspense is left when a narrator gives so much away?
       - Set the Orkney workroom beside the one at Ingolstadt. The task is the same. What has changed in the vocabulary?
       - In Chapter 20 Victor reasons for a page about what a female might think and want, and then acts on a glimpse of a face at the window. Which is the real cause, and what does he seem to fear most about her?
-      - The creature’s parting threat is a single short sentence. Copy it out, then copy Victor’s understanding of it. What has he added?
+      - The creature’s parting threat is a single short sentence. After so much eloquence, why does brevity frighten? What does naming an occasion do to the pages that must pass before it?
   - title: "Chapters 22–24: North"
     introduction: |-
       The last chapters move faster than anything before them, and cover more ground. Shelley has to close three narratives in the reverse of the order in which she opened them, and the final chapter, much the longest of these, hands the pen back to Walton partway through.
@@ -68,7 +68,7 @@ sections:
       He has a decision of his own to make, and has just been told a long cautionary tale that bears directly on it. Notice whether the teller draws the lesson that he promised to draw at the outset, and who is given the last speech.
     questions:
       - Most readers understand the wedding-night threat long before Victor does. Is his blindness a fault in the plotting, or the most exact piece of characterisation in the book?
-      - Elizabeth dies in another room, like almost everyone in the novel, and is then displayed. Compare the scene with Victor’s dream in Chapter 5 and with the earlier faces at windows. What does the repetition do that a new image could not?
+      - Elizabeth dies out of Victor’s sight, like each victim before her, and is then displayed. Compare the scene with Victor’s dream in Chapter 5 and with the earlier faces at windows. What does the repetition do that a new image could not?
       - During the pursuit the creature leaves food and messages, and Victor thanks guardian spirits for his meals. What has the relationship become, and which of them knows it?
       - We learn that Victor “corrected and augmented” Walton’s notes, particularly the conversations with his enemy. How far back does that disclosure reach?
       - Victor’s speech to the crew contradicts his warning to Walton, and his last words take back his last advice. Would a consistent deathbed have been more moving?

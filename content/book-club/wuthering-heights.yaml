@@ -23,14 +23,14 @@ sections:
 
       These six chapters contain most of what people remember of the book. It is worth noticing how young everybody is, and how little of the famous wandering on the moors is shown. Brontë keeps us in the kitchen, with someone who has the ironing to do.
     questions:
-      - Mr Earnshaw promises a fiddle and a whip and brings home a child, whom Nelly at first calls “it”. No origin is ever offered in these chapters, only guesses. What does each guess reveal about the person who makes it?
+      - Mr Earnshaw promises a fiddle and a whip and brings home a child, whom Nelly at first calls “it”. These chapters offer no origin for him, only guesses. What does each guess reveal about the person who makes it?
       - Thrushcross Grange is first seen from outside, through a window, in Heathcliff’s words. Why does Brontë hand him the narration for that one scene?
       - Nelly admits to putting the boy on the landing and to pinching him. Do her confessions make you trust her more than you should?
       - In Chapter 9 she sees Heathcliff leave and does not at once say so. Map who can see and hear whom in that kitchen. How much of what follows depends on the position of a settle?
       - Catherine explains herself through foliage, rocks and a dream of being thrown out of heaven, to a listener who thinks it nonsense. How would the speech read without the heckling?
   - title: "Chapters 10–17: A visitor at the Grange"
     introduction: |-
-      Three years are skipped, and Brontë never fills them in. Catherine is married and tolerably calm, in a house where everyone takes care not to cross her. Then on a September evening Nelly, coming in with a basket of apples, hears a voice in the porch.
+      Three years are skipped. Catherine is married and tolerably calm, in a house where everyone takes care not to cross her. Then on a September evening Nelly, coming in with a basket of apples, hears a voice in the porch.
 
       This is the longest of our sections and the most violent. Since Nelly cannot be in two houses at once, the author has to find other ways of seeing into the Heights, and she recruits a witness whom the reader has been encouraged to despise. Keep an eye on doors and windows, and on who holds the keys.
     questions:
@@ -47,7 +47,7 @@ sections:
       The second half is where Brontë shows that she is an architect. Situations from the first return with the parts reassigned, and this time one of the characters is arranging the repetitions on purpose. The tone is lower and more domestic. The cruelty, being planned, is a good deal worse.
     questions:
       - Nelly introduces young Cathy by listing what she has from each parent. Does the girl ever escape that description? Find the first thing that she does which neither of them would have done.
-      - Heathcliff has set out to see whether one tree will grow as crooked as another with the same wind to twist it. In Chapter 21 he compares Hareton with his own son, as gold and tin. What does it cost him to be so good a judge?
+      - Heathcliff has set out to see whether one tree will grow “as crooked as another, with the same wind to twist it”. In Chapter 21 he compares Hareton with his own son, as gold and tin. What does it cost him to be so good a judge?
       - Linton is ill, frightened and ill used, and almost no reader can bear him. How is sympathy cut off, and what does your impatience have in common with his father’s?
       - The cousins quarrel over their ideas of a perfect summer day. Compare the verbs in the two descriptions. Why put the loveliest writing about the moor into this relationship?
       - Hareton spells out the name above the door and is laughed at. Trace books and letters through these chapters as gifts, bribes and weapons. Who is allowed to read, and who burns what?
