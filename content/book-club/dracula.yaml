@@ -10,7 +10,7 @@ sections:
     introduction: |-
       The first readers did not know what the name on the cover meant. Try to borrow their ignorance. A newly qualified solicitor is travelling east to complete the sale of a house, keeping a diary in shorthand and collecting recipes for his fiancée.
 
-      Stoker, who managed a London theatre, never saw Transylvania; he got it out of travel books, over some seven years of note-taking. These four chapters are the best that he ever wrote, and they work because the diarist is a dull and accurate young man who goes on being accurate. Read the short note that precedes Chapter 1 as well. It makes a promise about the documents that you may want to hold it to.
+      Stoker, who managed a London theatre, never saw Transylvania; he got it out of travel books, over some seven years of note-taking. These four chapters are the best that he ever wrote, and they work because the diarist is a dull and accurate young man who goes on being accurate. If your edition prints the short note before Chapter 1, read that as well. It makes a promise about the documents that you may want to hold it to.
     questions:
       - The novel opens with a late train and a chicken done with paprika. How long does Stoker keep up the guidebook manner, and what is the first detail that it cannot absorb?
       - Harker is warned in languages that he has to look up in a dictionary. What does the delay between hearing a word and understanding it add?
@@ -71,4 +71,4 @@ sections:
       - Cornered in Piccadilly, the Count is slashed and spills banknotes and gold. He has had very few lines since Chapter 4. Has absence enlarged him, and does this scene reduce him?
       - Under hypnosis Mina can report only darkness and the sound of water. What does Stoker make of so narrow a channel? Compare her memorandum on the rivers with Van Helsing’s theory of the “child-brain” as pieces of reasoning.
       - The end is watched from a distance, through field glasses, and takes a few sentences, where Lucy’s took pages. Is that a failure of nerve? Why allow the Count a look of peace?
-      - The closing note admits that there is “hardly one authentic document” in the whole record. Set it beside the note at the front. Why would a novelist spend so long on his proofs and then withdraw them?
+      - The closing note admits that there is “hardly one authentic document” in the whole record. Why would a novelist spend so long on his proofs and then withdraw them?
