@@ -3,6 +3,7 @@ use std::time::Duration;
 
 use secrecy::SecretString;
 
+use crate::alerts::Mailer;
 use crate::database::DatabaseConfig;
 use crate::entitlements::StoresConfig;
 use crate::env_vars::EnvVars;
@@ -20,6 +21,9 @@ pub struct Config {
     pub request_timeout: Duration,
     pub rate_limits: RateLimitConfig,
     pub stores: StoresConfig,
+    pub is_news_refresh_enabled: bool,
+    /// Absent when SMTP is not configured, which disables the curator's alerts.
+    pub mailer: Option<Mailer>,
 }
 
 impl Config {
@@ -36,6 +40,8 @@ impl Config {
                 .unwrap_or(DEFAULT_REQUEST_TIMEOUT),
             rate_limits: RateLimitConfig::from_env_vars(vars)?,
             stores: StoresConfig::from_env_vars(vars)?,
+            is_news_refresh_enabled: vars.get("NEWS_REFRESH_ENABLED")?.unwrap_or(true),
+            mailer: Mailer::from_env_vars(vars)?,
         })
     }
 }

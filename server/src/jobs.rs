@@ -30,21 +30,29 @@ impl JobRunner {
     {
         let pool = self.pool.clone();
         let job = Job::new_async(schedule, move |_, _| {
-            let pool = pool.clone();
-            let run = task(pool.clone());
-            Box::pin(async move {
-                if let Err(error) = run_exclusively(&pool, name, run).await {
-                    tracing::error!(job = name, "job failed: {error:#}");
-                }
-            })
+            Box::pin(run_job(pool.clone(), name, task(pool.clone())))
         })
         .with_context(|| format!("invalid schedule {schedule:?} for job {name}"))?;
         self.scheduler.add(job).await?;
         Ok(())
     }
 
+    /// Runs `task` once in the background, starting now.
+    pub fn spawn_job<Run>(&self, name: &'static str, task: impl FnOnce(PgPool) -> Run)
+    where
+        Run: Future<Output = anyhow::Result<()>> + Send + 'static,
+    {
+        tokio::spawn(run_job(self.pool.clone(), name, task(self.pool.clone())));
+    }
+
     pub async fn stop(mut self) -> anyhow::Result<()> {
         Ok(self.scheduler.shutdown().await?)
+    }
+}
+
+async fn run_job(pool: PgPool, name: &str, run: impl Future<Output = anyhow::Result<()>>) {
+    if let Err(error) = run_exclusively(&pool, name, run).await {
+        tracing::error!(job = name, "job failed: {error:#}");
     }
 }
 

@@ -1,7 +1,10 @@
 //! The HTTP API behind the Irongall app. Each domain module holds its routes and its queries.
 
+pub mod alerts;
 pub mod analysis;
 pub mod config;
+pub mod content;
+mod curator;
 pub mod database;
 pub mod entitlements;
 pub mod env_vars;
@@ -9,6 +12,7 @@ mod health;
 pub mod http;
 pub mod installs;
 pub mod jobs;
+pub mod news;
 mod routes;
 pub mod startup;
 pub mod telemetry;

@@ -3,6 +3,7 @@ use std::process::ExitCode;
 use irongall_server::config::Config;
 use irongall_server::entitlements::StoreVerifiers;
 use irongall_server::env_vars::EnvVars;
+use irongall_server::news::create_publication_feeds;
 use irongall_server::startup::{Adapters, start_server};
 use irongall_server::telemetry::{init_logging, report_exit};
 
@@ -14,7 +15,10 @@ async fn main() -> ExitCode {
 
 async fn run_server() -> anyhow::Result<()> {
     let config = Config::from_env_vars(&EnvVars::from_iter(std::env::vars()))?;
-    let adapters = Adapters::new(StoreVerifiers::from_config(&config.stores)?);
+    let adapters = Adapters {
+        news_feeds: create_publication_feeds()?,
+        ..Adapters::new(StoreVerifiers::from_config(&config.stores)?)
+    };
     start_server(config, adapters)
         .await?
         .wait_until_stopped()

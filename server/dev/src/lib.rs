@@ -1,10 +1,14 @@
 //! Fakes and settings for the development server and the API tests. No release contains them.
 
+mod content;
 mod fake_verifier;
 mod middleware;
+mod sample_feeds;
 
+pub use content::publish_content;
 pub use fake_verifier::create_fake_verifiers;
 pub use middleware::mount_api;
+pub use sample_feeds::create_sample_feeds;
 
 pub const DEFAULT_DATABASE_URL: &str = "postgres://postgres@127.0.0.1:5432/irongall_dev";
 pub const CURATOR_TOKEN: &str = "irongall-development-curator-token";

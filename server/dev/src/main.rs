@@ -1,13 +1,19 @@
+use std::path::Path;
 use std::process::ExitCode;
 
 use anyhow::Context;
-use irongall_dev_server::{DEFAULT_SETTINGS, create_fake_verifiers, mount_api};
+use irongall_dev_server::{
+    DEFAULT_SETTINGS, create_fake_verifiers, create_sample_feeds, mount_api, publish_content,
+};
 use irongall_server::config::Config;
 use irongall_server::env_vars::EnvVars;
+use irongall_server::news::create_publication_feeds;
 use irongall_server::startup::{Adapters, start_server};
 use irongall_server::telemetry::{init_logging, report_exit};
 use sqlx::Postgres;
 use sqlx::migrate::MigrateDatabase;
+
+const CONTENT_DIRECTORY: &str = concat!(env!("CARGO_MANIFEST_DIR"), "/../../content");
 
 #[actix_web::main]
 async fn main() -> ExitCode {
@@ -22,9 +28,18 @@ async fn run_server() -> anyhow::Result<()> {
     create_missing_database(&vars.require::<String>("DATABASE_URL")?)
         .await
         .context("cannot create the database at DATABASE_URL")?;
+    publish_content(&config.database, Path::new(CONTENT_DIRECTORY))
+        .await
+        .context("cannot publish content/")?;
 
+    let news_feeds = if vars.get("NEWS_LIVE_FEEDS")?.unwrap_or(false) {
+        create_publication_feeds()?
+    } else {
+        create_sample_feeds()
+    };
     let adapters = Adapters {
         store_verifiers: create_fake_verifiers(&config.stores),
+        news_feeds,
         mount_api,
     };
     start_server(config, adapters)
