@@ -3,9 +3,10 @@
 
 use std::ops::Range;
 
+use unicode_normalization::UnicodeNormalization;
 use unicode_normalization::char::is_combining_mark;
 
-pub(crate) const APOSTROPHES: [char; 5] = ['\'', '’', '‘', '´', '`'];
+const APOSTROPHES: [char; 5] = ['\'', '’', '‘', '´', '`'];
 pub(crate) const HYPHENS: [char; 3] = ['-', '\u{2010}', '\u{2011}'];
 const SOFT_HYPHEN: char = '\u{AD}';
 
@@ -22,6 +23,35 @@ pub(crate) fn find_words(text: &str) -> impl Iterator<Item = Range<usize>> {
         offset = text.len() - skip_word(&text[start..]).len();
         Some(start..offset)
     })
+}
+
+/// Replaces `normalized` with the lexicon's spelling of `word`: lower case, without accents,
+/// ligatures or invisible characters, and with ASCII apostrophes and hyphens. A line feed inside
+/// the word is kept.
+pub(crate) fn normalize_word(word: &str, normalized: &mut String) {
+    normalized.clear();
+    if word.bytes().all(|byte| byte.is_ascii_alphanumeric()) {
+        normalized.push_str(word);
+        normalized.make_ascii_lowercase();
+        return;
+    }
+    let characters = word
+        .chars()
+        .filter(|&character| character != '\r' && !is_invisible(character))
+        .map(|character| match character {
+            _ if is_apostrophe(character) => '\'',
+            _ if HYPHENS.contains(&character) => '-',
+            _ => character,
+        })
+        .stream_safe()
+        .nfkd()
+        .filter(|&character| !is_combining_mark(character));
+    normalized.extend(characters.flat_map(char::to_lowercase));
+}
+
+/// Includes U+02BC, which Unicode classes as a letter.
+pub(crate) fn is_apostrophe(character: char) -> bool {
+    character == '\u{2BC}' || APOSTROPHES.contains(&character)
 }
 
 pub(crate) fn is_invisible(character: char) -> bool {

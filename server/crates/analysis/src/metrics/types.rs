@@ -2,7 +2,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 /// Measurements that hold for a passage whether or not any rule matches.
-#[derive(Debug, Clone, Default, PartialEq, Serialize, ToSchema)]
+#[derive(Debug, Clone, PartialEq, Serialize, ToSchema)]
 pub struct Metrics {
     pub atmosphere: AtmosphereMetrics,
     pub voice: VoiceMetrics,
@@ -11,13 +11,13 @@ pub struct Metrics {
 }
 
 /// The 10th to the 90th percentile of a measurement over passages of the canon.
-#[derive(Debug, Clone, Copy, Default, PartialEq, Serialize, ToSchema)]
+#[derive(Debug, Clone, Copy, PartialEq, Serialize, ToSchema)]
 pub struct CanonRange {
     pub low: f64,
     pub high: f64,
 }
 
-#[derive(Debug, Clone, Default, PartialEq, Serialize, ToSchema)]
+#[derive(Debug, Clone, PartialEq, Serialize, ToSchema)]
 pub struct AtmosphereMetrics {
     /// Always five entries: sight, sound, touch, smell, taste.
     pub senses: Vec<SenseUsage>,
@@ -43,7 +43,7 @@ pub struct SenseUsage {
     pub canon_range: CanonRange,
 }
 
-#[derive(Debug, Clone, Default, PartialEq, Serialize, ToSchema)]
+#[derive(Debug, Clone, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct VoiceMetrics {
     pub narration_word_count: usize,
@@ -54,7 +54,7 @@ pub struct VoiceMetrics {
     pub canon_range: CanonRange,
 }
 
-#[derive(Debug, Clone, Default, PartialEq, Serialize, ToSchema)]
+#[derive(Debug, Clone, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct TensionMetrics {
     /// Where fear is named, from 0 (first word) to 1 (last word).
@@ -79,7 +79,7 @@ pub enum PaceDirection {
     Slower,
 }
 
-#[derive(Debug, Clone, Default, PartialEq, Serialize, ToSchema)]
+#[derive(Debug, Clone, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct RhythmMetrics {
     pub sentences: Vec<SentenceLength>,

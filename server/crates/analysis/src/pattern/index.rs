@@ -1,0 +1,185 @@
+//! Indexes each pattern by its rarest required term, so that one pass over the tokens tries only
+//! the patterns that can match there.
+
+use std::ops::RangeInclusive;
+
+use super::matcher::match_pattern;
+use super::parser::parse_patterns;
+use super::{Element, Match, Pattern, WordSet};
+use crate::document::{Document, MAX_NOUN_PHRASE_LENGTH, Token};
+use crate::lexicon::{Category, CategorySet, Entry, LEXICON};
+
+/// The assumed frequency of a function word relative to any other word.
+const FUNCTION_WORD_FREQUENCY: usize = 150;
+/// The assumed frequency of a category that has no entries, such as `@comma` or `@name`.
+const UNLISTED_CATEGORY_FREQUENCY: usize = 1000;
+
+struct AnchoredPattern {
+    pattern: Pattern,
+    source_index: usize,
+    /// How many tokens can precede the anchor term in a match.
+    anchor_offsets: RangeInclusive<usize>,
+}
+
+pub(crate) struct PatternIndex {
+    source_count: usize,
+    patterns: Vec<AnchoredPattern>,
+    /// Indexes into `patterns`, by the word ids and by the category indexes of their anchors.
+    by_word: Vec<Vec<usize>>,
+    by_category: Vec<Vec<usize>>,
+    anchor_categories: CategorySet,
+}
+
+impl PatternIndex {
+    /// Compiles `sources`, each of which holds any number of patterns, one on a line.
+    pub fn new(sources: impl IntoIterator<Item = &'static str>) -> Self {
+        let category_frequencies = estimate_category_frequencies();
+        let mut index = Self {
+            source_count: 0,
+            patterns: Vec::new(),
+            by_word: vec![Vec::new(); LEXICON.entries.len()],
+            by_category: vec![Vec::new(); CategorySet::CAPACITY],
+            anchor_categories: CategorySet::default(),
+        };
+        for source in sources {
+            for pattern in parse_patterns(source) {
+                index.insert_pattern(pattern, &category_frequencies);
+            }
+            index.source_count += 1;
+        }
+        index
+    }
+
+    /// Returns the matches of each source in text order. Of two that overlap, the earlier is kept,
+    /// or the longer if they start together.
+    pub fn find_matches(&self, document: &Document) -> Vec<Vec<Match>> {
+        let mut matches: Vec<Vec<Match>> = vec![Vec::new(); self.source_count];
+        for (token_index, token) in document.tokens.iter().enumerate() {
+            let sentence = &document.sentences[token.sentence_index];
+            for candidate in self.iter_candidates(token) {
+                let found = candidate
+                    .anchor_offsets
+                    .clone()
+                    .rev()
+                    .filter(|offset| sentence.tokens.start + offset <= token_index)
+                    .find_map(|offset| {
+                        match_pattern(
+                            &candidate.pattern,
+                            &document.tokens,
+                            sentence,
+                            token_index - offset,
+                        )
+                    });
+                matches[candidate.source_index].extend(found);
+            }
+        }
+        for source_matches in &mut matches {
+            source_matches
+                .sort_by_key(|found| (found.span.start, std::cmp::Reverse(found.span.end)));
+            source_matches.dedup_by(|next, kept| next.span.start < kept.span.end);
+        }
+        matches
+    }
+
+    fn iter_candidates(&self, token: &Token) -> impl Iterator<Item = &AnchoredPattern> {
+        let lemma = (token.lemma != token.form).then_some(token.lemma);
+        let by_word = std::iter::once(token.form)
+            .chain(lemma)
+            .flat_map(|word| &self.by_word[word.to_index()]);
+        let by_category = token
+            .categories
+            .intersection(&self.anchor_categories)
+            .iter_indexes()
+            .flat_map(|category_index| &self.by_category[category_index]);
+        by_word
+            .chain(by_category)
+            .map(|&pattern_index| &self.patterns[pattern_index])
+            .filter(|candidate| candidate.pattern.applies_to_speech == token.is_speech)
+    }
+
+    fn insert_pattern(&mut self, pattern: Pattern, category_frequencies: &[usize]) {
+        let (anchor, anchor_offsets) = list_required_terms(&pattern)
+            .into_iter()
+            .min_by_key(|(words, offsets)| {
+                estimate_frequency(words, category_frequencies) * offsets.clone().count()
+            })
+            .expect("pattern must have a required term");
+        for word in &anchor.words {
+            self.by_word[word.to_index()].push(self.patterns.len());
+        }
+        for category_index in anchor.categories.iter_indexes() {
+            self.by_category[category_index].push(self.patterns.len());
+        }
+        self.anchor_categories.insert_all(&anchor.categories);
+        self.patterns.push(AnchoredPattern {
+            pattern,
+            source_index: self.source_count,
+            anchor_offsets,
+        });
+    }
+}
+
+/// Lists the terms that every match of `pattern` contains, each with its possible token offsets.
+fn list_required_terms(pattern: &Pattern) -> Vec<(&WordSet, RangeInclusive<usize>)> {
+    let mut terms = Vec::new();
+    let (mut min_offset, mut max_offset) = (0, 0);
+    for element in &pattern.elements {
+        match element {
+            Element::Tokens {
+                term,
+                min_count,
+                max_count,
+                ..
+            } => {
+                if *min_count > 0 {
+                    terms.push((&term.included, min_offset..=max_offset));
+                }
+                min_offset += min_count;
+                max_offset += max_count;
+            }
+            Element::NounPhrase { head, .. } => {
+                terms.push((
+                    &head.included,
+                    min_offset..=max_offset + MAX_NOUN_PHRASE_LENGTH - 1,
+                ));
+                min_offset += 1;
+                max_offset += MAX_NOUN_PHRASE_LENGTH;
+            }
+            _ => {}
+        }
+    }
+    terms
+}
+
+fn estimate_word_frequency(entry: &Entry) -> usize {
+    if entry.categories.contains(Category::Function) {
+        FUNCTION_WORD_FREQUENCY
+    } else {
+        1
+    }
+}
+
+fn estimate_category_frequencies() -> Vec<usize> {
+    let mut frequencies = vec![0; CategorySet::CAPACITY];
+    for entry in &LEXICON.entries {
+        for category_index in entry.categories.iter_indexes() {
+            frequencies[category_index] += estimate_word_frequency(entry);
+        }
+    }
+    for frequency in frequencies.iter_mut().filter(|frequency| **frequency == 0) {
+        *frequency = UNLISTED_CATEGORY_FREQUENCY;
+    }
+    frequencies
+}
+
+fn estimate_frequency(set: &WordSet, category_frequencies: &[usize]) -> usize {
+    let words = set
+        .words
+        .iter()
+        .map(|word| estimate_word_frequency(&LEXICON.entries[word.to_index()]));
+    let categories = set
+        .categories
+        .iter_indexes()
+        .map(|index| category_frequencies[index]);
+    words.chain(categories).sum()
+}

@@ -1,0 +1,99 @@
+//! Formats captured values for use inside a reason.
+
+use unicode_normalization::UnicodeNormalization;
+
+use crate::document::{Attachment, Document, Span};
+use crate::pattern::Capture;
+use crate::words::{HYPHENS, is_apostrophe, is_invisible};
+
+const MAX_LISTED_PHRASE_COUNT: usize = 4;
+const NUMBER_WORDS: [&str; 11] = [
+    "no", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten",
+];
+
+pub(super) fn format_capture(document: &Document, capture: &Capture) -> String {
+    match capture {
+        Capture::Phrase(span) => format_phrase(document, span),
+        Capture::PhraseList(spans) => format_phrase_list(document, spans),
+        Capture::Number(number) => format_number(*number),
+    }
+}
+
+pub(super) fn format_number(number: usize) -> String {
+    NUMBER_WORDS
+        .get(number)
+        .map_or_else(|| number.to_string(), |&word| word.to_owned())
+}
+
+/// Returns the writer's words without what pasting added: wraps, ligatures, emphasis and emoji.
+pub(super) fn format_phrase(document: &Document, span: &Span) -> String {
+    let mut phrase = String::new();
+    let mut previous_end = None;
+    for index in span.clone() {
+        let token = &document.tokens[index];
+        if previous_end == Some(token.end) || token.is_quotation_mark() {
+            continue;
+        }
+        if previous_end
+            .is_some_and(|end| document.text[end..token.start].contains(char::is_whitespace))
+        {
+            phrase.push(' ');
+        }
+        let is_compound = document.tokens[index..]
+            .iter()
+            .take(2)
+            .any(|part| part.attachment == Attachment::Hyphen);
+        for line in document.text[token.start..token.end].lines() {
+            let has_line_end_hyphen = !is_compound && line.starts_with(char::is_alphanumeric);
+            push_visible_text(
+                &mut phrase,
+                if has_line_end_hyphen {
+                    line.trim_end_matches(HYPHENS)
+                } else {
+                    line
+                },
+            );
+        }
+        previous_end = Some(token.end);
+    }
+    phrase
+}
+
+fn push_visible_text(phrase: &mut String, text: &str) {
+    let characters = text
+        .chars()
+        .filter(|&character| !is_invisible(character))
+        .map(|character| {
+            if is_apostrophe(character) {
+                '’'
+            } else {
+                character
+            }
+        });
+    if text.is_ascii() {
+        phrase.extend(characters);
+    } else {
+        phrase.extend(characters.stream_safe().nfkc());
+    }
+}
+
+/// Formats the first distinct `spans` as `“one”, “two” and “three”`.
+fn format_phrase_list(document: &Document, spans: &[Span]) -> String {
+    let mut phrases: Vec<String> = Vec::new();
+    for span in spans {
+        let phrase = format!("“{}”", format_phrase(document, span));
+        if !phrases
+            .iter()
+            .any(|listed| listed.eq_ignore_ascii_case(&phrase))
+        {
+            phrases.push(phrase);
+        }
+        if phrases.len() == MAX_LISTED_PHRASE_COUNT {
+            break;
+        }
+    }
+    match phrases.split_last() {
+        Some((last, rest)) if !rest.is_empty() => format!("{} and {last}", rest.join(", ")),
+        _ => phrases.concat(),
+    }
+}

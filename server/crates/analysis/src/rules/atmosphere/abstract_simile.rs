@@ -1,0 +1,75 @@
+//! A comparison whose vehicle is an abstraction, or that glosses a feeling with a figure.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "abstract_simile",
+    dimension: Dimension::Atmosphere,
+    title: "A likeness nobody can see",
+    essay_id: EssayId::Sea,
+    severity: Severity::Major,
+    patterns: "
+        <!@subject|@modal|@negator|do|to|something|anything|nothing like \
+            vehicle:{@abstract!time!life!thought|prayer|mantra|lullaby|benediction|afterthought|\
+            omen|warning|invitation|challenge|question|admission|gift|weight|relic|echo|melody|\
+            symphony|dance|talisman|curse|presence|entity|force}
+        <!@subject|@modal|@negator|do|to like a @adjective? @noun of vehicle:{@abstract}
+        like a living|physical @adjective? thing|weight|presence|force|entity|creature|being
+        feel @adverb|less|more*2 like !it|that|this|@gerund|@personal|@possessive|the \
+            feeling:{@noun!@time_unit!eternity}
+        tenor:@emotion|silence|memory|word|thought|truth|question|secret|past|realisation|\
+            absence|tension _*5 @comma? [ like {@noun!@name!@time_unit} ]
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{quote}” compares something to “{vehicle}”, which is harder to picture than what you \
+         began with. A simile should move towards the senses. Choose something that can be seen \
+         or handled.",
+        "“{vehicle}” has no shape, weight or sound here, so “{quote}” only gestures at meaning. \
+         Cut the comparison and trust the thing itself.",
+        "“{quote}” reports an impression by way of a figure, two steps from anything that \
+         happens. Dread needs the event. Show what produces the impression.",
+        "“{tenor}” cannot be seen, and “{quote}” decorates it without making it happen. Drop the \
+         simile and show its effect on someone.",
+        "“{quote}” stops the scene to say what it is like. The reader is handed an \
+         interpretation in place of a fact. Give the fact.",
+        "The comparison “{quote}” explains a feeling that the scene should cause. Remove it and \
+         see whether anything is lost.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_abstract_vehicle() {
+        assert_quotes(
+            &RULE,
+            "The lamp burned like a forgotten promise.",
+            &["like a forgotten promise"],
+        );
+    }
+
+    #[test]
+    fn flags_simile_for_a_feeling() {
+        assert_quotes(
+            &RULE,
+            "Guilt sat on her like a wet coat.",
+            &["like a wet coat"],
+        );
+    }
+
+    #[test]
+    fn accepts_concrete_comparison() {
+        assert_no_finding(&RULE, "The lamp burned like a boil.");
+    }
+
+    #[test]
+    fn accepts_approximation() {
+        assert_no_finding(&RULE, "He watched with something like envy.");
+    }
+}

@@ -1,0 +1,82 @@
+//! A mood is reported as a substance that hangs in, or fills, a place.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "asserted_atmosphere",
+    dimension: Dimension::Atmosphere,
+    title: "Mood as a gas",
+    essay_id: EssayId::Fog,
+    severity: Severity::Critical,
+    patterns: "
+        mood:@mood|@emotion|@utterance|weight|secret|memory|history|truth|chill \
+            @link|@adverb*3 hang|linger|hover|float|crackle heavy|thick|heavily|suspended? ( in \
+            the @adjective? air / between|over them|us )
+        ( / sense|air|aura|feeling|atmosphere of @stock_degree? ) mood:@mood @link|@adverb*3 \
+            @pervading_verb over|upon|on|in|into|through|throughout|from|to? \
+            {@location|air|place|space|table|atmosphere|group|area}
+        air|atmosphere|room|silence|house|night @adverb|@preposition|@object*2 @copula|hang? \
+            @adverb? thick|heavy|charged|alive|electric|pregnant|laden|dense|ripe|tense|filled|\
+            crackle|hum|buzz|thicken|vibrate|thrum|pulse with \
+            mood:{@abstract|@mood|weight|energy|word}
+        mood:@abstract|@mood|silence|energy|presence _*4 be|become|grow @adverb? \
+            palpable|tangible
+        palpable mood:@noun!@function
+        mood:tension _*4 @copula @adverb? thick
+        @stock_degree? air|aura|atmosphere of @stock_degree? mood:@mood
+        atmosphere|mood ( / in|of the @location ) @link|@adverb*2 \
+            shift|darken|lighten|thicken|sour|change
+        atmosphere ( / in|of the @location ) @copula @adverb? \
+            tense|heavy|oppressive|electric|thick|charged
+        tense|oppressive|charged|heavy|dark|electric atmosphere
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{quote}” treats “{mood}” as if it were weather. A reader cannot breathe an \
+         abstraction. Show what the people here do, or avoid doing, because of it.",
+        "You assert that “{mood}” is present and give it nothing to be present in. Atmosphere is \
+         made of objects, sounds and behaviour. Choose one and let it carry the mood.",
+        "“{quote}” announces an atmosphere in place of building one. The scene is no darker for \
+         the announcement. Cut it and describe what a witness would notice.",
+        "“{quote}” is a stage direction for a mood. In this genre the mood has to leak out of \
+         the particulars. Give the particulars.",
+        "“{quote}” asks the reader to take the mood on trust. Replace it with the one thing in \
+         this place that has changed.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_mood_that_fills_a_place() {
+        assert_quotes(
+            &RULE,
+            "A sense of dread filled the hall.",
+            &["sense of dread filled the hall"],
+        );
+    }
+
+    #[test]
+    fn flags_air_thick_with_an_abstraction() {
+        assert_quotes(
+            &RULE,
+            "The air was thick with tension.",
+            &["air was thick with tension"],
+        );
+    }
+
+    #[test]
+    fn accepts_plain_description() {
+        assert_no_finding(&RULE, "Nobody had lit the fire in the hall.");
+    }
+
+    #[test]
+    fn accepts_air_thick_with_something_literal() {
+        assert_no_finding(&RULE, "The air was thick with flies.");
+    }
+}

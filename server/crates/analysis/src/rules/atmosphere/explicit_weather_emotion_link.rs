@@ -1,0 +1,59 @@
+//! The setting is said to match a character's feelings.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "explicit_weather_emotion_link",
+    dimension: Dimension::Atmosphere,
+    title: "The symbol explained",
+    essay_id: EssayId::Sea,
+    severity: Severity::Critical,
+    patterns: "
+        <!@determiner|@possessive|@adjective|@preposition!to verb:@mirroring_verb {@emotion|\
+            mood|thought|chaos|state|storm|struggle|tension|isolation|feeling|solitude|fragility}
+        <!@determiner|@possessive|@adjective|@preposition!to verb:mirror|echo|match \
+            @possessive own $
+        <!@determiner|@possessive verb:mirroring|mirrored \
+            {@noun!@light!sky!cloud!tree!star!movement}
+        as if|though the @weather|world|universe|heaven|house|nature|city itself|themselves? \
+            @link*2 verb:weep|cry|mourn|grieve|know|sense|understand|share|conspire
+        @weather @link*2 verb:weep|mourn|grieve
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{verb}” explains the likeness that the reader should have been left to find. A setting \
+         that is declared to be a symbol stops being a place. Keep the thing and cut the \
+         comparison.",
+        "“{quote}” points at your own symbolism. The world is more frightening when it is \
+         indifferent. Let it act and say nothing of what it matches.",
+        "With “{verb}” you draw the line between the scene and its meaning yourself. Put the two \
+         side by side and remove the link.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_weather_that_mirrors_a_feeling() {
+        assert_quotes(
+            &RULE,
+            "The rain mirrored her grief.",
+            &["mirrored her grief"],
+        );
+    }
+
+    #[test]
+    fn accepts_weather_that_only_acts() {
+        assert_no_finding(&RULE, "The rain came through the thatch.");
+    }
+
+    #[test]
+    fn accepts_literal_reflection() {
+        assert_no_finding(&RULE, "The pond reflected her lantern.");
+    }
+}

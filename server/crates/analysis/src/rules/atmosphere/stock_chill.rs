@@ -1,0 +1,65 @@
+//! The uncanny is signalled by a spinal chill, raised hair or a drop in temperature.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "stock_chill",
+    dimension: Dimension::Atmosphere,
+    title: "The usual shiver",
+    essay_id: EssayId::Dread,
+    severity: Severity::Major,
+    patterns: "
+        ( send|sending a? / ) @adjective? @chill|thrill|ice|cold|fear|dread _*4 \
+            up|down|through|along @possessive part:spine|back|body|neck
+        send a? @adjective? @chill through|down|over @object|@name
+        @chill @link|@adverb*2 run|go|creep|crawl|shoot|pass|wash|race|sweep|course \
+            through|over|down @object|@name
+        part:spine|skin|scalp|flesh @link|@adverb*2 tingle|crawl|prickle
+        hair _*7 stand|rise|prickle|bristle ( on end / straight? up )
+        hair on the back of @possessive part:neck
+        goosebumps|gooseflesh
+        goose bumps|flesh|pimples
+        chill|cold|freeze @object? to the|@possessive very? part:bone|core|marrow
+        bone|spine|heart|blood chilling|tingling
+        temperature _*4 drop|plummet
+        room|air @link|@adverb*2 grow|get|turn|become|go @adverb|ice? cold|colder|icy|frigid
+        cold|icy|sudden chill
+        seep|creep|settle|sink deep? into @possessive very? part:bones
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{quote}” is the shiver issued with every ghost story. The reader recognises it and \
+         feels nothing. Describe what causes it and leave the shivering to them.",
+        "“{quote}” is how the genre signals the uncanny when it has nothing to show. Find a \
+         sensation that belongs to this place and no other.",
+        "Readers have met “{quote}” so often that it has no temperature left. Cut it, or put the \
+         cold somewhere they do not expect.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_spinal_chill() {
+        assert_quotes(
+            &RULE,
+            "I felt a chill run down my spine.",
+            &["chill run down my spine"],
+        );
+    }
+
+    #[test]
+    fn accepts_particular_cold() {
+        assert_no_finding(&RULE, "The key was so cold that it stuck to her thumb.");
+    }
+
+    #[test]
+    fn accepts_literal_spine() {
+        assert_no_finding(&RULE, "A crack ran down the spine of the ledger.");
+    }
+}

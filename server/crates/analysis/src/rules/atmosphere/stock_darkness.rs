@@ -1,0 +1,72 @@
+//! Darkness and shadows do what they do in every story.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "stock_darkness",
+    dimension: Dimension::Atmosphere,
+    title: "Standard-issue dark",
+    essay_id: EssayId::Fog,
+    severity: Severity::Major,
+    patterns: "
+        pitch black|dark|blackness|darkness
+        inky|impenetrable|suffocating|oppressive|endless|eternal|complete|total|absolute|pure|\
+            encroaching|consuming|enveloping darkness|blackness
+        dark|black|endless|bottomless|inky ( / @comma? @adjective ) abyss|void|nothingness
+        dark:@darkness|night @link|@adverb*3 verb:@engulfing_verb
+        dark:@darkness @link|@adverb*3 close|press|creep in !@determiner|@possessive
+        verb:@engulfing_verb|plunge|bathe|wrap|drape @object? up? by|in|into the? @adjective? \
+            dark:@darkness
+        dark:shadows @link|@adverb*3 \
+            verb:dance|creep|loom|lurk|crawl|slither|writhe|flicker|play|stretch|lengthen
+        dancing|creeping|looming|lurking|flickering dark:shadows
+        lurk|hide|wait _*2 in|within the @adjective? shadows
+        lurk _*2 in|within the darkness|dark
+        emerge|step|melt|slip|disappear|vanish|fade|retreat|blend back? ( from / into / out \
+            of ) the shadows
+        disappear|vanish|melt|fade into the night
+        emerge from the darkness
+        everything|world|vision|all @link|@adverb*2 ( go|turn / fade to ) black
+        dead of the? night
+        under the? cover of darkness|night
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{quote}” is the dark of a thousand other stories, and nobody sees it any more. \
+         Darkness is felt through what it takes away. Say what can no longer be made out.",
+        "“{quote}” costs you nothing to write and the reader nothing to read. Give the one thing \
+         that is still visible, or what has to be found by touch.",
+        "“{quote}” is a formula, and a formula is the safest place a reader can be. Describe \
+         this dark as someone standing in it would meet it.",
+        "“{dark}” and “{verb}” have been paired so often that the image is dead. Stock darkness \
+         hides nothing. Say exactly what can and cannot be seen.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_dancing_shadows() {
+        assert_quotes(&RULE, "Shadows danced on the wall.", &["Shadows danced"]);
+    }
+
+    #[test]
+    fn flags_hyphenated_formula() {
+        assert_quotes(&RULE, "The cellar was pitch-black.", &["pitch-black"]);
+    }
+
+    #[test]
+    fn accepts_dark_shown_by_its_effect() {
+        assert_no_finding(&RULE, "She found the stair with her foot.");
+    }
+
+    #[test]
+    fn accepts_literal_pitch() {
+        assert_no_finding(&RULE, "He sealed the boat with pitch, black and hot.");
+    }
+}

@@ -1,0 +1,65 @@
+//! Blood and decay are described in the phrases that come with them.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "stock_gore",
+    dimension: Dimension::Atmosphere,
+    title: "Gore by the bucket",
+    essay_id: EssayId::Dread,
+    severity: Severity::Major,
+    patterns: "
+        pool|puddle|trail|river|fountain|spray of @possessive? own? @adjective*2 @gore|crimson
+        @coating_verb ( / head to toe ) in|with @possessive? own? @adjective*2 @gore
+        blood soaked|drenched|splattered|spattered|covered|caked|stained @noun?
+        bloodstained|bloodsoaked @noun?
+        blood @link|@adverb*3 gush|spurt|spray|pour|ooze|splatter|pool|spill|drip|seep|squirt|\
+            spew|trickle|stream
+        blood @link? ( everywhere / all over )
+        rotting|rotten|decaying|decomposing|mangled|mutilated|bloodied|bloody|lifeless|\
+            dismembered|bloated @adjective? flesh|corpse|body|remains|carcass
+        bloody mess|pulp|stump
+        crimson|red|scarlet liquid|fluid
+        rip|tear _*2 ( to shreds / limb from limb )
+        gaping wound
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{quote}” is gore in its standard packaging. The reader has seen it too often to \
+         flinch. One small, exact fact about the damage would do more.",
+        "“{quote}” reaches for disgust, and reaches for the nearest phrase. Report it as a \
+         witness would, by the one detail that they could not forget.",
+        "“{quote}” could be lifted into any horror story unchanged. Quantity and colour do not \
+         shock. Say what it has got on, or what it has spoiled.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_pool_of_blood() {
+        assert_quotes(
+            &RULE,
+            "He lay in a pool of his own blood.",
+            &["pool of his own blood"],
+        );
+    }
+
+    #[test]
+    fn accepts_level_report() {
+        assert_no_finding(
+            &RULE,
+            "The wound in his left side was a hand’s breadth across.",
+        );
+    }
+
+    #[test]
+    fn accepts_pool_of_something_else() {
+        assert_no_finding(&RULE, "He lay in a pool of lamp oil.");
+    }
+}

@@ -1,0 +1,72 @@
+//! Light casts, bathes and filters as it does in every description.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "stock_light",
+    dimension: Dimension::Atmosphere,
+    title: "Postcard lighting",
+    essay_id: EssayId::Fog,
+    severity: Severity::Moderate,
+    patterns: "
+        dimly|poorly|softly lit
+        cast|throw a? @adjective|@gerund|@comma*3 glow|hue
+        cast @adjective|@gerund @adjective|@gerund|@comma*2 shadows|light
+        bathe _*3 in a|the? @adjective|@gerund|@comma*3 @light|hue|gold
+        @light|ray @link|@adverb*2 filter|stream|spill|pour|dance|peek|slant|dapple in? \
+            through|across|into|over|onto|on
+        warm|soft|golden|gentle|amber|ethereal|harsh|orange|faint|dim ( / @comma? @adjective \
+            ) glow
+        golden|dappled light|hue|sunlight|ray
+        sun @link|@adverb*3 dip|sink|slip|disappear|set low|lower? \
+            below|beneath|behind|over|towards the horizon
+        as the sun @link|@adverb*3 set|dip|rise|sink
+        paint|streak the sky
+        sky _*3 shade|hue of @colour
+        moon|sun hang low|high|heavy
+        pale|silvery|silver moonlight
+        flickering @adjective? light|candlelight|candle|bulb|streetlight|flame|lamp
+        harsh|flickering fluorescent @noun?
+        lights @link|@adverb*3 flicker
+        dust? motes _*2 dance|float|swirl|drift
+        fading|dying|waning light|sunlight|daylight
+        star @link|@adverb*2 twinkle
+        twinkling lights|stars
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{quote}” is lighting hired for the occasion. It has fallen on so many scenes that it \
+         shows nothing of this one. Say what the light picks out and what it misses.",
+        "“{quote}” is the first thing that anyone writes about light. The reader skims it as \
+         they would a weather report. Show one object as this light alters it.",
+        "You light the scene with “{quote}”, a phrase worn smooth by use. In dark fiction light \
+         matters for what it fails to reach. Describe that, or cut it.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_cast_glow() {
+        assert_quotes(
+            &RULE,
+            "The lamp cast a warm glow on the table.",
+            &["cast a warm glow"],
+        );
+    }
+
+    #[test]
+    fn accepts_light_on_a_particular() {
+        assert_no_finding(&RULE, "The lamp showed his boots and nothing above them.");
+    }
+
+    #[test]
+    fn accepts_literal_casting() {
+        assert_no_finding(&RULE, "He cast the net twice.");
+    }
+}

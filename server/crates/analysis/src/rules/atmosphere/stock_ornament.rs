@@ -1,0 +1,91 @@
+//! A decorative word or personification that stands in for observation.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "stock_ornament",
+    dimension: Dimension::Atmosphere,
+    title: "Ornament for its own sake",
+    essay_id: EssayId::Sea,
+    severity: Severity::Moderate,
+    patterns: "
+        ornament:@ornament of {@noun}
+        rich|intricate|vibrant|complex|delicate|cultural \
+            ornament:tapestry|mosaic|dance|web|symphony
+        delicate|careful|silent|strange|familiar|slow|complicated \
+            ornament:dance|ballet|balance|choreography
+        ornament:riot|explosion|splash|burst of colour
+        ornament:whisper|hold|keep|guard its|their? own? @adjective? secrets
+        <!@personal|@name|@person|@determiner|@possessive|@adjective|@preposition|and|@modal \
+            ornament:dance across|over|along|upon|through|in|on {@body|surface|water|wall|air|\
+            page|key|keyboard|tongue|screen|mind|ceiling|sky|palate|light|string}
+        <!@personal|@name|@person ornament:weave|woven|etch|etched|stitch|sear|seared|burned \
+            itself|themselves|together|deep|deeply|forever? into|in|on|across|onto|through \
+            {@abstract|@facial_feature|mind|brain|fabric|brow|soul|story|line|narrative}
+        ornament:etched|laced|tinged|imbued|infused|laden|fraught|steeped with|in \
+            {@abstract|weight|hint|line|sense}
+        @location|world|air|wall|night|time|universe|everything itself? @link*2 ornament:hold \
+            its|their breath
+        @location|world|air|wall|night|shadow|tree|darkness|silence itself? seem to \
+            ornament:breathe|whisper|pulse|hum|exhale|sigh|vibrate|mock|shrink|watch|swallow|\
+            close|shimmer|fade|press|stretch|melt
+        seem to ornament:hold|carry|whisper|mock \
+            {@abstract|weight|story|tale|depth|world|key|wisdom}
+        @location|night|world|air @link|@adverb*2 come ( ornament:alive / to ornament:life )
+        ornament:pulse|hum|thrum|buzz|teem|brim|alive|vibrate with \
+            {life|energy|possibility|activity|history|excitement|anticipation}
+        ornament:pulse|heartbeat|soul|lifeblood of the @location
+        @location 's ornament:pulse|heartbeat|soul
+        ornament:ebb and flow
+        wall @link|@adverb*3 ornament:close in
+        bygone era|age|time|day
+        days gone by
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{ornament}” is there to sound like literature. It decorates the sentence and describes \
+         nothing. Say what is literally present.",
+        "“{quote}” is a flourish that many hands have used. Prettiness of this kind tells the \
+         reader that nothing here can hurt them. Replace it with something observed.",
+        "“{quote}” puts a poetic gesture where a perception should be. Cut the figure and name \
+         the thing that you meant by it.",
+        "The reader has seen “{quote}” too often to take it as a picture. Ornament muffles \
+         dread. Use the plain word.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_stock_ornament() {
+        assert_quotes(
+            &RULE,
+            "The marsh was a symphony of sounds.",
+            &["symphony of sounds"],
+        );
+    }
+
+    #[test]
+    fn flags_stock_personification() {
+        assert_quotes(
+            &RULE,
+            "The house held its breath.",
+            &["house held its breath"],
+        );
+    }
+
+    #[test]
+    fn accepts_literal_description() {
+        assert_no_finding(&RULE, "A bittern called twice from the marsh.");
+    }
+
+    #[test]
+    fn accepts_literal_tapestry() {
+        assert_no_finding(&RULE, "Moths had eaten the tapestry.");
+    }
+}

@@ -1,0 +1,101 @@
+//! Scenery is described with the verb or adjective that always comes with it.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "stock_setting_collocation",
+    dimension: Dimension::Atmosphere,
+    title: "Stock image",
+    essay_id: EssayId::Fog,
+    severity: Severity::Major,
+    patterns: "
+        noun:@fog @link|@adverb*3 word:@fog_verb
+        word:tendril|wisp|blanket|veil|shroud|finger|curtain|wall of @adjective? noun:@fog
+        word:tendril|wisp of noun:smoke|darkness|shadow
+        word:swirling|creeping|rolling|ghostly noun:@fog
+        shroud|cloak|blanket|veil|envelop|steep in|by a? @adjective? \
+            @fog|mystery|secrecy|history|tradition
+        noun:wind|breeze @link|@adverb*3 \
+            word:howl|whisper|moan|whip|sigh|caress|whistle|rustle|scream
+        word:howling|biting|whispering|gentle|soft|cool noun:wind|breeze
+        noun:rain|raindrop @link|@adverb*3 word:lash|pelt|pound|patter|drum|hammer|batter|tap
+        word:pouring|torrential|relentless noun:rain|downpour
+        noun:thunder @link|@adverb*2 word:rumble|boom|crash|crack
+        noun:lightning @link|@adverb*2 word:split|illuminate|streak|light up|across? the \
+            night? sky
+        noun:storm @link|@adverb*2 word:rage|brew
+        dark and? stormy
+        word:gnarled|skeletal|twisted|towering ( / @comma? @adjective ) \
+            noun:tree|branch|oak|root|pine
+        noun:leaves|tree|branch @link|@adverb*2 word:whisper|dance|claw
+        leaves|gravel|snow|twig @link|@adverb*2 crunch ( underfoot / under|beneath )
+        rustle|rustling of the? leaves
+        sway|rustle|dance|flutter|billow gently|softly|lazily? in the @adjective? breeze|wind
+        noun:wave @link|@adverb*2 word:crash|lap against|on|at|onto
+        word:crashing|lapping noun:wave
+        word:crisp ( / morning|autumn|fall|night|evening|winter|mountain ) noun:air
+        cool|cold night|evening air
+        word:rolling noun:hill
+        noun:house|mansion|castle|building|tower|mountain|tree|manor|forest @link|@adverb*2 \
+            word:loom
+        word:peeling noun:paint|wallpaper
+        word:manicured noun:lawn|garden|hedge
+        word:cobblestone|cobbled|winding noun:street|alley
+        word:worn|weathered|creaky wooden|leather? \
+            noun:face|couch|armchair|table|floorboard|bench|hands|sofa|steps
+        old ( / @comma ) abandoned @location
+        middle of nowhere
+        as far as the eye can|could see
+        stand sentinel|sentry
+        frozen|suspended in time
+        see better days
+        vast|endless expanse
+        word:steaming noun:cup|mug|bowl
+        nestle|tuck away? in|among|between|amid {@location|tree|heart|corner}
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{noun}” and “{word}” have kept company in so many stories that nobody sees them. \
+         Borrowed scenery makes the place feel safe. Describe what is there on this day only.",
+        "“{word}” is the word that comes free with “{noun}”. The reader supplies it before you \
+         do, and so pictures nothing. Replace it with something observed.",
+        "“{quote}” is scenery off the shelf. A place that could be anywhere cannot be haunted. \
+         Give one detail that belongs to this one.",
+        "“{quote}” has been written too often to call up a picture. Cut it, or look until you \
+         find what other writers missed.",
+        "You have set the scene with “{quote}”, which the reader already owns. Atmosphere starts \
+         where their expectation fails. Give them something that they could not have predicted.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_stock_verb_for_weather() {
+        assert_quotes(&RULE, "The wind howled all night.", &["wind howled"]);
+    }
+
+    #[test]
+    fn flags_stock_figure_for_fog() {
+        assert_quotes(
+            &RULE,
+            "Tendrils of fog lay on the lane.",
+            &["Tendrils of fog"],
+        );
+    }
+
+    #[test]
+    fn accepts_observed_weather() {
+        assert_no_finding(&RULE, "The fog had left a bead on every nail.");
+    }
+
+    #[test]
+    fn accepts_stock_verb_with_another_subject() {
+        assert_no_finding(&RULE, "The dog howled all night.");
+    }
+}

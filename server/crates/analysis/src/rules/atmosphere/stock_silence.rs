@@ -1,0 +1,70 @@
+//! Silence is given its customary weight, or broken in the customary way.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "stock_silence",
+    dimension: Dimension::Atmosphere,
+    title: "Silence by rote",
+    essay_id: EssayId::Silence,
+    severity: Severity::Major,
+    patterns: "
+        deafening|oppressive|suffocating|heavy|pregnant|stunned|awkward|uncomfortable|\
+            comfortable|tense|thick|deathly|stony|uneasy|companionable|stifling|strained|crushing \
+            silence|stillness
+        pregnant|awkward pause
+        silence|stillness|quiet _*4 @copula @adverb? deafening|oppressive|suffocating|heavy|\
+            thick|palpable|unbearable|louder|heavier|stifling
+        silence|stillness|hush|quiet ( / between|around @object ) @link|@adverb*2 stretch|\
+            hang|settle|descend|envelop|engulf|blanket|thicken|press|swallow|linger|fill|wrap|\
+            scream|speak|weigh
+        silence|hush fall over|upon|across
+        break|shatter|pierce|puncture|punctuate|fill the @adjective? silence|stillness|quiet \
+            !@noun!@function!@verb
+        cut|slice|rip|tear through the @adjective? silence|stillness|quiet \
+            !@noun!@function!@verb
+        broken|punctuated|interrupted only by
+        only broken|punctuated|interrupted by
+        dead|deathly|deadly silent|quiet
+        the only sound ( be / the|@possessive|came / @comma )
+        hear a pin drop
+        quiet @punctuation almost? too quiet
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{quote}” is what silence always does in fiction, so the reader hears nothing. A \
+         silence is made of the sounds that have stopped and the small ones that remain. Name \
+         one.",
+        "“{quote}” is a ready-made phrase in the place where this genre does its best work. Let \
+         the quiet show in what someone can hear, or will not say.",
+        "You have borrowed “{quote}” instead of listening to the scene. Cut the formula and give \
+         the sound, or the lack of it, in your own words.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_deafening_silence() {
+        assert_quotes(
+            &RULE,
+            "The silence was deafening.",
+            &["silence was deafening"],
+        );
+    }
+
+    #[test]
+    fn accepts_silence_shown_by_a_sound() {
+        assert_no_finding(&RULE, "She could hear the wick burning.");
+    }
+
+    #[test]
+    fn accepts_plain_silence() {
+        assert_no_finding(&RULE, "They ate in silence.");
+    }
+}

@@ -1,0 +1,80 @@
+//! A comparison whose vehicle is the one that everybody uses.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "stock_simile",
+    dimension: Dimension::Atmosphere,
+    title: "Second-hand simile",
+    essay_id: EssayId::Sea,
+    severity: Severity::Major,
+    patterns: "
+        silent|quiet|still|cold|dark as a|the? \
+            vehicle:grave|tomb|death|mouse|statue|stone|ice|night
+        white|pale as a? vehicle:sheet|ghost|snow|chalk|paper|death
+        black|dark as the? vehicle:night|coal|pitch|ink|midnight
+        clear|plain|light|sharp|dry|hard|stiff|quick|smooth|red|heavy|thin as a? vehicle:day|\
+            crystal|bell|feather|razor|knife|bone|rock|board|flash|lightning|silk|glass|blood|\
+            lead|rail
+        like something straight? ( out of / from ) \
+            {movie|film|nightmare|story|dream|book|novel|tale}
+        straight|right out of {movie|film|nightmare|story|novel}
+        like|in a|some @adjective? horror movie|film
+        <!@subject|@modal|@negator|do|to like a|some? \
+            @adjective|@gerund|@past_participle|rag|freight|jigsaw? vehicle:@stock_vehicle \
+            !@noun|@possessive!@verb!@function!@adjective
+        like a ton of bricks
+        like a @adjective? punch|blow|slap|kick ( / to|in the gut|stomach|face|chest )
+        like a second skin
+        like a house of cards
+        like a old friend
+        like a well oiled machine
+        like a broken record
+        like a fish out of water
+        like a open book|wound
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{vehicle}” is what everyone compares this sort of thing to. A simile that the reader \
+         can finish for you shows them nothing. Find a likeness from this character’s own life, \
+         or do without.",
+        "“{quote}” has been passed from hand to hand until the picture wore off. In dark fiction \
+         a comparison should make the familiar strange. Cut this one or replace it.",
+        "“{quote}” is the comparison that arrives first, and it arrived first for every other \
+         writer too. State the thing plainly unless you can make the reader see it anew.",
+        "The reader skips “{quote}” without forming an image. A borrowed simile slows the \
+         sentence and adds no dread. Remove it.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_proverbial_comparison() {
+        assert_quotes(
+            &RULE,
+            "The house was silent as the grave.",
+            &["silent as the grave"],
+        );
+    }
+
+    #[test]
+    fn flags_stock_vehicle() {
+        assert_quotes(&RULE, "He dropped like a rag doll.", &["like a rag doll"]);
+    }
+
+    #[test]
+    fn accepts_observed_comparison() {
+        assert_no_finding(&RULE, "It dropped from the bed like a kitten.");
+    }
+
+    #[test]
+    fn accepts_like_as_a_verb() {
+        assert_no_finding(&RULE, "They like a fire in the evening.");
+    }
+}

@@ -1,0 +1,71 @@
+//! A smell is of death, or wafts and lingers as smells always do.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "stock_smell",
+    dimension: Dimension::Atmosphere,
+    title: "A smell from stock",
+    essay_id: EssayId::House,
+    severity: Severity::Moderate,
+    patterns: "
+        @smell_noun of @adjective? \
+            source:death|decay|rot|fear|evil|despair|desperation|decomposition
+        @smell_noun ( / of @word @word*5 ) @link|@adverb*2 \
+            verb:waft|mingle|linger|permeate|assault|envelop
+        @smell_noun of @word*6 [ verb:fill|hang|cling heavy|thick? in|to? the air|room ]
+        air @link|@adverb*2 thick|heavy|filled|fill|rich|alive with the @adjective? \
+            @smell_noun
+        fill|assault|hit|invade|sting|burn|flood @possessive nostrils|nose
+        metallic|coppery tang|taste|smell|scent
+        putrid|foul|rancid|overpowering|overwhelming|sickening|nauseating|pungent|acrid \
+            @smell_noun
+        sickly|sickeningly sweet
+        freshly brewed|baked|cut coffee|bread|grass
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{source}” is a conclusion, and the nose does not draw conclusions. “{quote}” gives the \
+         reader nothing to smell. Compare it to something that they have had in their own \
+         kitchen.",
+        "“{quote}” is how smells always behave on the page. The sense that should reach the \
+         reader fastest arrives as a formula. Say where it is strongest and what it makes \
+         someone do.",
+        "“{quote}” is the standard wording for a smell, and it has none left. Keep the source, \
+         if there is one, and find your own verb or likeness.",
+        "The reader has passed “{quote}” too many times to breathe in. Make the smell \
+         particular, or make it wrong for the place.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_smell_of_an_abstraction() {
+        assert_quotes(&RULE, "The stench of death met us.", &["stench of death"]);
+    }
+
+    #[test]
+    fn flags_wafting_smell() {
+        assert_quotes(
+            &RULE,
+            "The scent of lilies wafted in.",
+            &["scent of lilies wafted"],
+        );
+    }
+
+    #[test]
+    fn accepts_particular_smell() {
+        assert_no_finding(&RULE, "The room smelled of wet plaster and oranges.");
+    }
+
+    #[test]
+    fn accepts_another_thing_that_lingers() {
+        assert_no_finding(&RULE, "The sexton lingered at the gate.");
+    }
+}

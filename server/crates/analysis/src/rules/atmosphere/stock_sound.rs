@@ -1,0 +1,77 @@
+//! A noise is described in the words that always describe it.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "stock_sound",
+    dimension: Dimension::Atmosphere,
+    title: "Sound effect",
+    essay_id: EssayId::Silence,
+    severity: Severity::Major,
+    patterns: "
+        ( blood curdling / bloodcurdling / ear piercing|splitting|shattering / earsplitting / \
+            gut wrenching ) @noun?
+        piercing|deafening|guttural|thunderous|agonizing|bloody \
+            sound:scream|shriek|screech|roar|growl|wail|howl|crash|moan|sound|noise|boom
+        sickening|resounding|dull sound:thud|crunch|crack|snap|thump|squelch|sound
+        sound:footstep|footfall|scream|laughter|laugh|voice|word|sound|cry|shot|gunshot|step \
+            @link|@adverb*2 echo|reverberate|resonate through|throughout|off|down|in|across|around
+        echoing sound:footstep|footfall
+        scream|shriek|cry|sound|siren|wail @link|@adverb*2 \
+            pierce|split|fill|rip|tear|cut|slice through? the @adjective? air|night|room
+        scream|shot|gunshot|voice|laughter ring out
+        soft|gentle|quiet|low|distant|steady|constant|faint|familiar|dull|rhythmic|monotonous|\
+            mechanical|muted sound:hum|buzz|thrum|drone
+        sound:hum|buzz|thrum|drone of {refrigerator|fridge|traffic|city|light|conversation|\
+            engine|life|activity|machinery|machine|conditioner}
+        fluorescent light @link|@adverb*2 hum|buzz|flicker
+        floorboard|floor|stair|hinge @link|@adverb*2 creak|groan ( under|beneath / in protest \
+            )
+        creak|groan|scream|squeal in protest
+        door @link|@adverb*2 creak open
+        creaking|creaky floorboard|door|stair|step
+        clink|clinking|clatter of {glass|cutlery|silverware|dish|plate|cup}
+        let out a @adjective|@comma*3 \
+            sound:scream|shriek|screech|gasp|groan|moan|growl|yelp|cry|howl|roar|whimper|wail
+        nail on a chalkboard|blackboard
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{quote}” is a sound effect from the common library. The reader registers the cue and \
+         hears nothing. Say what this noise resembles, or what it does to the listener.",
+        "Everyone describes this noise as “{quote}”, which is why it no longer carries. A sound \
+         unsettles when it is exact. Give its pitch, its distance or its source.",
+        "“{quote}” arrives as a single worn unit. Listen to the scene again and write down the \
+         part of the sound that you did not expect.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_stock_scream() {
+        assert_quotes(
+            &RULE,
+            "A blood-curdling scream came from the mill.",
+            &["blood-curdling scream"],
+        );
+    }
+
+    #[test]
+    fn accepts_particular_sound() {
+        assert_no_finding(
+            &RULE,
+            "The noise was that of a wet sack dragged over flags.",
+        );
+    }
+
+    #[test]
+    fn accepts_literal_curdling() {
+        assert_no_finding(&RULE, "The milk was curdling in the pail.");
+    }
+}

@@ -1,0 +1,83 @@
+//! A thing is called indescribable, and no description follows.
+
+use crate::document::Document;
+use crate::finding::{Dimension, EssayId};
+use crate::lexicon::Category;
+use crate::pattern::Match;
+use crate::rules::selection::is_followed_by;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "unsupported_ineffability",
+    dimension: Dimension::Atmosphere,
+    title: "Refusing to imagine",
+    essay_id: EssayId::Fog,
+    severity: Severity::Major,
+    patterns: "
+        claim:indescribable|unimaginable|unexplainable|unfathomable|incomprehensible|\
+            unspeakable|unnameable|indefinable|ineffable|inexplicable @adjective? @noun!@function
+        be @adverb? claim:indescribable|unimaginable|unexplainable
+        claim:indescribably|unimaginably @adjective
+        beyond claim:words|description|comprehension|imagination|imagining
+        ( word|words can|could not / no words can|could|to ) @adverb|begin|to*3 \
+            claim:describe|express|capture|explain|convey
+        can|could not @adverb|begin|to*3 claim:describe|articulate
+        can|could not quite|exactly|really \
+            claim:name|place|explain|identify|define|pinpoint|grasp|decipher
+        can|could not claim:name|place|pinpoint $
+        can|could not @adverb? put ( @possessive|a finger on / it? into words )
+        hard|impossible|difficult to claim:describe|explain
+        ( like nothing / unlike anything ) @personal have|'d ever? \
+            see|hear|feel|experience|encounter|know
+        for some strange|odd|unknown|inexplicable|weird? reason
+    ",
+    select_matches,
+    reasons: &[
+        "“{quote}” hands the reader the job that they came to you for. Obscurity frightens only \
+         when something exact shows through it. Give one particular, however partial.",
+        "“{quote}” admits that something has not been imagined yet. Say what it is nearest to, \
+         and where the likeness fails.",
+        "With “{quote}” you mark the spot and leave it blank. A narrator may fail to understand, \
+         but must still notice. Report what was noticed.",
+    ],
+};
+
+/// A claim that is followed by a comparison has been made good.
+fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
+    let particulars = [
+        Category::Sound,
+        Category::Touch,
+        Category::Smell,
+        Category::Taste,
+    ];
+    matches.retain(|found| !is_followed_by(document, found, &particulars, 2));
+    matches
+}
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_claim_without_description() {
+        assert_quotes(
+            &RULE,
+            "It was an indescribable horror. We left.",
+            &["indescribable horror"],
+        );
+    }
+
+    #[test]
+    fn accepts_description() {
+        assert_no_finding(&RULE, "It had no lower jaw.");
+    }
+
+    #[test]
+    fn accepts_claim_followed_by_particulars() {
+        assert_no_finding(
+            &RULE,
+            "It was an indescribable thing. It was hoarse and clammy.",
+        );
+    }
+}

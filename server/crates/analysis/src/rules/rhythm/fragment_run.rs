@@ -1,0 +1,70 @@
+//! Three or more consecutive verbless sentences of a few words, with nothing concrete in them.
+
+use crate::document::{Document, Sentence};
+use crate::finding::{Dimension, EssayId};
+use crate::lexicon::Category;
+use crate::pattern::Match;
+use crate::rules::sentence_runs::{find_sentence_runs, quote_first_sentence};
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "fragment_run",
+    dimension: Dimension::Rhythm,
+    title: "Fragments for effect",
+    essay_id: EssayId::Dread,
+    severity: Severity::Moderate,
+    patterns: "",
+    select_matches,
+    reasons: &[
+        "“{quote}” begins a run of {count} fragments. Full stops are being asked to supply a \
+         force that the words lack. Write the sentence, and save the fragment for one real blow.",
+        "From “{quote}” you drop {count} fragments in a row. The device announces intensity, and \
+         the reader hears the announcement. Keep one at most.",
+        "The {count} fragments that start with “{quote}” give labels and no event. Put a verb \
+         among them.",
+    ],
+};
+
+const MIN_FRAGMENT_COUNT: usize = 3;
+const MAX_WORD_COUNT: usize = 3;
+
+fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
+    let is_fragment = |sentence: &Sentence| {
+        let exempt = [
+            Category::Concrete,
+            Category::Name,
+            Category::Number,
+            Category::QuestionMark,
+        ];
+        sentence.word_count <= MAX_WORD_COUNT
+            && !document.get_tokens(&sentence.tokens).iter().any(|token| {
+                token.is_any(&exempt)
+                    || token.can_be_finite_verb()
+                        && !token.is_any(&[Category::Noun, Category::Adjective])
+            })
+    };
+    find_sentence_runs(document, MIN_FRAGMENT_COUNT, is_fragment)
+        .map(|run| quote_first_sentence(document, run))
+        .collect()
+}
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_run_of_adjectives() {
+        assert_quotes(&RULE, "Dark. Cold. Alone. Afraid.", &["Dark."]);
+    }
+
+    #[test]
+    fn accepts_single_fragment() {
+        assert_no_finding(&RULE, "She tried the door. Nothing. She tried it again.");
+    }
+
+    #[test]
+    fn accepts_concrete_inventory() {
+        assert_no_finding(&RULE, "Mud. Wet dogs. A cart. More mud.");
+    }
+}

@@ -1,0 +1,81 @@
+//! Consecutive narrated sentences open with the same pronoun, and are not anaphora.
+
+use crate::document::{Document, Sentence, Span};
+use crate::finding::{Dimension, EssayId};
+use crate::lexicon::Category;
+use crate::pattern::{Capture, Match};
+use crate::rules::selection::capture_group;
+use crate::rules::sentence_runs::is_anaphora;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "repeated_sentence_opener",
+    dimension: Dimension::Rhythm,
+    title: "The same foot first",
+    essay_id: EssayId::House,
+    severity: Severity::Moderate,
+    patterns: "",
+    select_matches,
+    reasons: &[
+        "{count} sentences in a row open on “{opener}”: {list}. The prose becomes a list of \
+         things done, and the place drops out of it. Let something else be the subject.",
+        "“{opener}” starts {count} consecutive sentences. The reader hears the pattern and stops \
+         hearing the events. Begin one with what is seen, and join two others.",
+        "From “{quote}”, {count} sentences set off on the same word. Repetition that does not \
+         build is only a plod. Vary where the sentences begin.",
+    ],
+};
+
+const MIN_SENTENCE_COUNT: usize = 4;
+const OPENING_WORD_COUNT: usize = 2;
+
+fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
+    let get_opener = |sentence: &Sentence| &document.tokens[sentence.words.start];
+    document
+        .iter_narration_runs()
+        .flat_map(|run| {
+            run.chunk_by(|sentence, next| get_opener(sentence).form == get_opener(next).form)
+        })
+        .filter(|run| run.len() >= MIN_SENTENCE_COUNT && get_opener(&run[0]).is(Category::Subject))
+        .filter(|run| !is_anaphora(document, run))
+        .map(|run| {
+            let openings: Vec<Span> = run
+                .iter()
+                .map(|sentence| document.take_words(&sentence.words, OPENING_WORD_COUNT))
+                .collect();
+            let opener = document.take_words(&run[0].words, 1);
+            capture_group(Match::new(openings[0].clone()), openings)
+                .with_capture("opener", Capture::Phrase(opener))
+        })
+        .collect()
+}
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_run_of_one_pronoun() {
+        assert_quotes(
+            &RULE,
+            "She rose. She dressed. She ate. She left. She walked.",
+            &["She rose"],
+        );
+    }
+
+    #[test]
+    fn accepts_varied_openers() {
+        assert_no_finding(
+            &RULE,
+            "She rose. The fire was out. She dressed. Nobody called. She left.",
+        );
+    }
+
+    #[test]
+    fn accepts_anaphora() {
+        let text = "I heard the sea. I heard the bell. I heard the oars. I heard the keel. I \
+                    heard him land.";
+        assert_no_finding(&RULE, text);
+    }
+}

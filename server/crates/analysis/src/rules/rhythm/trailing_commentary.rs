@@ -1,0 +1,64 @@
+//! A finished sentence trails a participle that interprets it, or many sentences trail one.
+
+use crate::document::Document;
+use crate::finding::{Dimension, EssayId};
+use crate::pattern::Match;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "trailing_commentary",
+    dimension: Dimension::Rhythm,
+    title: "The sentence overstays",
+    essay_id: EssayId::Silence,
+    severity: Severity::Moderate,
+    patterns: "
+        @comma [ @adverb? participle:knowing|wondering|feeling|hoping|sensing|wishing|\
+            savouring|imagining|pondering|contemplating|yearning|longing|seeking|searching|\
+            struggling|unsure|unaware|oblivious|grateful|determined|lost|caught @word*9 ] $
+        @comma [ @adverb? participle:creating|revealing|reflecting|suggesting|offering|adding|\
+            transforming|lending|evoking|signalling|marking|highlighting|echoing|promising|\
+            threatening|blending|mingling|blurring|bridging|ensuring|allowing|inviting|showcasing|\
+            capturing|providing|betraying @word*9 ] $
+        @comma [ participle:leaving|making|causing @object|@name|behind|only|a @word*8 ] $
+    ",
+    select_matches,
+    reasons: &[
+        "The sentence has finished when “{participle}” starts it up again to add a comment. The \
+         stress falls on the afterthought and the event is muffled. Stop at the comma.",
+        "“{quote}” trails after the action to explain it. A sentence that ends on the fact \
+         leaves a silence, and the silence is what frightens. Cut the tail.",
+        "With “{participle}” you hang an interpretation on the end of a complete sentence. The \
+         cadence sags. If the point matters, give it a sentence, and if not, drop it.",
+    ],
+};
+
+/// Only a phrase that ends its sentence is a tail.
+fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
+    matches.retain(|found| found.span.end == document.get_sentence(&found.span).words.end);
+    matches
+}
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_interpreting_tail() {
+        assert_quotes(
+            &RULE,
+            "She shut the door, knowing he would not return.",
+            &["knowing he would not return"],
+        );
+    }
+
+    #[test]
+    fn accepts_sentence_that_ends_on_the_fact() {
+        assert_no_finding(&RULE, "She shut the door.");
+    }
+
+    #[test]
+    fn accepts_tail_that_adds_an_action() {
+        assert_no_finding(&RULE, "She shut the door, catching her sleeve in it.");
+    }
+}

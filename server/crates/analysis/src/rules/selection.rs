@@ -1,0 +1,107 @@
+//! Building blocks for [`super::Rule::select_matches`].
+
+use crate::document::{Document, Span, Token};
+use crate::lexicon::Category;
+use crate::pattern::{Capture, Match};
+
+/// The stretch of text within which matches form a cluster.
+#[derive(Clone, Copy)]
+pub(super) enum Window {
+    Words(usize),
+    Sentences(usize),
+}
+
+impl Window {
+    fn contains(self, first: &Token, last: &Token) -> bool {
+        match self {
+            Self::Words(count) => last.word_number - first.word_number < count,
+            Self::Sentences(count) => last.sentence_index - first.sentence_index < count,
+        }
+    }
+}
+
+pub(super) fn select_all(_: &Document, matches: Vec<Match>) -> Vec<Match> {
+    matches
+}
+
+/// Returns the first match of each group of at least `min_count` of `matches` within `window`, with
+/// the group's size captured as `count` and its phrases as `list`.
+pub(super) fn select_clusters(
+    document: &Document,
+    matches: &[Match],
+    min_count: usize,
+    window: Window,
+) -> Vec<Match> {
+    let get_first_token = |found: &Match| &document.tokens[found.span.start];
+    let mut clusters = Vec::new();
+    let mut remaining = matches;
+    while let Some(first) = remaining.first() {
+        let count = remaining
+            .iter()
+            .take_while(|found| window.contains(get_first_token(first), get_first_token(found)))
+            .count();
+        if count < min_count {
+            remaining = &remaining[1..];
+            continue;
+        }
+        let spans = remaining[..count]
+            .iter()
+            .map(|found| found.span.clone())
+            .collect();
+        clusters.push(capture_group(first.clone(), spans));
+        remaining = &remaining[count..];
+    }
+    clusters
+}
+
+/// Applies [`select_clusters`] to the matches that have the capture `capture_name`, which are faults
+/// only in numbers, and keeps every other match.
+pub(super) fn cluster_by_capture(
+    document: &Document,
+    matches: Vec<Match>,
+    capture_name: &str,
+    min_count: usize,
+    window: Window,
+) -> Vec<Match> {
+    let (members, mut selected): (Vec<Match>, Vec<Match>) = matches
+        .into_iter()
+        .partition(|found| found.has_capture(capture_name));
+    selected.extend(select_clusters(document, &members, min_count, window));
+    selected.sort_by_key(|found| found.span.start);
+    selected
+}
+
+/// Captures the number of `spans` as `count` and their phrases as `list`.
+pub(super) fn capture_group(found: Match, spans: Vec<Span>) -> Match {
+    found
+        .with_capture("count", Capture::Number(spans.len()))
+        .with_capture("list", Capture::PhraseList(spans))
+}
+
+/// Counts the distinct lemmas that start the phrases in the `list` capture of `cluster`.
+pub(super) fn count_distinct_members(document: &Document, cluster: &Match) -> usize {
+    let Some(Capture::PhraseList(spans)) = cluster.get_capture("list") else {
+        return 0;
+    };
+    let lemmas: rustc_hash::FxHashSet<_> = spans
+        .iter()
+        .map(|span| document.tokens[span.start].lemma)
+        .collect();
+    lemmas.len()
+}
+
+/// Whether one of `categories` occurs soon after `found`: in the rest of its sentence or the next
+/// `sentence_count` sentences, and within a fixed number of tokens.
+pub(super) fn is_followed_by(
+    document: &Document,
+    found: &Match,
+    categories: &[Category],
+    sentence_count: usize,
+) -> bool {
+    const MAX_TOKEN_DISTANCE: usize = 80;
+    document
+        .get_following_tokens(&found.span, sentence_count)
+        .iter()
+        .take(MAX_TOKEN_DISTANCE)
+        .any(|token| token.is_any(categories))
+}

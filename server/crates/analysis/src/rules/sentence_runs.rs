@@ -1,0 +1,47 @@
+//! Building blocks for rules about consecutive sentences.
+
+use crate::document::{Document, Sentence};
+use crate::pattern::{Capture, Match};
+
+/// A longer sentence is quoted by its opening words.
+const MAX_QUOTED_WORD_COUNT: usize = 12;
+
+/// Yields each run of at least `min_count` consecutive narrated sentences that satisfy `predicate`.
+pub(super) fn find_sentence_runs<'a>(
+    document: &'a Document,
+    min_count: usize,
+    predicate: impl Fn(&Sentence) -> bool + Copy,
+) -> impl Iterator<Item = &'a [Sentence]> {
+    document
+        .iter_narration_runs()
+        .flat_map(move |run| run.split(move |sentence| !predicate(sentence)))
+        .filter(move |run| run.len() >= min_count)
+}
+
+/// Quotes the first sentence of `run` and captures the number of sentences as `count`.
+pub(super) fn quote_first_sentence(document: &Document, run: &[Sentence]) -> Match {
+    let first = &run[0];
+    let span = if first.word_count <= MAX_QUOTED_WORD_COUNT {
+        first.tokens.clone()
+    } else {
+        document.take_words(&first.words, MAX_QUOTED_WORD_COUNT)
+    };
+    Match::new(span).with_capture("count", Capture::Number(run.len()))
+}
+
+/// Whether at least half of the neighbours in `run` open with the same two words, which makes the
+/// repetition a deliberate figure.
+pub(super) fn is_anaphora(document: &Document, run: &[Sentence]) -> bool {
+    let get_opening = |sentence: &Sentence| {
+        document
+            .get_tokens(&sentence.words)
+            .iter()
+            .take(2)
+            .map(|token| token.form)
+    };
+    let repeat_count = run
+        .windows(2)
+        .filter(|pair| get_opening(&pair[0]).eq(get_opening(&pair[1])))
+        .count();
+    2 * repeat_count >= run.len() - 1
+}

@@ -1,0 +1,79 @@
+//! A feeling is the subject of a stock verb of seizing or flooding.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "abstract_emotion_agent",
+    dimension: Dimension::Tension,
+    title: "The feeling does the acting",
+    essay_id: EssayId::Dread,
+    severity: Severity::Major,
+    patterns: "
+        ( / @emotion_unit of ) @stock_degree? feeling:@emotion|adrenaline|nausea|realisation|\
+            calm|peace|tension|pain|dizziness|warmth @link|@adverb*3 verb:@seizing_verb ( @object \
+            / @adverb? over|through|at|in|into|within|inside|up|on|upon|around|across @object / \
+            @adverb? over|through|at|in|into|within|inside|up|on|upon|around|across? @possessive \
+            @body|mind|voice|soul|thought|insides )
+        <!@preposition!of feeling:@emotion|adrenaline|reality|realisation @link|@adverb*3 \
+            verb:set|creep|kick|sink|settle|seep in !@determiner|@possessive
+        <!@preposition!of feeling:@emotion|adrenaline|instinct @link|@adverb*3 verb:take \
+            over|hold|root
+        <!@preposition!of feeling:@emotion|tension @link|@adverb*3 verb:gnaw|claw|bubble|\
+            simmer|surge|flare|well|mount|coil|churn|fester|swirl|bloom|ripple|flicker
+        <!@preposition!of feeling:@emotion|adrenaline @link|@adverb*3 \
+            verb:grip|seize|flood|consume|overwhelm|engulf|overtake|paralyse|fill @name
+        verb:overcome|overwhelmed|consumed|gripped|seized|paralyse|filled|wracked|racked|\
+            flooded|frozen|stricken|engulfed with|by a? @stock_degree? ( / @emotion_unit of ) \
+            feeling:@emotion
+        verb:fill @object|@name with a? @stock_degree? ( / @emotion_unit of ) feeling:@emotion
+        feeling:curiosity @link|@adverb*2 get the best|better of @object
+        verb:gnaw|nag at @object|@name
+        verb:wash over @object|@name
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "In “{quote}” the feeling does the acting and the character does nothing. Naming \
+         “{feeling}” does not pass it to the reader. Show what the person does next, and let it \
+         be slightly wrong.",
+        "“{feeling}” with “{verb}” is a pairing that the reader has met too often to feel. Cut \
+         the report and give the thought or act that betrays it.",
+        "“{quote}” makes an emotion into an attacker so that the sentence will seem to move. \
+         Nothing has happened. Stay with what causes the feeling.",
+        "“{quote}” is a bulletin from inside the character, in the usual words. Tension drops \
+         whenever you stop to issue one. Keep the reader’s eye on the cause.",
+        "You have written “{quote}” where a reaction should be. People under strain do odd, \
+         exact things. Find one.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_feeling_that_seizes() {
+        assert_quotes(&RULE, "Terror gripped her.", &["Terror gripped her"]);
+    }
+
+    #[test]
+    fn flags_wave_of_feeling() {
+        assert_quotes(
+            &RULE,
+            "A wave of panic washed over him.",
+            &["wave of panic washed over him"],
+        );
+    }
+
+    #[test]
+    fn accepts_feeling_with_a_consequence() {
+        assert_no_finding(&RULE, "Terror made me cruel.");
+    }
+
+    #[test]
+    fn accepts_allegory() {
+        assert_no_finding(&RULE, "And Darkness and Despair consumed them.");
+    }
+}

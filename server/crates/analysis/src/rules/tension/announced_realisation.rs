@@ -1,0 +1,68 @@
+//! A character's discovery is announced and spelled out.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "announced_realisation",
+    dimension: Dimension::Tension,
+    title: "The penny, dropped for us",
+    essay_id: EssayId::Complicity,
+    severity: Severity::Major,
+    patterns: "
+        @personal|@name @adverb|@link|come*3 verb:realise ( that / @comma? @subject|\
+            @determiner|@possessive|how|what|then|with|now|just|this|there|something )
+        @comma [ verb:realising ]
+        ^ verb:realising
+        the|a|this @adjective? verb:realisation|epiphany
+        it @adverb|@link*3 verb:dawn on|upon @object|@name
+        it|truth|reality @adverb? verb:hit @object|@name
+        it all? @adverb? verb:click $
+        it|everything all? @adverb? make sense
+        piece|everything @link|@adverb*3 fall|click into place
+        @personal|@name finally|suddenly|now verb:understand
+        @personal|@name verb:understand|know then|now
+        in that|this moment|instant @comma? @personal|@name
+        @personal|@name know deep down
+        deep down @comma? @personal|@name know
+        see _*3 in a new|different light
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{quote}” announces a discovery that the reader should be making. What they work out \
+         for themselves, they cannot put down. Lay out the evidence and stop.",
+        "With “{verb}” you do the reader’s thinking for them. The moment of understanding is the \
+         best that this genre has, and it belongs on their side of the page. Show what was \
+         noticed and what was done.",
+        "“{quote}” turns a shock into a summary. Give the fact bare, without the mind that \
+         receives it.",
+        "“{quote}” flags the insight before it comes. If the scene has earned it, the flag is \
+         needless. Cut it and let behaviour show what has changed.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_announced_discovery() {
+        assert_quotes(
+            &RULE,
+            "She realised that the house was empty.",
+            &["She realised that"],
+        );
+    }
+
+    #[test]
+    fn accepts_bare_fact() {
+        assert_no_finding(&RULE, "The house was empty.");
+    }
+
+    #[test]
+    fn accepts_failure_to_realise() {
+        assert_no_finding(&RULE, "She did not realise that the house was empty.");
+    }
+}

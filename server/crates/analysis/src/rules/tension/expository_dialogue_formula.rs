@@ -1,0 +1,51 @@
+//! A character tells another a family fact that both already know.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "expository_dialogue_formula",
+    dimension: Dimension::Tension,
+    title: "Talking for the reader’s benefit",
+    essay_id: EssayId::Complicity,
+    severity: Severity::Major,
+    patterns: "
+        SPEECH [ as you well|already? know|remember|recall ] @comma? @word*6 our|your \
+            @adjective? @person
+        SPEECH [ as we both|all know ]
+        SPEECH [ you know as well as i do? ] that? @word*4 our|your @adjective? @person
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{quote}” admits that the listener does not need to be told. The speech is aimed at the \
+         reader, who can tell. Let the history surface in what these people avoid saying.",
+        "After “{quote}”, one character briefs another on what both know. People who share a \
+         past refer to it in fragments. Give the fragment and let the reader work.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_shared_family_history() {
+        assert_quotes(
+            &RULE,
+            "“As you know, our father drowned ten years ago.”",
+            &["As you know"],
+        );
+    }
+
+    #[test]
+    fn accepts_oblique_reference() {
+        assert_no_finding(&RULE, "“You have his boat out again.”");
+    }
+
+    #[test]
+    fn accepts_bare_courtesy() {
+        assert_no_finding(&RULE, "“I am, as you know, no judge of wine.”");
+    }
+}

@@ -1,0 +1,77 @@
+//! The narrator promises, in a set phrase, that something will happen.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "formulaic_foreshadowing",
+    dimension: Dimension::Tension,
+    title: "The warning label",
+    essay_id: EssayId::Dread,
+    severity: Severity::Critical,
+    patterns: "
+        little do @subject|@name|anyone|the @person? know|suspect|realise
+        if only @personal have|'d? know
+        @personal have no idea ( what be about|coming|waiting / how wrong / what lay|awaited )
+        or so @personal|@name think
+        ( how|boy|oh @comma? wrong @personal be / be @personal wrong $ / @personal be \
+            so|dead|sadly|very wrong|mistaken )
+        could not have be more wrong
+        never|nothing @modal? ever? be the same ( again / $ )
+        change _*2 life|everything|world forever
+        life @link*2 change forever
+        everything @adverb|@link*2 change $
+        that|this|it be when everything|things|it all? @link*2 change|happen|start|begin|go
+        then it happen $
+        be only|just the beginning
+        worst|best be yet|still to come
+        nothing could have? prepare @object
+        what @personal? happen|see|come|find next
+        haunt @object|@possessive _*2 ( forever / for the rest / to this day / until the day )
+        @personal will|would|'d never|not ever? forget
+        unbeknownst to
+        biggest|worst mistake of @possessive life
+        things @link*2 take a turn
+        things @link|@adverb*3 get @adverb? weird|strange|worse|creepy|scary|weirder|stranger
+        it all start|begin
+        chain|series of events
+        calm before the storm
+        seal @possessive fate
+        fateful day|night|evening|morning|decision|encounter
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{quote}” promises a fright instead of preparing one. The reader braces, and a braced \
+         reader is safe. Plant a detail that they will understand too late.",
+        "With “{quote}” the narrator advertises the story from outside it. Dread comes from what \
+         the reader notices unaided. Cut the announcement.",
+        "“{quote}” is a drumroll that every reader has heard before. It spends the surprise and \
+         buys no unease. Go straight to what happens.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_set_phrase() {
+        assert_quotes(
+            &RULE,
+            "Little did she know what the tide would bring.",
+            &["Little did she know"],
+        );
+    }
+
+    #[test]
+    fn accepts_specific_disclosure() {
+        assert_no_finding(&RULE, "She was to die in the hotel fire at twenty-three.");
+    }
+
+    #[test]
+    fn accepts_first_person_regret() {
+        assert_no_finding(&RULE, "How little did I dream of it.");
+    }
+}

@@ -1,0 +1,73 @@
+//! Actions are begun, decided on or managed instead of done.
+
+use crate::document::Document;
+use crate::finding::{Dimension, EssayId};
+use crate::pattern::Match;
+use crate::rules::selection::{Window, cluster_by_capture};
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "inceptive_verb_cluster",
+    dimension: Dimension::Tension,
+    title: "Actions that never happen",
+    essay_id: EssayId::Dread,
+    severity: Severity::Minor,
+    patterns: "
+        onset:begin|start @adverb? ( to @base_form / @gerund )
+        onset:decide|manage to @base_form
+        proceed to @base_form!@noun
+        find @reflexive @gerund
+        can|could not help but @base_form
+    ",
+    select_matches,
+    reasons: &[
+        "{list} come close together, and each puts a verb in front of the one that matters. The \
+         scene is all preparation. Let people simply do things.",
+        "You hold the action at arm’s length {count} times here: {list}. Keep the first verb \
+         only where something interrupts the second.",
+        "“{quote}” takes the long way to a plain act. The delay adds words and no suspense. Use \
+         the main verb alone.",
+        "In “{quote}” the character drifts into the action instead of taking it. An act that \
+         nobody quite commits has no consequences. Cut to the verb.",
+        "“{quote}” pads the one word that matters. Strike out the rest and the sentence will \
+         move.",
+    ],
+};
+
+fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
+    cluster_by_capture(document, matches, "onset", 3, Window::Words(150))
+}
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_cluster_of_beginnings() {
+        assert_quotes(
+            &RULE,
+            "She began to turn. He started to shout. It began to rise.",
+            &["began to turn"],
+        );
+    }
+
+    #[test]
+    fn flags_periphrasis() {
+        assert_quotes(
+            &RULE,
+            "She couldn’t help but stare.",
+            &["couldn’t help but stare"],
+        );
+    }
+
+    #[test]
+    fn accepts_completed_actions() {
+        assert_no_finding(&RULE, "She turned. He shouted. It rose.");
+    }
+
+    #[test]
+    fn accepts_single_gradual_onset() {
+        assert_no_finding(&RULE, "The figure began to run.");
+    }
+}

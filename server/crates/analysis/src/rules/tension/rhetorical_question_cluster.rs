@@ -1,0 +1,68 @@
+//! The narration asks a run of short questions with nothing concrete in them.
+
+use crate::document::{Document, Sentence};
+use crate::finding::{Dimension, EssayId};
+use crate::lexicon::Category;
+use crate::pattern::Match;
+use crate::rules::sentence_runs::{find_sentence_runs, quote_first_sentence};
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "rhetorical_question_cluster",
+    dimension: Dimension::Tension,
+    title: "Questions in place of dread",
+    essay_id: EssayId::Dread,
+    severity: Severity::Moderate,
+    patterns: "",
+    select_matches,
+    reasons: &[
+        "“{quote}” opens a run of {count} questions that the reader should be asking. Put into \
+         words for them, the questions stop being theirs. Give the fact that raises them.",
+        "From “{quote}” you ask {count} questions in a row, and the scene stands still for all \
+         of them. Cut them and show what the character does without answers.",
+        "The {count} questions that start at “{quote}” display bewilderment without adding to \
+         it. Keep the strangest, if any, and delete the rest.",
+    ],
+};
+
+const MIN_QUESTION_COUNT: usize = 2;
+const MAX_WORD_COUNT: usize = 8;
+
+fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
+    let is_bare_question = |sentence: &Sentence| {
+        sentence.word_count <= MAX_WORD_COUNT
+            && document.has_category(&sentence.tokens, Category::QuestionMark)
+            && !document.has_category(&sentence.tokens, Category::Concrete)
+    };
+    find_sentence_runs(document, MIN_QUESTION_COUNT, is_bare_question)
+        .map(|run| quote_first_sentence(document, run))
+        .collect()
+}
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_run_of_bare_questions() {
+        assert_quotes(
+            &RULE,
+            "What was it? Who was there? What did it want?",
+            &["What was it?"],
+        );
+    }
+
+    #[test]
+    fn accepts_single_question() {
+        assert_no_finding(&RULE, "What was it? She lit the lamp.");
+    }
+
+    #[test]
+    fn accepts_particular_questions() {
+        assert_no_finding(
+            &RULE,
+            "Why the salt? Who had moved the ladder? Was that his boot?",
+        );
+    }
+}

@@ -1,0 +1,74 @@
+//! Normality is asserted, or a warning waved away, in the words that always precede a fright.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "stock_dismissal",
+    dimension: Dimension::Tension,
+    title: "The ritual reassurance",
+    essay_id: EssayId::House,
+    severity: Severity::Moderate,
+    patterns: "
+        think nothing|little of it
+        do not think much|anything of|about it
+        shrug|brush|laugh|write it|this|that off
+        shrug|brush|shake off|away the feeling|thought|unease
+        push|shove|brush the|that|those|these|@possessive @adjective? \
+            thought|feeling|doubt|fear|memory away|aside|down
+        chalk it|this|that up to
+        just|only @possessive imagination
+        @possessive mind|eyes|imagination|brain|ears @link|@adverb*2 play tricks
+        trick of the light
+        be just|simply|only|probably? imagining|seeing|hearing things $
+        be just? being paranoid|silly
+        be probably|just|only just? ( nothing / the wind )
+        house settling
+        logical|rational|reasonable explanation
+        nothing|anything out of the ordinary
+        everything|all @link|@adverb|look*3 normal|fine $
+        a perfectly|completely|pretty|fairly? normal|typical|ordinary|regular|average \
+            @time_unit|life
+        just another|a @adjective? day|night $
+        like any other ( day|night|morning / $ )
+        back to normal
+        as if|though nothing have? ever? happen
+        as if|though nothing be wrong
+        against @possessive better judgement
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{quote}” is what stories say just before things go wrong, so the reader hears an alarm \
+         where you meant a lull. Show the ordinary in particulars, and let someone believe in it.",
+        "“{quote}” is a step in a routine that every reader of horror knows by heart. If the \
+         character must feel safe, give them a reason good enough to fool the reader too.",
+        "With “{quote}” you assert calm by formula. Nobody is reassured and nobody is worried. \
+         Replace it with what the person actually does next.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_ritual_dismissal() {
+        assert_quotes(
+            &RULE,
+            "I thought nothing of it.",
+            &["thought nothing of it"],
+        );
+    }
+
+    #[test]
+    fn accepts_particular_explanation() {
+        assert_no_finding(&RULE, "I supposed that the maid had moved it.");
+    }
+
+    #[test]
+    fn accepts_other_use_of_nothing() {
+        assert_no_finding(&RULE, "I thought nothing would grow there.");
+    }
+}

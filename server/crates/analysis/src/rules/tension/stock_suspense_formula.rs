@@ -1,0 +1,96 @@
+//! Time stretches, or a character freezes or flees, in the standard words.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "stock_suspense_formula",
+    dimension: Dimension::Tension,
+    title: "Suspense by numbers",
+    essay_id: EssayId::Dread,
+    severity: Severity::Major,
+    patterns: "
+        what seem|feel ( like / to be ) a? \
+            time:eternity|hours|forever|ages|lifetime|years|days|minutes
+        seem|feel|stretch|last like|into|for a? time:eternity|hours|forever|lifetime
+        time:time itself? @link|@adverb*3 ( stand still / stop|freeze|slow|stretch|crawl|blur \
+            !@determiner|@possessive|@object )
+        in slow time:motion
+        time:seconds|minutes|hours|days|weeks @link*2 tick|drag|crawl|blur|bleed \
+            by|on|past|together|into
+        time:seconds|minutes|hours|days|weeks|months turn|stretch into|to \
+            minutes|hours|days|weeks|months|years
+        split second
+        world|room|everything ( / else / around @object ) @link|@adverb*3 \
+            spin|tilt|fall|fade|melt|blur|narrow|shrink ( away / $ )
+        freeze|frozen|root|rooted|glued _*1 ( in place / to|on the spot )
+        stop|freeze dead? in @possessive tracks
+        @personal|@name freeze $
+        stand|sit|lie frozen|paralyse|transfixed
+        unable to move
+        as fast|quickly|hard|loud|loudly as @personal possibly? can|could
+        as fast as @possessive legs|feet
+        run|fight for @possessive life
+        for dear life
+        at the top of @possessive lungs
+        scream bloody murder
+        jump out of @possessive skin
+        ( out of / from / in ) the corner of @possessive eye
+        could have? swear
+        muster|gather|summon|work|build up? the|@possessive|enough|all _*2 \
+            courage|nerve|strength
+        with all of? @possessive might|strength
+        it be already? too late $
+        never to? be? see|hear ( / or hear ) from? again
+        without a trace
+        into thin air
+        nowhere to be found|seen
+        closer and closer
+        louder and louder
+        bolt|jolt|shoot|jerk|snap upright|awake
+        eyes shoot|snap|fly open
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{quote}” says that time was strange and takes no time to say it. The reader does not \
+         wait at all. Fill the interval with what was noticed, and “{time}” can go.",
+        "“{quote}” is a standard part, fitted where the scene most needs to be unforeseeable. \
+         The reader relaxes on meeting it. Say exactly what happens.",
+        "At a moment that should grip, you reach for “{quote}”. A phrase that the reader can \
+         predict tells them that the outcome is predictable too. Write this instant as it is for \
+         this person.",
+        "“{quote}” has done duty in every chase and vigil ever written. It marks suspense \
+         without creating any. Replace it with one exact action.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_stretched_time() {
+        assert_quotes(
+            &RULE,
+            "We waited for what seemed like an eternity.",
+            &["what seemed like an eternity"],
+        );
+    }
+
+    #[test]
+    fn flags_stock_flight() {
+        assert_quotes(&RULE, "I ran as fast as I could.", &["as fast as I could"]);
+    }
+
+    #[test]
+    fn accepts_measured_wait() {
+        assert_no_finding(&RULE, "We waited until the candle was an inch shorter.");
+    }
+
+    #[test]
+    fn accepts_literal_freezing() {
+        assert_no_finding(&RULE, "The pump froze in January.");
+    }
+}

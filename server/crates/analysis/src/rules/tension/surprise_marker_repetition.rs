@@ -1,0 +1,77 @@
+//! Events are introduced by a word that says that they are sudden.
+
+use crate::document::Document;
+use crate::finding::{Dimension, EssayId};
+use crate::pattern::Match;
+use crate::rules::selection::{Window, cluster_by_capture};
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "surprise_marker_repetition",
+    dimension: Dimension::Tension,
+    title: "Shock announced",
+    essay_id: EssayId::Dread,
+    severity: Severity::Major,
+    patterns: "
+        marker:suddenly
+        all of a|the sudden
+        out of nowhere
+        out of the blue
+        ^ without any? warning
+        ^ and|but? [ that be when ]
+        before @personal know it
+        before @personal|anyone could even? react
+        the next thing @personal know
+        in the blink of a eye
+    ",
+    select_matches,
+    reasons: &[
+        "“{marker}” comes {count} times in a short stretch. The word warns the reader and then \
+         delivers the shock late. Cut it and let the event interrupt the sentence.",
+        "You announce {count} surprises with “{marker}”, and each one lands softer than the \
+         last. An event is sudden when nothing introduces it.",
+        "“{quote}” rings the bell before the shock arrives. Nothing that has been announced can \
+         startle. Begin with the event.",
+        "“{quote}” tells the reader to be surprised, and gives them time not to be. Delete it \
+         and put the thing itself first.",
+    ],
+};
+
+/// A single "suddenly" is ordinary narration. The set phrases are faults on their own.
+fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
+    cluster_by_capture(document, matches, "marker", 2, Window::Words(300))
+}
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_repeated_marker() {
+        assert_quotes(
+            &RULE,
+            "Suddenly the door opened. Suddenly the lamp failed.",
+            &["Suddenly"],
+        );
+    }
+
+    #[test]
+    fn flags_set_phrase() {
+        assert_quotes(
+            &RULE,
+            "All of a sudden the lamp failed.",
+            &["All of a sudden"],
+        );
+    }
+
+    #[test]
+    fn accepts_unannounced_event() {
+        assert_no_finding(&RULE, "The lamp failed.");
+    }
+
+    #[test]
+    fn accepts_single_marker() {
+        assert_no_finding(&RULE, "Suddenly the lamp failed.");
+    }
+}

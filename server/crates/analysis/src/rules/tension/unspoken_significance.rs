@@ -1,0 +1,64 @@
+//! The narration points out that something meaningful is going unsaid.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "unspoken_significance",
+    dimension: Dimension::Tension,
+    title: "Subtext, labelled",
+    essay_id: EssayId::Silence,
+    severity: Severity::Major,
+    patterns: "
+        label:unspoken|unsaid|unvoiced|unasked|untold|unexpressed|unacknowledged|unresolved|\
+            unanswered|wordless|unfulfilled @adjective? @noun!@function!@name
+        leave|remain|go|hang|thing|word label:unsaid|unspoken
+        label:silent|tacit|mutual|shared|quiet understanding|agreement|acknowledgement|\
+            acknowledgment|pact|plea|promise|conversation|communication|language|question|\
+            accusation|apology|vow|exchange|history|secret|recognition
+        label:knowing|meaningful look|glance|smile|nod|smirk|grin|wink
+        exchange|share a? @adjective|@past_participle? glance|look
+        something|understanding|look|recognition @link|@adverb*2 pass between them|us
+        space|silence|pause between the|their|our|her|his? words
+        more|louder than any? words
+        without a need for words
+        no words be needed|necessary
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{label}” tells the reader that there is a subtext, which turns it into text. What goes \
+         unsaid has force only while nobody mentions it. Write what is said instead.",
+        "“{quote}” claims a depth that the scene has to supply. Let the characters talk about \
+         something else, and let the reader hear what is missing.",
+        "With “{quote}” you point at the silence and so break it. Show the evasion and do not \
+         name it.",
+        "“{quote}” assures the reader that something significant is passing, without saying or \
+         showing what. Give the gesture exactly and drop the assurance.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_labelled_subtext() {
+        assert_quotes(
+            &RULE,
+            "Unspoken words lay between them.",
+            &["Unspoken words"],
+        );
+    }
+
+    #[test]
+    fn accepts_evasion_that_is_shown() {
+        assert_no_finding(&RULE, "He asked whether the hens were laying.");
+    }
+
+    #[test]
+    fn accepts_knowing_as_a_verb() {
+        assert_no_finding(&RULE, "She left without knowing his name.");
+    }
+}

@@ -1,0 +1,69 @@
+//! The narration asserts that something is wrong, in place of showing what.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "unsupported_threat_assertion",
+    dimension: Dimension::Tension,
+    title: "A threat on hearsay",
+    essay_id: EssayId::Dread,
+    severity: Severity::Critical,
+    patterns: "
+        can|could not @adverb? shake off? the|this|that|a @adjective? \
+            feeling|sense|sensation|thought|image|suspicion|unease|notion
+        something @link|@adverb|feel*3 @comma? @adverb? wrong|off|amiss \
+            !with|@determiner|@possessive
+        something @adverb? @auxiliary @adverb? not feel|seem|sit|look? quite? right
+        not quite right
+        feel|feeling|sense|sensation _*1 like|that|as|of if|though? @personal? be*2 \
+            watched|followed
+        feel watched
+        feel|feeling|sense like|that|as if|though? someone|something|somebody be \
+            watch|follow|stare
+        feel _*2 eyes|gaze on|upon|boring|burning @object|into
+        @personal be not alone $
+        bad|sinking|uneasy|gut|nagging|sick|funny feeling
+        impending doom
+        instinct|gut @link|@adverb*2 tell|scream
+        something tell me|her|him
+        alarm|warning bell|light _*2 in @possessive head|mind
+        feel|sense a|its @adjective? presence
+        evil|malevolent|malicious|unseen|demonic presence|force|entity|energy
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{quote}” asks the reader to be alarmed on the character’s word. Suspicion is catching \
+         only when its grounds are on the page. Show what is out of place and say nothing.",
+        "“{quote}” is the genre’s oldest way of claiming a threat. The reader should reach that \
+         thought before the character does. Give the evidence and cut the conclusion.",
+        "With “{quote}” you report an intuition in the usual words. An intuition cannot be seen \
+         or heard. Find the small fact that set it off.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_asserted_wrongness() {
+        assert_quotes(
+            &RULE,
+            "Something was very wrong.",
+            &["Something was very wrong"],
+        );
+    }
+
+    #[test]
+    fn accepts_shown_anomaly() {
+        assert_no_finding(&RULE, "The rooks stopped cawing.");
+    }
+
+    #[test]
+    fn accepts_fault_in_a_named_thing() {
+        assert_no_finding(&RULE, "Something was wrong with the pump.");
+    }
+}

@@ -1,0 +1,76 @@
+//! Experience is summarised in the abstract terms of a review or a case note.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "abstract_diction",
+    dimension: Dimension::Voice,
+    title: "The language of a report",
+    essay_id: EssayId::Complicity,
+    severity: Severity::Moderate,
+    patterns: "
+        term:@jargon_verb with? \
+            {@abstract|@jargon_noun|challenge|sense|feeling|unknown|world|role|situation}
+        term:grapple|wrestle with
+        struggle to \
+            term:reconcile|comprehend|process|articulate|maintain|understand|find|keep|make
+        term:@jargon_noun of|between {@noun}
+        term:@softener ( / @comma? @adjective ) noun:@abstract|intensity|sense|presence|shift|\
+            power|energy|appreciation|truce|moment!time!life!thought!lie!secret!dream
+        term:newfound noun:@noun
+        term:inner|emotional noun:turmoil|peace|demon|strength|struggle|conflict|world|\
+            landscape|baggage|toll|distance|weight
+        term:human noun:connection|experience|condition|spirit
+        term:carefully|meticulously constructed|crafted|curated|cultivated|maintained|built
+        term:deep seated|rooted noun:@noun
+        beneath|below|under the term:surface $
+        make term:sense of
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{quote}” is how a reviewer would summarise the scene. Nobody lives through anything in \
+         those words. Come down to what was said, touched or done.",
+        "“{term}” gives “{noun}” an air of fine perception, but nothing has been perceived. Two \
+         abstractions do not make a detail. Show the behaviour that you are summarising.",
+        "“{quote}” belongs to a case note. Abstract diction puts a desk between the reader and \
+         the trouble. Name the actual difficulty.",
+        "With “{quote}” the voice stops telling a story and starts discussing one. Replace the \
+         general term with one instance of it.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_case_note_diction() {
+        assert_quotes(
+            &RULE,
+            "She had to navigate her grief.",
+            &["navigate her grief"],
+        );
+    }
+
+    #[test]
+    fn flags_softened_abstraction() {
+        assert_quotes(
+            &RULE,
+            "He spoke with quiet determination.",
+            &["quiet determination"],
+        );
+    }
+
+    #[test]
+    fn accepts_concrete_statement() {
+        assert_no_finding(&RULE, "She sold his boots.");
+    }
+
+    #[test]
+    fn accepts_literal_navigation() {
+        assert_no_finding(&RULE, "She had to navigate the estuary.");
+    }
+}

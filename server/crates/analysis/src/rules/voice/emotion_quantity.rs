@@ -1,0 +1,72 @@
+//! A feeling is served in a stock unit, or as a blend of two.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "emotion_quantity",
+    dimension: Dimension::Voice,
+    title: "Feeling by the spoonful",
+    essay_id: EssayId::Complicity,
+    severity: Severity::Major,
+    patterns: "
+        unit:@mixture of @adjective? first:@abstract @comma? and|@abstract @comma? and? \
+            @adjective|a|something*2 second:@noun
+        unit:@mixture of {@abstract|feeling}
+        unit:@mixture of @adjective? first:@noun and @adjective? second:@emotion
+        equal unit:parts first:@word and second:@word
+        @stock_degree? unit:@emotion_unit of @stock_degree? feeling:@emotion|calm|peace|\
+            recognition|nausea|pain|understanding|warmth|loss|comfort|urgency|purpose|belonging|\
+            connection|freedom|mischief|possibility|familiarity|clarity|isolation|accomplishment|\
+            closure|normalcy|control|responsibility|detachment|disconnection|community|security|\
+            liberation|kinship|camaraderie|resolve|tension|disorientation|inadequacy|finality|\
+            self|identity
+        @stock_degree unit:sense of feeling:@noun
+        unit:pang|twinge|flicker|surge|glimmer of \
+            something|@noun!@light!@concrete!flame!lightning!movement
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{first}” and “{second}” are ingredients, and you have printed the recipe. Mixed \
+         feeling shows as contradiction in what someone does. Write the contradiction.",
+        "“{quote}” names a feeling and measures out a portion. “{unit}” does not make \
+         “{feeling}” any less of a label. Show what the feeling makes this person notice or do.",
+        "“{quote}” files the emotion under its heading. The reader is informed and unmoved. \
+         Replace the heading with the thought behind it.",
+        "“{unit}” is a stock container, and what you have put in it is an abstraction. A voice \
+         convinces by what it lets slip. Cut the phrase and let the feeling show elsewhere.",
+        "With “{quote}” the narrator diagnoses what the reader ought to catch. Give the symptom \
+         that nobody else would have.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_unit_of_feeling() {
+        assert_quotes(&RULE, "She felt a pang of guilt.", &["pang of guilt"]);
+    }
+
+    #[test]
+    fn flags_blend_of_feelings() {
+        assert_quotes(
+            &RULE,
+            "He watched with a mixture of fear and awe.",
+            &["mixture of fear and awe"],
+        );
+    }
+
+    #[test]
+    fn accepts_feeling_shown_by_an_act() {
+        assert_no_finding(&RULE, "She put the second spoon back.");
+    }
+
+    #[test]
+    fn accepts_literal_mixture() {
+        assert_no_finding(&RULE, "He spread a mixture of lime and horsehair.");
+    }
+}

@@ -1,0 +1,75 @@
+//! Qualifiers pile up until nothing is asserted.
+
+use crate::document::Document;
+use crate::finding::{Dimension, EssayId};
+use crate::pattern::Match;
+use crate::rules::selection::{Window, cluster_by_capture};
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "hedge_cluster",
+    dimension: Dimension::Voice,
+    title: "Hedged to nothing",
+    essay_id: EssayId::Fog,
+    severity: Severity::Minor,
+    patterns: "
+        member:@hedge|seem
+        <!@determiner|@demonstrative|@adjective|what|@possessive|@number sort|kind of \
+            @past|@adjective|@gerund|like!@noun
+        almost seem|seemed
+        seem almost|somehow|somewhat
+        almost as if|though
+        almost like
+        seemingly endless|innocuous|ordinary|mundane|insignificant|random|impossible|innocent|\
+            simple|trivial
+    ",
+    select_matches,
+    reasons: &[
+        "{list} all qualify the same few words. One doubt is uncanny, but {count} are a writer \
+         declining to commit. Keep one and assert the rest.",
+        "“{quote}” withdraws the claim while making it. The reader cannot be troubled by what \
+         only nearly happened. Say that it did, or say what did.",
+        "“{quote}” blurs the statement without making it mysterious. Uncertainty belongs in what \
+         the facts mean. State the fact firmly.",
+        "With “{quote}” the narrator backs away from their own observation. Remove the hedge and \
+         see whether the sentence is true.",
+    ],
+};
+
+fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
+    cluster_by_capture(document, matches, "member", 3, Window::Words(25))
+}
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_doubled_hedge() {
+        assert_quotes(
+            &RULE,
+            "It almost seemed somehow to move.",
+            &["almost seemed"],
+        );
+    }
+
+    #[test]
+    fn flags_cluster_of_hedges() {
+        assert_quotes(
+            &RULE,
+            "Perhaps it was slightly nearer, and possibly taller.",
+            &["Perhaps"],
+        );
+    }
+
+    #[test]
+    fn accepts_plain_assertion() {
+        assert_no_finding(&RULE, "It moved.");
+    }
+
+    #[test]
+    fn accepts_single_hedge() {
+        assert_no_finding(&RULE, "It seemed to move.");
+    }
+}

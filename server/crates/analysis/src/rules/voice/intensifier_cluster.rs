@@ -1,0 +1,85 @@
+//! Intensifiers pile up, or are attached to a word that has no degrees.
+
+use crate::document::Document;
+use crate::finding::{Dimension, EssayId};
+use crate::pattern::Match;
+use crate::rules::selection::{Window, cluster_by_capture, count_distinct_members};
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "intensifier_cluster",
+    dimension: Dimension::Voice,
+    title: "Protesting too much",
+    essay_id: EssayId::Dread,
+    severity: Severity::Minor,
+    patterns: "
+        intensifier:@strong_intensifier word:@absolute_adjective
+        intensifier:literally word:@verb!@auxiliary
+        intensifier:extremely|incredibly|insanely|super|unbelievably|ridiculously \
+            word:@adjective
+        <!the|this|that|@possessive [ member:@intensifier ] \
+            @adjective|@adverb|@past_participle|@verb
+    ",
+    select_matches,
+    reasons: &[
+        "{list} crowd into a few lines. Each intensifier admits that the word after it was not \
+         enough. Find the words that are, and lower your voice.",
+        "“{intensifier}” adds volume to “{word}” and no information. Insistence makes a reader \
+         doubt the witness. Use the bare word, or a more exact one.",
+        "“{quote}” leans on the reader. The frightening narrators are the ones who understate. \
+         Cut the intensifier.",
+        "In “{quote}” the emphasis stands in for a measure. Show how much by what it causes.",
+    ],
+};
+
+const MIN_INTENSIFIER_COUNT: usize = 3;
+
+/// One intensifier that is repeated is a narrator's tic, so a cluster needs different ones.
+fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
+    let mut selected = cluster_by_capture(
+        document,
+        matches,
+        "member",
+        MIN_INTENSIFIER_COUNT,
+        Window::Words(60),
+    );
+    selected.retain(|found| {
+        !found.has_capture("list")
+            || count_distinct_members(document, found) >= MIN_INTENSIFIER_COUNT
+    });
+    selected
+}
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_cluster_of_intensifiers() {
+        assert_quotes(
+            &RULE,
+            "It was really cold, very wet and utterly still.",
+            &["really"],
+        );
+    }
+
+    #[test]
+    fn flags_intensified_absolute() {
+        assert_quotes(
+            &RULE,
+            "The church was completely empty.",
+            &["completely empty"],
+        );
+    }
+
+    #[test]
+    fn accepts_bare_adjectives() {
+        assert_no_finding(&RULE, "It was cold, wet and still.");
+    }
+
+    #[test]
+    fn accepts_one_intensifier_repeated() {
+        assert_no_finding(&RULE, "I was very nervous, very cold and very tired.");
+    }
+}

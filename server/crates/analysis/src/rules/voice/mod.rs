@@ -1,0 +1,33 @@
+mod abstract_diction;
+mod emotion_quantity;
+mod hedge_cluster;
+mod intensifier_cluster;
+mod named_emotion;
+mod narrative_tense_inconsistency;
+mod narrator_aside;
+mod perception_filter_cluster;
+mod redundant_action;
+mod redundant_dialogue_adverb;
+mod redundant_emotion_explanation;
+mod stock_gesture;
+mod stock_idiom;
+mod stock_thought;
+
+use super::Rule;
+
+pub(super) static RULES: &[&Rule] = &[
+    &emotion_quantity::RULE,
+    &named_emotion::RULE,
+    &redundant_emotion_explanation::RULE,
+    &stock_gesture::RULE,
+    &stock_thought::RULE,
+    &abstract_diction::RULE,
+    &stock_idiom::RULE,
+    &narrator_aside::RULE,
+    &perception_filter_cluster::RULE,
+    &redundant_dialogue_adverb::RULE,
+    &intensifier_cluster::RULE,
+    &hedge_cluster::RULE,
+    &redundant_action::RULE,
+    &narrative_tense_inconsistency::RULE,
+];

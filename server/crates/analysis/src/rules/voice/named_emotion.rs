@@ -1,0 +1,74 @@
+//! A character's feeling is stated outright.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "named_emotion",
+    dimension: Dimension::Voice,
+    title: "The feeling, named",
+    essay_id: EssayId::Complicity,
+    severity: Severity::Moderate,
+    patterns: "
+        @personal|@name|@person @modal|have? be|get|become|grow \
+            @adverb|pretty|a|little|bit|kind|of|beyond*3 feeling:@acute_emotion \
+            !of|to|that|@determiner|@possessive|@subject !@noun!@function
+        feel|grow|leave @object|@name? @adverb|pretty|a|little|bit|more|both*3 \
+            feeling:@emotion_adjective !@noun!@function
+        feel @adverb|pretty|a|little|bit|more|both*3 feeling:@felt_state !@noun!@function
+        feel a|the|@possessive? @stock_degree*2 \
+            feeling:@emotion|kinship|connection|peace|lightness|calm|ache|pull|urge|warmth !of
+        ^ feeling:@emotion_adjective ( / and @emotion_adjective|@past_participle ) @comma \
+            @personal|@name
+        feeling:scared|frightened|terrified|bored|worried ( to death / out of @possessive \
+            mind|wits / shitless|stiff|sick )
+        feeling:scare|freak|creep ( the _ out of @object / @object out )
+        feeling:freak out
+        it|this|that|which @adverb? feeling:terrify|scare|unnerve|unsettle|horrify me|her|him
+        make @object|@name feel? @adverb? \
+            feeling:uneasy|nervous|uncomfortable|anxious|sad|angry|happy|sick
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{feeling}” is the name of a feeling, and the name does nothing to the reader. They \
+         need to be given its cause and left alone with it. Cut the statement and keep the \
+         evidence.",
+        "“{quote}” reports the result and skips the experience. A narrator who can label a state \
+         so neatly does not seem to be in it. Show it in what they notice or get wrong.",
+        "You tell the reader “{feeling}” and so excuse them from feeling it. Let an action or a \
+         stray thought give the state away.",
+        "“{quote}” could be said of anyone in any story. Find the form that it takes in this \
+         person.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_stated_feeling() {
+        assert_quotes(
+            &RULE,
+            "I was absolutely terrified.",
+            &["I was absolutely terrified"],
+        );
+    }
+
+    #[test]
+    fn flags_feeling_relayed_through_felt() {
+        assert_quotes(&RULE, "She felt very lonely.", &["felt very lonely"]);
+    }
+
+    #[test]
+    fn accepts_feeling_shown_by_an_act() {
+        assert_no_finding(&RULE, "I tried the bolt a third time.");
+    }
+
+    #[test]
+    fn accepts_fear_of_a_particular() {
+        assert_no_finding(&RULE, "She was frightened of the mangle.");
+    }
+}

@@ -1,0 +1,78 @@
+//! The narrator talks about the telling instead of telling.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "narrator_aside",
+    dimension: Dimension::Voice,
+    title: "Clearing the throat",
+    essay_id: EssayId::Complicity,
+    severity: Severity::Moderate,
+    patterns: "
+        let me ( tell you / explain|clarify|start|begin|preface / back up )
+        i know what you be thinking
+        i know how? this|it|that ( / may|might|will|must / be going to ) all? sound
+        you ( will|would not / will|would never / may|might|probably will? not / be not going \
+            to ) believe me|this
+        you @modal|@adverb*2 think i be crazy|insane|lying|nuts
+        i be not crazy|insane
+        believe it or not
+        ^ but|so|well? @comma? [ anyway|anyways|anyhow ]
+        i digress
+        get off topic|track
+        long story short
+        needless to say
+        to be honest|fair|exact $
+        truth be told
+        i ( guess|suppose i / ) should probably? mention|clarify|explain|note|add
+        as|like i say|mention before|earlier? @comma
+        do not get me wrong
+        you may|might be wondering|asking|thinking
+        a little|bit of? background|backstory|context
+        for the record
+        keep|bear in mind
+        ^ you see @comma
+        i do not @adverb? know where to start|begin
+        here be the thing
+        to say the least
+        trust me
+        i swear to god
+        if you will $
+        i guess $
+        ^ i mean @comma
+        at this|that point
+        to this day
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{quote}” is the narrator fussing at the edge of the story. Each such aside reminds the \
+         reader that someone is safe enough to chat. Delete it and go on.",
+        "“{quote}” manages the telling and tells nothing. A voice gains authority by assuming \
+         that it will be heard. Start with the fact.",
+        "“{quote}” is conversational filler, and it lets the pressure out. The sentence says the \
+         same without it. Cut it.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_talk_about_the_telling() {
+        assert_quotes(&RULE, "Needless to say, we left.", &["Needless to say"]);
+    }
+
+    #[test]
+    fn accepts_direct_narration() {
+        assert_no_finding(&RULE, "We left before it was light.");
+    }
+
+    #[test]
+    fn accepts_aside_in_dialogue() {
+        assert_no_finding(&RULE, "“Needless to say, we left.”");
+    }
+}

@@ -1,0 +1,73 @@
+//! Events are relayed through a verb of perception instead of happening.
+
+use crate::document::Document;
+use crate::finding::{Dimension, EssayId};
+use crate::pattern::Match;
+use crate::rules::selection::{Window, cluster_by_capture};
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "perception_filter_cluster",
+    dimension: Dimension::Voice,
+    title: "Seen through glass",
+    essay_id: EssayId::Fog,
+    severity: Severity::Minor,
+    patterns: "
+        @personal|@name can|could? @adverb? verb:hear the @adjective? sound|noise of
+        @personal can|could? @adverb? filter:@perception_verb \
+            @determiner|@possessive|something|someone|it|him|them!no
+        @personal|@name verb:watch as
+    ",
+    select_matches,
+    reasons: &[
+        "{list} come close together, each putting an observer between the reader and the event. \
+         The reader ends up watching someone watch. State what happens.",
+        "You relay the scene {count} times in a few lines: {list}. The point of view is already \
+         established. Remove the relays and the thing will be in the room.",
+        "“{quote}” reports the perceiving before the thing perceived. That keeps the reader one \
+         step from it, where it is safe. Let the event be the subject of the sentence.",
+        "“{verb}” is needless here, since whatever is narrated has been perceived. Cut “{quote}” \
+         and give the thing directly.",
+    ],
+};
+
+fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
+    cluster_by_capture(document, matches, "filter", 3, Window::Words(80))
+}
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_cluster_of_filters() {
+        assert_quotes(
+            &RULE,
+            "She saw the gate. She heard a bell. She noticed the mud.",
+            &["She saw the"],
+        );
+    }
+
+    #[test]
+    fn flags_hearing_a_sound() {
+        assert_quotes(
+            &RULE,
+            "I could hear the sound of oars.",
+            &["I could hear the sound of"],
+        );
+    }
+
+    #[test]
+    fn accepts_direct_events() {
+        assert_no_finding(&RULE, "The gate stood open. A bell rang.");
+    }
+
+    #[test]
+    fn accepts_failed_perception() {
+        assert_no_finding(
+            &RULE,
+            "She saw no gate. She heard no bell. She noticed no mud.",
+        );
+    }
+}

@@ -1,0 +1,68 @@
+//! A verb is followed or preceded by what it already means.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "redundant_action",
+    dimension: Dimension::Voice,
+    title: "Said twice",
+    essay_id: EssayId::House,
+    severity: Severity::Minor,
+    patterns: "
+        verb:nod @possessive extra:head
+        verb:shrug @possessive extra:shoulders
+        verb:blink|squint @possessive extra:eyes
+        verb:think|wonder to extra:@reflexive
+        extra:quickly|swiftly|hurriedly|rapidly verb:run|rush|dart|dash|sprint|hurry|race|\
+            bolt|snatch|scramble|jump|grab|glance|flee
+        verb:run|rush|dart|dash|sprint|hurry|race|bolt|glance extra:quickly|swiftly|hurriedly
+        extra:slowly verb:creep|crawl|inch|trudge|amble|shuffle|stroll|drift
+        verb:creep|crawl|inch|trudge|amble|stroll extra:slowly
+        extra:quietly|silently verb:creep|sneak|tiptoe|whisper
+        verb:creep|sneak|tiptoe extra:quietly|silently
+        verb:clutch|grip|clench|clasp|squeeze _*3 extra:tightly|tight
+        extra:tightly verb:clutch|grip|clench
+        verb:slam|bang|crash _*2 extra:loudly
+        extra:gently|softly verb:caress|stroke|brush
+        verb:stare|gaze|listen|watch|focus extra:intently
+        extra:completely|totally verb:destroy|vanish|disappear|engulf|surround|forget
+        verb:return|retreat|revert|reply extra:back
+        verb:repeat _? extra:again
+        verb:continue extra:on $
+        verb:pause extra:momentarily|briefly
+        verb:rise|raise|lift|ascend extra:upward
+        verb:smile|grin extra:happily
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{verb}” already means “{extra}”. The spare word makes the voice sound as if it is not \
+         listening to itself. Cut it.",
+        "“{quote}” says the same thing twice. A reader who finds slack in a sentence stops \
+         expecting every word to matter. Keep the verb alone.",
+        "“{extra}” adds nothing that “{verb}” had not said. Delete it, or use the space for \
+         something that the verb does not imply.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_entailed_adverb() {
+        assert_quotes(&RULE, "I quickly rushed downstairs.", &["quickly rushed"]);
+    }
+
+    #[test]
+    fn accepts_verb_alone() {
+        assert_no_finding(&RULE, "He nodded.");
+    }
+
+    #[test]
+    fn accepts_adverb_that_changes_the_verb() {
+        assert_no_finding(&RULE, "It crept quickly over the sheet.");
+    }
+}

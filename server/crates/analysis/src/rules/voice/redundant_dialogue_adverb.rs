@@ -1,0 +1,62 @@
+//! A dialogue tag explains or decorates the line.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "redundant_dialogue_adverb",
+    dimension: Dimension::Voice,
+    title: "The overworked tag",
+    essay_id: EssayId::Silence,
+    severity: Severity::Minor,
+    patterns: "
+        whisper|murmur|mutter|mumble adverb:quietly|softly
+        shout|yell|scream|bellow|roar|exclaim|shriek adverb:loudly
+        @speech_verb @object|@name? adverb:@emotion_adverb|@tag_adverb
+        @double_quote|@single_quote [ @personal|@name tag:@ornate_tag ] \
+            !@determiner|@possessive|@object
+        @comma @double_quote|@single_quote [ @personal|@name tag:@mute_tag ] @period
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{adverb}” tells the reader how the line sounded. If the words do not already sound \
+         that way, the adverb will not help them. Mend the line and cut the adverb.",
+        "“{quote}” explains the speech from outside. Menace and grief both carry further when \
+         the tag stays flat. Drop “{adverb}”.",
+        "“{tag}” draws the eye from the speech to your vocabulary. A plain tag is invisible, \
+         which is its use. Let the line do the work.",
+        "“{quote}” works harder than a tag should. The reader hears the author and loses the \
+         speaker. Use the plainest verb, or none.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_entailed_adverb() {
+        assert_quotes(
+            &RULE,
+            "“Go,” she whispered quietly.",
+            &["whispered quietly"],
+        );
+    }
+
+    #[test]
+    fn flags_ornate_tag() {
+        assert_quotes(&RULE, "“It is late,” he opined.", &["he opined"]);
+    }
+
+    #[test]
+    fn accepts_plain_tag() {
+        assert_no_finding(&RULE, "“Go,” she said.");
+    }
+
+    #[test]
+    fn accepts_adverb_at_odds_with_the_line() {
+        assert_no_finding(&RULE, "“I shall bury you here,” he said pleasantly.");
+    }
+}

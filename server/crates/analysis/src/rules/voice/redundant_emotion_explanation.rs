@@ -1,0 +1,65 @@
+//! A gesture or a face is followed by the feeling that it already shows.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "redundant_emotion_explanation",
+    dimension: Dimension::Voice,
+    title: "The gesture, subtitled",
+    essay_id: EssayId::Complicity,
+    severity: Severity::Moderate,
+    patterns: "
+        gesture:@shaking_verb|stare|watch|gaze|cry|shout|yell|laugh|smile|grin|nod|frown|\
+            furrow|flush|clench|jump @adverb|out|down|up|on? in|with @stock_degree? \
+            feeling:@emotion|pain|agreement|understanding|concentration
+        gesture:@facial_feature @link|@adverb*2 fill|full|wide|heavy|thick|tight|bright|\
+            alight|shine|sparkle|gleam|glint|burn|blaze|flash|brim|twinkle|drip|cloud|tremble|\
+            crack|dance|light|soft|dark|glisten|crease up? with|of|in feeling:{@abstract}
+        gesture:look|expression|sigh|tear|scream|cry|gasp|smile of @stock_degree? \
+            feeling:@emotion|pain
+        feeling:@emotion|pain @link|@adverb*2 \
+            evident|written|etched|clear|visible|apparent|plain? in|on|across @possessive \
+            gesture:eyes|voice|face|tone|features
+        feeling:@emotion_adjective|concerned \
+            gesture:look|expression|glance|sigh|smile|laugh|frown|chuckle|grin|tone
+        gesture:@verb!@auxiliary!@speech_verb!@copula @object|around|up|down|back? \
+            feeling:@emotion_adverb
+        feeling:@emotion_adverb \
+            gesture:@past|@gerund|@third_person|@base_form!@auxiliary!@adjective
+        much? to @possessive @stock_degree? feeling:horror|dismay|relief|shock|disgust|delight
+    ",
+    select_matches: select_all,
+    reasons: &[
+        "“{gesture}” is the picture and “{feeling}” is its subtitle. The reader who is given \
+         both has nothing to infer. Make the gesture exact and drop the explanation.",
+        "“{quote}” shows a reaction and then names it, in case the reader was slow. Trust them. \
+         Cut “{feeling}”.",
+        "With “{feeling}” you tell the reader how to read the moment. A feeling that is \
+         certified in advance cannot disturb anyone. Leave only what could be seen or heard.",
+        "“{quote}” labels the emotion instead of letting it be caught. If the scene does not \
+         already imply “{feeling}”, mend the scene.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_gesture_with_its_feeling() {
+        assert_quotes(&RULE, "He trembled with fear.", &["trembled with fear"]);
+    }
+
+    #[test]
+    fn accepts_gesture_alone() {
+        assert_no_finding(&RULE, "He trembled, and the cup rang on its saucer.");
+    }
+
+    #[test]
+    fn accepts_physical_cause() {
+        assert_no_finding(&RULE, "He trembled with cold.");
+    }
+}

@@ -1,0 +1,44 @@
+//! The narration uses a figure of speech that has lost its figure.
+
+use crate::finding::{Dimension, EssayId};
+use crate::rules::selection::select_all;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "stock_idiom",
+    dimension: Dimension::Voice,
+    title: "Anybody’s phrase",
+    essay_id: EssayId::Sea,
+    severity: Severity::Moderate,
+    patterns: include_str!("../../../lexicon/idioms.txt"),
+    select_matches: select_all,
+    reasons: &[
+        "“{quote}” is a phrase that you found ready-made. While it lasts the voice is nobody’s, \
+         and the reader stops listening. Say what you mean in this narrator’s own words.",
+        "“{quote}” was a figure of speech once and is now only a noise. Dead phrases make a \
+         story feel safe. Use the literal fact.",
+        "The reader can finish “{quote}” before you do. A voice that can be predicted cannot \
+         unsettle. Cut it or make it particular.",
+    ],
+};
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_dead_figure() {
+        assert_quotes(&RULE, "I made a beeline for the door.", &["made a beeline"]);
+    }
+
+    #[test]
+    fn accepts_plain_statement() {
+        assert_no_finding(&RULE, "I went straight to the door.");
+    }
+
+    #[test]
+    fn accepts_literal_words_of_an_idiom() {
+        assert_no_finding(&RULE, "He drew the last nail from the coffin.");
+    }
+}
