@@ -34,3 +34,38 @@ async fn restrict_curator_routes(
     }
     next.call(request).await
 }
+
+#[cfg(test)]
+mod tests {
+    use actix_web::test::{TestRequest, call_service, init_service};
+    use actix_web::{App, HttpResponse, web};
+
+    use super::*;
+
+    async fn get_status(peer: &str, path: &str) -> u16 {
+        let api = web::scope("").default_service(web::to(HttpResponse::Ok));
+        let app = init_service(App::new().configure(|config| mount_api(config, api))).await;
+        let request = TestRequest::with_uri(path).peer_addr(peer.parse().unwrap());
+        call_service(&app, request.to_request())
+            .await
+            .status()
+            .as_u16()
+    }
+
+    #[actix_web::test]
+    async fn accepts_curator_request_from_loopback() {
+        assert_eq!(get_status("127.0.0.1:1", "/curator/packs").await, 200);
+    }
+
+    #[actix_web::test]
+    async fn refuses_curator_request_from_another_machine() {
+        for path in ["/curator/packs", "/%63urator/packs"] {
+            assert_eq!(get_status("192.0.2.1:1", path).await, 403, "{path}");
+        }
+    }
+
+    #[actix_web::test]
+    async fn accepts_app_request_from_another_machine() {
+        assert_eq!(get_status("192.0.2.1:1", "/entitlement").await, 200);
+    }
+}

@@ -1,7 +1,9 @@
 //! Who is premium. A client submits proof of purchase, and the state comes from the store alone.
 
+mod app_store;
 mod config;
 mod entitlement;
+mod google_play;
 mod queries;
 mod refresh;
 mod routes;
@@ -16,6 +18,9 @@ pub use subscription::{Plan, Store, SubscriptionKey, SubscriptionState, Subscrip
 pub use verifier::{StoreVerifier, StoreVerifiers, VerificationError};
 
 use crate::jobs::JobRunner;
+
+/// The bundle id on the App Store and the package name on Google Play.
+const APPLICATION_ID: &str = "app.irongall";
 
 pub(crate) async fn schedule_jobs(
     job_runner: &JobRunner,

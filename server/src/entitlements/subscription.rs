@@ -55,3 +55,14 @@ pub struct SubscriptionState {
     /// The `external_id` of the subscription that this one supersedes once it is active.
     pub replaced_external_id: Option<String>,
 }
+
+impl SubscriptionState {
+    /// The state of a subscription that its store no longer lists.
+    pub(super) const GONE: Self = Self {
+        status: SubscriptionStatus::Ended,
+        plan: Plan::None,
+        expires_at: None,
+        will_renew: false,
+        replaced_external_id: None,
+    };
+}

@@ -5,6 +5,8 @@ use std::time::Duration;
 use anyhow::Context;
 use async_trait::async_trait;
 
+use super::app_store::AppStoreVerifier;
+use super::google_play::GooglePlayVerifier;
 use super::{Store, StoresConfig, SubscriptionKey, SubscriptionState};
 use crate::http::{ApiError, ErrorCode};
 
@@ -69,7 +71,14 @@ impl StoreVerifiers {
 
     /// Creates a client for each store whose credentials `config` holds.
     pub fn from_config(config: &StoresConfig) -> anyhow::Result<Self> {
-        Ok(Self::new(config.timeout))
+        let mut verifiers = Self::new(config.timeout);
+        if let Some(config) = &config.app_store {
+            verifiers.insert(Store::AppStore, AppStoreVerifier::new(config)?);
+        }
+        if let Some(config) = &config.google_play {
+            verifiers.insert(Store::GooglePlay, GooglePlayVerifier::new(config)?);
+        }
+        Ok(verifiers)
     }
 
     pub fn insert(&mut self, store: Store, verifier: impl StoreVerifier + 'static) {

@@ -1,1 +1,4 @@
+mod privacy;
 mod quota;
+mod refusals;
+mod tiers;

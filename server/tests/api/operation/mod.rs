@@ -1,3 +1,8 @@
-//! The server as an operator meets it: start-up, shutdown, outages and hostile requests.
+//! The server as an operator meets it: start-up, shutdown, outages and invalid requests.
 
-mod health;
+mod database_outage;
+mod development_middleware;
+mod invalid_requests;
+mod jobs;
+mod process;
+mod rate_limits;

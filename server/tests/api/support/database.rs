@@ -28,6 +28,10 @@ impl TestDatabase {
         Self { name, url, pool }
     }
 
+    pub async fn execute_sql(&self, statement: &'static str) {
+        sqlx::raw_sql(statement).execute(&self.pool).await.unwrap();
+    }
+
     /// Executes `statement` from outside this database, on a connection to `postgres`.
     pub async fn execute_as_admin(&self, statement: String) {
         let mut admin_url = self.url.clone();

@@ -1,0 +1,46 @@
+use crate::support::{PASSAGE, TestApp, TestDatabase, TestRequest, TestResponse};
+
+async fn set_connections_allowed(database: &TestDatabase, is_allowed: bool) {
+    let statement = format!(
+        "ALTER DATABASE {} ALLOW_CONNECTIONS {is_allowed}",
+        database.name
+    );
+    database.execute_as_admin(statement).await;
+}
+
+/// Closes the database's connections and refuses new ones, as a shutdown of PostgreSQL does.
+async fn start_outage(database: &TestDatabase) {
+    set_connections_allowed(database, false).await;
+    let statement = format!(
+        "SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity WHERE datname = '{}'",
+        database.name
+    );
+    database.execute_as_admin(statement).await;
+}
+
+async fn call_endpoints(app: &TestApp, token: &str) -> [TestResponse; 5] {
+    [
+        app.get("/health").fetch().await,
+        app.post("/installs").fetch().await,
+        app.submit_passage(token, PASSAGE).await,
+        app.get("/entitlement").bearer_auth(token).fetch().await,
+        app.submit_purchase(token, "app_store", "dev:1:monthly:active")
+            .await,
+    ]
+}
+
+#[tokio::test]
+async fn answers_503_during_outage_and_recovers_without_restart() {
+    let app = TestApp::spawn().await;
+    let token = app.register_install().await;
+
+    start_outage(&app.database).await;
+    for response in call_endpoints(&app, &token).await {
+        response.assert_error(503, "service_unavailable");
+    }
+
+    set_connections_allowed(&app.database, true).await;
+    for response in call_endpoints(&app, &token).await {
+        assert_eq!(response.status, 200, "{}", response.body);
+    }
+}
