@@ -111,7 +111,7 @@
     sings what it has been rehearsing. So far this is a film about injustice, and we know where we
     stand. Then the pastor’s young wife learns that her own mother was thought to have the power of
     wishing people dead, and a look of interest crosses her face. Dreyer, working in occupied
-    Denmark, moves the camera at the pace of someone carrying a full basin. He never lets on whether
+    Denmark, moves the camera along the walls at a bearer’s pace. He never lets on whether
     witchcraft works. What stays is the sight of a person accepting the accusation because it is the
     only account of her desires on offer.
 

@@ -32,7 +32,7 @@ sections:
     introduction: |-
       The story becomes a medical one. A patient is losing blood and there is no sign of where it goes; her doctor, who is in love with her, sends to Amsterdam for his old teacher. Van Helsing’s English is like that of no Dutchman who ever lived, and you will have to make your peace with it.
 
-      The title character all but disappears from the page in these chapters. Stoker builds them on a single pattern, of rescue and relapse, repeated until it is nearly unbearable, and each time the defence fails through some small, well-meant, ordinary act.
+      The title character all but disappears from the page in these chapters. Stoker builds them on a single pattern, of rescue and relapse, repeated until it is nearly unbearable. Keep a list of who in the house has been told what.
     questions:
       - There are four transfusions. What does Stoker vary to keep them from being the same scene, and what do the men believe that they are giving?
       - Van Helsing plainly has a theory and will not state it. Sort his reasons into those that belong to the character and those that belong to the novelist. What does his silence cost?
@@ -52,7 +52,7 @@ sections:
       - Seward calls the figure in the churchyard a thing, and compares Arthur, with the hammer, to Thor. Count the uses of “voluptuous” and “purity”. Does the scene know what it looks like?
   - title: "Chapters 17–21: The typescript"
     introduction: |-
-      The survivors gather under one roof, which happens to be that of a lunatic asylum, and do something that few characters in horror think of: they pool their information. Mina types out every diary, letter and cutting in order of date, with copies. The book that they then sit down to read is the one in your hands.
+      The survivors gather under one roof, which happens to be that of a lunatic asylum, and do something that few characters in horror think of: they pool their information. Mina sorts every diary, letter and cutting into one typed sequence. The book that they then sit down to read is the one in your hands.
 
       Having been given the whole case by a woman, the men resolve to keep her out of it for her own good. Stoker has been accused of sharing their opinion and credited with exposing it. These chapters are the evidence for both sides.
     questions:

@@ -13,7 +13,7 @@ sections:
       Put aside whatever you have seen on a screen. The book opens in St Petersburg, with a man writing to his sister about hiring a ship. Readers in a hurry treat these pages as wrapping. Shelley is using them to build a listener, with particular wants and blind spots, before she allows anyone to tell him a story.
     questions:
       - The first sentence assures Mrs Saville that “no disaster” has occurred, and mentions her “evil forebodings”. We never get her replies. How much of her can you reconstruct from the objections that Walton keeps answering?
-      - Walton imagines the pole as a region of beauty and perpetual light, and admits that he once failed as a poet. Find a sentence in which his style gives you reason to doubt his judgement as a captain.
+      - Walton imagines the pole as a region of beauty and perpetual light, and admits that he once failed as a poet. Find a sentence in which his style gives you reason to doubt his judgment as a captain.
       - The second letter stops for an anecdote about the ship’s master, who gave up the woman he loved and his prize money to a rival. It advances nothing. What standard does it set, and what do you make of Walton’s reservations about the man?
       - The first figure on the ice is seen through telescopes, at half a mile, and is gone in a paragraph. What would be lost if it passed close enough to describe?
       - Walton complains that he has no friend, and then one is delivered to the side of the ship. How does his longing affect your trust in his portrait of the stranger?

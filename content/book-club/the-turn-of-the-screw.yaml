@@ -32,7 +32,7 @@ sections:
     introduction: |-
       She now has an ally and a mission, and she admits to finding a kind of joy in it. The two women go over the past in a series of low-voiced conferences, the housekeeper yielding a little at a time and seldom finishing a sentence.
 
-      James said later that his method was to make the reader think the evil for himself, and so be released from having to specify it. These chapters show the method at full stretch. Keep a pencil by you, and whenever something is said to be known, look back for the moment at which it was learned.
+      James said later that he had left the wickedness blank, trusting each reader to fill it from private stock. These chapters show the method at full stretch. Keep a pencil by you, and whenever something is said to be known, look back for the moment at which it was learned.
     questions:
       - “Too free” is as near as Mrs Grose comes to a charge against Quint. What did you take it to mean? Find what in the text obliges you to think so.
       - The governess declares that he was looking for Miles. Where does the certainty come from, and how soon does it begin to be used as evidence for other things?
@@ -65,7 +65,7 @@ sections:
     introduction: |-
       A letter has been written and is still in her pocket. Miles offers to play for her, and for half an hour or so she forgets to keep watch.
 
-      So far no apparition has occurred in the presence of a second adult, and neither of the dead has been named in front of the children. James has been saving both possibilities for the length of the book, and he now spends them in a single scene, out of doors, on a grey afternoon. A lesser writer would have used it to settle the matter.
+      So far no apparition has occurred in the presence of a second adult, and neither of the dead has been named in front of the children. James has been saving both possibilities for the length of the book, and he now spends them in a single scene, out of doors, on a grey afternoon. Decide beforehand what you would accept as proof.
     questions:
       - The governess deduces that a child of eight has taken the boat across alone, and she turns out to be right. How does being right about the boat affect her credit on other matters?
       - Her first feeling on seeing the figure across the water is a thrill of joy at having proof. What does that word tell you, and did she mean it to?
