@@ -177,7 +177,7 @@
   text: "Thomas Gray dies in Cambridge, and is to lie in the country churchyard at Stoke Poges."
 - monthDay: "07-30"
   year: 1818
-  text: "Emily Brontë is born at Thornton. She will learn German from a book propped up by the kneading trough."
+  text: "Emily Brontë is born, a curate’s fifth child. She will learn German from a book propped up by the kneading trough."
 - monthDay: "07-31"
   year: 1917
   text: "Hedd Wyn dies at Pilckem Ridge. The bardic chair that he wins in September will be draped in black."
