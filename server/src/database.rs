@@ -9,6 +9,7 @@ use crate::env_vars::EnvVars;
 
 const DEFAULT_MAX_CONNECTIONS: NonZeroU32 = NonZeroU32::new(20).unwrap();
 const DEFAULT_TIMEOUT: Duration = Duration::from_secs(2);
+const STARTUP_TIMEOUT: Duration = Duration::from_secs(10);
 
 /// A connection idle for less than this is used without a ping, which saves a round trip.
 const PING_AFTER_IDLE: Duration = Duration::from_secs(1);
@@ -39,7 +40,7 @@ impl DatabaseConfig {
 /// Applies pending migrations. Connects directly, because a pool reports any failure as a timeout.
 pub async fn migrate_database(config: &DatabaseConfig) -> anyhow::Result<()> {
     let connect = PgConnection::connect_with(&config.connect_options);
-    let mut connection = tokio::time::timeout(config.timeout, connect)
+    let mut connection = tokio::time::timeout(STARTUP_TIMEOUT, connect)
         .await
         .context("the database at DATABASE_URL did not answer")?
         .context("cannot connect to the database at DATABASE_URL")?;

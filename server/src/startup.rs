@@ -76,6 +76,7 @@ pub async fn start_server(config: Config, adapters: Adapters) -> anyhow::Result<
         alerts::schedule_jobs(&job_runner, mailer).await?;
     }
 
+    analysis::initialize_analyzer();
     let server = build_http_server(listener, config, adapters, pack_cache.into())?;
     tracing::info!("listening on http://{address}");
     Ok(RunningServer {

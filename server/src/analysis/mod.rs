@@ -9,6 +9,11 @@ pub(crate) use routes::register_routes;
 
 use crate::jobs::JobRunner;
 
+/// Makes the analyzer build its index now, instead of during the first request.
+pub(crate) fn initialize_analyzer() {
+    irongall_analysis::analyze_passage("");
+}
+
 pub(crate) async fn schedule_jobs(job_runner: &JobRunner) -> anyhow::Result<()> {
     job_runner
         .schedule_job("delete_old_quotas", "0 10 3 * * *", delete_old_quotas)
