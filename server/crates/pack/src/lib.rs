@@ -4,6 +4,7 @@
 //! read into untyped records and checked by the same rules, so one run reports every problem.
 
 mod curator_api;
+mod curator_client;
 mod items;
 mod pack;
 mod problem;
@@ -14,6 +15,7 @@ mod upload;
 mod validation;
 
 pub use curator_api::{CuratorNewsItem, PackVersion, PublishResponse};
+pub use curator_client::CuratorClient;
 pub use items::*;
 pub use pack::{ContentPack, CuratedPack, NewsKeywords, Tier};
 pub use problem::{InvalidPack, Problem};

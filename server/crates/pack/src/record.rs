@@ -49,6 +49,12 @@ impl RecordSet {
         self.collections.get(&collection).map_or(&[], Vec::as_slice)
     }
 
+    pub fn has_unreadable_file(&self, collection: Collection) -> bool {
+        self.unreadable_files
+            .iter()
+            .any(|(file_collection, _)| *file_collection == collection)
+    }
+
     pub fn add_record(&mut self, collection: Collection, record: Record) {
         self.collections.entry(collection).or_default().push(record);
     }

@@ -9,7 +9,7 @@ const ORDER_FIELD: &str = "order";
 /// Sorts `records` by their `order` field and removes it: a pack's lists are already in order.
 pub fn sort_by_order_field(records: &mut [Record], problems: &mut Vec<Problem>) {
     problems.extend(find_duplicates(records, ORDER_FIELD));
-    records.sort_by_key(get_order);
+    records.sort_by_key(|record| get_order(record).unwrap_or(NonZeroU64::MAX));
     for record in records {
         if get_order(record).is_none() {
             problems.push(Problem::with_field(

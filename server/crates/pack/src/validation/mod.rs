@@ -1,6 +1,7 @@
 //! Turns records into a pack, or into the list of everything wrong with them.
 
 mod assembly;
+mod completeness;
 mod fields;
 
 use std::collections::HashMap;
@@ -10,6 +11,7 @@ use crate::problem::{InvalidPack, Problem};
 use crate::record::{Record, RecordSet};
 use crate::schema::{Collection, NEWS_KEYWORDS};
 use assembly::assemble_pack;
+use completeness::check_completeness;
 use fields::check_record;
 
 pub fn validate_records(mut records: RecordSet) -> Result<CuratedPack, InvalidPack> {
@@ -23,6 +25,7 @@ pub fn validate_records(mut records: RecordSet) -> Result<CuratedPack, InvalidPa
             collection_records,
             get_unique_field(collection),
         ));
+        problems.extend(check_completeness(collection, &records));
     }
     if let Some(record) = &records.news_keywords {
         problems.extend(check_record(record, NEWS_KEYWORDS, &records));

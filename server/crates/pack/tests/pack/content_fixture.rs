@@ -37,21 +37,10 @@ impl ContentFixture {
         load_directory(self.path()).unwrap()
     }
 
-    pub fn read_file(&self, path: &str) -> String {
-        fs::read_to_string(self.path().join(path)).unwrap()
-    }
-
     pub fn write_file(&self, path: &str, contents: impl AsRef<[u8]>) {
         let path = self.path().join(path);
         fs::create_dir_all(path.parent().unwrap()).unwrap();
         fs::write(path, contents).unwrap();
-    }
-
-    /// Replaces the first occurrence of `from`, which must exist.
-    pub fn replace_text(&self, path: &str, from: &str, to: &str) {
-        let text = self.read_file(path);
-        assert!(text.contains(from), "{path} does not contain {from:?}");
-        self.write_file(path, text.replacen(from, to, 1));
     }
 
     /// Writes one item, with `$` replaced by a word that tells free text from locked text.

@@ -1,13 +1,13 @@
-use std::env;
 use std::time::Duration;
 
 use anyhow::{Context, bail, ensure};
-use irongall_pack::{CuratedPack, CuratorNewsItem, MAX_UPLOAD_BYTES, PackVersion, PublishResponse};
 use reqwest::Method;
 use reqwest::blocking::multipart::{Form, Part};
 use reqwest::blocking::{Client, RequestBuilder, Response};
 use serde::Deserialize;
 use url::{Host, Url};
+
+use crate::{CuratedPack, CuratorNewsItem, MAX_UPLOAD_BYTES, PackVersion, PublishResponse};
 
 /// Long enough to upload the largest pack over a slow connection.
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(300);
@@ -18,7 +18,7 @@ struct ErrorResponse {
     message: String,
 }
 
-/// Calls the server's `/curator/*` endpoints.
+/// Calls the server's `/curator/*` endpoints. Every method blocks.
 pub struct CuratorClient {
     http_client: Client,
     server_url: Url,
@@ -26,11 +26,9 @@ pub struct CuratorClient {
 }
 
 impl CuratorClient {
-    pub fn from_environment() -> anyhow::Result<Self> {
-        let server_url = env::var("SERVER_URL").context("cannot read SERVER_URL")?;
-        let token = env::var("CURATOR_TOKEN").context("cannot read CURATOR_TOKEN")?;
+    pub fn new(server_url: &str, token: &str) -> anyhow::Result<Self> {
         Ok(Self {
-            server_url: parse_server_url(&server_url)?,
+            server_url: parse_server_url(server_url)?,
             token: token.trim().to_owned(),
             http_client: Client::builder()
                 .timeout(REQUEST_TIMEOUT)

@@ -1,15 +1,15 @@
 //! The curator's command line.
 
-mod client;
-
+use std::env;
 use std::io::{self, Write};
 use std::path::PathBuf;
 use std::process::ExitCode;
 
+use anyhow::Context;
 use clap::Parser;
-use irongall_pack::{ContentPack, CuratorNewsItem, PackVersion, Tier, load_directory};
-
-use client::CuratorClient;
+use irongall_pack::{
+    ContentPack, CuratorClient, CuratorNewsItem, PackVersion, Tier, load_directory,
+};
 
 /// Validates, builds and publishes the Irongall library.
 #[derive(Parser)]
@@ -64,8 +64,7 @@ fn run_command(command: Command) -> anyhow::Result<String> {
             }
         }
         Command::Publish { directory } => {
-            let response =
-                CuratorClient::from_environment()?.publish_pack(&load_directory(&directory)?)?;
+            let response = create_client()?.publish_pack(&load_directory(&directory)?)?;
             if response.created {
                 format!("Published version {}.", response.version)
             } else {
@@ -76,29 +75,35 @@ fn run_command(command: Command) -> anyhow::Result<String> {
             }
         }
         Command::ListVersions => {
-            let versions = CuratorClient::from_environment()?.list_versions()?;
+            let versions = create_client()?.list_versions()?;
             format_rows(&versions, format_version, "Nothing has been published.")
         }
         Command::Restore { version } => {
-            let response = CuratorClient::from_environment()?.restore_version(version)?;
+            let response = create_client()?.restore_version(version)?;
             format!(
                 "Restored version {version} as version {}.",
                 response.version
             )
         }
         Command::ListNews => {
-            let items = CuratorClient::from_environment()?.list_news()?;
+            let items = create_client()?.list_news()?;
             format_rows(&items, format_news_item, "There is no news.")
         }
         Command::HideNews { id } => {
-            CuratorClient::from_environment()?.set_news_hidden(id, true)?;
+            create_client()?.set_news_hidden(id, true)?;
             format!("News item {id} is hidden.")
         }
         Command::UnhideNews { id } => {
-            CuratorClient::from_environment()?.set_news_hidden(id, false)?;
+            create_client()?.set_news_hidden(id, false)?;
             format!("News item {id} is visible.")
         }
     })
+}
+
+fn create_client() -> anyhow::Result<CuratorClient> {
+    let server_url = env::var("SERVER_URL").context("cannot read SERVER_URL")?;
+    let token = env::var("CURATOR_TOKEN").context("cannot read CURATOR_TOKEN")?;
+    CuratorClient::new(&server_url, &token)
 }
 
 /// A reader that stops early, such as `head`, is not an error.
