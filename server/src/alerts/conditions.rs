@@ -66,3 +66,24 @@ fn create_prompt_alert(date_without_prompt: NaiveDate) -> Alert {
         ),
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use irongall_pack::Scene;
+
+    use super::*;
+
+    #[test]
+    fn later_leap_day_prompt_does_not_hide_gap() {
+        let prompts = ["2027-12-30", "2027-12-31", "2028-02-29"].map(|date| Prompt {
+            id: date.to_owned(),
+            date: date.parse().unwrap(),
+            text: "Text.".to_owned(),
+            scene: Scene::Sea,
+        });
+
+        let date = find_date_without_prompt(&prompts, prompts[0].date);
+
+        assert_eq!(date, NaiveDate::from_ymd_opt(2028, 1, 1));
+    }
+}

@@ -7,7 +7,7 @@ use sqlx::PgPool;
 use utoipa::{IntoParams, ToSchema};
 
 use super::PackCache;
-use crate::http::ApiError;
+use crate::http::{ApiError, ErrorCode};
 use crate::installs::Install;
 use crate::news::list_visible_news;
 
@@ -42,6 +42,13 @@ pub async fn get_daily_items(
     cache: Data<PackCache>,
     query: Query<DailyQuery>,
 ) -> Result<Json<DailyResponse>, ApiError> {
+    // chrono also parses signed years, such as -9999.
+    if !(1..=9999).contains(&query.date.year()) {
+        return Err(ApiError::new(
+            ErrorCode::InvalidRequest,
+            "date must have the form YYYY-MM-DD",
+        ));
+    }
     let mut response = DailyResponse {
         news: list_visible_news(pool.get_ref()).await?,
         ..DailyResponse::default()

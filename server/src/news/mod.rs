@@ -16,7 +16,7 @@ pub use refresh::refresh_news;
 
 use crate::jobs::JobRunner;
 
-pub const REFRESH_JOB_NAME: &str = "refresh_news";
+const REFRESH_JOB_NAME: &str = "refresh_news";
 
 /// Reads `feeds` at once, and then every half hour.
 pub(crate) async fn schedule_jobs(job_runner: &JobRunner, feeds: Feeds) -> anyhow::Result<()> {

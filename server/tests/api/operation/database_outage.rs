@@ -1,16 +1,8 @@
 use crate::support::{PASSAGE, TestApp, TestDatabase, TestRequest, TestResponse};
 
-async fn set_connections_allowed(database: &TestDatabase, is_allowed: bool) {
-    let statement = format!(
-        "ALTER DATABASE {} ALLOW_CONNECTIONS {is_allowed}",
-        database.name
-    );
-    database.execute_as_admin(statement).await;
-}
-
 /// Closes the database's connections and refuses new ones, as a shutdown of PostgreSQL does.
 async fn start_outage(database: &TestDatabase) {
-    set_connections_allowed(database, false).await;
+    database.set_connections_allowed(false).await;
     let statement = format!(
         "SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity WHERE datname = '{}'",
         database.name
@@ -39,7 +31,7 @@ async fn answers_503_during_outage_and_recovers_without_restart() {
         response.assert_error(503, "service_unavailable");
     }
 
-    set_connections_allowed(&app.database, true).await;
+    app.database.set_connections_allowed(true).await;
     for response in call_endpoints(&app, &token).await {
         assert_eq!(response.status, 200, "{}", response.body);
     }

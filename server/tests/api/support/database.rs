@@ -32,6 +32,14 @@ impl TestDatabase {
         sqlx::raw_sql(statement).execute(&self.pool).await.unwrap();
     }
 
+    pub async fn set_connections_allowed(&self, is_allowed: bool) {
+        let statement = format!(
+            "ALTER DATABASE {} ALLOW_CONNECTIONS {is_allowed}",
+            self.name
+        );
+        self.execute_as_admin(statement).await;
+    }
+
     /// Executes `statement` from outside this database, on a connection to `postgres`.
     pub async fn execute_as_admin(&self, statement: String) {
         let mut admin_url = self.url.clone();
