@@ -1,0 +1,22 @@
+/** Regenerates the files derived from the server and content/. With --check, fails if any is stale. */
+import { execSync } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
+
+const CARGO_RUN = 'cargo run --quiet --locked --manifest-path server/Cargo.toml';
+
+/** Each command prints its file. The API types follow the OpenAPI document that they read. */
+const COMMAND_BY_PATH: Record<string, string> = {
+  'server/openapi.json': `${CARGO_RUN} --example print_openapi`,
+  'src/services/api/openapi.generated.ts': 'openapi-typescript server/openapi.json',
+  'assets/content/free-pack.json': `${CARGO_RUN} -p irongall-pack -- build content --tier free`,
+};
+
+for (const [path, command] of Object.entries(COMMAND_BY_PATH)) {
+  const output = execSync(command, { maxBuffer: Infinity });
+  if (!process.argv.includes('--check')) {
+    writeFileSync(path, output);
+  } else if (!output.equals(readFileSync(path))) {
+    console.error(`${path} is stale. Run "npm run generate".`);
+    process.exitCode = 1;
+  }
+}
