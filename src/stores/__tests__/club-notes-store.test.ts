@@ -1,0 +1,30 @@
+import { RecordStorage } from '@/services/storage/record-storage';
+import { MemoryStorage } from '@test/fakes/memory-storage';
+
+import { createClubNotesStore } from '../club-notes-store';
+
+const SECTION = {
+  clubId: 'dracula',
+  sectionIndex: 0,
+  bookTitle: 'Dracula',
+  sectionTitle: 'Chapters 1 to 4',
+};
+
+async function saveAndReload(bodies: string[]) {
+  const records = new RecordStorage(new MemoryStorage(), () => {});
+  const { saveNote } = createClubNotesStore(records).getState();
+  await Promise.all(bodies.map((body) => saveNote({ ...SECTION, body })));
+  const reloadedStore = createClubNotesStore(records);
+  await reloadedStore.getState().loadNotes();
+  return reloadedStore.getState().notes;
+}
+
+test('keeps one note for a section, with the latest text', async () => {
+  expect(await saveAndReload(['First.', 'Second.'])).toMatchObject([
+    { ...SECTION, body: 'Second.' },
+  ]);
+});
+
+test('deletes a note that is saved blank', async () => {
+  expect(await saveAndReload(['First.', ' \n'])).toEqual([]);
+});
