@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/screen/screen';
+import { StackHeader } from '@/components/screen/stack-header';
+
+export function LineLibraryScreen(): ReactElement {
+  return (
+    <Screen>
+      <StackHeader title="LineLibrary" />
+    </Screen>
+  );
+}

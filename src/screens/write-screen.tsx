@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/screen/screen';
+import { TabHeader } from '@/components/screen/tab-header';
+
+export function WriteScreen(): ReactElement {
+  return (
+    <Screen>
+      <TabHeader title="Write" />
+    </Screen>
+  );
+}
