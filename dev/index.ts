@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { DevelopmentApp } from './development-app';
+
+registerRootComponent(DevelopmentApp);
