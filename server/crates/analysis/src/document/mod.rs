@@ -27,6 +27,7 @@ pub(crate) struct Sentence {
     pub word_count: usize,
     pub paragraph_index: usize,
     pub has_speech: bool,
+    pub is_narrative: bool,
 }
 
 pub(crate) struct Document<'a> {
@@ -117,5 +118,8 @@ fn build_sentence(tokens: &[Token], span: Span, paragraph_index: usize) -> Sente
         word_count: token::count_written_words(tokens),
         paragraph_index,
         has_speech: tokens.iter().any(|token| token.is_speech),
+        is_narrative: tokens
+            .iter()
+            .any(|token| token.is(Category::NarrativeMarker)),
     }
 }

@@ -140,7 +140,10 @@ fn is_heading(block: &str, is_first: bool) -> bool {
     };
     let is_bare =
         block.starts_with(char::is_alphanumeric) && block.ends_with(char::is_alphanumeric);
-    (block.starts_with('#') || is_bare && (is_first || is_title_case()))
+    let is_label = ["#", "Chapter ", "CHAPTER "]
+        .iter()
+        .any(|prefix| block.starts_with(prefix));
+    (is_label || is_bare && (is_first || is_title_case()))
         && count_words(block) <= MAX_HEADING_WORD_COUNT
 }
 

@@ -53,7 +53,7 @@ pub(crate) enum Category {
     Elision,
     Mention,
     Contrast,
-    LightVerb,
+    NarrativeMarker,
     // Meanings.
     Sight,
     Sound,
@@ -62,8 +62,9 @@ pub(crate) enum Category {
     Taste,
     Fear,
     Concrete,
+    Abstract,
     SpeechVerb,
-    ReportingVerb,
+    FillerAdverb,
 }
 
 const BLOCK_COUNT: usize = 4;

@@ -1,6 +1,7 @@
 //! Indexes each pattern by its rarest required term, so that one pass over the tokens tries only
 //! the patterns that can match there.
 
+use std::cmp::Reverse;
 use std::ops::RangeInclusive;
 
 use super::matcher::match_pattern;
@@ -13,6 +14,7 @@ use crate::lexicon::{Category, CategorySet, Entry, LEXICON};
 const FUNCTION_WORD_FREQUENCY: usize = 150;
 /// The assumed frequency of a category that has no entries, such as `@comma` or `@name`.
 const UNLISTED_CATEGORY_FREQUENCY: usize = 1000;
+const MAX_RECURRENCE_WORD_DISTANCE: usize = 300;
 
 struct AnchoredPattern {
     pattern: Pattern,
@@ -50,10 +52,9 @@ impl PatternIndex {
         index
     }
 
-    /// Returns the matches of each source in text order. Of two that overlap, the earlier is kept,
-    /// or the longer if they start together.
+    /// Returns the matches of each source in text order.
     pub fn find_matches(&self, document: &Document) -> Vec<Vec<Match>> {
-        let mut matches: Vec<Vec<Match>> = vec![Vec::new(); self.source_count];
+        let mut matches = vec![Vec::new(); self.source_count];
         for (token_index, token) in document.tokens.iter().enumerate() {
             let sentence = &document.sentences[token.sentence_index];
             for candidate in self.iter_candidates(token) {
@@ -70,15 +71,14 @@ impl PatternIndex {
                             token_index - offset,
                         )
                     });
-                matches[candidate.source_index].extend(found);
+                matches[candidate.source_index]
+                    .extend(found.map(|found| (found, &candidate.pattern)));
             }
         }
-        for source_matches in &mut matches {
-            source_matches
-                .sort_by_key(|found| (found.span.start, std::cmp::Reverse(found.span.end)));
-            source_matches.dedup_by(|next, kept| next.span.start < kept.span.end);
-        }
         matches
+            .into_iter()
+            .map(|source_matches| resolve_matches(document, source_matches))
+            .collect()
     }
 
     fn iter_candidates(&self, token: &Token) -> impl Iterator<Item = &AnchoredPattern> {
@@ -117,6 +117,28 @@ impl PatternIndex {
             anchor_offsets,
         });
     }
+}
+
+/// Of two overlapping matches keeps the earlier, or the longer if they start together. Then drops
+/// each match that requires recurrence and has no neighbour.
+fn resolve_matches(document: &Document, mut matches: Vec<(Match, &Pattern)>) -> Vec<Match> {
+    matches.sort_by_key(|(found, pattern)| {
+        (
+            found.span.start,
+            pattern.requires_recurrence,
+            Reverse(found.span.end),
+        )
+    });
+    matches.dedup_by(|(next, _), (kept, _)| next.span.start < kept.span.end);
+    let get_word_number = |found: &Match| document.tokens[found.span.start].word_number;
+    matches
+        .chunk_by(|(found, _), (next, _)| {
+            get_word_number(next) - get_word_number(found) <= MAX_RECURRENCE_WORD_DISTANCE
+        })
+        .filter(|group| !matches!(group, [(_, pattern)] if pattern.requires_recurrence))
+        .flatten()
+        .map(|(found, _)| found.clone())
+        .collect()
 }
 
 /// Lists the terms that every match of `pattern` contains, each with its possible token offsets.

@@ -17,6 +17,7 @@
 //! | `^` | The start of the sentence. |
 //! | `$` | The end of a clause: punctuation, a conjunction or the end of the sentence is next. |
 //! | `!term`, `<!term` | Nothing, provided that the next, or the previous, token is not the term. |
+//! | `~` | Nothing. As the first element, it marks a phrase that a good writer may use once: it counts only if the same rule has another match nearby. |
 //! | `SPEECH` | Nothing. As the first element, it applies the pattern to speech, not narration. |
 
 mod index;
@@ -72,6 +73,7 @@ impl Match {
 struct Pattern {
     elements: Vec<Element>,
     applies_to_speech: bool,
+    requires_recurrence: bool,
 }
 
 enum Element {

@@ -6,15 +6,16 @@ use crate::lexicon::{Category, CategorySet, LEXICON, read_lines};
 /// Compiles each line of `source` into one pattern for each combination of its groups.
 pub(super) fn parse_patterns(source: &'static str) -> impl Iterator<Item = Pattern> {
     read_lines(source).flat_map(expand_groups).map(|items| {
-        let speech_items = items.strip_prefix(&["SPEECH"]);
+        let (applies_to_speech, requires_recurrence) = (items[0] == "SPEECH", items[0] == "~");
+        let directive_count = usize::from(applies_to_speech || requires_recurrence);
         Pattern {
-            applies_to_speech: speech_items.is_some(),
-            elements: speech_items
-                .unwrap_or(&items)
-                .iter()
-                .copied()
+            elements: items
+                .into_iter()
+                .skip(directive_count)
                 .map(parse_element)
                 .collect(),
+            applies_to_speech,
+            requires_recurrence,
         }
     })
 }

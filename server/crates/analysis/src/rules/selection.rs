@@ -71,6 +71,22 @@ pub(super) fn cluster_by_capture(
     selected
 }
 
+/// Like [`cluster_by_capture`], but a cluster needs `min_count` different words: one word that is
+/// repeated is a narrator's deliberate habit.
+pub(super) fn cluster_distinct_by_capture(
+    document: &Document,
+    matches: Vec<Match>,
+    capture_name: &str,
+    min_count: usize,
+    window: Window,
+) -> Vec<Match> {
+    let mut selected = cluster_by_capture(document, matches, capture_name, min_count, window);
+    selected.retain(|found| {
+        !found.has_capture(capture_name) || count_distinct_members(document, found) >= min_count
+    });
+    selected
+}
+
 /// Captures the number of `spans` as `count` and their phrases as `list`.
 pub(super) fn capture_group(found: Match, spans: Vec<Span>) -> Match {
     found
@@ -78,14 +94,14 @@ pub(super) fn capture_group(found: Match, spans: Vec<Span>) -> Match {
         .with_capture("list", Capture::PhraseList(spans))
 }
 
-/// Counts the distinct lemmas that start the phrases in the `list` capture of `cluster`.
+/// Counts the distinct lemmas that end the phrases in the `list` capture of `cluster`.
 pub(super) fn count_distinct_members(document: &Document, cluster: &Match) -> usize {
     let Some(Capture::PhraseList(spans)) = cluster.get_capture("list") else {
         return 0;
     };
     let lemmas: rustc_hash::FxHashSet<_> = spans
         .iter()
-        .map(|span| document.tokens[span.start].lemma)
+        .map(|span| document.tokens[span.end - 1].lemma)
         .collect();
     lemmas.len()
 }
@@ -104,4 +120,17 @@ pub(super) fn is_followed_by(
         .iter()
         .take(MAX_TOKEN_DISTANCE)
         .any(|token| token.is_any(categories))
+}
+
+/// Keeps the matches in storytelling, for phrases that are legitimate in exposition: those with a
+/// character or a past tense in the same or an adjacent sentence.
+pub(super) fn select_in_narrative(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
+    matches.retain(|found| {
+        let sentence_index = document.tokens[found.span.start].sentence_index;
+        let mut neighbours = document.sentences[sentence_index.saturating_sub(1)..]
+            .iter()
+            .take(3);
+        neighbours.any(|sentence| sentence.is_narrative)
+    });
+    matches
 }

@@ -1,10 +1,12 @@
 //! Building blocks for rules about consecutive sentences.
 
-use crate::document::{Document, Sentence};
+use crate::document::{Document, Sentence, Span};
+use crate::lexicon::Category;
 use crate::pattern::{Capture, Match};
 
 /// A longer sentence is quoted by its opening words.
-const MAX_QUOTED_WORD_COUNT: usize = 12;
+const MAX_QUOTED_WORD_COUNT: usize = 14;
+const MAX_OPENING_WORD_COUNT: usize = 6;
 
 /// Yields each run of at least `min_count` consecutive narrated sentences that satisfy `predicate`.
 pub(super) fn find_sentence_runs<'a>(
@@ -24,9 +26,19 @@ pub(super) fn quote_first_sentence(document: &Document, run: &[Sentence]) -> Mat
     let span = if first.word_count <= MAX_QUOTED_WORD_COUNT {
         first.tokens.clone()
     } else {
-        document.take_words(&first.words, MAX_QUOTED_WORD_COUNT)
+        find_opening(document, first)
     };
     Match::new(span).with_capture("count", Capture::Number(run.len()))
+}
+
+/// Returns the first words of `sentence`, ending on a noun where there is one.
+pub(super) fn find_opening(document: &Document, sentence: &Sentence) -> Span {
+    let opening = document.take_words(&sentence.words, MAX_OPENING_WORD_COUNT);
+    let last_noun_index = opening
+        .clone()
+        .skip(1)
+        .rfind(|&index| document.tokens[index].is(Category::Noun));
+    opening.start..last_noun_index.map_or(opening.end, |index| index + 1)
 }
 
 /// Whether at least half of the neighbours in `run` open with the same two words, which makes the

@@ -11,10 +11,11 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Major,
     patterns: "
-        vehicle:@vehicle of tenor:{@abstract|silence|unknown|word|year|world|mind|soul|moment|\
-            situation|story|day|night|century|gaze|action|presence|self}
-        vehicle:weight of ( it all / what|everything|all|something / \
-            {@noun!@concrete!@person!@name!@measure_unit} )
+        vehicle:@vehicle of \
+            tenor:{@abstract|silence|unknown|mind|soul|moment|situation|story|presence|self}
+        vehicle:weight of ( it all / everything / ] what / tenor:{word|year|world|day|century|\
+            gaze|action|task|news|question|thing|event|conversation|generation|decade|mistake|day|\
+            stare} )
         vehicle:weight @link|@adverb*3 lift|settle|press \
             from|off|on|upon|in|down|onto|over|against
         vehicle:chasm|gulf|rift|distance|gap|wall|void @link|@adverb*3 \
@@ -23,14 +24,23 @@ pub(super) static RULE: Rule = Rule {
         vehicle:void|hole|hollow|emptiness ( left by / in|inside|within @possessive \
             heart|soul|chest|life )
         fill the @adjective? vehicle:void
+        ~ vehicle:@faded_vehicle of tenor:{@abstract|silence|unknown|mind|soul|self}
+        drown|drowning|adrift|trapped|suspended|lost in a @adjective? \
+            vehicle:sea|ocean|web|cycle|fog|haze|bubble|world|maze|quicksand of {@noun!@concrete}
+        be|become|@comma|@dash [ a @adjective? vehicle:lifeline|anchor|balm|beacon|sanctuary|\
+            battleground|battlefield|minefield|void|chasm|tether|crucible|catalyst|cocoon|\
+            whirlwind|blur ]
+        vehicle:facade|mask|armour|veneer|composure @link|@adverb*2 crack|crumble|slip
+        tenor:relationship|bond|marriage|friendship|life|world|sanity|resolve|trust|reality \
+            @link|@adverb*3 fray|unravel|crumble|shatter|fracture
     ",
     select_matches: select_all,
     reasons: &[
         "“{quote}” dresses an abstraction as an object, and the reader can see neither. \
          “{vehicle}” only lends it a literary sound. Show the thing in the room that makes \
          “{tenor}” felt.",
-        "“{vehicle}” is not really there, and “{tenor}” cannot be pictured. The phrase sounds \
-         deep and shows nothing. Replace it with an act or an object.",
+        "“{vehicle}” is only a figure of speech here, and “{tenor}” cannot be pictured. The \
+         phrase sounds deep and shows nothing. Replace it with an act or an object.",
         "“{quote}” is a metaphor so worn that it has become a way of not looking. Dark fiction \
          lives on the literal. Say what is physically happening.",
         "“{quote}” states the theme in figurative dress. The reader is told that something \

@@ -11,16 +11,23 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Major,
     patterns: "
-        <!@subject|@modal|@negator|do|to|something|anything|nothing like \
-            vehicle:{@abstract!time!life!thought|prayer|mantra|lullaby|benediction|afterthought|\
-            omen|warning|invitation|challenge|question|admission|gift|weight|relic|echo|melody|\
-            symphony|dance|talisman|curse|presence|entity|force}
+        <!@subject|@modal|@negator|do|to|something|anything|nothing|@dash like \
+            !@adverb|@demonstrative vehicle:{@abstract!time!life!thought|prayer|mantra|lullaby|\
+            benediction|afterthought|omen|warning|invitation|challenge|question|admission|gift|\
+            weight|relic|echo|melody|symphony|dance|talisman|curse|presence|entity|force} ( / of \
+            {@noun} )
         <!@subject|@modal|@negator|do|to like a @adjective? @noun of vehicle:{@abstract}
         like a living|physical @adjective? thing|weight|presence|force|entity|creature|being
-        feel @adverb|less|more*2 like !it|that|this|@gerund|@personal|@possessive|the \
-            feeling:{@noun!@time_unit!eternity}
-        tenor:@emotion|silence|memory|word|thought|truth|question|secret|past|realisation|\
-            absence|tension _*5 @comma? [ like {@noun!@name!@time_unit} ]
+        feel @adverb|less|more*2 like a \
+            feeling:{@noun!@time_unit!eternity!kind!form!place!sort} ( / of {@noun} )
+        tenor:@abstract|silence|word|question|mind|presence|conversation|days|years|\
+            feeling!time!life!lie!thought!calm \
+            @word!@concrete!@subordinator!@conjunction!@personal*7 @comma? [ like a \
+            {@noun!@name!@time_unit!@person!lot} ( / of {@noun} ) ]
+        it|that be|feel @adverb? [ like @gerund!@noun!being @word*7 ] $
+        @comma [ like trying|watching|waking|holding @word*7 ] $
+        feel like @personal be drowning|suffocating|floating|sinking|falling|walking|living|\
+            losing|trapped|stuck|disappearing|drifting
     ",
     select_matches: select_all,
     reasons: &[
@@ -29,14 +36,14 @@ pub(super) static RULE: Rule = Rule {
          or handled.",
         "“{vehicle}” has no shape, weight or sound here, so “{quote}” only gestures at meaning. \
          Cut the comparison and trust the thing itself.",
-        "“{quote}” reports an impression by way of a figure, two steps from anything that \
+        "“{quote}” reports an impression by way of “{feeling}”, two steps from anything that \
          happens. Dread needs the event. Show what produces the impression.",
         "“{tenor}” cannot be seen, and “{quote}” decorates it without making it happen. Drop the \
          simile and show its effect on someone.",
         "“{quote}” stops the scene to say what it is like. The reader is handed an \
          interpretation in place of a fact. Give the fact.",
-        "The comparison “{quote}” explains a feeling that the scene should cause. Remove it and \
-         see whether anything is lost.",
+        "The comparison “{quote}” gives the senses nothing to hold. Remove it and see whether \
+         anything is lost.",
     ],
 };
 

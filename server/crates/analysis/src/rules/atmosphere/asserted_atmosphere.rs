@@ -25,12 +25,16 @@ pub(super) static RULE: Rule = Rule {
             palpable|tangible
         palpable mood:@noun!@function
         mood:tension _*4 @copula @adverb? thick
-        @stock_degree? air|aura|atmosphere of @stock_degree? mood:@mood
+        ~ @stock_degree? air|aura|atmosphere of @stock_degree? mood:@mood
         atmosphere|mood ( / in|of the @location ) @link|@adverb*2 \
             shift|darken|lighten|thicken|sour|change
         atmosphere ( / in|of the @location ) @copula @adverb? \
             tense|heavy|oppressive|electric|thick|charged
         tense|oppressive|charged|heavy|dark|electric atmosphere
+        <!@concrete|@weather|@smell_noun|smoke|it|that|which|and|@auxiliary|@adverb hang \
+            heavy|thick|heavily? in the air
+        mood:@mood|@emotion|silence|absence|word|secret|decision|responsibility \
+            @link|@adverb*2 weigh|hang|sit heavy|heavily
     ",
     select_matches: select_all,
     reasons: &[

@@ -1,7 +1,7 @@
 //! A detail is followed by a statement of what it stands for.
 
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::rules::selection::select_in_narrative;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -11,29 +11,48 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Major,
     patterns: "
-        a @adjective|@gerund|@comma*3 gloss:reminder|testament of|to|that
-        @comma|@dash|be|as|become [ a @adjective|@gerund|@comma*3 gloss:@gloss_noun of|to|for \
-            {@noun} ]
-        a @adjective|@gerund|@comma*3 gloss:reminder|testament of|to {@noun}
+        a @adjective|@gerund|@comma*3 gloss:testament to {@noun}
+        a @adjective|@gerund|@comma*3 gloss:testament ] to
+        @comma|@dash|as|become|@noun|each|one|also|but [ a gloss:reminder ( of {@noun} ] / ] \
+            of|that )
+        ~ be [ a gloss:reminder ( of {@noun} ] / ] of|that )
+        a @adjective|@gerund @adjective|@gerund|@comma*2 gloss:reminder ( of {@noun} / ] \
+            of|that )
+        @comma|@dash|be|as|become [ a @adjective|@gerund|@comma*3 gloss:@gloss_noun!reminder \
+            of|to|for {@noun!@name} ]
         a|in stark|sharp|jarring|striking gloss:contrast
         @comma|@dash [ a silent|quiet|small|subtle|wordless|tacit|gentle|simple|shared|final|\
-            tiny|private|fleeting @adjective? gloss:promise|plea|acknowledgement|acknowledgment|\
+            tiny|private|fleeting @adjective? meaning:promise|plea|acknowledgement|acknowledgment|\
             gesture|act|rebellion|understanding|agreement|apology|invitation|offering|victory|vow|\
             pact|witness|protest|admission|declaration|reassurance|comfort|signal|sign|ritual|\
-            moment|connection|language|accusation|challenge|recognition ]
-        gloss:speak|whisper|hint of|at|to {@abstract!time!life!love!thought!experience}
-        gloss:hinting|hinted|hints at {@noun}
-        gloss:speak volumes
-        gloss:@gloss_verb|betray {@abstract|@jargon_noun|sense|weight|depth|hint|flicker}
-        <!@personal|@name|@person|to|@modal|@negator|and gloss:tell|whisper a|the|their|its? \
-            own? @adjective? story|tale of
-        silent|mute gloss:witness|testament|sentinel
-        @comma [ each @noun|one a @adjective|@past_participle*2 gloss:@noun ]
-        @comma [ gloss:reminding @object|@name of|that ]
-        small|quiet|simple|tiny|silent gloss:act of @abstract
+            connection|language|accusation|challenge|recognition|approval ]
+        <!@determiner|@adjective|@personal|@name|@person|to|@modal|and|who speak|whisper of \
+            {@abstract!time!life!love!thought!experience}
+        hinting|hinted|hints at {@noun}
+        speak volumes
+        <!@personal|@name|@auxiliary|@comma @gloss_verb|betray !no \
+            {@abstract|@jargon_noun|sense|weight|depth|hint|flicker} ( / of {@noun} )
+        <!@personal|@name|@person|to|@modal|@negator|and|who tell|whisper a|the|their|its? \
+            own? @adjective? story|tale ] of
+        silent|mute witness|testament|sentinel
+        @comma [ each @noun|one a @adjective|@past_participle*2 meaning:@noun!@concrete ]
+        ~ @comma [ reminding @object|@name ] of|that
+        small|quiet|simple|tiny|silent act of meaning:@abstract
+        @comma|@dash [ a @adjective|@past_participle*2 meaning:@abstract|gesture|ritual|\
+            feeling|habit|reminder!time!life!thought!dream!secret!lie that|born|made|too @word*6 \
+            ] $
+        ~ @comma [ as if|though trying|sensing|willing|searching|daring|afraid|seeking|\
+            mocking|waiting|welcoming|hoping|acknowledging @word*7 ] $
+        @comma|@dash [ one that @word*8 ] $
+        @comma|@dash [ a @adjective? meaning:@abstract|moment|ritual|gesture|world|language \
+            of @adjective? @abstract ]
     ",
-    select_matches: select_all,
+    select_matches: select_in_narrative,
     reasons: &[
+        "In “{quote}” the narration interprets where it should only show. Nothing is left for \
+         the reader to find out. Give the detail and move on.",
+        "“{meaning}” is your reading of the moment, supplied before the reader could make their \
+         own. What they infer will stay with them longer. Keep the act and cut its meaning.",
         "“{quote}” tells the reader what the detail means. An image that has been explained \
          cannot go on working in the dark. End on the detail.",
         "With “{gloss}” you step in front of your own picture to caption it. The reader who \

@@ -11,15 +11,15 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Critical,
     patterns: "
-        <!@determiner|@possessive|@adjective|@preposition!to verb:@mirroring_verb {@emotion|\
-            mood|thought|chaos|state|storm|struggle|tension|isolation|feeling|solitude|fragility}
+        <!@determiner|@possessive|@adjective|@preposition!to verb:@mirroring_verb !@adverb \
+            {@emotion|turbulence|numbness|dullness|mood|thought|chaos|state|storm|struggle|\
+            tension|isolation|feeling|solitude|fragility}
         <!@determiner|@possessive|@adjective|@preposition!to verb:mirror|echo|match \
             @possessive own $
-        <!@determiner|@possessive verb:mirroring|mirrored \
-            {@noun!@light!sky!cloud!tree!star!movement}
         as if|though the @weather|world|universe|heaven|house|nature|city itself|themselves? \
             @link*2 verb:weep|cry|mourn|grieve|know|sense|understand|share|conspire
         @weather @link*2 verb:weep|mourn|grieve
+        verb:mirroring|mirrored @possessive own|inner|internal @noun
     ",
     select_matches: select_all,
     reasons: &[

@@ -11,31 +11,45 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Moderate,
     patterns: "
-        label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|little|old / looking ) \
-            noun:noise|sound|smell|odour|stench|feeling|sensation|shape|symbol|marking|creature|\
-            figure|sight|thing|stuff|face|look|voice|scream|dream|nightmare|occurrence|event|\
-            light|object|monster|scene|image|whisper|smile|grin|laugh|substance|liquid|energy|\
-            beast|happening|man|pain !of|like|as
-        label:@praise_label ( / @comma? @adjective ) noun:@location|view|landscape|scenery|\
-            sight|sunset|day|girl|woman|place|beauty|vista|face|eyes|smile|experience|architecture
-        label:@brochure_label ( / @comma? @adjective ) \
-            noun:@noun!@function!@name!@person!@body
+        label:@praise_label ( / little|old ) noun:@location|view|landscape|scenery|sight|\
+            sunset|day|girl|woman|place|beauty|vista|scene|sky|morning|evening|night
         @copula @adverb|pretty|a|little|bit|kind|of*3 label:weird|bizarre|freaky|gross|\
-            disgusting|horrific|gruesome|amazing|breathtaking|gorgeous|stunning|horrible $
+            disgusting|horrific|gruesome|breathtaking|gorgeous|stunning $
         the most label:@praise_label|@bad_label|@mood_label|@odd_label @noun|thing ( \
             @personal have|'d ever / imaginable )
-        the label:strangest|weirdest|scariest|creepiest|oddest|worst \
-            noun:thing|part|look|feeling|sound|noise
-        something label:weird|strange|odd|horrible|terrible|awful|bizarre|unusual !about|in
+        the label:strangest|weirdest|weird noun:thing|part|look|feeling|sound|noise
+        ~ something label:weird|strange|odd|horrible|terrible|awful|bizarre|unusual !about|in
+        label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|little|@gerund ) \
+            noun:noise|sound|smell|odour|stench|sensation|shape|symbol|marking|scream|whisper|\
+            substance|liquid|energy|occurrence|happening|nightmare|grin !of|like|as
+        label:weird|freaky|horrific|horrendous|gruesome|disgusting|gross|demonic|hellish ( / \
+            little|old / looking ) \
+            noun:@generic_noun|man|guy|monster|beast|object|picture|stuff|dream|death
+        label:mysterious|strange noun:figure|stranger|force|entity
+        ~ label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|little|old / looking \
+            ) noun:feeling|creature|figure|face|look|voice|dream|light|object|monster|scene|image|\
+            smile|laugh|beast|man|pain !of|like|as|that
+        label:strange|weird|odd noun:things|stuff @link*2 happen
+        first:@generic_adjective @comma|and? second:@generic_adjective ( / @comma? \
+            @generic_adjective ) setting:@location|place
+        about|around|roughly|approximately|maybe|least|over|nearly|almost|easily [ @number ( \
+            / and a half / or|to @number ) measure:@measure_unit tall ]
     ",
     select_matches: select_all,
     reasons: &[
+        "“{quote}” is a line from a police statement. Nobody is frightened in “{measure}”. Show \
+         the size by what it has to stoop under or can reach.",
+        "“{quote}” describes a type. Neither “{first}” nor “{second}” could help anyone \
+         recognise it. Say what a visitor would notice first.",
+        "“{first}” and “{second}” are the first adjectives that anyone would give “{setting}”. \
+         The reader gets the general idea and no place. Trade both for one thing that is only \
+         here.",
         "“{label}” is your opinion of “{noun}”, and the reader cannot see, hear or smell an \
          opinion. Give the detail that earned the word.",
         "“{label}” would fit ten thousand other things equally well. It rates without \
          describing. Say what sets this one apart.",
-        "“{quote}” gives the verdict and keeps back the evidence. A reader believes only what \
-         they have judged for themselves. Put the evidence on the page.",
+        "“{label}” is the verdict, and you have kept back the evidence. A reader believes only \
+         what they have judged for themselves. Put the evidence on the page.",
         "Take “{label}” away and the picture is no different, because it never made one. Replace \
          it with a fact.",
     ],
@@ -52,11 +66,6 @@ mod tests {
     }
 
     #[test]
-    fn flags_brochure_adjective() {
-        assert_quotes(&RULE, "We came to a quaint village.", &["quaint village"]);
-    }
-
-    #[test]
     fn accepts_described_sensation() {
         assert_no_finding(&RULE, "There was a smell of singed wool.");
     }
@@ -64,5 +73,14 @@ mod tests {
     #[test]
     fn accepts_rating_with_a_source() {
         assert_no_finding(&RULE, "There was a strange smell of singed wool.");
+    }
+
+    #[test]
+    fn flags_rated_view() {
+        assert_quotes(
+            &RULE,
+            "We stopped for the breathtaking view.",
+            &["breathtaking view"],
+        );
     }
 }

@@ -15,13 +15,19 @@ pub(super) static RULE: Rule = Rule {
             noun:@generic_noun|@location|@sound|man|woman|guy|doll|clown|story!@adjective \
             !@noun!@verb!@function!@adjective
         label:eerie|ominous|unsettling|unnerving|creepy noun:calm|quiet|light|cold
-        label:eerie|creepy|spooky noun:@noun!@function!@name
+        label:eerie|creepy|spooky ( / @comma? @adjective / looking ) \
+            noun:@noun!@function!@name!@adjective
         label:@mood_adverb @adjective|@past_participle!@function
-        @verb!@auxiliary label:eerily|ominously|creepily|menacingly|spookily
+        @verb!@auxiliary!@copula label:eerily|ominously|creepily|menacingly|spookily
         @copula|something @adverb|pretty|a|little|bit|kind|of*3 label:creepy|eerie|spooky|\
-            scary|unsettling|unnerving|terrifying|horrifying|disturbing|ominous \
+            scary|unsettling|unnerving|terrifying|horrifying|disturbing|nightmarish \
             !@determiner|@possessive|@object|@noun
         give @object the label:creeps|chills|willies
+        the label:scariest|creepiest|eeriest|spookiest noun:@noun
+        the most label:@mood_label noun:thing|part|sight|sound|moment|experience
+        label:creepy|scary|spooky|eerie as hell|shit|fuck
+        label:evil|demonic|hellish|ghostly|ghastly|ghoulish|malevolent noun:glow|aura|energy|\
+            atmosphere|light|whisper|wail|moan|laugh|laughter|voice|glint|glare|feeling
     ",
     select_matches: select_all,
     reasons: &[

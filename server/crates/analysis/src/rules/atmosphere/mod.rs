@@ -18,6 +18,7 @@ mod stock_silence;
 mod stock_simile;
 mod stock_smell;
 mod stock_sound;
+mod surplus_simile;
 mod synonymous_modifier_stack;
 mod unsupported_ineffability;
 mod vague_referent_cluster;
@@ -48,4 +49,5 @@ pub(super) static RULES: &[&Rule] = &[
     &redundant_setting_modifier::RULE,
     &synonymous_modifier_stack::RULE,
     &gothic_noun_density::RULE,
+    &surplus_simile::RULE,
 ];

@@ -11,20 +11,19 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Minor,
     patterns: "
-        modifier:dark|black noun:shadow|darkness|gloom|silhouette
+        modifier:dark noun:shadow|gloom|silhouette
         modifier:loud ( / @comma? @adjective ) noun:@loud_sound
         modifier:quiet|soft|hushed|gentle noun:whisper|murmur|hush|caress
         modifier:quiet|silent|hushed noun:silence|stillness
         modifier:ghostly|spectral noun:apparition|ghost|phantom|spectre|spirit
         modifier:dead|lifeless noun:corpse|carcass|cadaver
-        modifier:cold|frozen|freezing noun:ice|frost|snow
+        modifier:cold|frozen|freezing noun:ice|frost
         modifier:hot|burning|fiery noun:flame|fire|inferno
         modifier:wet noun:rain|water
         modifier:empty noun:void|nothingness|emptiness
         modifier:red|crimson noun:blood
         modifier:old|ancient noun:relic|antique
-        modifier:brief|quick|fleeting noun:glimpse|glance|moment|instant|flash|second
-        modifier:sudden noun:jolt|shock
+        modifier:brief|quick|fleeting noun:glimpse|instant|second
         modifier:evil noun:demon|villain|fiend
         modifier:tiny|small|little noun:speck|sliver
         modifier:tall|towering noun:skyscraper|tower

@@ -32,18 +32,46 @@ pub(super) static RULE: Rule = Rule {
         @grin|mouth _*3 from? ear to ear
         laugh|grin|smile|cackle|chuckle \
             maniacally|evilly|wickedly|manically|sadistically|devilishly
-        dark|shadowy|hooded|cloaked|ghostly|humanoid|looming|black|spectral ( / @comma? \
-            @adjective ) figure:figure|silhouette|entity|presence
+        dark|shadowy|hooded|cloaked|ghostly|humanoid|looming|spectral ( / @comma? \
+            tall|dark|black|shadowy|hooded ) figure:figure|silhouette|entity|presence
         shadowy|humanoid|ghostly figure:shape|form|creature|being
         ( long @comma? / ) bony|skeletal|spindly|clawed|gnarled|elongated \
             part:finger|hand|limb|arm
-        deathly|ghostly|sickly|deadly pale|white
+        ( deathly|ghostly|sickly pale / deathly white )
         pale|ashen|grey|leathery ( / @comma? white|grey ) part:skin
-        ( long @comma? / ) stringy|matted @colour? part:hair
+        ( stringy|greasy / long @comma? matted ) @colour? part:hair
         face|features @link|@adverb*2 contort|twist in|into|with {@noun}
         twist|bend _*2 at|in a? unnatural|impossible|odd|awkward|weird|strange angle
-        crawl|scuttle|scurry|run _*2 on all fours
-        mask of @stock_degree? @emotion|calm|indifference|pain|composure
+        crawl|scuttle|scurry|skitter _*2 on all fours
+        wide|huge|big|massive|crooked @adjective? grin
+        unnaturally|impossibly|inhumanly|abnormally|freakishly \
+            long|wide|tall|large|thin|fast|pale|big
+        blank|vacant|emotionless|soulless stare|expression
+        stare blankly
+        stare|look|glare ( right|straight|directly back? / back ) at me \
+            @period|@exclamation_mark|@ellipsis
+        where @possessive|the eyes|face|mouth|nose should|would|once|used have|to? be
+        stand|sit|standing _*2 at the foot|end of my|his|her bed
+        inhuman|supernatural|unnatural|superhuman speed|strength
+        pure evil|hatred|malice
+        from the depths|pits|bowels of hell
+        long ( / @comma? @adjective ) claws|fangs|talons
+        tall @comma? dark|black|thin|slender|pale|shadowy|skinny|lanky \
+            figure:figure|silhouette|shape|creature
+        hair @link? cover|obscure|hide|hang over? her|its face
+        little girl in a white dress|nightgown
+        @grin @link|@adverb*2 too wide
+        @grin @link|@adverb*2 ( widen / grow|get|stretch even? wider )
+        mouth|lips|face @link|@adverb*2 twist|curl|stretch|contort|split up? into a \
+            @adjective? @grin|snarl|grimace
+        dress|clad ( all|entirely|completely in / in all ) black
+        horribly|hideously|grotesquely deformed|disfigured|mutilated|twisted|distorted
+        twisted|distorted|disfigured|deformed|contorted|featureless face|features
+        eyes @link|@adverb*2 roll back
+        eyes @link? gouged out
+        cold @comma? dead eyes|hand|stare|finger
+        eyes like burning|hot|glowing? coals|embers
+        pair of @adjective|@gerund @adjective|@gerund|@comma*2 eyes
     ",
     select_matches: select_all,
     reasons: &[

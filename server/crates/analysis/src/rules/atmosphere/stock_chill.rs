@@ -25,8 +25,20 @@ pub(super) static RULE: Rule = Rule {
         bone|spine|heart|blood chilling|tingling
         temperature _*4 drop|plummet
         room|air @link|@adverb*2 grow|get|turn|become|go @adverb|ice? cold|colder|icy|frigid
-        cold|icy|sudden chill
+        ~ cold|icy|sudden chill
         seep|creep|settle|sink deep? into @possessive very? part:bones
+        cold|hot|icy|warm breath on|against|down the? back? of? @possessive neck
+        ice|freezing|icy|stone cold $
+        cold|icy|freezing to the touch
+        icy @adjective? finger|grip|hand|grasp|breath|touch
+        cold spot
+        gust|blast|rush|wave of cold|icy|freezing|frigid air|wind
+        icy|chilling|frigid breeze|wind|air|gust
+        can|could see my|his|her|our own? breath
+        air @link|@adverb*2 grow|get|turn|become|feel @adverb? heavy|thick|heavier|thicker $
+        chill @object $
+        give @object chills|shivers|goosebumps
+        get the? chills|shivers
     ",
     select_matches: select_all,
     reasons: &[

@@ -12,10 +12,10 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Major,
     patterns: "
         pitch black|dark|blackness|darkness
-        inky|impenetrable|suffocating|oppressive|endless|eternal|complete|total|absolute|pure|\
+        inky|impenetrable|suffocating|oppressive|endless|complete|total|absolute|pure|\
             encroaching|consuming|enveloping darkness|blackness
         dark|black|endless|bottomless|inky ( / @comma? @adjective ) abyss|void|nothingness
-        dark:@darkness|night @link|@adverb*3 verb:@engulfing_verb
+        dark:@darkness|night @link|@adverb*3 verb:@engulfing_verb!cloaks!blankets!shrouds
         dark:@darkness @link|@adverb*3 close|press|creep in !@determiner|@possessive
         verb:@engulfing_verb|plunge|bathe|wrap|drape @object? up? by|in|into the? @adjective? \
             dark:@darkness
@@ -31,6 +31,20 @@ pub(super) static RULE: Rule = Rule {
         everything|world|vision|all @link|@adverb*2 ( go|turn / fade to ) black
         dead of the? night
         under the? cover of darkness|night
+        darker|blacker than the? dark|black|night|darkest|blackest
+        nothing but darkness|blackness
+        vision @link|@adverb*2 ( blur|fade|darken / go black|dark|blurry )
+        stare|peer|gaze out|off|down? into the void|abyss|blackness|nothingness
+        ~ stare|peer|gaze out|off|down? into the darkness
+        dark|darkest|deepest ( / @comma? darkest ) corner|recesses|depths of
+        blanket|veil|cloak|shroud|sea|wall of darkness|blackness|night|shadow
+        see @possessive own? hand in front of @possessive face
+        ~ eyes @link|@adverb*3 adjust to the dark|darkness|gloom
+        ~ dark|darkened hallway|alley|alleyway|basement|woods|forest|corridor
+        slip|drift|fade|fall|sink into unconsciousness|oblivion|blackness|nothingness
+        thing that go bump in the night
+        the witching hour
+        moonless night
     ",
     select_matches: select_all,
     reasons: &[

@@ -24,6 +24,17 @@ pub(super) static RULE: Rule = Rule {
         crimson|red|scarlet liquid|fluid
         rip|tear _*2 ( to shreds / limb from limb )
         gaping wound
+        write|scrawl|inscribe|written _*3 in|with @possessive? own? blood
+        blood and gore|guts
+        splatter|spatter|smear|spray|splash of blood
+        blood splatter|spatter
+        guts|intestines|entrails|organs|brains|insides @link|@adverb*2 \
+            spill|hang|splatter|scatter|strew out?
+        chunk|strip|piece|bit of @adjective? flesh
+        drip|ooze with blood
+        dripping|oozing|gushing blood
+        so much blood
+        mutilated|mangled|burned|disfigured|charred beyond recognition
     ",
     select_matches: select_all,
     reasons: &[

@@ -15,14 +15,13 @@ pub(super) static RULE: Rule = Rule {
         cast|throw a? @adjective|@gerund|@comma*3 glow|hue
         cast @adjective|@gerund @adjective|@gerund|@comma*2 shadows|light
         bathe _*3 in a|the? @adjective|@gerund|@comma*3 @light|hue|gold
-        @light|ray @link|@adverb*2 filter|stream|spill|pour|dance|peek|slant|dapple in? \
+        @light|ray @link|@adverb*2 filter|stream|spill|pour|dance|peek|slant|dapple in? ] \
             through|across|into|over|onto|on
-        warm|soft|golden|gentle|amber|ethereal|harsh|orange|faint|dim ( / @comma? @adjective \
-            ) glow
+        warm|soft|golden|gentle|amber|ethereal|harsh|faint|dim ( / @comma? @adjective ) glow
         golden|dappled light|hue|sunlight|ray
         sun @link|@adverb*3 dip|sink|slip|disappear|set low|lower? \
             below|beneath|behind|over|towards the horizon
-        as the sun @link|@adverb*3 set|dip|rise|sink
+        as the sun @link|@adverb*3 set|dip
         paint|streak the sky
         sky _*3 shade|hue of @colour
         moon|sun hang low|high|heavy
@@ -34,6 +33,17 @@ pub(super) static RULE: Rule = Rule {
         fading|dying|waning light|sunlight|daylight
         star @link|@adverb*2 twinkle
         twinkling lights|stars
+        the only light|source ( / source / of light ) @link? come ] from
+        illuminate|light only by
+        only illuminate|lit by
+        blinding ( / white|bright ) light|flash
+        bright white? flash of light
+        ~ dim light
+        flashlight|torch|bulb|streetlight|screen @link|@adverb*3 flicker
+        moonlight @link|@adverb*2 shine|come|creep|seep|leak in? through the \
+            window|curtain|blind|tree
+        full moon @link|@adverb*2 shine|hang|illuminate|cast|glow
+        sun be shining
     ",
     select_matches: select_all,
     reasons: &[

@@ -1,7 +1,7 @@
 //! A decorative word or personification that stands in for observation.
 
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::rules::selection::select_in_narrative;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -11,13 +11,14 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Moderate,
     patterns: "
-        ornament:@ornament of {@noun}
+        ornament:@ornament of {@noun!@name}
         rich|intricate|vibrant|complex|delicate|cultural \
             ornament:tapestry|mosaic|dance|web|symphony
-        delicate|careful|silent|strange|familiar|slow|complicated \
-            ornament:dance|ballet|balance|choreography
+        delicate|careful|silent|familiar|complicated|tender \
+            ornament:dance|ballet|balance|choreography!balancing
         ornament:riot|explosion|splash|burst of colour
-        ornament:whisper|hold|keep|guard its|their? own? @adjective? secrets
+        <!@personal|@name|@person|@modal|and|to ornament:whisper|hold its|their? own? \
+            @adjective? secrets
         <!@personal|@name|@person|@determiner|@possessive|@adjective|@preposition|and|@modal \
             ornament:dance across|over|along|upon|through|in|on {@body|surface|water|wall|air|\
             page|key|keyboard|tongue|screen|mind|ceiling|sky|palate|light|string}
@@ -42,8 +43,15 @@ pub(super) static RULE: Rule = Rule {
         wall @link|@adverb*3 ornament:close in
         bygone era|age|time|day
         days gone by
+        @abstract|laughter|voice|sound ornament:mingle with
+        constant|silent ornament:companion $
+        @adjective? ornament:soundtrack|backdrop to|of|for @possessive @noun
+        gentle|steady|quiet|familiar|soothing|comforting|slow|easy \
+            ornament:rhythm|cadence|pulse|lull ] of|that
+        ~ gentle|steady|quiet|familiar|soothing|comforting ornament:rhythm|cadence
+        warm|cold|gentle|comforting|icy|dark|cool|familiar ornament:embrace|cocoon
     ",
-    select_matches: select_all,
+    select_matches: select_in_narrative,
     reasons: &[
         "“{ornament}” is there to sound like literature. It decorates the sentence and describes \
          nothing. Say what is literally present.",
@@ -74,7 +82,7 @@ mod tests {
     fn flags_stock_personification() {
         assert_quotes(
             &RULE,
-            "The house held its breath.",
+            "The house held its breath as she climbed.",
             &["house held its breath"],
         );
     }

@@ -13,13 +13,13 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         noun:@fog @link|@adverb*3 word:@fog_verb
         word:tendril|wisp|blanket|veil|shroud|finger|curtain|wall of @adjective? noun:@fog
-        word:tendril|wisp of noun:smoke|darkness|shadow
+        word:tendril of noun:smoke|darkness|shadow
         word:swirling|creeping|rolling|ghostly noun:@fog
         shroud|cloak|blanket|veil|envelop|steep in|by a? @adjective? \
             @fog|mystery|secrecy|history|tradition
         noun:wind|breeze @link|@adverb*3 \
             word:howl|whisper|moan|whip|sigh|caress|whistle|rustle|scream
-        word:howling|biting|whispering|gentle|soft|cool noun:wind|breeze
+        word:howling|biting|whispering noun:wind|breeze
         noun:rain|raindrop @link|@adverb*3 word:lash|pelt|pound|patter|drum|hammer|batter|tap
         word:pouring|torrential|relentless noun:rain|downpour
         noun:thunder @link|@adverb*2 word:rumble|boom|crash|crack
@@ -30,7 +30,7 @@ pub(super) static RULE: Rule = Rule {
         word:gnarled|skeletal|twisted|towering ( / @comma? @adjective ) \
             noun:tree|branch|oak|root|pine
         noun:leaves|tree|branch @link|@adverb*2 word:whisper|dance|claw
-        leaves|gravel|snow|twig @link|@adverb*2 crunch ( underfoot / under|beneath )
+        ~ leaves|gravel|snow|twig @link|@adverb*2 crunch ( underfoot / under|beneath )
         rustle|rustling of the? leaves
         sway|rustle|dance|flutter|billow gently|softly|lazily? in the @adjective? breeze|wind
         noun:wave @link|@adverb*2 word:crash|lap against|on|at|onto
@@ -38,13 +38,9 @@ pub(super) static RULE: Rule = Rule {
         word:crisp ( / morning|autumn|fall|night|evening|winter|mountain ) noun:air
         cool|cold night|evening air
         word:rolling noun:hill
-        noun:house|mansion|castle|building|tower|mountain|tree|manor|forest @link|@adverb*2 \
+        noun:house|mansion|castle|building|tower|mountain|trees|manor|forest @link|@adverb*2 \
             word:loom
-        word:peeling noun:paint|wallpaper
-        word:manicured noun:lawn|garden|hedge
-        word:cobblestone|cobbled|winding noun:street|alley
-        word:worn|weathered|creaky wooden|leather? \
-            noun:face|couch|armchair|table|floorboard|bench|hands|sofa|steps
+        ~ word:peeling noun:paint|wallpaper
         old ( / @comma ) abandoned @location
         middle of nowhere
         as far as the eye can|could see
@@ -52,8 +48,29 @@ pub(super) static RULE: Rule = Rule {
         frozen|suspended in time
         see better days
         vast|endless expanse
-        word:steaming noun:cup|mug|bowl
-        nestle|tuck away? in|among|between|amid {@location|tree|heart|corner}
+        ~ word:gentle|soft|cool noun:breeze
+        word:weathered noun:face
+        old @comma? creaky|rickety|creepy|decrepit|dilapidated @location
+        word:abandoned \
+            noun:house|building|asylum|hospital|mansion|cabin|warehouse|factory|school
+        sleepy|quaint little? town|village
+        small @comma? quiet town
+        bird @link|@adverb*2 chirping
+        chill in the air
+        cold|dark|rainy|stormy @comma|and? dark|cold|rainy|stormy|windy night
+        stormy night
+        thick? layer|coat|film|blanket of dust
+        cover|coat|cake in dust|cobwebs
+        collect|gather dust
+        ~ thick|dense|heavy fog|mist|forest|woods
+        deep in|into|within the woods|forest
+        rain @link|@adverb*2 pour|come down in sheets|buckets|torrents
+        rain @link|@adverb*2 pour down?
+        dark|storm|ominous|black clouds @link|@adverb*2 gather|loom|roll
+        not a cloud in the sky
+        overgrown with weeds
+        boarded up windows
+        small town where everyone|everybody know
     ",
     select_matches: select_all,
     reasons: &[

@@ -21,16 +21,26 @@ pub(super) static RULE: Rule = Rule {
             hang|settle|descend|envelop|engulf|blanket|thicken|press|swallow|linger|fill|wrap|\
             scream|speak|weigh
         silence|hush fall over|upon|across
-        break|shatter|pierce|puncture|punctuate|fill the @adjective? silence|stillness|quiet \
-            !@noun!@function!@verb
+        ~ break|shatter|pierce|puncture|punctuate|fill the @adjective? \
+            silence|stillness|quiet !@noun!@function!@verb
         cut|slice|rip|tear through the @adjective? silence|stillness|quiet \
             !@noun!@function!@verb
         broken|punctuated|interrupted only by
-        only broken|punctuated|interrupted by
+        ~ only broken|punctuated|interrupted by
         dead|deathly|deadly silent|quiet
-        the only sound ( be / the|@possessive|came / @comma )
+        ~ the only sound ( be / the|@possessive|came / @comma )
         hear a pin drop
         quiet @punctuation almost? too quiet
+        shatter|pierce the @adjective? silence|stillness|quiet !@noun!@function!@verb
+        complete|total|absolute|pure silence
+        everything|world|forest|woods|room|house @link|@adverb*2 go|fall @adverb? silent|quiet
+        ^ and? then @comma|@ellipsis? there? be? silence $
+        nothing but silence
+        be almost? too quiet $
+        unusually|strangely|oddly|unnaturally|uncomfortably quiet|silent
+        ~ dead silence
+        met|greeted with|by silence
+        silence be broken
     ",
     select_matches: select_all,
     reasons: &[

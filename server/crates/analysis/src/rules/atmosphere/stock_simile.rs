@@ -11,8 +11,8 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Major,
     patterns: "
-        silent|quiet|still|cold|dark as a|the? \
-            vehicle:grave|tomb|death|mouse|statue|stone|ice|night
+        silent|quiet|still|cold|dark as ( the|a vehicle:grave|tomb / a \
+            vehicle:mouse|statue|stone / vehicle:death|stone|ice|night )
         white|pale as a? vehicle:sheet|ghost|snow|chalk|paper|death
         black|dark as the? vehicle:night|coal|pitch|ink|midnight
         clear|plain|light|sharp|dry|hard|stiff|quick|smooth|red|heavy|thin as a? vehicle:day|\
@@ -34,12 +34,28 @@ pub(super) static RULE: Rule = Rule {
         like a broken record
         like a fish out of water
         like a open book|wound
+        ~ <!@subject|@modal|@negator|do|to like a|some? @adjective|@past_participle? \
+            vehicle:snake|shadow|jewel|animal|smoke|rock|stone|star|dream|thunder \
+            !@noun|@possessive!@verb!@function!@adjective
+        like a caged|wild|wounded|trapped|cornered|rabid animal|dog|beast
+        @adjective as hell|shit|fuck
+        like|if|though @possessive life depend on it
+        like crazy|mad $
+        like a thousand|million @adjective? knives|needles|daggers|suns|voices|insects|pins
+        like nail on a chalkboard|blackboard
+        like a @adjective? knife through|into butter
+        like a deer ( / caught ) in the? headlights
+        like a bat out of hell
+        like a moth to a? flame
+        like a sack of @noun
+        like a little|scared|frightened girl|kid|child $
+        like it be|happen only|just? yesterday
     ",
     select_matches: select_all,
     reasons: &[
-        "“{vehicle}” is what everyone compares this sort of thing to. A simile that the reader \
-         can finish for you shows them nothing. Find a likeness from this character’s own life, \
-         or do without.",
+        "Writers have been comparing things to “{vehicle}” for too long. A simile that the \
+         reader can finish for you shows them nothing. Find a likeness from this character’s own \
+         life, or do without.",
         "“{quote}” has been passed from hand to hand until the picture wore off. In dark fiction \
          a comparison should make the familiar strange. Cut this one or replace it.",
         "“{quote}” is the comparison that arrives first, and it arrived first for every other \

@@ -15,7 +15,7 @@ pub(super) static RULE: Rule = Rule {
             source:death|decay|rot|fear|evil|despair|desperation|decomposition
         @smell_noun ( / of @word @word*5 ) @link|@adverb*2 \
             verb:waft|mingle|linger|permeate|assault|envelop
-        @smell_noun of @word*6 [ verb:fill|hang|cling heavy|thick? in|to? the air|room ]
+        @smell_noun of @word*6 verb:fill|hang|cling heavy|thick? in|to? the air|room
         air @link|@adverb*2 thick|heavy|filled|fill|rich|alive with the @adjective? \
             @smell_noun
         fill|assault|hit|invade|sting|burn|flood @possessive nostrils|nose
@@ -23,7 +23,10 @@ pub(super) static RULE: Rule = Rule {
         putrid|foul|rancid|overpowering|overwhelming|sickening|nauseating|pungent|acrid \
             @smell_noun
         sickly|sickeningly sweet
-        freshly brewed|baked|cut coffee|bread|grass
+        smell|reek|stink like|of source:death|decay
+        @smell_noun|smell|reek of|like rotting|rotten|decaying|burning|burnt flesh|meat|eggs
+        musty smell|odour|scent !of
+        ~ horrible|awful|terrible|horrid|disgusting|vile smell|stench|odour
     ",
     select_matches: select_all,
     reasons: &[

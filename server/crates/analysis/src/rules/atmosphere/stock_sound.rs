@@ -17,18 +17,18 @@ pub(super) static RULE: Rule = Rule {
             sound:scream|shriek|screech|roar|growl|wail|howl|crash|moan|sound|noise|boom
         sickening|resounding|dull sound:thud|crunch|crack|snap|thump|squelch|sound
         sound:footstep|footfall|scream|laughter|laugh|voice|word|sound|cry|shot|gunshot|step \
-            @link|@adverb*2 echo|reverberate|resonate through|throughout|off|down|in|across|around
+            @link|@adverb!be*2 echo|reverberate|resonate ] \
+            through|throughout|off|down|in|across|around
         echoing sound:footstep|footfall
         scream|shriek|cry|sound|siren|wail @link|@adverb*2 \
             pierce|split|fill|rip|tear|cut|slice through? the @adjective? air|night|room
-        scream|shot|gunshot|voice|laughter ring out
+        ~ scream|shot|gunshot|voice|laughter ring out
         soft|gentle|quiet|low|distant|steady|constant|faint|familiar|dull|rhythmic|monotonous|\
             mechanical|muted sound:hum|buzz|thrum|drone
         sound:hum|buzz|thrum|drone of {refrigerator|fridge|traffic|city|light|conversation|\
             engine|life|activity|machinery|machine|conditioner}
         fluorescent light @link|@adverb*2 hum|buzz|flicker
-        floorboard|floor|stair|hinge @link|@adverb*2 creak|groan ( under|beneath / in protest \
-            )
+        floorboard|floor|stair|hinge @link|@adverb*2 creak|groan ] under|beneath|behind
         creak|groan|scream|squeal in protest
         door @link|@adverb*2 creak open
         creaking|creaky floorboard|door|stair|step
@@ -36,6 +36,20 @@ pub(super) static RULE: Rule = Rule {
         let out a @adjective|@comma*3 \
             sound:scream|shriek|screech|gasp|groan|moan|growl|yelp|cry|howl|roar|whimper|wail
         nail on a chalkboard|blackboard
+        raspy|gravelly|demonic|booming|guttural|distorted|disembodied ( / @comma? @adjective \
+            ) voice|whisper|laugh|breathing
+        low|deep ( / @comma? @adjective|@gerund ) growl
+        high pitched scream|screech|shriek|squeal|wail
+        heavy|ragged|laboured breathing
+        scream|cry|shriek of agony
+        door @link|@adverb*2 slam shut
+        door @link|@adverb*2 creak $
+        twig|branch @link? snap $
+        snap|snapping|crack of a twig
+        creak|creaking of the|a @adjective? floorboard|stair
+        rustle|rustling in the bushes|leaves|trees|undergrowth
+        scream|cry|shriek|howl|wail|moan out? in agony
+        clap|crack|crash|boom of thunder
     ",
     select_matches: select_all,
     reasons: &[

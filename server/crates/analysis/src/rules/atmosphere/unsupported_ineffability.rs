@@ -15,7 +15,8 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Major,
     patterns: "
         claim:indescribable|unimaginable|unexplainable|unfathomable|incomprehensible|\
-            unspeakable|unnameable|indefinable|ineffable|inexplicable @adjective? @noun!@function
+            unspeakable|unnameable|nameless|inexplicable @adjective? \
+            @abstract|@generic_noun|weight|urge|force|act|monster|stench!look!air!way!manner
         be @adverb? claim:indescribable|unimaginable|unexplainable
         claim:indescribably|unimaginably @adjective
         beyond claim:words|description|comprehension|imagination|imagining
@@ -29,7 +30,7 @@ pub(super) static RULE: Rule = Rule {
         hard|impossible|difficult to claim:describe|explain
         ( like nothing / unlike anything ) @personal have|'d ever? \
             see|hear|feel|experience|encounter|know
-        for some strange|odd|unknown|inexplicable|weird? reason
+        for some strange|odd|unknown|inexplicable|weird reason
     ",
     select_matches,
     reasons: &[
@@ -42,7 +43,7 @@ pub(super) static RULE: Rule = Rule {
     ],
 };
 
-/// A claim that is followed by a comparison has been made good.
+/// A claim that is followed by a sound, texture, smell or taste has been made good.
 fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
     let particulars = [
         Category::Sound,

@@ -1,7 +1,9 @@
 //! A placeholder word stands where the thing itself should be.
 
+use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::pattern::Match;
+use crate::rules::selection::{Window, cluster_distinct_by_capture};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -11,23 +13,43 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Moderate,
     patterns: "
-        some kind|sort|type|form of {@noun}
-        or something|whatever|anything|somewhere ( $ / like that )
-        and stuff|whatnot|everything|shit $
+        be|like|see|hear|with|in|by|hold|wear [ some kind|sort|type of {@noun} ]
+        or something|whatever ( $ / like that )
+        and stuff|shit $
         and things|stuff like that
         vague:something ( / deep? in|inside|within|between of? @object|@name / in the air ) \
-            @link|@adverb*2 shift|change|break|snap|stir|click|crack|loosen|soften|unravel
+            have|be|@adverb*2 shift|change|unravel|soften|loosen
         vague:something ( / far|much|even|altogether / else @comma something ) deeper|darker|\
             larger|bigger|greater|older|primal|profound|intangible|unnamed|ancient|sinister|evil|\
             fundamental|essential|raw
-        vague:something ( more $ / else entirely / more \
+        <!say|eat|want|know vague:something ( more $ / else entirely / more \
             profound|sinister|complex|primal|meaningful )
         vague:something about|in the way
-        there be just? [ vague:something ( / @odd_label|different|off ) about ]
+        there be just? [ vague:something @adverb? @odd_label|different|off ] about
         ^ vague:something about {@noun}
+        ~ some kind|sort|type of {@noun}
+        or some shit
+        vague:something deep? in|inside|within of? @object|@name have|@adverb*2 \
+            break|snap|stir|click|crack|die
+        hear a|some|this? loud|faint|small|slight|soft|little? sound:noise \
+            !of|like|as|that|which
+        what look like {@noun}
+        ~ there be just? [ vague:something about {@noun} ]
+        ~ see|hear|notice|feel vague:something $
+        ~ see|hear|notice vague:something move|moving
+        unknown|unseen|invisible force|entity|substance|liquid
+        black|dark|thick|sticky|strange|unknown|viscous ( / @comma? @adjective ) substance
+        what i can|could only describe as
+        ~ what appear|seem to be {@noun}
+        member:something|somewhere|somehow|someone|thing|stuff
+        loud|faint sound:noise|sound !of|like|as|that|which
     ",
-    select_matches: select_all,
+    select_matches,
     reasons: &[
+        "{list} crowd into a few words, and none of them can be pictured. One unknown is a \
+         threat, but {count} are a blur. Make all but one of them exact.",
+        "“{sound}” is the heading under which a sound would go, and the sound is missing. The \
+         reader cannot listen to a category. Say whether it scraped, dripped or breathed.",
         "“{quote}” is vagueness, which is not the same as mystery. The reader cannot fear what \
          the writer has not pictured. Decide what it is, then choose how much to show.",
         "“{vague}” stands where the observation should be. Withholding works only when the \
@@ -38,6 +60,10 @@ pub(super) static RULE: Rule = Rule {
          replace it with what was actually perceived.",
     ],
 };
+
+fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
+    cluster_distinct_by_capture(document, matches, "member", 3, Window::Words(20))
+}
 
 #[cfg(test)]
 mod tests {
@@ -70,5 +96,14 @@ mod tests {
     #[test]
     fn accepts_unknown_doing_an_exact_thing() {
         assert_no_finding(&RULE, "Something dropped off the bed with a soft plump.");
+    }
+
+    #[test]
+    fn flags_cluster_of_placeholders() {
+        assert_quotes(
+            &RULE,
+            "Something moved somewhere, and somehow she knew.",
+            &["Something"],
+        );
     }
 }

@@ -35,6 +35,7 @@ fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
             Category::Name,
             Category::Number,
             Category::QuestionMark,
+            Category::ExclamationMark,
         ];
         sentence.word_count <= MAX_WORD_COUNT
             && !document.get_tokens(&sentence.tokens).iter().any(|token| {

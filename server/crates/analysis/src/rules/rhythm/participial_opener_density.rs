@@ -14,7 +14,7 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Minor,
     patterns: "
         ^ [ @adverb? @gerund!@noun!@adjective @word*7 ] @comma @personal|@name
-        ^ [ as @personal|@name|the @word*9 ] @comma
+        ^ [ as @personal|@name @word*8 ] @comma
     ",
     select_matches,
     reasons: &[
@@ -28,7 +28,7 @@ pub(super) static RULE: Rule = Rule {
 };
 
 fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
-    select_clusters(document, &matches, 3, Window::Sentences(5))
+    select_clusters(document, &matches, 3, Window::Sentences(6))
 }
 
 #[cfg(test)]

@@ -1,22 +1,28 @@
-//! Ellipses recur in the narration.
+//! Ellipses recur in the narration, or question and exclamation marks are stacked.
 
 use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
 use crate::pattern::Match;
-use crate::rules::selection::{Window, select_clusters};
+use crate::rules::selection::{Window, cluster_by_capture};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
     id: "pause_punctuation_density",
     dimension: Dimension::Rhythm,
-    title: "Dots for dread",
+    title: "Punctuation doing the acting",
     essay_id: EssayId::Silence,
     severity: Severity::Moderate,
     patterns: "
-        @word? @word @ellipsis
+        @word*2 @word dots:@ellipsis
+        @word*2 last:@word @exclamation_mark|@question_mark @exclamation_mark|@question_mark \
+            @exclamation_mark|@question_mark*3
     ",
     select_matches,
     reasons: &[
+        "“{quote}” looks alarmed and does not alarm. If “{last}” is the right word to end on, it \
+         needs no help. Set it down quietly.",
+        "The marks piled after “{last}” raise the narrator’s voice. Volume is the opposite of \
+         dread, and the reader steps back from it. Use one, and put the force in the words.",
         "“{quote}” is the first of {count} places in a short stretch where the narration trails \
          into dots. The mark asks for a suspense that the words have not made. End the sentences \
          and let the facts hang.",
@@ -28,7 +34,7 @@ pub(super) static RULE: Rule = Rule {
 };
 
 fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
-    select_clusters(document, &matches, 3, Window::Words(250))
+    cluster_by_capture(document, matches, "dots", 3, Window::Words(200))
 }
 
 #[cfg(test)]
@@ -53,5 +59,10 @@ mod tests {
     #[test]
     fn accepts_halting_speech() {
         assert_no_finding(&RULE, "“I saw... it was... oh, the hands...”");
+    }
+
+    #[test]
+    fn flags_stacked_marks() {
+        assert_quotes(&RULE, "Who had opened it?!", &["had opened it?!"]);
     }
 }

@@ -1,8 +1,8 @@
-//! A modifier or verb recurs three times within a few lines, not in a deliberate figure.
+//! A modifier recurs three times within a few lines, not in a deliberate figure.
 
 use crate::document::{Document, Token};
 use crate::finding::{Dimension, EssayId};
-use crate::lexicon::{Category, WordId};
+use crate::lexicon::{Category, LEXICON};
 use crate::pattern::Match;
 use crate::rules::selection::{Window, select_clusters};
 use crate::rules::{Rule, Severity};
@@ -16,64 +16,65 @@ pub(super) static RULE: Rule = Rule {
     patterns: "",
     select_matches,
     reasons: &[
-        "“{quote}” sounds {count} times within a few lines, in one form or another. The echo \
-         does not build, so it reads as an oversight. Keep the use that matters.",
-        "You use “{quote}” or a form of it {count} times in quick succession. The reader starts \
-         to hear the word and loses the thing. Recast the sentences so that it is needed once.",
+        "“{quote}” is heard {count} times within a few lines. The echo does not build, so it \
+         reads as an oversight. Keep the use that matters.",
+        "You lean on “{quote}” {count} times in quick succession. The reader starts to hear the \
+         word and loses the thing. Recast the sentences so that it is needed once.",
         "“{quote}” recurs {count} times in a short stretch. Repetition is one of this genre’s \
          best tools, and accidents blunt it. Cut all but one.",
     ],
 };
 
 const MIN_USE_COUNT: usize = 3;
-const WINDOW: Window = Window::Words(40);
+const MODIFIER_WINDOW: Window = Window::Words(25);
+/// A filler adverb is heard across a longer stretch than a word that describes something.
+const FILLER_WINDOW: Window = Window::Words(120);
 /// Uses this close together, as in "down, down, down", are a deliberate figure.
-const MAX_FIGURE_DISTANCE: usize = 2;
+const MAX_FIGURE_DISTANCE: usize = 4;
 
 fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
-    let mut uses: Vec<(usize, usize)> = (0..document.tokens.len())
-        .filter(|&index| is_candidate(&document.tokens[index]))
-        .map(|index| (document.tokens[index].lemma.to_index(), index))
+    let tokens = &document.tokens;
+    let mut indexes: Vec<usize> = (0..tokens.len())
+        .filter(|&index| is_modifier(&tokens[index]))
         .collect();
-    uses.sort_unstable();
+    indexes.sort_by_key(|&index| tokens[index].lemma.to_index());
     let mut clusters = Vec::new();
-    for group in uses
-        .chunk_by(|first, second| first.0 == second.0)
-        .filter(|group| group.len() >= MIN_USE_COUNT)
-    {
-        let mut matches: Vec<Match> = group
+    let groups = indexes.chunk_by(|&first, &second| tokens[first].lemma == tokens[second].lemma);
+    for group in groups.filter(|group| group.len() >= MIN_USE_COUNT) {
+        let mut uses: Vec<Match> = group
             .iter()
-            .map(|&(_, index)| Match::new(index..index + 1))
+            .map(|&index| Match::new(index..index + 1))
             .collect();
-        matches
-            .dedup_by(|next, kept| is_figure(&document.tokens, kept.span.start, next.span.start));
-        clusters.extend(select_clusters(document, &matches, MIN_USE_COUNT, WINDOW));
+        uses.dedup_by(|next, kept| is_figure(tokens, kept.span.start, next.span.start));
+        let window = if tokens[group[0]].is(Category::FillerAdverb) {
+            FILLER_WINDOW
+        } else {
+            MODIFIER_WINDOW
+        };
+        clusters.extend(select_clusters(document, &uses, MIN_USE_COUNT, window));
     }
     clusters.sort_by_key(|cluster| cluster.span.start);
     clusters
 }
 
-/// Nouns are exempt because a passage has to name its topic.
-fn is_candidate(token: &Token) -> bool {
-    token.lemma != WordId::UNKNOWN
-        && !token.is_speech
-        && !token.is_any(&[
-            Category::Noun,
-            Category::Function,
-            Category::ReportingVerb,
-            Category::LightVerb,
-        ])
+/// Nouns and verbs are exempt because a passage has to name its topic, and colours with them.
+fn is_modifier(token: &Token) -> bool {
+    let is_exempt = token.is_any(&[Category::Noun, Category::Function, Category::Sight]);
+    let has_adjective_lemma = || {
+        LEXICON.entries[token.lemma.to_index()]
+            .categories
+            .contains(Category::Adjective)
+    };
+    !token.is_speech && (token.is(Category::FillerAdverb) || !is_exempt && has_adjective_lemma())
 }
 
-/// Whether two uses are adjacent, or parallel in that the same word precedes or follows both.
+/// Whether two uses of one form are adjacent, or are followed by the same word.
 fn is_figure(tokens: &[Token], first_index: usize, second_index: usize) -> bool {
     let (first, second) = (&tokens[first_index], &tokens[second_index]);
-    let is_adjacent =
-        first.form == second.form && second.word_number - first.word_number <= MAX_FIGURE_DISTANCE;
-    let is_parallel = first.form == second.form
-        && first_index > 0
-        && tokens[first_index - 1].form == tokens[second_index - 1].form;
-    is_adjacent || is_parallel
+    let get_next_form = |index: usize| tokens.get(index + 1).map(|next| next.form);
+    let is_adjacent = second.word_number - first.word_number <= MAX_FIGURE_DISTANCE;
+    first.form == second.form
+        && (is_adjacent || get_next_form(first_index) == get_next_form(second_index))
 }
 
 #[cfg(test)]

@@ -26,7 +26,7 @@ pub(super) static RULE: Rule = Rule {
     ],
 };
 
-const MIN_SENTENCE_COUNT: usize = 4;
+const MIN_SENTENCE_COUNT: usize = 5;
 const OPENING_WORD_COUNT: usize = 2;
 
 fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {

@@ -1,7 +1,7 @@
 //! A statement is set up by denying something that nobody had proposed.
 
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::rules::selection::select_in_narrative;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -11,17 +11,18 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Moderate,
     patterns: "
-        not just|merely|simply @word @word*7 @comma|@dash? but
-        not because|about|with|from|as|for|out @word @word*7 @comma|@dash but \
-            because|about|with|from|as|for|out|rather
+        not just @word @word*7 @comma|@dash? but
+        not because|about @word @word*7 @comma|@dash but because|about|rather
         be not just|only|merely about? @word @word*6 @comma|@semicolon|@dash it|they|she|he be
         be not about @word @word*6 @comma|@semicolon|@dash it be about
         more than just|mere {@noun}
         less about|like|a @word @word*5 and more about|like|a
         both a @adjective? @noun and a @adjective? @noun
-        both @adjective|@gerund and @adjective|@gerund $
+        ~ both @adjective|@gerund and @adjective|@gerund $
+        ~ not with|from|as|for|out|through @word @word*7 @comma|@dash but \
+            with|from|as|for|out|through|rather
     ",
-    select_matches: select_all,
+    select_matches: select_in_narrative,
     reasons: &[
         "“{quote}” sets up one description in order to trump it with another. The seesaw is a \
          speechwriter’s cadence, and the reader hears it coming. State the half that you mean.",

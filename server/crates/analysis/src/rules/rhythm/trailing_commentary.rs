@@ -1,8 +1,9 @@
-//! A finished sentence trails a participle that interprets it, or many sentences trail one.
+//! A finished sentence trails a participle that interprets it.
 
 use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
 use crate::pattern::Match;
+use crate::rules::selection::select_in_narrative;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -12,14 +13,11 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Moderate,
     patterns: "
-        @comma [ @adverb? participle:knowing|wondering|feeling|hoping|sensing|wishing|\
-            savouring|imagining|pondering|contemplating|yearning|longing|seeking|searching|\
-            struggling|unsure|unaware|oblivious|grateful|determined|lost|caught @word*9 ] $
-        @comma [ @adverb? participle:creating|revealing|reflecting|suggesting|offering|adding|\
-            transforming|lending|evoking|signalling|marking|highlighting|echoing|promising|\
-            threatening|blending|mingling|blurring|bridging|ensuring|allowing|inviting|showcasing|\
-            capturing|providing|betraying @word*9 ] $
-        @comma [ participle:leaving|making|causing @object|@name|behind|only|a @word*8 ] $
+        ~ @comma [ participle:knowing|wondering|hoping|sensing|wishing|imagining|pondering|\
+            contemplating|yearning|longing|unsure @word @word*10 ] $
+        @comma [ @adverb? participle:@comment_participle @word*6 @abstract|@emotion_adjective|\
+            @felt_state|sense|uncertain|world!time!helpless!small @word*5 ] $
+        @comma [ participle:leaving|making @object|@name feel|wonder|question|to @word*8 ] $
     ",
     select_matches,
     reasons: &[
@@ -35,7 +33,7 @@ pub(super) static RULE: Rule = Rule {
 /// Only a phrase that ends its sentence is a tail.
 fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
     matches.retain(|found| found.span.end == document.get_sentence(&found.span).words.end);
-    matches
+    select_in_narrative(document, matches)
 }
 
 #[cfg(test)]
@@ -47,8 +45,8 @@ mod tests {
     fn flags_interpreting_tail() {
         assert_quotes(
             &RULE,
-            "She shut the door, knowing he would not return.",
-            &["knowing he would not return"],
+            "She shut the door, revealing her contempt.",
+            &["revealing her contempt"],
         );
     }
 

@@ -3,7 +3,7 @@
 use crate::document::{Document, Sentence};
 use crate::finding::{Dimension, EssayId};
 use crate::pattern::{Capture, Match};
-use crate::rules::sentence_runs::{is_anaphora, quote_first_sentence};
+use crate::rules::sentence_runs::{find_opening, is_anaphora, quote_first_sentence};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -27,8 +27,9 @@ pub(super) static RULE: Rule = Rule {
 const MIN_SENTENCE_COUNT: usize = 6;
 const MIN_WORD_COUNT: usize = 7;
 /// The most by which the longest sentence of a run may exceed the shortest.
-const MAX_SPREAD_PERCENTAGE: usize = 40;
-const OPENING_WORD_COUNT: usize = 4;
+const MAX_SPREAD_PERCENTAGE: usize = 20;
+/// The spread that is allowed however short the sentences are.
+const MIN_SPREAD: usize = 2;
 
 fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
     let mut matches = Vec::new();
@@ -53,14 +54,15 @@ fn take_uniform_run(sentences: &[Sentence]) -> &[Sentence] {
     let is_uniform = |sentence: &&Sentence| {
         shortest = shortest.min(sentence.word_count);
         longest = longest.max(sentence.word_count);
-        shortest >= MIN_WORD_COUNT && 100 * (longest - shortest) <= MAX_SPREAD_PERCENTAGE * shortest
+        shortest >= MIN_WORD_COUNT
+            && longest - shortest <= MIN_SPREAD.max(MAX_SPREAD_PERCENTAGE * shortest / 100)
     };
     &sentences[..sentences.iter().take_while(is_uniform).count()]
 }
 
 fn build_match(document: &Document, run: &[Sentence]) -> Match {
     let total_word_count: usize = run.iter().map(|sentence| sentence.word_count).sum();
-    let opening = document.take_words(&run[0].words, OPENING_WORD_COUNT);
+    let opening = find_opening(document, &run[0]);
     quote_first_sentence(document, run)
         .with_capture("opening", Capture::Phrase(opening))
         .with_capture(

@@ -11,26 +11,29 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
-        ( / @emotion_unit of ) @stock_degree? feeling:@emotion|adrenaline|nausea|realisation|\
-            calm|peace|tension|pain|dizziness|warmth @link|@adverb*3 verb:@seizing_verb ( @object \
-            / @adverb? over|through|at|in|into|within|inside|up|on|upon|around|across @object / \
-            @adverb? over|through|at|in|into|within|inside|up|on|upon|around|across? @possessive \
+        ( / @emotion_unit of ) @stock_degree? \
+            feeling:@emotion|adrenaline|nausea|realisation|calm|peace|tension|dizziness \
+            @link|@adverb!which*3 verb:@seizing_verb ( @object / @adverb? \
+            over|through|at|in|into|within|inside|up|on|upon|around|across @object / @adverb? \
+            over|through|at|in|into|within|inside|up|on|upon|around|across? @possessive \
             @body|mind|voice|soul|thought|insides )
         <!@preposition!of feeling:@emotion|adrenaline|reality|realisation @link|@adverb*3 \
             verb:set|creep|kick|sink|settle|seep in !@determiner|@possessive
         <!@preposition!of feeling:@emotion|adrenaline|instinct @link|@adverb*3 verb:take \
             over|hold|root
         <!@preposition!of feeling:@emotion|tension @link|@adverb*3 verb:gnaw|claw|bubble|\
-            simmer|surge|flare|well|mount|coil|churn|fester|swirl|bloom|ripple|flicker
+            simmer|surge|flare|welled|welling|mount|coil|churn|fester|swirl|bloom|ripple|flicker
         <!@preposition!of feeling:@emotion|adrenaline @link|@adverb*3 \
-            verb:grip|seize|flood|consume|overwhelm|engulf|overtake|paralyse|fill @name
-        verb:overcome|overwhelmed|consumed|gripped|seized|paralyse|filled|wracked|racked|\
+            verb:grip|seize|flood|consume|overwhelm|engulf|overtake|paralyse|fill @name !'s
+        ~ verb:overcome|overwhelmed|consumed|gripped|seized|paralyse|filled|wracked|racked|\
             flooded|frozen|stricken|engulfed with|by a? @stock_degree? ( / @emotion_unit of ) \
             feeling:@emotion
-        verb:fill @object|@name with a? @stock_degree? ( / @emotion_unit of ) feeling:@emotion
+        ~ verb:fill @object|@name with a? @stock_degree? ( / @emotion_unit of ) \
+            feeling:@emotion
         feeling:curiosity @link|@adverb*2 get the best|better of @object
         verb:gnaw|nag at @object|@name
         verb:wash over @object|@name
+        verb:paralyse|frozen|consumed|gripped|wracked with|by @stock_degree? feeling:@emotion
     ",
     select_matches: select_all,
     reasons: &[

@@ -11,19 +11,20 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Major,
     patterns: "
-        @personal|@name @adverb|@link|come*3 verb:realise ( that / @comma? @subject|\
+        [ @personal|@name!you @adverb|@link|come*3 verb:realise ] ( that / @comma? @subject|\
             @determiner|@possessive|how|what|then|with|now|just|this|there|something )
         @comma [ verb:realising ]
         ^ verb:realising
         the|a|this @adjective? verb:realisation|epiphany
         it @adverb|@link*3 verb:dawn on|upon @object|@name
-        it|truth|reality @adverb? verb:hit @object|@name
+        ( then|suddenly|when [ it / truth|reality ) @adverb? verb:hit @object|@name ] $
         it all? @adverb? verb:click $
-        it|everything all? @adverb? make sense
+        it|everything all? finally|suddenly? made sense
         piece|everything @link|@adverb*3 fall|click into place
-        @personal|@name finally|suddenly|now verb:understand
-        @personal|@name verb:understand|know then|now
-        in that|this moment|instant @comma? @personal|@name
+        @personal|@name finally|suddenly verb:understand
+        ~ i|he|she|@name verb:understand|know then|now
+        in that|this moment|instant @comma? @personal|@name @adverb? \
+            verb:know|understand|realise|see|feel
         @personal|@name know deep down
         deep down @comma? @personal|@name know
         see _*3 in a new|different light
@@ -52,7 +53,7 @@ mod tests {
         assert_quotes(
             &RULE,
             "She realised that the house was empty.",
-            &["She realised that"],
+            &["She realised"],
         );
     }
 

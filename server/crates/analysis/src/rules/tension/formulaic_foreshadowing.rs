@@ -27,18 +27,27 @@ pub(super) static RULE: Rule = Rule {
         be only|just the beginning
         worst|best be yet|still to come
         nothing could have? prepare @object
-        what @personal? happen|see|come|find next
-        haunt @object|@possessive _*2 ( forever / for the rest / to this day / until the day )
-        @personal will|would|'d never|not ever? forget
+        what @personal? happen|see|come|find|do next ] will|would|still|change|make|be
+        haunt @object|@possessive _*2 ( forever / for the rest of @possessive life|days / to \
+            this day / until the day @personal die )
+        @personal will|would|'d never ever? forget
         unbeknownst to
         biggest|worst mistake of @possessive life
         things @link*2 take a turn
         things @link|@adverb*3 get @adverb? weird|strange|worse|creepy|scary|weirder|stranger
         it all start|begin
-        chain|series of events
+        set off|in motion? a chain|series of events
         calm before the storm
         seal @possessive fate
         fateful day|night|evening|morning|decision|encounter
+        it|that all change
+        all of? that change $
+        be only going to get worse
+        still haunt me
+        that be not the worst|scariest|creepiest|strangest|weirdest part|thing
+        here|this be|come ( where it|things get / the ) weird|strange|scary|creepy part?
+        i wish i have|'d never
+        i should have? know|listen|leave|run ( better / then / $ )
     ",
     select_matches: select_all,
     reasons: &[

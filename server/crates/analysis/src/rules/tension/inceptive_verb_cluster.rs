@@ -15,14 +15,14 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         onset:begin|start @adverb? ( to @base_form / @gerund )
         onset:decide|manage to @base_form
-        proceed to @base_form!@noun
-        find @reflexive @gerund
-        can|could not help but @base_form
+        ~ proceed to @base_form!@noun
+        onset:find @reflexive @gerund
+        ~ can|could not help but @base_form
     ",
     select_matches,
     reasons: &[
-        "{list} come close together, and each puts a verb in front of the one that matters. The \
-         scene is all preparation. Let people simply do things.",
+        "Close together you have {list}, and each time a spare verb stands in front of the one \
+         that matters. The scene is all preparation. Let people simply do things.",
         "You hold the action at arm’s length {count} times here: {list}. Keep the first verb \
          only where something interrupts the second.",
         "“{quote}” takes the long way to a plain act. The delay adds words and no suspense. Use \
@@ -35,7 +35,7 @@ pub(super) static RULE: Rule = Rule {
 };
 
 fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
-    cluster_by_capture(document, matches, "onset", 3, Window::Words(150))
+    cluster_by_capture(document, matches, "onset", 3, Window::Words(200))
 }
 
 #[cfg(test)]
@@ -56,8 +56,8 @@ mod tests {
     fn flags_periphrasis() {
         assert_quotes(
             &RULE,
-            "She couldn’t help but stare.",
-            &["couldn’t help but stare"],
+            "She proceeded to kneel and began to pray.",
+            &["proceeded to kneel"],
         );
     }
 

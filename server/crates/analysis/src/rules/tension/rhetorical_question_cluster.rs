@@ -25,8 +25,8 @@ pub(super) static RULE: Rule = Rule {
     ],
 };
 
-const MIN_QUESTION_COUNT: usize = 2;
-const MAX_WORD_COUNT: usize = 8;
+const MIN_QUESTION_COUNT: usize = 3;
+const MAX_WORD_COUNT: usize = 10;
 
 fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
     let is_bare_question = |sentence: &Sentence| {

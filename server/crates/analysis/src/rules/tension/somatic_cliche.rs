@@ -13,14 +13,15 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
-        organ:@pulse @link|@adverb*3 @pulse_verb ( / a beat / in|against|out of? @possessive \
-            chest|ribs|ears|throat|ribcage )
+        organ:@pulse @link|@adverb*3 ( @pulse_verb!beat / beat \
+            fast|faster|wildly|rapidly|furiously|harder|hard ) ( / a beat / in|against|out of? \
+            @possessive chest|ribs|ears|throat|ribcage )
         pounding|racing|hammering|thudding|thumping organ:@pulse
         organ:heart @link? in @possessive throat|mouth
         organ:heart @adverb? stop $
         organ:heart @link? heavy
         organ:blood @link|@adverb*2 ( run|go|turn cold / turn to ice / freeze|boil|curdle )
-        organ:blood|colour @link|@adverb*2 drain from|out
+        organ:blood|colour @link|@adverb*2 drain ( from / out of ) @possessive face|cheeks
         organ:blood pound|rush|roar in|through @possessive ears
         organ:stomach|gut|insides @link|@adverb*3 @gut_verb
         turn|churn @possessive organ:stomach
@@ -31,25 +32,26 @@ pub(super) static RULE: Rule = Rule {
         organ:mouth|throat @link|@adverb*2 go|turn|run dry
         bile @link*2 rise
         organ:breath @link|@adverb*2 catch|hitch|quicken ( $ / in @possessive throat|chest / \
-            as|when|at )
+            ] as|when|at )
         organ:breath @personal do|have not @adverb? know|realise
         organ:breath|breathing come in @adjective|@comma*3 gasp|burst
-        hold @possessive organ:breath
+        ~ hold my|his|her|their|our|your organ:breath
         organ:knees|legs @link|@adverb*3 ( buckle|wobble / go|feel|grow|turn to|like? \
             weak|jelly|lead|rubber / give out )
-        organ:hand|finger|lip|voice|body @link|@adverb*3 tremble|quiver|shaking ( $ / \
-            slightly|uncontrollably|violently / as )
-        trembling|shaking|shaky|sweaty|clammy organ:hands|fingers|palms|breath
+        ~ organ:hand|finger|lip|voice|body @link|@adverb*3 tremble|quiver|shaking ( $ / \
+            slightly|uncontrollably|violently / ] as )
+        ~ trembling|shaking|shaky|sweaty|clammy organ:hands|fingers|palms|breath
         organ:palms @link|@adverb|grow*2 sweat|sweaty|slick|clammy
         shake|tremble|sob|shiver|cry uncontrollably
         cold sweat
-        bead of sweat
+        ~ bead of sweat
         sweat @link|@adverb*3 bead|drip|trickle|pour|roll|run on|down|from
         sweat profusely
         drenched|soaked|covered in sweat
         organ:knuckles @link|turn|go*2 white|whiten
-        tear @link|@adverb*3 stream|roll|well|prick|sting|spill|slide|trickle|pour|run|blur \
-            down|up|in|at|over|@possessive !@determiner
+        tear @link|@adverb*3 \
+            stream|roll|well|prick|sting|spill|slide|trickle|pour|run|blur|fill ( down|up|in|at? \
+            @possessive face|cheek|eyes|vision / up )
         organ:eyes @link|@adverb*2 well|brim|glisten|sting ( up / with @adjective|unshed? \
             tears )
         single tear
@@ -61,11 +63,15 @@ pub(super) static RULE: Rule = Rule {
         rush|surge|burst|shot of adrenaline
         course through @possessive organ:veins
         every fibre of @possessive being
+        searing|blinding|excruciating|shooting pain
+        pain @link|@adverb*2 shoot|sear|rip|explode|surge through|up|in @possessive|@object \
+            @body?
+        organ:face @link|@adverb*2 ( drain of colour|blood / go white|pale )
     ",
     select_matches,
     reasons: &[
         "“{quote}” is a symptom that every character in fiction has had. It tells the reader \
-         that a feeling is due and does not cause one. Find what this person alone would do.",
+         that a sensation is due and does not cause one. Find what this person alone would do.",
         "You go to “{organ}” for proof of feeling, as everyone does, and get the usual answer. \
          The reader’s own pulse does not move. Cut it and sharpen what provoked it.",
         "“{quote}” is the body on automatic. While you take the character’s readings, the threat \

@@ -24,7 +24,7 @@ pub(super) static RULE: Rule = Rule {
         be just|simply|only|probably? imagining|seeing|hearing things $
         be just? being paranoid|silly
         be probably|just|only just? ( nothing / the wind )
-        house settling
+        be|just|only the old? house settling
         logical|rational|reasonable explanation
         nothing|anything out of the ordinary
         everything|all @link|@adverb|look*3 normal|fine $
@@ -36,6 +36,10 @@ pub(super) static RULE: Rule = Rule {
         as if|though nothing have? ever? happen
         as if|though nothing be wrong
         against @possessive better judgement
+        try to ignore|forget about? it
+        figure|assume|think it be just|only|probably
+        start|begin out|off? like any other|normal @noun
+        things|life be pretty|fairly|perfectly? normal
     ",
     select_matches: select_all,
     reasons: &[
@@ -44,7 +48,7 @@ pub(super) static RULE: Rule = Rule {
         "“{quote}” is a step in a routine that every reader of horror knows by heart. If the \
          character must feel safe, give them a reason good enough to fool the reader too.",
         "With “{quote}” you assert calm by formula. Nobody is reassured and nobody is worried. \
-         Replace it with what the person actually does next.",
+         Replace it with one particular that looks safe.",
     ],
 };
 

@@ -27,9 +27,9 @@ pub(super) static RULE: Rule = Rule {
         freeze|frozen|root|rooted|glued _*1 ( in place / to|on the spot )
         stop|freeze dead? in @possessive tracks
         @personal|@name freeze $
-        stand|sit|lie frozen|paralyse|transfixed
-        unable to move
-        as fast|quickly|hard|loud|loudly as @personal possibly? can|could
+        ~ stand|sit|lie frozen|paralyse|transfixed
+        ~ unable to move
+        as fast|quickly|hard|loud|loudly as @personal possibly? could|can
         as fast as @possessive legs|feet
         run|fight for @possessive life
         for dear life
@@ -41,27 +41,33 @@ pub(super) static RULE: Rule = Rule {
         muster|gather|summon|work|build up? the|@possessive|enough|all _*2 \
             courage|nerve|strength
         with all of? @possessive might|strength
-        it be already? too late $
-        never to? be? see|hear ( / or hear ) from? again
+        ~ it be already? too late $
+        never to? be? seen|heard ( / or heard ) from? again
         without a trace
         into thin air
         nowhere to be found|seen
         closer and closer
         louder and louder
-        bolt|jolt|shoot|jerk|snap upright|awake
+        jolt|shoot|jerk|snap|bolted upright|awake
         eyes shoot|snap|fly open
+        seem to take|last|stretch|go on? time:forever
+        catch a glimpse|flash of movement|something
+        the last thing @personal remember|see|hear
+        wake up? in a cold sweat
+        can|could not take it anymore
+        as quickly|suddenly as it have? come|appear|start|begin
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” says that time was strange and takes no time to say it. The reader does not \
-         wait at all. Fill the interval with what was noticed, and “{time}” can go.",
-        "“{quote}” is a standard part, fitted where the scene most needs to be unforeseeable. \
-         The reader relaxes on meeting it. Say exactly what happens.",
-        "At a moment that should grip, you reach for “{quote}”. A phrase that the reader can \
+        "“{quote}” reports the passing of time by formula, so the reader does not wait at all. \
+         Fill the interval with what was noticed, and “{time}” can go.",
+        "“{quote}” is a standard part from the machinery of suspense. The reader relaxes on \
+         meeting it. Say exactly what happens.",
+        "You reach for “{quote}”, as a great many writers have. A phrase that the reader can \
          predict tells them that the outcome is predictable too. Write this instant as it is for \
          this person.",
-        "“{quote}” has done duty in every chase and vigil ever written. It marks suspense \
-         without creating any. Replace it with one exact action.",
+        "“{quote}” has done duty in too many other stories. It marks intensity without creating \
+         any. Replace it with one exact action.",
     ],
 };
 

@@ -13,7 +13,7 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
-        marker:suddenly
+        ( ^ / then|when|and|but|@comma|@personal|@name ) [ marker:suddenly ]
         all of a|the sudden
         out of nowhere
         out of the blue
@@ -23,11 +23,12 @@ pub(super) static RULE: Rule = Rule {
         before @personal|anyone could even? react
         the next thing @personal know
         in the blink of a eye
+        then|when @comma? suddenly @comma
     ",
     select_matches,
     reasons: &[
-        "“{marker}” comes {count} times in a short stretch. The word warns the reader and then \
-         delivers the shock late. Cut it and let the event interrupt the sentence.",
+        "“{marker}” introduces {count} events in a short stretch. The word warns the reader and \
+         then delivers the shock late. Cut it and let the event interrupt the sentence.",
         "You announce {count} surprises with “{marker}”, and each one lands softer than the \
          last. An event is sudden when nothing introduces it.",
         "“{quote}” rings the bell before the shock arrives. Nothing that has been announced can \
@@ -39,7 +40,7 @@ pub(super) static RULE: Rule = Rule {
 
 /// A single "suddenly" is ordinary narration. The set phrases are faults on their own.
 fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
-    cluster_by_capture(document, matches, "marker", 2, Window::Words(300))
+    cluster_by_capture(document, matches, "marker", 2, Window::Words(200))
 }
 
 #[cfg(test)]

@@ -13,24 +13,24 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         can|could not @adverb? shake off? the|this|that|a @adjective? \
             feeling|sense|sensation|thought|image|suspicion|unease|notion
-        something @link|@adverb|feel*3 @comma? @adverb? wrong|off|amiss \
-            !with|@determiner|@possessive
+        <!do|say something ( @link|feel|@adverb @link|@adverb|feel*2 @comma? @adverb? ) \
+            wrong|off|amiss !with|@determiner|@possessive
         something @adverb? @auxiliary @adverb? not feel|seem|sit|look? quite? right
-        not quite right
+        ~ not quite right
         feel|feeling|sense|sensation _*1 like|that|as|of if|though? @personal? be*2 \
             watched|followed
         feel watched
         feel|feeling|sense like|that|as if|though? someone|something|somebody be \
             watch|follow|stare
         feel _*2 eyes|gaze on|upon|boring|burning @object|into
-        @personal be not alone $
-        bad|sinking|uneasy|gut|nagging|sick|funny feeling
+        know|realise|feel|feeling|sense like|that? [ @personal be not alone ] $
+        bad|sinking|uneasy|gut|nagging|funny feeling
         impending doom
-        instinct|gut @link|@adverb*2 tell|scream
+        instinct|gut @auxiliary|@adverb*2 tell|scream at? @object
         something tell me|her|him
         alarm|warning bell|light _*2 in @possessive head|mind
         feel|sense a|its @adjective? presence
-        evil|malevolent|malicious|unseen|demonic presence|force|entity|energy
+        evil|malevolent|malicious|unseen|demonic presence|force|entity
     ",
     select_matches: select_all,
     reasons: &[

@@ -1,7 +1,7 @@
 //! Experience is summarised in the abstract terms of a review or a case note.
 
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::rules::selection::select_in_narrative;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -13,10 +13,8 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         term:@jargon_verb with? \
             {@abstract|@jargon_noun|challenge|sense|feeling|unknown|world|role|situation}
-        term:grapple|wrestle with
-        struggle to \
-            term:reconcile|comprehend|process|articulate|maintain|understand|find|keep|make
-        term:@jargon_noun of|between {@noun}
+        struggle to term:reconcile|comprehend|process|articulate|maintain|balance|connect
+        term:@jargon_noun of|between {@noun!@concrete!@name!@person}
         term:@softener ( / @comma? @adjective ) noun:@abstract|intensity|sense|presence|shift|\
             power|energy|appreciation|truce|moment!time!life!thought!lie!secret!dream
         term:newfound noun:@noun
@@ -24,18 +22,24 @@ pub(super) static RULE: Rule = Rule {
             landscape|baggage|toll|distance|weight
         term:human noun:connection|experience|condition|spirit
         term:carefully|meticulously constructed|crafted|curated|cultivated|maintained|built
-        term:deep seated|rooted noun:@noun
-        beneath|below|under the term:surface $
-        make term:sense of
+        @abstract|simmer|bubble|lurk|brew|lie|hide _*2 [ beneath|below the term:surface ] $
+        term:shared noun:history|experience|memory|pain|grief|humanity|struggle|past|moment|\
+            loss|solitude|silence
+        ~ term:subtle|gentle|profound|silent noun:@abstract|shift|sense!time!life!thought
+        @abstract @comma @abstract @comma? and @adjective? @abstract
+        torn|caught|trapped|suspended|oscillate between {@abstract} and {@noun}
+        daunting|overwhelming task|prospect|challenge
+        term:moment|display of @adjective? noun:vulnerability|connection|clarity|desperation|\
+            weakness|intimacy|understanding|recognition|peace
     ",
-    select_matches: select_all,
+    select_matches: select_in_narrative,
     reasons: &[
         "“{quote}” is how a reviewer would summarise the scene. Nobody lives through anything in \
          those words. Come down to what was said, touched or done.",
         "“{term}” gives “{noun}” an air of fine perception, but nothing has been perceived. Two \
          abstractions do not make a detail. Show the behaviour that you are summarising.",
         "“{quote}” belongs to a case note. Abstract diction puts a desk between the reader and \
-         the trouble. Name the actual difficulty.",
+         the scene. Say what actually happens.",
         "With “{quote}” the voice stops telling a story and starts discussing one. Replace the \
          general term with one instance of it.",
     ],

@@ -13,18 +13,19 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         unit:@mixture of @adjective? first:@abstract @comma? and|@abstract @comma? and? \
             @adjective|a|something*2 second:@noun
-        unit:@mixture of {@abstract|feeling}
+        unit:@mixture of {@emotion|feeling}
         unit:@mixture of @adjective? first:@noun and @adjective? second:@emotion
         equal unit:parts first:@word and second:@word
-        @stock_degree? unit:@emotion_unit of @stock_degree? feeling:@emotion|calm|peace|\
-            recognition|nausea|pain|understanding|warmth|loss|comfort|urgency|purpose|belonging|\
-            connection|freedom|mischief|possibility|familiarity|clarity|isolation|accomplishment|\
-            closure|normalcy|control|responsibility|detachment|disconnection|community|security|\
-            liberation|kinship|camaraderie|resolve|tension|disorientation|inadequacy|finality|\
-            self|identity
-        @stock_degree unit:sense of feeling:@noun
-        unit:pang|twinge|flicker|surge|glimmer of \
-            something|@noun!@light!@concrete!flame!lightning!movement
+        @stock_degree? unit:@emotion_unit!sense of @stock_degree? feeling:@emotion|calm|peace|\
+            recognition|nausea|understanding|warmth|loss|connection|mischief|familiarity|clarity|\
+            disconnection|resolve|tension|trust|reassurance
+        @stock_degree unit:sense of feeling:@abstract
+        a [ unit:pang|twinge|flicker|surge|glimmer of something|@abstract ]
+        feel|with|by [ a @stock_degree? unit:sense|feeling of @stock_degree? \
+            feeling:@abstract ]
+        ~ unit:sense|feeling|note|touch|trace|thrill|flush|gleam|edge|flash of @stock_degree? \
+            feeling:@emotion|calm|peace|urgency|purpose|belonging|connection
+        unit:sense|feeling of @stock_degree? feeling:dread|unease|foreboding|panic|doom
     ",
     select_matches: select_all,
     reasons: &[

@@ -3,7 +3,7 @@
 use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
 use crate::pattern::Match;
-use crate::rules::selection::{Window, cluster_by_capture};
+use crate::rules::selection::{Window, cluster_distinct_by_capture};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -14,11 +14,11 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Minor,
     patterns: "
         member:@hedge|seem
-        <!@determiner|@demonstrative|@adjective|what|@possessive|@number sort|kind of \
-            @past|@adjective|@gerund|like!@noun
+        <!@determiner|@demonstrative|@adjective|what|@possessive|@number \
+            sort|kind!kinds!sorts of @past|@adjective|@gerund|like!@noun !@noun!@function
         almost seem|seemed
         seem almost|somehow|somewhat
-        almost as if|though
+        ~ almost as if|though
         almost like
         seemingly endless|innocuous|ordinary|mundane|insignificant|random|impossible|innocent|\
             simple|trivial
@@ -37,7 +37,7 @@ pub(super) static RULE: Rule = Rule {
 };
 
 fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
-    cluster_by_capture(document, matches, "member", 3, Window::Words(25))
+    cluster_distinct_by_capture(document, matches, "member", 3, Window::Words(20))
 }
 
 #[cfg(test)]

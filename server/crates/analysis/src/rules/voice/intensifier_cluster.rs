@@ -3,7 +3,7 @@
 use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
 use crate::pattern::Match;
-use crate::rules::selection::{Window, cluster_by_capture, count_distinct_members};
+use crate::rules::selection::{Window, cluster_distinct_by_capture};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -14,11 +14,14 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Minor,
     patterns: "
         intensifier:@strong_intensifier word:@absolute_adjective
-        intensifier:literally word:@verb!@auxiliary
-        intensifier:extremely|incredibly|insanely|super|unbelievably|ridiculously \
+        ~ intensifier:literally word:@verb!@auxiliary
+        ~ intensifier:extremely|incredibly|insanely|super|unbelievably|ridiculously \
             word:@adjective
         <!the|this|that|@possessive [ member:@intensifier ] \
             @adjective|@adverb|@past_participle|@verb
+        intensifier:insanely|super|unbelievably|ridiculously word:@adjective
+        completely|totally and utterly|totally|completely @adjective|@past_participle
+        really @comma? really @adjective|@verb
     ",
     select_matches,
     reasons: &[
@@ -32,22 +35,8 @@ pub(super) static RULE: Rule = Rule {
     ],
 };
 
-const MIN_INTENSIFIER_COUNT: usize = 3;
-
-/// One intensifier that is repeated is a narrator's tic, so a cluster needs different ones.
 fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
-    let mut selected = cluster_by_capture(
-        document,
-        matches,
-        "member",
-        MIN_INTENSIFIER_COUNT,
-        Window::Words(60),
-    );
-    selected.retain(|found| {
-        !found.has_capture("list")
-            || count_distinct_members(document, found) >= MIN_INTENSIFIER_COUNT
-    });
-    selected
+    cluster_distinct_by_capture(document, matches, "member", 3, Window::Words(100))
 }
 
 #[cfg(test)]

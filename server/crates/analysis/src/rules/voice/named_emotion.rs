@@ -11,33 +11,38 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        @personal|@name|@person @modal|have? be|get|become|grow \
+        <!when|because|if|what @personal|@name have? be|get|become|grow \
             @adverb|pretty|a|little|bit|kind|of|beyond*3 feeling:@acute_emotion \
-            !of|to|that|@determiner|@possessive|@subject !@noun!@function
-        feel|grow|leave @object|@name? @adverb|pretty|a|little|bit|more|both*3 \
-            feeling:@emotion_adjective !@noun!@function
-        feel @adverb|pretty|a|little|bit|more|both*3 feeling:@felt_state !@noun!@function
-        feel a|the|@possessive? @stock_degree*2 \
+            !of|to|that|at|by|with|about|for|@determiner|@possessive|@subject !@noun!@function
+        <!to|@modal feel @adverb|pretty|a|little|bit|more|both*3 feeling:@emotion_adjective \
+            !@noun!@function
+        @personal|@name|@object|@comma [ feel ( / a little|bit ) @adverb|pretty|more|both*2 \
+            feeling:@felt_state ] !@noun!@function
+        feel a|the? @stock_degree*2 \
             feeling:@emotion|kinship|connection|peace|lightness|calm|ache|pull|urge|warmth !of
-        ^ feeling:@emotion_adjective ( / and @emotion_adjective|@past_participle ) @comma \
+        ^ feeling:@emotion_adjective ( / and @emotion_adjective|@past_participle ) ] @comma \
             @personal|@name
         feeling:scared|frightened|terrified|bored|worried ( to death / out of @possessive \
             mind|wits / shitless|stiff|sick )
-        feeling:scare|freak|creep ( the _ out of @object / @object out )
-        feeling:freak out
-        it|this|that|which @adverb? feeling:terrify|scare|unnerve|unsettle|horrify me|her|him
-        make @object|@name feel? @adverb? \
-            feeling:uneasy|nervous|uncomfortable|anxious|sad|angry|happy|sick
+        scare|freak|creep ( the _ out of @object / @object out )
+        freak out
+        it|this|that|which @adverb? terrify|scare|unnerve|unsettle|horrify me|her|him
+        made|makes @object|@name feel? @adverb? \
+            feeling:uneasy|nervous|uncomfortable|anxious|sad|angry
+        ~ <!to|@modal ( grow / leave @object|@name ) @adverb? feeling:@emotion_adjective \
+            !@noun!@function
     ",
     select_matches: select_all,
     reasons: &[
+        "“{feeling}” is a conclusion, and the reader wanted to reach it. Stated outright, it is \
+         only information. Show what this person does that they would not otherwise do.",
         "“{feeling}” is the name of a feeling, and the name does nothing to the reader. They \
          need to be given its cause and left alone with it. Cut the statement and keep the \
          evidence.",
         "“{quote}” reports the result and skips the experience. A narrator who can label a state \
          so neatly does not seem to be in it. Show it in what they notice or get wrong.",
-        "You tell the reader “{feeling}” and so excuse them from feeling it. Let an action or a \
-         stray thought give the state away.",
+        "You hand the reader the word “{feeling}” and so excuse them from the experience. Let an \
+         action or a stray thought give the state away.",
         "“{quote}” could be said of anyone in any story. Find the form that it takes in this \
          person.",
     ],

@@ -1,7 +1,10 @@
-//! Two verbs with one subject are in different tenses.
+//! Two verbs with one subject are in different tenses, or the narration changes tense and changes
+//! back.
 
+use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::lexicon::Category;
+use crate::pattern::{Capture, Match};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -18,9 +21,15 @@ pub(super) static RULE: Rule = Rule {
         he|she|@name @adverb? [ first:@third_person!@auxiliary!@copula!@reporting_verb \
             @word!@verb!@subordinator!@subject!@conjunction!@adjective*4 and then? \
             second:@past!@base_form!@auxiliary!@adjective!@noun ] @determiner|@possessive|@object
+        ^ then|so|and|but|suddenly? @comma? [ i|he|she|we|they \
+            @adverb!always!never!often!usually!sometimes!still? act:@action_verb!@gerund ]
     ",
-    select_matches: select_all,
+    select_matches,
     reasons: &[
+        "Between “{before}” and “{after}”, “{quote}” slips out of the story’s tense. It reads as \
+         an accident, and breaks the spell. Bring it into line.",
+        "“{quote}” is in one tense, and “{before}” and “{after}” on either side of it are in the \
+         other. The reader loses the moment while working out when it is. Hold one tense.",
         "“{first}” and “{second}” share a subject and disagree about when this is happening. The \
          reader is thrown out of the scene to repair it. Choose one tense.",
         "The sentence sets out with “{first}” and arrives at “{second}”. A slip of tense reads \
@@ -29,6 +38,28 @@ pub(super) static RULE: Rule = Rule {
          narration.",
     ],
 };
+
+/// The most sentences from the first to the last of three acts that are compared.
+const MAX_SENTENCE_DISTANCE: usize = 10;
+
+fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
+    let (acts, mut selected): (Vec<Match>, Vec<Match>) = matches
+        .into_iter()
+        .partition(|found| found.has_capture("act"));
+    for [before, act, after] in acts.array_windows() {
+        let verbs = [before, act, after].map(|found| &document.tokens[found.span.end - 1]);
+        let is_past = verbs.map(|verb| verb.is(Category::Past));
+        let is_near = verbs[2].sentence_index - verbs[0].sentence_index <= MAX_SENTENCE_DISTANCE;
+        if is_near && is_past[0] != is_past[1] && is_past[1] != is_past[2] {
+            selected.push(
+                act.clone()
+                    .with_capture("before", Capture::Phrase(before.span.clone()))
+                    .with_capture("after", Capture::Phrase(after.span.clone())),
+            );
+        }
+    }
+    selected
+}
 
 #[cfg(test)]
 mod tests {
@@ -52,5 +83,22 @@ mod tests {
     #[test]
     fn accepts_coordinated_plural_noun() {
         assert_no_finding(&RULE, "She counted the knives and forks.");
+    }
+
+    #[test]
+    fn flags_tense_that_changes_and_changes_back() {
+        assert_quotes(
+            &RULE,
+            "I opened the gate. I walk to the door. I knocked twice.",
+            &["I walk"],
+        );
+    }
+
+    #[test]
+    fn accepts_sustained_change_of_tense() {
+        assert_no_finding(
+            &RULE,
+            "I opened the gate. I walk to the door. I knock twice.",
+        );
     }
 }

@@ -13,7 +13,8 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         let me ( tell you / explain|clarify|start|begin|preface / back up )
         i know what you be thinking
-        i know how? this|it|that ( / may|might|will|must / be going to ) all? sound
+        i know how? this|it|that ( all? sounds / may|might|will|must all? sound / be going to \
+            sound )
         you ( will|would not / will|would never / may|might|probably will? not / be not going \
             to ) believe me|this
         you @modal|@adverb*2 think i be crazy|insane|lying|nuts
@@ -25,25 +26,33 @@ pub(super) static RULE: Rule = Rule {
         long story short
         needless to say
         to be honest|fair|exact $
-        truth be told
+        ^ truth be told
         i ( guess|suppose i / ) should probably? mention|clarify|explain|note|add
-        as|like i say|mention before|earlier? @comma
+        ( like i said|mentioned before|earlier? / as i said|mentioned before|earlier ) ] \
+            @comma
         do not get me wrong
         you may|might be wondering|asking|thinking
         a little|bit of? background|backstory|context
         for the record
-        keep|bear in mind
-        ^ you see @comma
+        ^ now|but|and? @comma? [ keep|bear in mind ]
+        ~ ^ you see ] @comma
         i do not @adverb? know where to start|begin
         here be the thing
         to say the least
-        trust me
         i swear to god
-        if you will $
-        i guess $
-        ^ i mean @comma
-        at this|that point
-        to this day
+        i guess!guessed!guessing $
+        ^ i mean ] @comma
+        ~ ^ at this|that point
+        ~ at this point $
+        ^ okay|alright @comma? so
+        blah @comma? blah ( / @comma? blah )
+        fast forward
+        if you know what i mean
+        this be a true story
+        a little back story
+        to sum it? up
+        call me crazy
+        now that i think about|of it
     ",
     select_matches: select_all,
     reasons: &[

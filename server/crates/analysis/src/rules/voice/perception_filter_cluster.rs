@@ -3,7 +3,7 @@
 use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
 use crate::pattern::Match;
-use crate::rules::selection::{Window, cluster_by_capture};
+use crate::rules::selection::{Window, cluster_by_capture, count_distinct_members};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -13,9 +13,9 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Minor,
     patterns: "
-        @personal|@name can|could? @adverb? verb:hear the @adjective? sound|noise of
-        @personal can|could? @adverb? filter:@perception_verb \
-            @determiner|@possessive|something|someone|it|him|them!no
+        @personal|@name can|could @adverb? verb:hear the @adjective? sound|noise ] of
+        [ @personal can|could? filter:@perception_verb ] \
+            @determiner|@possessive|something|someone!no
         @personal|@name verb:watch as
     ",
     select_matches,
@@ -31,8 +31,11 @@ pub(super) static RULE: Rule = Rule {
     ],
 };
 
+/// One verb that is repeated makes perception the subject, so a cluster needs different ones.
 fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
-    cluster_by_capture(document, matches, "filter", 3, Window::Words(80))
+    let mut selected = cluster_by_capture(document, matches, "filter", 3, Window::Words(100));
+    selected.retain(|found| count_distinct_members(document, found) != 1);
+    selected
 }
 
 #[cfg(test)]
@@ -45,7 +48,7 @@ mod tests {
         assert_quotes(
             &RULE,
             "She saw the gate. She heard a bell. She noticed the mud.",
-            &["She saw the"],
+            &["She saw"],
         );
     }
 
@@ -54,7 +57,7 @@ mod tests {
         assert_quotes(
             &RULE,
             "I could hear the sound of oars.",
-            &["I could hear the sound of"],
+            &["I could hear the sound"],
         );
     }
 

@@ -12,7 +12,7 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Minor,
     patterns: "
         verb:nod @possessive extra:head
-        verb:shrug @possessive extra:shoulders
+        ~ verb:shrug @possessive extra:shoulders
         verb:blink|squint @possessive extra:eyes
         verb:think|wonder to extra:@reflexive
         extra:quickly|swiftly|hurriedly|rapidly verb:run|rush|dart|dash|sprint|hurry|race|\
@@ -22,23 +22,22 @@ pub(super) static RULE: Rule = Rule {
         verb:creep|crawl|inch|trudge|amble|stroll extra:slowly
         extra:quietly|silently verb:creep|sneak|tiptoe|whisper
         verb:creep|sneak|tiptoe extra:quietly|silently
-        verb:clutch|grip|clench|clasp|squeeze _*3 extra:tightly|tight
+        verb:clutch|grip|clench|clasp|squeeze _*3 extra:tightly
         extra:tightly verb:clutch|grip|clench
         verb:slam|bang|crash _*2 extra:loudly
         extra:gently|softly verb:caress|stroke|brush
-        verb:stare|gaze|listen|watch|focus extra:intently
-        extra:completely|totally verb:destroy|vanish|disappear|engulf|surround|forget
+        verb:stare|focus extra:intently
+        extra:completely|totally verb:destroy|vanish|disappear|engulf
         verb:return|retreat|revert|reply extra:back
         verb:repeat _? extra:again
-        verb:continue extra:on $
         verb:pause extra:momentarily|briefly
         verb:rise|raise|lift|ascend extra:upward
         verb:smile|grin extra:happily
     ",
     select_matches: select_all,
     reasons: &[
-        "“{verb}” already means “{extra}”. The spare word makes the voice sound as if it is not \
-         listening to itself. Cut it.",
+        "“{verb}” already implies “{extra}”. The spare word makes the voice sound as if it is \
+         not listening to itself. Cut it.",
         "“{quote}” says the same thing twice. A reader who finds slack in a sentence stops \
          expecting every word to matter. Keep the verb alone.",
         "“{extra}” adds nothing that “{verb}” had not said. Delete it, or use the space for \

@@ -11,24 +11,29 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        gesture:@shaking_verb|stare|watch|gaze|cry|shout|yell|laugh|smile|grin|nod|frown|\
-            furrow|flush|clench|jump @adverb|out|down|up|on? in|with @stock_degree? \
-            feeling:@emotion|pain|agreement|understanding|concentration
+        gesture:@shaking_verb|stare|watch|gaze|cry|shout|yell|nod|frown|furrow|clench \
+            @adverb|out|down|up|on|back? in|with @stock_degree? feeling:@fear|shock|disbelief|\
+            disgust|rage|anger|fury|frustration|relief|excitement|confusion|surprise|awe|pride|\
+            glee|pain|agreement|understanding|concentration!@adjective
         gesture:@facial_feature @link|@adverb*2 fill|full|wide|heavy|thick|tight|bright|\
             alight|shine|sparkle|gleam|glint|burn|blaze|flash|brim|twinkle|drip|cloud|tremble|\
             crack|dance|light|soft|dark|glisten|crease up? with|of|in feeling:{@abstract}
-        gesture:look|expression|sigh|tear|scream|cry|gasp|smile of @stock_degree? \
+        ~ gesture:look|expression|sigh|tear|scream|cry|gasp|smile of @stock_degree? \
             feeling:@emotion|pain
-        feeling:@emotion|pain @link|@adverb*2 \
+        ~ feeling:@emotion|pain @link|@adverb*2 \
             evident|written|etched|clear|visible|apparent|plain? in|on|across @possessive \
             gesture:eyes|voice|face|tone|features
-        feeling:@emotion_adjective|concerned \
+        ~ feeling:@emotion_adjective|concerned \
             gesture:look|expression|glance|sigh|smile|laugh|frown|chuckle|grin|tone
-        gesture:@verb!@auxiliary!@speech_verb!@copula @object|around|up|down|back? \
-            feeling:@emotion_adverb
-        feeling:@emotion_adverb \
-            gesture:@past|@gerund|@third_person|@base_form!@auxiliary!@adjective
         much? to @possessive @stock_degree? feeling:horror|dismay|relief|shock|disgust|delight
+        gesture:smile|grin|laugh|stare|look|glance|gaze|nod|sigh|dart|pace|tap|fidget|squeal|\
+            chuckle|giggle|wait|watch|shift|chatter|search|wave @object|around|up|down|back? \
+            feeling:@emotion_adverb
+        feeling:@emotion_adverb gesture:smile|grin|laugh|stare|look|glance|gaze|nod|sigh|pace|\
+            tap|fidget|chuckle|wait|watch|search|wave|check
+        gesture:sigh of feeling:relief
+        gesture:look of pure|sheer|utter|absolute? \
+            feeling:horror|terror|fear|shock|disbelief|concern|confusion
     ",
     select_matches: select_all,
     reasons: &[

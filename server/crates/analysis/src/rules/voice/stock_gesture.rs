@@ -11,43 +11,31 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Moderate,
     patterns: "
-        take|draw a ( / long|slow @comma? ) deep|shaky|steadying|ragged|shuddering breath
+        ~ take|draw a ( / long|slow @comma? ) deep|shaky|steadying|ragged|shuddering breath
         let out a @adjective|@comma*3 sigh|breath
-        breathe|heave a @adjective? sigh
-        sigh|exhale deeply|heavily|slowly|sharply
         swallow hard
-        brow|forehead @link|@adverb*2 furrow|crease|knit
-        furrow @possessive brow
-        furrowed brow
+        brow|forehead @link|@adverb*2 furrow|crease
+        furrow @possessive? brow
         raise|arch|cock|quirk a|one eyebrow
-        roll @possessive eyes
-        bite|chew @possessive lower|bottom? lip
-        clench|grit @possessive jaw|teeth|fist
-        jaw|fist @link|@adverb*2 clench|tighten
         run a|@possessive hand|fingers through @possessive @adjective? hair
-        shoulders @link|@adverb*2 slump|sag
-        square @possessive shoulders
-        steel|brace @reflexive
-        shift uncomfortably|nervously
-        eyes|gaze @link|@adverb*2 dart|flick|flit|flicker|narrow|soften|scan|drift|linger|\
-            lock|crinkle|sparkle|twinkle
-        eyes|gaze never leave
-        eyes|face light up
-        lock eyes
-        smile|smirk|grin @link|@adverb*2 play|tug|spread|creep|curl|form|ghost|dance \
-            at|on|across|over|onto {@body|corner|feature}
+        smile|smirk|grin @link|@adverb*2 play|tug|spread|creep|curl|ghost|dance \
+            at|on|across|onto {@body|corner|feature}
         smile _*1 @link*2 not|never quite? reach @possessive eyes
-        force|offer|manage|flash|plaster on? a @adjective? smile|grin
-        wry|warm|gentle|soft|sad|weak|tight|small|reassuring|rueful|wistful|sheepish|\
-            mischievous|faint smile|grin
         barely ( above / more than ) a whisper
-        voice @link? barely audible
-        voice @link|@adverb*2 crack|waver|trail|catch|soften off? $
-        finger|fingertip @link|@adverb*2 trace|drum|tap|brush|hover|graze
-        absently|absentmindedly|idly @verb!@auxiliary
-        @verb!@auxiliary absently|absentmindedly
         with practised ease|precision|efficiency
-        nod slowly|sympathetically|thoughtfully|solemnly
+        ~ roll @possessive eyes
+        ~ bite|chew @possessive lower|bottom? lip
+        ~ clench|grit @possessive jaw|teeth|fist
+        ~ jaw|fist @link|@adverb*2 clench|tighten
+        ~ shoulders @link|@adverb*2 slump|sag
+        ~ square @possessive shoulders
+        ~ steel @reflexive
+        ~ shift uncomfortably
+        ~ sigh|exhale deeply|heavily|slowly|sharply
+        ~ eyes|face light up
+        ~ lock eyes
+        ~ force|offer|manage|flash|plaster on? a @adjective? smile|grin
+        ~ finger @link|@adverb*2 drum
     ",
     select_matches: select_all,
     reasons: &[
@@ -69,8 +57,8 @@ mod tests {
     fn flags_stock_gesture() {
         assert_quotes(
             &RULE,
-            "She took a deep breath and knocked.",
-            &["took a deep breath"],
+            "She swallowed hard and knocked.",
+            &["swallowed hard"],
         );
     }
 

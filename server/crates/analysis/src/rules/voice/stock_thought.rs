@@ -12,7 +12,7 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Moderate,
     patterns: "
         mind:@mind|head @link|@adverb*3 race|reel|spin|swirl|whirl|churn|spiral|buzz
-        mind:mind|thought @link|@adverb*3 wander|drift
+        ~ mind:mind|thought @link|@adverb*3 wander|drift
         mind:mind go blank
         mind:mind a @adjective? jumble|whirlwind|blur|maze|tangle|whirlpool|storm|mess
         mind:memory|image|emotion|thought|question|it ( / of {@noun} ) \
@@ -26,10 +26,10 @@ pub(super) static RULE: Rule = Rule {
         the back|recesses|corners of @possessive mind:mind
         rack|wrack @possessive mind:brain
         wrap @possessive mind:head|mind around
-        replay _*4 in @possessive mind:mind|head
+        ~ replay _*4 in @possessive mind:mind|head
         burn|sear|etch|engrave _*2 in|into @possessive mind:mind|memory|brain|retina
         transport @object|@name? back
-        a? small? part of me|her|him @adverb? want|wish|know|wonder|hope|feel|long|fear
+        ~ a? small? part of me|her|him @adverb? want|wish|know|wonder|hope|feel|long|fear
     ",
     select_matches: select_all,
     reasons: &[

@@ -12,7 +12,7 @@ struct WordCountCase {
 #[test]
 fn counts_match_the_fixture_shared_with_the_app() {
     let cases: Vec<WordCountCase> =
-        serde_json::from_str(include_str!("fixtures/word-counts.json")).unwrap();
+        serde_json::from_str(include_str!("../fixtures/word-counts.json")).unwrap();
 
     for case in cases {
         assert_eq!(count_words(&case.text), case.word_count, "{}", case.name);

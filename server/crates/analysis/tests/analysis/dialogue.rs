@@ -1,0 +1,64 @@
+use crate::support::{assert_findings, get_findings};
+
+const EERIE_SILENCE: (&str, &str) = ("generic_mood_label", "eerie silence");
+
+#[test]
+fn dialogue_is_excluded_from_narration_rules() {
+    let findings = get_findings("“My blood ran cold,” said the cook. Ada’s blood ran cold.");
+
+    assert_eq!(findings.len(), 1);
+    assert_eq!(
+        (findings[0].rule_id, findings[0].start),
+        ("somatic_cliche", 42)
+    );
+}
+
+#[test]
+fn dialect_speech_is_not_flagged() {
+    assert_findings(
+        "“Ah seen nowt, an’ them as has don’t tell,” the carter said.",
+        &[],
+    );
+}
+
+#[test]
+fn apostrophe_does_not_end_single_quoted_speech() {
+    assert_findings("‘I won’t sit in that eerie silence,’ she said.", &[]);
+    assert_findings("'I won't sit in that eerie silence,' she said.", &[]);
+}
+
+#[test]
+fn leading_elision_is_not_an_opening_quote() {
+    assert_findings(
+        "In '47 an eerie silence lay on the sisters' farm.",
+        &[EERIE_SILENCE],
+    );
+}
+
+#[test]
+fn dash_dialogue_is_speech() {
+    assert_findings(
+        "—Her blood ran cold, Father.\nThe priest shut the book.",
+        &[],
+    );
+}
+
+#[test]
+fn narration_resumes_after_multi_paragraph_dialogue() {
+    assert_findings(
+        "“Her blood ran cold.\n\n“Then I dug.”\n\nAn eerie silence fell.",
+        &[EERIE_SILENCE],
+    );
+}
+
+#[test]
+fn unclosed_quote_does_not_hide_later_narration() {
+    assert_findings("“Who is there? An eerie silence fell.", &[EERIE_SILENCE]);
+}
+
+#[test]
+fn frame_tale_is_judged_as_narration() {
+    let tale = format!("“{}an eerie silence fell.”", "we rowed on, and ".repeat(40));
+
+    assert_findings(&tale, &[EERIE_SILENCE]);
+}

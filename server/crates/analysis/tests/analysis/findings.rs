@@ -1,0 +1,54 @@
+use std::collections::HashSet;
+
+use irongall_analysis::Dimension;
+
+use crate::support::{STORY, assert_findings, get_findings};
+
+#[test]
+fn rule_reports_at_most_three_findings() {
+    assert_eq!(get_findings(&"An eerie silence fell. ".repeat(40)).len(), 3);
+}
+
+#[test]
+fn reason_gives_the_total_when_findings_are_withheld() {
+    for finding in get_findings(&"An eerie silence fell. ".repeat(40)) {
+        assert!(finding.reason.contains("40"), "{}", finding.reason);
+    }
+}
+
+#[test]
+fn identical_faults_get_different_reasons() {
+    let findings = get_findings(&"An eerie silence fell. ".repeat(3));
+
+    let reasons: HashSet<&String> = findings.iter().map(|finding| &finding.reason).collect();
+    assert_eq!(reasons.len(), 3);
+}
+
+#[test]
+fn worst_finding_comes_first() {
+    assert_findings(
+        "He nodded his head. An eerie silence fell.",
+        &[
+            ("generic_mood_label", "eerie silence"),
+            ("redundant_action", "nodded his head"),
+        ],
+    );
+}
+
+#[test]
+fn more_severe_rule_wins_an_overlap() {
+    assert_findings(
+        "An eerie silence hung there.",
+        &[("generic_mood_label", "eerie silence")],
+    );
+}
+
+#[test]
+fn flawed_story_has_findings_in_every_dimension() {
+    let dimensions: HashSet<Dimension> = get_findings(STORY)
+        .iter()
+        .map(|finding| finding.dimension)
+        .collect();
+
+    assert_eq!(dimensions.len(), 4);
+}

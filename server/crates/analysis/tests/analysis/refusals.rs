@@ -1,0 +1,111 @@
+use irongall_analysis::{Refusal, validate_passage};
+
+use crate::support::STORY;
+
+fn take_story_words(word_count: usize) -> String {
+    STORY
+        .split_whitespace()
+        .cycle()
+        .take(word_count)
+        .collect::<Vec<_>>()
+        .join(" ")
+}
+
+/// Repeats `sample` until it is long enough to be judged on its content.
+fn validate_sample(sample: &str) -> Result<(), Refusal> {
+    validate_passage(&sample.repeat(50))
+}
+
+#[test]
+fn accepts_passages_at_both_word_limits() {
+    assert_eq!(validate_passage(&take_story_words(50)), Ok(()));
+    assert_eq!(
+        validate_passage(&(take_story_words(1500) + "\n\n* * *")),
+        Ok(())
+    );
+}
+
+#[test]
+fn rejects_passage_below_minimum_word_count() {
+    let text = take_story_words(49) + "\n\n* * *";
+
+    assert_eq!(
+        validate_passage(&text),
+        Err(Refusal::TooShort { word_count: 49 })
+    );
+}
+
+#[test]
+fn rejects_passage_above_maximum_word_count() {
+    assert_eq!(
+        validate_passage(&take_story_words(1501)),
+        Err(Refusal::TooLong { word_count: 1501 })
+    );
+}
+
+#[test]
+fn rejects_other_languages() {
+    for sample in [
+        "La porte du grenier était ouverte, et personne dans la maison ne voulait monter. ",
+        "Die Tür zum Dachboden stand offen, und niemand in dem Haus wollte hinaufgehen. ",
+        "De deur van de zolder was open, en niemand in het huis wilde naar boven gaan. ",
+        "La puerta del desván estaba abierta y no había nadie que quisiera subir a verla. ",
+        "Дверь на чердак была открыта, и никто в доме не хотел подниматься. ",
+        "屋根裏の戸は開いていた。誰も上がろうとしなかった。",
+    ] {
+        assert_eq!(
+            validate_sample(sample),
+            Err(Refusal::NotEnglish),
+            "{sample}"
+        );
+    }
+}
+
+#[test]
+fn accepts_dialect() {
+    for sample in [
+        "Ah seen nowt, an’ them as has don’t tell, for t’ maister’s noan fond o’ sich talk. ",
+        "The auld wife wadna gang ower the brig, an’ she didna ken whaur the bairn had gane. ",
+    ] {
+        assert_eq!(validate_sample(sample), Ok(()), "{sample}");
+    }
+}
+
+#[test]
+fn accepts_invented_names() {
+    assert_eq!(
+        validate_sample("Ysgrathe of Khor-Vael bore the zhulkin to Oth Marrenthyl. "),
+        Ok(())
+    );
+}
+
+#[test]
+fn accepts_prose_without_punctuation() {
+    assert_eq!(
+        validate_sample("and we went down to the boats and nobody spoke "),
+        Ok(())
+    );
+}
+
+#[test]
+fn accepts_narrowly_wrapped_prose() {
+    assert_eq!(
+        validate_passage(&textwrap::fill(&take_story_words(400), 30)),
+        Ok(())
+    );
+}
+
+#[test]
+fn rejects_english_that_is_not_prose() {
+    for sample in [
+        "for (const item of items) { if (item.done) { total += 1; } }\n",
+        "<p class=\"note\">The door was open</p>\n",
+        "March, 12, 340.50, paid, 17\n",
+        "eggs milk candles string bread salt ",
+        "- Buy a tin of paint\n- Ring the bank\n",
+        "The tide goes out across the sand,\nAnd leaves a ring upon my hand,\n",
+        "the ",
+    ] {
+        assert_eq!(validate_sample(sample), Err(Refusal::NotProse), "{sample}");
+    }
+}
