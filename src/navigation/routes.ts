@@ -75,7 +75,7 @@ export type RootStackParamList = ItemParamList & {
   LineLibrary: undefined;
   LibrarySearch: undefined;
   Map: { locationId: string } | undefined;
-  Recommends: undefined;
+  Recommends: { recommendationId: string } | undefined;
   News: undefined;
   BookClub: undefined;
   ClubSection: { clubId: string; sectionIndex: number };
