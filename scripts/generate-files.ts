@@ -1,6 +1,8 @@
-/** Regenerates the files derived from the server and content/. With --check, fails if any is stale. */
+/** Regenerates every derived file. With --check, fails if any is stale. */
 import { execSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
+
+import { SOURCE_ZOOMS } from '@/features/map/utils/tile-format';
 
 const CARGO_RUN = 'cargo run --quiet --locked --manifest-path server/Cargo.toml';
 
@@ -9,6 +11,12 @@ const COMMAND_BY_PATH: Record<string, string> = {
   'server/openapi.json': `${CARGO_RUN} --example print_openapi`,
   'src/services/api/openapi.generated.ts': 'openapi-typescript server/openapi.json',
   'assets/content/free-pack.json': `${CARGO_RUN} -p irongall-pack -- build content --tier free`,
+  ...Object.fromEntries(
+    SOURCE_ZOOMS.map((zoom) => [
+      `assets/map/zoom-${zoom}.json`,
+      `tsx scripts/print-map-tiles.ts ${zoom}`,
+    ]),
+  ),
 };
 
 for (const [path, command] of Object.entries(COMMAND_BY_PATH)) {
