@@ -53,7 +53,12 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="EssayDetail" component={EssayDetailScreen} />
         <Stack.Screen name="FolkloreDetail" component={FolkloreDetailScreen} />
         <Stack.Screen name="LibrarySearch" component={LibrarySearchScreen} />
-        <Stack.Screen name="Map" component={MapScreen} />
+        {/* A full-screen back swipe would take the pan gesture from the map. */}
+        <Stack.Screen
+          name="Map"
+          component={MapScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="LocationDetail" component={LocationDetailScreen} />
         <Stack.Screen name="Recommends" component={RecommendsScreen} />
         <Stack.Screen name="BookClub" component={BookClubScreen} />

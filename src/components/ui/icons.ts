@@ -16,6 +16,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Feather from 'lucide-react-native/icons/feather';
 import FileText from 'lucide-react-native/icons/file-text';
+import Globe from 'lucide-react-native/icons/globe';
 import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -64,6 +65,7 @@ export const ICONS = {
   ellipsis: Ellipsis,
   feather: Feather,
   'file-text': FileText,
+  globe: Globe,
   history: History,
   info: Info,
   'key-round': KeyRound,
