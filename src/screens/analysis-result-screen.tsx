@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/screen/screen';
-import { StackHeader } from '@/components/screen/stack-header';
+import { AnalysisResult } from '@/features/analysis/components/result/analysis-result';
+import type { RootScreenProps } from '@/navigation/routes';
 
-export function AnalysisResultScreen(): ReactElement {
+export function AnalysisResultScreen({ route }: RootScreenProps<'AnalysisResult'>): ReactElement {
   return (
     <Screen>
-      <StackHeader title="AnalysisResult" />
+      <AnalysisResult analysisId={route.params.analysisId} />
     </Screen>
   );
 }

@@ -7,8 +7,11 @@ import { createAnalysesStore, type AnalysesState } from './analyses-store';
 import { createClubNotesStore, type ClubNotesState } from './club-notes-store';
 import { createContentStore, type ContentState } from './content-store';
 import { createDeviceStore, type DeviceState } from './device-store';
+import { createDismissalsStore, type DismissalsState } from './dismissals-store';
 import { createDraftsStore, type DraftsState } from './drafts-store';
 import { createEntitlementStore, type EntitlementState } from './entitlement-store';
+import { createPasteBoxStore, type PasteBoxState } from './paste-box-store';
+import { createQuotaStore, type QuotaState } from './quota-store';
 import { createSettingsStore, type SettingsState } from './settings-store';
 
 export interface Stores {
@@ -17,8 +20,11 @@ export interface Stores {
   clubNotes: StoreApi<ClubNotesState>;
   content: StoreApi<ContentState>;
   device: StoreApi<DeviceState>;
+  dismissals: StoreApi<DismissalsState>;
   drafts: StoreApi<DraftsState>;
   entitlement: StoreApi<EntitlementState>;
+  pasteBox: StoreApi<PasteBoxState>;
+  quota: StoreApi<QuotaState>;
   settings: StoreApi<SettingsState>;
 }
 
@@ -28,7 +34,8 @@ export function createStores(adapters: Adapters): Stores {
     device.setState({ unreadableKeys }),
   );
   const dependencies = { ...adapters, records };
-  const analyses = createAnalysesStore(dependencies);
+  const dismissals = createDismissalsStore(records);
+  const analyses = createAnalysesStore(records, dismissals.getState().deleteDismissals);
   const entitlement = createEntitlementStore(dependencies);
   return {
     records,
@@ -36,8 +43,11 @@ export function createStores(adapters: Adapters): Stores {
     clubNotes: createClubNotesStore(records),
     content: createContentStore(dependencies, () => entitlement.getState().tier),
     device,
+    dismissals,
     drafts: createDraftsStore(records, analyses.getState().unlinkDraft),
     entitlement,
+    pasteBox: createPasteBoxStore(records),
+    quota: createQuotaStore(records),
     settings: createSettingsStore(records),
   };
 }
@@ -49,11 +59,15 @@ export async function loadLaunchState({ settings, entitlement, content }: Stores
   await content.getState().loadCalendar();
 }
 
-/** Loads every store of `user` records: after launch, and again after they are deleted. */
-export async function loadUserState({ drafts, analyses, clubNotes }: Stores): Promise<void> {
+/** Loads the remaining stores: after launch, and again after the `user` records are deleted. */
+export async function loadUserState(stores: Stores): Promise<void> {
+  const { analyses, clubNotes, dismissals, drafts, pasteBox, quota } = stores;
+  dismissals.getState().clearCache();
   await Promise.all([
     drafts.getState().loadSummaries(),
     analyses.getState().loadSummaries(),
     clubNotes.getState().loadNotes(),
+    pasteBox.getState().loadText(),
+    quota.getState().loadUsage(),
   ]);
 }

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { PressableCard } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import type { AnalysisSummary } from '@/services/storage/records/analysis';
+import { formatCount } from '@/utils/format-count';
+import { formatRecentDate } from '@/utils/format-date';
+
+import { useDraftTitle } from '../hooks/use-draft-title';
+
+interface AnalysisRowProps {
+  summary: AnalysisSummary;
+  onDelete: (id: string) => void;
+}
+
+function formatStatus({ status, findingCount }: AnalysisSummary): string {
+  if (status === 'done') return formatCount(findingCount, 'finding');
+  return status === 'pending' ? 'Being read' : 'Failed';
+}
+
+export function AnalysisRow({ summary, onDelete }: AnalysisRowProps): ReactElement {
+  const navigation = useNavigation();
+  const title = useDraftTitle(summary.draftId) ?? 'Passage without a draft';
+  const status = formatStatus(summary);
+  const date = formatRecentDate(summary.createdAt);
+  return (
+    <View>
+      <PressableCard
+        aria-label={`${title}, ${status}, ${date}`}
+        accessibilityHint={summary.excerpt}
+        onPress={() => navigation.navigate('AnalysisResult', { analysisId: summary.id })}
+        className="gap-2"
+      >
+        <Text
+          variant="label"
+          tone={summary.status === 'failed' ? 'destructive' : 'primary'}
+          className="pr-8"
+        >
+          {status}
+        </Text>
+        <Text variant="subheading" numberOfLines={2} className="pr-8">
+          {title}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={2}>
+          {summary.excerpt}
+        </Text>
+        <Text variant="footnote" tone="muted">
+          {formatCount(summary.wordCount, 'word')} · {date}
+        </Text>
+      </PressableCard>
+      <Pressable
+        aria-label={`Delete analysis: ${title}, ${date}`}
+        onPress={() => onDelete(summary.id)}
+        className="absolute top-0 right-0 size-12 items-center justify-center"
+      >
+        <Icon name="trash" color="muted-foreground" size={18} />
+      </Pressable>
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+
+import { useThemeColor } from '@/hooks/use-theme-color';
+
+import { describeRhythm, type RhythmMetrics } from '../../utils/describe-metrics';
+import type { TextRange } from '../../utils/passage-layout';
+import { ChartCard } from './chart-card';
+import { RangeGauge } from './range-gauge';
+
+const CHART_HEIGHT = 108;
+const BAR_WIDTH_RATIO = 0.74;
+/** Keeps the bars of a passage with few sentences narrow. */
+const MIN_COLUMN_COUNT = 12;
+
+interface SentenceChartProps {
+  metrics: RhythmMetrics;
+  /** The sentences that these overlap are drawn in the accent colour. */
+  findings: TextRange[];
+}
+
+export function SentenceChart({ metrics, findings }: SentenceChartProps): ReactElement {
+  const { sentences, meanWordCount, canonRange } = metrics;
+  const quotedStyle = { fill: useThemeColor('primary') };
+  const plainStyle = { fill: useThemeColor('muted-foreground'), fillOpacity: 0.5 };
+  const wordCounts = sentences.map(({ wordCount }) => wordCount);
+  const maxWordCount = Math.max(1, ...wordCounts);
+  const viewBox = `0 0 ${Math.max(sentences.length, MIN_COLUMN_COUNT)} ${maxWordCount}`;
+  const legend = findings.length > 0 ? ' Gold columns are the sentences quoted above.' : '';
+
+  function isQuoted(sentence: TextRange): boolean {
+    return findings.some(({ start, end }) => start < sentence.end && sentence.start < end);
+  }
+
+  return (
+    <ChartCard title="Words in each sentence" summary={describeRhythm(metrics) + legend}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Words in each sentence, in order: ${wordCounts.join(', ')}.`}
+        className="border-b border-border"
+      >
+        <Svg width="100%" height={CHART_HEIGHT} viewBox={viewBox} preserveAspectRatio="none">
+          {sentences.map((sentence, index) => (
+            <Rect
+              key={sentence.start}
+              x={index}
+              y={maxWordCount - sentence.wordCount}
+              width={BAR_WIDTH_RATIO}
+              height={sentence.wordCount}
+              {...(isQuoted(sentence) ? quotedStyle : plainStyle)}
+            />
+          ))}
+        </Svg>
+      </View>
+      <RangeGauge
+        label="Words in the average sentence"
+        value={meanWordCount}
+        canonRange={canonRange}
+      />
+    </ChartCard>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+
+import { LoadingView } from '@/components/loading-view';
+import type { RootStackParamList } from '@/navigation/routes';
+import { usePasteBoxStore } from '@/stores/stores-context';
+
+import { DraftPassageForm } from './draft-passage-form';
+import { PasteBoxForm } from './paste-box-form';
+
+export function AnalyseForm({ source }: { source: RootStackParamList['Analyse'] }): ReactElement {
+  const savedText = usePasteBoxStore((state) => state.text);
+  if (source) return <DraftPassageForm {...source} />;
+  return savedText === undefined ? <LoadingView /> : <PasteBoxForm initialText={savedText} />;
+}

@@ -1,0 +1,9 @@
+import { useDraftsStore } from '@/stores/stores-context';
+
+/** The title to show for a draft, or undefined if no such draft exists. */
+export function useDraftTitle(draftId: string | undefined): string | undefined {
+  return useDraftsStore((state) => {
+    const summary = state.summaries.find(({ id }) => id === draftId);
+    return summary && (summary.title.trim() || 'Untitled');
+  });
+}

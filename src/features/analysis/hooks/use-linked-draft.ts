@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useShowToast } from '@/components/ui/toast';
+import type { PhraseAnchor } from '@/navigation/routes';
+import type { Finding } from '@/services/api/types';
+import type { Analysis } from '@/services/storage/records/analysis';
+import { useStores } from '@/stores/stores-context';
+import { createTaskQueue } from '@/utils/create-task-queue';
+
+import { createAnchor } from '../utils/finding-anchors';
+import { useCreateDraft } from './use-create-draft';
+import { useDraftTitle } from './use-draft-title';
+
+/** Each action first makes a draft of the passage if the analysis has none. */
+export interface LinkedDraft {
+  title: string | undefined;
+  saveAsDraft(): void;
+  openDraft(): void;
+  fixInDraft(finding: Finding): void;
+}
+
+export function useLinkedDraft({ id, draftId, passage }: Analysis): LinkedDraft {
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const createDraft = useCreateDraft();
+  const { analyses, dismissals, drafts } = useStores();
+  // A second tap waits for the first, and so finds the draft that the first created.
+  const [enqueueTask] = useState(createTaskQueue);
+
+  async function findOrCreateDraft(): Promise<string | undefined> {
+    const linkedId = analyses.getState().analysesById[id]?.draftId;
+    if (linkedId && (await drafts.getState().readDraft(linkedId)).status !== 'missing') {
+      return linkedId;
+    }
+    const createdId = await createDraft(passage);
+    if (!createdId) return undefined;
+    const { loadDismissals, updateDismissals } = dismissals.getState();
+    const ownDismissals = await loadDismissals(linkedId ?? id);
+    // The draft is usable even if its dismissals cannot be copied.
+    await updateDismissals(createdId, () => ownDismissals).catch(() => undefined);
+    await analyses.getState().updateAnalysis(id, { draftId: createdId, isDraftExcerpt: false });
+    showToast('Saved as a new draft, with this analysis.', 'success');
+    return createdId;
+  }
+
+  async function openEditor(selectedPhrase?: PhraseAnchor): Promise<void> {
+    const linkedId = await enqueueTask(findOrCreateDraft);
+    if (!linkedId) return;
+    navigation.navigate('Editor', { draftId: linkedId, selectedPhrase }, { pop: true });
+  }
+
+  return {
+    title: useDraftTitle(draftId),
+    saveAsDraft: () => void enqueueTask(findOrCreateDraft),
+    openDraft: () => void openEditor(),
+    fixInDraft: (finding) => void openEditor(createAnchor(passage, finding)),
+  };
+}

@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+
+import { useShowToast } from '@/components/ui/toast';
+import type { Analysis } from '@/services/storage/records/analysis';
+import { useDismissalsStore } from '@/stores/stores-context';
+
+import { createAnchor } from '../utils/finding-anchors';
+import { createSections, type ResultFinding, type ResultSection } from '../utils/result-sections';
+
+interface ResultSections {
+  sections: ResultSection[];
+  toggleDismissal(finding: ResultFinding): void;
+}
+
+export function useResultSections(analysis: Analysis): ResultSections {
+  const showToast = useShowToast();
+  const ownerId = analysis.draftId ?? analysis.id;
+  const dismissals = useDismissalsStore((state) => state.dismissalsByOwnerId[ownerId]);
+  const updateDismissals = useDismissalsStore((state) => state.updateDismissals);
+  const sections = useMemo(
+    () => createSections(analysis, dismissals ?? []),
+    [analysis, dismissals],
+  );
+
+  function toggleDismissal(finding: ResultFinding): void {
+    updateDismissals(ownerId, (current) =>
+      finding.dismissal
+        ? current.filter((dismissal) => dismissal !== finding.dismissal)
+        : [...current, createAnchor(analysis.passage, finding)],
+    ).catch(() => showToast('That could not be saved. Free some space on this phone.', 'failure'));
+  }
+
+  return { sections, toggleDismissal };
+}

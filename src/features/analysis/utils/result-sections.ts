@@ -1,0 +1,67 @@
+import type { Dimension, Finding } from '@/services/api/types';
+import type { Analysis, FindingAnchor, FindingChange } from '@/services/storage/records/analysis';
+
+import { DIMENSIONS, getLockedCount } from './dimensions';
+import { createAnchor, matchAnchors } from './finding-anchors';
+
+export interface ResultFinding extends Finding {
+  key: string;
+  change: FindingChange | undefined;
+  /** The stored dismissal that applies to this finding. */
+  dismissal: FindingAnchor | undefined;
+}
+
+export interface ResultSection {
+  dimension: Dimension;
+  isLocked: boolean;
+  /** Excludes dismissed findings. */
+  findingCount: number;
+  findings: ResultFinding[];
+  goneFindings: Finding[];
+}
+
+export type ResultRow = { key: string; section: ResultSection } & (
+  | { kind: 'heading' | 'locked' | 'gone' | 'chart'; finding?: undefined }
+  | { kind: 'finding'; finding: ResultFinding }
+);
+
+/** The four sections of a result, readable ones first. Findings keep the server's ranking. */
+export function createSections(analysis: Analysis, dismissals: FindingAnchor[]): ResultSection[] {
+  const { passage, comparison } = analysis;
+  const anchors = analysis.findings.map((finding) => createAnchor(passage, finding));
+  const matchedDismissals = matchAnchors(anchors, dismissals);
+  const allFindings = analysis.findings.map((finding, index) => ({
+    ...finding,
+    key: `${finding.ruleId}:${finding.start}`,
+    change: comparison?.changes[index],
+    dismissal: matchedDismissals[index],
+  }));
+
+  return DIMENSIONS.map((dimension) => {
+    const isInDimension = (finding: Finding): boolean => finding.dimension === dimension;
+    const findings = allFindings.filter(isInDimension);
+    const lockedCount = getLockedCount(analysis, dimension);
+    return {
+      dimension,
+      isLocked: lockedCount !== undefined,
+      findingCount: lockedCount ?? excludeDismissed(findings).length,
+      findings,
+      goneFindings: comparison?.goneFindings.filter(isInDimension) ?? [],
+    };
+  }).sort((left, right) => Number(left.isLocked) - Number(right.isLocked));
+}
+
+export function excludeDismissed(findings: ResultFinding[]): ResultFinding[] {
+  return findings.filter(({ dismissal }) => !dismissal);
+}
+
+/** The rows that draw `section`. The first row's key is the section's dimension. */
+export function createRows(section: ResultSection): ResultRow[] {
+  const { dimension, findings, goneFindings } = section;
+  if (section.isLocked) return [{ kind: 'locked', key: dimension, section }];
+  const rows: ResultRow[] = [{ kind: 'heading', key: dimension, section }];
+  for (const finding of findings)
+    rows.push({ kind: 'finding', key: finding.key, section, finding });
+  if (goneFindings.length > 0) rows.push({ kind: 'gone', key: `${dimension}:gone`, section });
+  return [...rows, { kind: 'chart', key: `${dimension}:chart`, section }];
+}
