@@ -2,11 +2,40 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/screen/screen';
 import { StackHeader } from '@/components/screen/stack-header';
+import { VersionList } from '@/features/editor/components/version-list';
+import { VersionPreview } from '@/features/editor/components/version-preview';
+import { useDraftVersions } from '@/features/editor/hooks/use-draft-versions';
+import { formatVersionTime } from '@/features/editor/utils/format-version';
+import type { RootScreenProps } from '@/navigation/routes';
 
-export function DraftVersionsScreen(): ReactElement {
+export function DraftVersionsScreen({
+  navigation,
+  route,
+}: RootScreenProps<'DraftVersions'>): ReactElement {
+  const { state, previewedVersion, isRestoring, ...actions } = useDraftVersions(
+    route.params.draftId,
+  );
+  if (previewedVersion) {
+    return (
+      <Screen>
+        <StackHeader title={formatVersionTime(previewedVersion)} />
+        <VersionPreview
+          version={previewedVersion}
+          isRestoring={isRestoring}
+          onRestore={actions.restoreVersion}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen>
-      <StackHeader title="DraftVersions" />
+      <StackHeader title="Earlier versions" />
+      <VersionList
+        state={state}
+        onSelect={actions.previewVersion}
+        onRetry={actions.retryRead}
+        onClose={navigation.goBack}
+      />
     </Screen>
   );
 }

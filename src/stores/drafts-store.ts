@@ -1,7 +1,13 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { DraftHistory } from '@/services/storage/draft-history';
 import type { ReadResult, RecordStorage } from '@/services/storage/record-storage';
-import { DRAFT_COLLECTION, type Draft, type DraftSummary } from '@/services/storage/records/draft';
+import {
+  DRAFT_COLLECTION,
+  type Draft,
+  type DraftSummary,
+  type DraftVersion,
+} from '@/services/storage/records/draft';
 import { SummarizedCollection } from '@/services/storage/summarized-collection';
 import { countWords } from '@/utils/count-words';
 import { createTaskQueue } from '@/utils/create-task-queue';
@@ -14,12 +20,23 @@ export interface DraftsState {
   /** Most recently updated first. */
   summaries: DraftSummary[];
   loadStatus: LoadStatus;
+  /** Restores since launch, by draft id. An open editor reloads when its count changes. */
+  restoreCounts: Record<string, number>;
   loadSummaries(): Promise<void>;
   readDraft(id: string): Promise<ReadResult<Draft>>;
   readAllDrafts(): Promise<Draft[]>;
   /** Creates or replaces a draft. Rejects when the write fails. */
   saveDraft(input: DraftInput): Promise<void>;
+  /** Deletes a draft and its versions. */
   deleteDraft(id: string): Promise<void>;
+  /** Newest first. */
+  readVersions(draftId: string): Promise<DraftVersion[]>;
+  /** Replaces the draft's body, and keeps the replaced body as a version. */
+  restoreVersion(version: DraftVersion): Promise<void>;
+}
+
+function createDraftRecord(input: DraftInput): Draft {
+  return { ...input, updatedAt: new Date().toISOString(), wordCount: countWords(input.body) };
 }
 
 export function createDraftsStore(
@@ -27,38 +44,62 @@ export function createDraftsStore(
   onDraftDeleted: (id: string) => Promise<void>,
 ): StoreApi<DraftsState> {
   const collection = new SummarizedCollection(records, DRAFT_COLLECTION);
+  const history = new DraftHistory(records);
   const enqueueTask = createTaskQueue();
 
-  return createStore((set, get) => ({
-    summaries: [],
-    loadStatus: 'loading',
+  return createStore((set, get) => {
+    async function writeDraft(draft: Draft): Promise<void> {
+      const summary = await collection.writeValue(draft);
+      set({ summaries: [summary, ...get().summaries.filter(({ id }) => id !== draft.id)] });
+    }
 
-    loadSummaries: () =>
-      enqueueTask(async () => {
-        const summaries = await collection.readSummaries();
-        summaries.sort((left, right) => (left.updatedAt < right.updatedAt ? 1 : -1));
-        set({ summaries, loadStatus: 'loaded' });
-      }).catch(() => set({ loadStatus: 'failed' })),
+    return {
+      summaries: [],
+      loadStatus: 'loading',
+      restoreCounts: {},
 
-    readDraft: (id) => enqueueTask(() => collection.readValue(id)),
+      loadSummaries: () =>
+        enqueueTask(async () => {
+          const summaries = await collection.readSummaries();
+          summaries.sort((left, right) => (left.updatedAt < right.updatedAt ? 1 : -1));
+          set({ summaries, loadStatus: 'loaded' });
+        }).catch(() => set({ loadStatus: 'failed' })),
 
-    readAllDrafts: () => enqueueTask(() => collection.readAllValues()),
+      readDraft: (id) => enqueueTask(() => collection.readValue(id)),
 
-    saveDraft: (input) =>
-      enqueueTask(async () => {
-        const summary = await collection.writeValue({
-          ...input,
-          updatedAt: new Date().toISOString(),
-          wordCount: countWords(input.body),
-        });
-        set({ summaries: [summary, ...get().summaries.filter(({ id }) => id !== input.id)] });
-      }),
+      readAllDrafts: () => enqueueTask(() => collection.readAllValues()),
 
-    deleteDraft: (id) =>
-      enqueueTask(async () => {
-        await collection.deleteValue(id);
-        set({ summaries: get().summaries.filter((summary) => summary.id !== id) });
-        await onDraftDeleted(id);
-      }),
-  }));
+      saveDraft: (input) =>
+        enqueueTask(async () => {
+          const draft = createDraftRecord(input);
+          const { value: previousDraft } = await collection.readValue(draft.id);
+          if (previousDraft) await history.recordChange(previousDraft, draft);
+          await writeDraft(draft);
+        }),
+
+      deleteDraft: (id) =>
+        enqueueTask(async () => {
+          // Versions go first, so that an interrupted deletion leaves no unreachable text.
+          await history.deleteVersions(id);
+          await collection.deleteValue(id);
+          set({ summaries: get().summaries.filter((summary) => summary.id !== id) });
+          // The draft is deleted even if this fails; the editor reports a stale link as missing.
+          await onDraftDeleted(id).catch(() => undefined);
+        }),
+
+      readVersions: (draftId) => enqueueTask(() => history.readVersions(draftId)),
+
+      restoreVersion: ({ draftId, body }) =>
+        enqueueTask(async () => {
+          const { status, value: draft } = await collection.readValue(draftId);
+          if (!draft) throw new Error(`Cannot restore a version: draft ${draftId} is ${status}.`);
+          if (draft.body !== body) await history.addVersion(draft, 'restore');
+          await writeDraft(createDraftRecord({ ...draft, body }));
+          const { restoreCounts } = get();
+          set({
+            restoreCounts: { ...restoreCounts, [draftId]: (restoreCounts[draftId] ?? 0) + 1 },
+          });
+        }),
+    };
+  });
 }

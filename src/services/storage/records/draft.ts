@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createExcerpt } from '@/utils/create-excerpt';
 
+import type { RecordType } from '../record-type';
 import type { CollectionType } from '../summarized-collection';
 
 /** What a draft was started from. The text is copied, so that it outlives the content pack. */
@@ -29,9 +30,18 @@ const summarySchema = draftSchema
   .pick({ id: true, title: true, updatedAt: true, wordCount: true })
   .extend({ excerpt: z.string() });
 
+const versionSchema = draftSchema
+  .pick({ title: true, body: true, updatedAt: true, wordCount: true })
+  .extend({
+    id: z.string(),
+    draftId: z.string(),
+    reason: z.enum(['periodic', 'deletion', 'restore']),
+  });
+
 export type DraftSource = z.infer<typeof sourceSchema>;
 export type Draft = z.infer<typeof draftSchema>;
 export type DraftSummary = z.infer<typeof summarySchema>;
+export type DraftVersion = z.infer<typeof versionSchema>;
 export type DraftSetup = Pick<Draft, 'promptId' | 'source' | 'mood' | 'form' | 'constraint'>;
 
 export const DRAFT_COLLECTION: CollectionType<Draft, DraftSummary> = {
@@ -50,4 +60,11 @@ export const DRAFT_COLLECTION: CollectionType<Draft, DraftSummary> = {
     wordCount,
     excerpt: createExcerpt(body),
   }),
+};
+
+export const DRAFT_VERSION_RECORD: RecordType<DraftVersion> = {
+  scope: 'user',
+  name: 'draft-version',
+  schemaVersion: 1,
+  schema: versionSchema,
 };
