@@ -12,9 +12,11 @@ export interface ContentAccess {
   isLocked(item: Lockable): boolean;
   /** Calls `openItem` if `item` is readable, and otherwise opens the Paywall with `trigger`. */
   openIfUnlocked(item: Lockable, trigger: PaywallTrigger, openItem: () => void): void;
+  /** For locked content that is already on screen, and appears there once it is unlocked. */
+  requestUnlock(trigger: PaywallTrigger): void;
 }
 
-/** The one place that decides whether a library item can be read. */
+/** Decides whether a library item can be read. */
 export function useContentAccess(): ContentAccess {
   const navigation = useNavigation();
   const showToast = useShowToast();
@@ -39,5 +41,9 @@ export function useContentAccess(): ContentAccess {
     else navigation.navigate('Paywall', trigger);
   }
 
-  return { isLocked, openIfUnlocked };
+  function requestUnlock(trigger: PaywallTrigger): void {
+    openIfUnlocked({ premium: true }, trigger, () => undefined);
+  }
+
+  return { isLocked, openIfUnlocked, requestUnlock };
 }

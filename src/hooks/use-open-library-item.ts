@@ -1,7 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 import type { ItemRoute, PaywallTrigger } from '@/navigation/routes';
-import type { Book, BookClub, Essay, FolkloreEntry, Line, Location } from '@/services/api/types';
+import type {
+  Book,
+  BookClub,
+  Essay,
+  FolkloreEntry,
+  Line,
+  Location,
+  Recommendation,
+} from '@/services/api/types';
 
 import { useContentAccess } from './use-content-access';
 
@@ -12,6 +20,7 @@ export interface LibraryItemOpeners {
   openFolkloreEntry(entry: FolkloreEntry): void;
   openLocation(location: Location): void;
   openClub(club: BookClub): void;
+  openRecommendation(recommendation: Recommendation): void;
 }
 
 /** Each function opens an item's screen, or the Paywall if the item is locked. */
@@ -49,5 +58,11 @@ export function useOpenLibraryItem(): LibraryItemOpeners {
       }),
     openClub: (club) =>
       openItem(club, 'club', club.bookTitle, { name: 'ClubDetail', params: { clubId: club.id } }),
+    openRecommendation: (recommendation) =>
+      openIfUnlocked(
+        recommendation,
+        { reason: 'recommendation', itemTitle: recommendation.title },
+        () => navigation.navigate('Recommends', { recommendationId: recommendation.id }),
+      ),
   };
 }
