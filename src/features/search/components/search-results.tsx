@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { EmptyStateView } from '@/components/empty-state-view';
+import { ScreenScrollView } from '@/components/screen/screen-scroll-view';
+
+import type { SearchResult } from '../utils/search-library';
+import { SearchResultList } from './search-result-list';
+
+export function SearchResults({ results }: { results?: SearchResult[] }): ReactElement {
+  // The key returns the list to its top when the results change.
+  if (results?.length) return <SearchResultList key={results.length} results={results} />;
+  return (
+    <ScreenScrollView>
+      {results ? (
+        <EmptyStateView
+          icon="search-x"
+          title="Nothing found"
+          message="Try fewer words or another spelling."
+        />
+      ) : (
+        <EmptyStateView
+          icon="library"
+          title="The whole library"
+          message="Find a book, a creature, a place or a phrase that you half remember."
+        />
+      )}
+    </ScreenScrollView>
+  );
+}
