@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/screen/screen';
-import { StackHeader } from '@/components/screen/stack-header';
+import { UnavailableItemView } from '@/components/library/unavailable-item-view';
+import { BookDetail } from '@/features/archive/components/book-detail';
+import { useLibraryItem } from '@/hooks/use-library-item';
+import type { RootScreenProps } from '@/navigation/routes';
 
-export function BookDetailScreen(): ReactElement {
-  return (
-    <Screen>
-      <StackHeader title="BookDetail" />
-    </Screen>
-  );
+export function BookDetailScreen({ route }: RootScreenProps<'BookDetail'>): ReactElement {
+  const state = useLibraryItem((library) => library.books, route.params.bookId);
+  if (state.status === 'open') return <BookDetail book={state.item} />;
+  return <UnavailableItemView title="Book" status={state.status} reason="book" />;
 }
