@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/screen/screen';
-import { StackHeader } from '@/components/screen/stack-header';
+import { UnavailableItemView } from '@/components/library/unavailable-item-view';
+import { ClubDetail } from '@/features/book-club/components/club-detail';
+import { useLibraryItem } from '@/hooks/use-library-item';
+import type { RootScreenProps } from '@/navigation/routes';
 
-export function ClubDetailScreen(): ReactElement {
-  return (
-    <Screen>
-      <StackHeader title="ClubDetail" />
-    </Screen>
-  );
+export function ClubDetailScreen({ route }: RootScreenProps<'ClubDetail'>): ReactElement {
+  const state = useLibraryItem((library) => library.bookClub, route.params.clubId);
+  if (state.status === 'open') return <ClubDetail club={state.item} />;
+  return <UnavailableItemView title="Book Club" status={state.status} reason="club" />;
 }
