@@ -1,8 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import type { StoreApi } from 'zustand';
 
-import type { PurchaseProof } from '@/services/api/types';
-import type { Billing, Offer } from '@/services/billing/billing';
+import type { Billing, Offer, StoreTransaction } from '@/services/billing/billing';
 
 import type { Scenario } from '../scenario';
 
@@ -11,43 +10,59 @@ const OFFERS: Offer[] = [
   { plan: 'monthly', displayPrice: '£4.99', price: 4.99, currencyCode: 'GBP' },
 ];
 
+function createTransaction({
+  id,
+  plan,
+  state,
+}: NonNullable<Scenario['subscription']>): StoreTransaction {
+  return { store: 'app_store', purchaseToken: `dev:${id}:${plan}:${state}` };
+}
+
 /** A store that follows `scenario`. Only the development server accepts its proofs. */
 export function createFakeBilling(scenario: StoreApi<Scenario>): Billing {
-  function getProof(): PurchaseProof | null {
-    const { subscription } = scenario.getState();
-    if (!subscription) return null;
-    const { id, plan, state } = subscription;
-    return { store: 'app_store', purchaseToken: `dev:${id}:${plan}:${state}` };
-  }
-
-  function assertStoreAvailable(): void {
+  function getStoreState(): Scenario {
     if (!scenario.getState().isStoreAvailable) throw new Error('The fake store is unavailable.');
+    return scenario.getState();
   }
 
-  async function getStatus(): Promise<PurchaseProof | null> {
-    assertStoreAvailable();
-    return getProof();
+  /** Reports an ended subscription too: the fake verifier learns each state from its proof. */
+  async function getStatus(): Promise<StoreTransaction | null> {
+    const { subscription } = getStoreState();
+    return subscription && createTransaction(subscription);
   }
 
   return {
     store: 'app_store',
     getStatus,
     restore: getStatus,
+    finishTransaction: async () => undefined,
 
-    getOffers: async () => {
-      assertStoreAvailable();
-      return OFFERS;
-    },
+    getOffers: async () => (scenario.getState().isStoreAvailable ? OFFERS : []),
 
     purchase: async (plan) => {
-      assertStoreAvailable();
-      const { purchaseOutcome } = scenario.getState();
-      if (purchaseOutcome === 'failed') throw new Error('The fake store declined the purchase.');
-      if (purchaseOutcome === 'cancelled') return { status: 'cancelled' };
-      const state = purchaseOutcome === 'pending' ? 'pending' : 'active';
-      scenario.setState({ subscription: { id: randomUUID(), plan, state } });
-      const proof = getProof();
-      return proof && state === 'active' ? { status: 'purchased', proof } : { status: 'pending' };
+      const { purchaseOutcome: status } = getStoreState();
+      if (status === 'failed') throw new Error('The fake store declined the purchase.');
+      if (status === 'cancelled') return { status };
+      const state = status === 'pending' ? 'pending' : 'active';
+      const subscription = { id: randomUUID(), plan, state } as const;
+      scenario.setState({ subscription });
+      if (status === 'pending') return { status };
+      return { status, transaction: createTransaction(subscription) };
+    },
+
+    subscribeToTransactions: (listener) =>
+      scenario.subscribe(({ subscription }, previousState) => {
+        if (subscription?.state === 'active' && previousState.subscription?.state === 'pending') {
+          listener(createTransaction(subscription));
+        }
+      }),
+
+    // Acts as a user who switches renewal off, or on again, in the store's settings.
+    openSubscriptionSettings: async () => {
+      const { subscription } = getStoreState();
+      if (!subscription) return;
+      const state = subscription.state === 'active' ? 'cancelled' : 'active';
+      scenario.setState({ subscription: { ...subscription, state } });
     },
   };
 }

@@ -1,12 +1,24 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/screen/screen';
+import { ScreenFooter } from '@/components/screen/screen-footer';
 import { StackHeader } from '@/components/screen/stack-header';
+import { PaywallAction } from '@/features/subscription/components/paywall-action';
+import { PaywallBody } from '@/features/subscription/components/paywall-body';
+import { PaywallLinks } from '@/features/subscription/components/paywall-links';
+import { usePaywall } from '@/features/subscription/hooks/use-paywall';
+import type { RootScreenProps } from '@/navigation/routes';
 
-export function PaywallScreen(): ReactElement {
+export function PaywallScreen({ route }: RootScreenProps<'Paywall'>): ReactElement {
+  const paywall = usePaywall(route.params);
   return (
     <Screen>
-      <StackHeader title="Paywall" />
+      <StackHeader isModal title="Irongall Premium" />
+      <PaywallBody paywall={paywall} />
+      <ScreenFooter>
+        <PaywallAction paywall={paywall} />
+        <PaywallLinks actions={paywall.actions} />
+      </ScreenFooter>
     </Screen>
   );
 }

@@ -1,6 +1,9 @@
 import type { PurchaseProof } from '@/services/api/types';
 
-export type PaidPlan = 'monthly' | 'yearly';
+/** In the order in which they are offered. */
+export const PAID_PLANS = ['yearly', 'monthly'] as const;
+
+export type PaidPlan = (typeof PAID_PLANS)[number];
 
 export interface Offer {
   plan: PaidPlan;
@@ -10,8 +13,13 @@ export interface Offer {
   currencyCode: string;
 }
 
+export interface StoreTransaction extends PurchaseProof {
+  /** Absent on Google Play, whose purchases the server acknowledges. */
+  transactionId?: string;
+}
+
 export type PurchaseOutcome =
-  { status: 'purchased'; proof: PurchaseProof } | { status: 'pending' } | { status: 'cancelled' };
+  { status: 'purchased'; transaction: StoreTransaction } | { status: 'pending' | 'cancelled' };
 
 /** The device's store. It supplies proofs of purchase; only the server turns one into access. */
 export interface Billing {
@@ -19,7 +27,13 @@ export interface Billing {
   getOffers(): Promise<Offer[]>;
   purchase(plan: PaidPlan): Promise<PurchaseOutcome>;
   /** Synchronises with the store, which may ask for credentials, then acts as `getStatus`. */
-  restore(): Promise<PurchaseProof | null>;
-  /** The proof of the subscription that the store account holds, if any. */
-  getStatus(): Promise<PurchaseProof | null>;
+  restore(): Promise<StoreTransaction | null>;
+  /** The transaction of the subscription that the store account holds, if any. */
+  getStatus(): Promise<StoreTransaction | null>;
+  /** Stops the store from redelivering `transaction`. Call it once the server has recorded it. */
+  finishTransaction(transaction: StoreTransaction): Promise<void>;
+  /** Reports transactions made outside `purchase`, such as an approval. Returns the unsubscribe function. */
+  subscribeToTransactions(listener: (transaction: StoreTransaction) => void): () => void;
+  /** Opens the store's own page for changing or cancelling the subscription. */
+  openSubscriptionSettings(): Promise<void>;
 }

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { PrimaryButton } from '@/components/ui/primary-button';
+import { Text } from '@/components/ui/text';
+
+import type { Paywall } from '../hooks/use-paywall';
+import { describeRenewal } from '../utils/offer-copy';
+
+const PROGRESS_LABELS = { loading: 'Fetching prices', subscribed: 'Opening Premium' } as const;
+
+/** The Paywall's main button in each state. */
+export function PaywallAction({ paywall }: { paywall: Paywall }): ReactElement {
+  const { status, selectedOffer, actions, reloadOffers } = paywall;
+  const isBusy = actions.runningAction !== null;
+
+  if (status === 'loading' || status === 'subscribed') {
+    return <PrimaryButton isBusy label={PROGRESS_LABELS[status]} onPress={reloadOffers} />;
+  }
+  if (status === 'unrecorded') {
+    return (
+      <PrimaryButton isBusy={isBusy} label="Check again" onPress={actions.refreshEntitlement} />
+    );
+  }
+  if (status === 'offline')
+    return <PrimaryButton disabled label="Subscribe" onPress={reloadOffers} />;
+  if (!selectedOffer) return <PrimaryButton label="Try again" onPress={reloadOffers} />;
+  return (
+    <>
+      <PrimaryButton
+        isBusy={isBusy}
+        label={isBusy ? 'Waiting for the store' : `Subscribe ${selectedOffer.plan}`}
+        onPress={() => actions.purchasePlan(selectedOffer.plan)}
+      />
+      <Text variant="footnote" tone="muted" className="text-center">
+        {describeRenewal(selectedOffer)}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import type { PaywallTrigger } from '@/navigation/routes';
+import type { Scene } from '@/services/api/types';
+import type { Library } from '@/services/content/library';
+import { formatCount } from '@/utils/format-count';
+
+type BenefitKind = 'analysis' | 'folklore' | 'archive' | 'club';
+
+export interface PaywallCopy {
+  title: string;
+  subtitle?: string;
+  scene: Scene;
+  benefits: string[];
+}
+
+interface ReasonCopy extends Omit<PaywallCopy, 'benefits'> {
+  firstBenefit: BenefitKind;
+}
+
+const COPY_BY_REASON: Record<PaywallTrigger['reason'], ReasonCopy> = {
+  analysis: { title: 'Read the whole diagnosis', scene: 'sea', firstBenefit: 'analysis' },
+  profile: { title: 'Open every room', scene: 'house', firstBenefit: 'analysis' },
+  quota: {
+    title: 'Analyse without a limit',
+    subtitle: 'Today’s free analyses are used.',
+    scene: 'sea',
+    firstBenefit: 'analysis',
+  },
+  line: {
+    title: 'The Line Library',
+    subtitle: 'This line opens with Premium.',
+    scene: 'river',
+    firstBenefit: 'archive',
+  },
+  book: {
+    title: 'The reading archive',
+    subtitle: 'Read why it matters with Premium.',
+    scene: 'house',
+    firstBenefit: 'archive',
+  },
+  essay: {
+    title: 'The craft essays',
+    subtitle: 'This essay opens with Premium.',
+    scene: 'fog',
+    firstBenefit: 'archive',
+  },
+  recommendation: {
+    title: 'Every recommendation',
+    subtitle: 'Read why it lasts with Premium.',
+    scene: 'river',
+    firstBenefit: 'archive',
+  },
+  folklore: {
+    title: 'The folklore archive',
+    subtitle: 'This entry opens with Premium.',
+    scene: 'forest',
+    firstBenefit: 'folklore',
+  },
+  location: {
+    title: 'The whole map',
+    subtitle: 'This place opens with Premium.',
+    scene: 'mountain',
+    firstBenefit: 'folklore',
+  },
+  club: {
+    title: 'The book club',
+    subtitle: 'The guided reading opens with Premium.',
+    scene: 'moor',
+    firstBenefit: 'club',
+  },
+};
+
+function describeBenefits({ folklore, locations, books }: Library): Record<BenefitKind, string> {
+  const entryCount = formatCount(folklore.length, 'folklore entry', 'folklore entries');
+  return {
+    analysis: 'Voice, tension and rhythm, with no daily limit',
+    folklore: `All ${entryCount} and ${formatCount(locations.length, 'place')}`,
+    archive: `${formatCount(books.length, 'book')}, every essay and every line`,
+    club: 'The book club, and all that is added this year',
+  };
+}
+
+/** The title and the first benefit both follow what the user tapped. */
+export function getPaywallCopy(trigger: PaywallTrigger, library: Library): PaywallCopy {
+  const { firstBenefit, ...copy } = COPY_BY_REASON[trigger.reason];
+  const { [firstBenefit]: leadingBenefit, ...otherBenefits } = describeBenefits(library);
+  return {
+    ...copy,
+    title: trigger.itemTitle ?? copy.title,
+    benefits: [leadingBenefit, ...Object.values<string>(otherBenefits)],
+  };
+}
