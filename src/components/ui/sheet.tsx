@@ -23,6 +23,8 @@ interface SheetProps {
   children: ReactNode;
   /** When false there is no backdrop, and the screen behind stays interactive. */
   isModal?: boolean;
+  /** False where the content has vertical gestures of its own. The handle still drags. */
+  isContentDraggable?: boolean;
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -40,6 +42,7 @@ function OpenSheet({
   onClose,
   children,
   isModal = true,
+  isContentDraggable = true,
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const sheetRef = useRef<BottomSheetModal>(null);
   const { height } = useWindowDimensions();
@@ -67,6 +70,7 @@ function OpenSheet({
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
+      enableContentPanningGesture={isContentDraggable}
       stackBehavior="push"
       animationConfigs={ANIMATION}
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
