@@ -3,5 +3,5 @@ export function createExcerpt(text: string, maxLength: number = 160): string {
   const trimmedText = text.trim();
   const prefix = trimmedText.slice(0, maxLength).replace(/\s+/g, ' ');
   if (trimmedText.length <= maxLength) return prefix;
-  return `${prefix.replace(/[,;:]? \S*$|\S$/u, '')}…`;
+  return `${prefix.replace(/[.,;:]? \S*$|\S$/u, '')}…`;
 }
