@@ -11,6 +11,7 @@ export function createBrowserNotifier(scenario: StoreApi<Scenario>): Notifier {
   return {
     getPermission,
     requestPermission: getPermission,
+    openSettings: async () => undefined,
     schedule: async () => undefined,
     cancel: async () => undefined,
     subscribeToTaps: () => () => undefined,

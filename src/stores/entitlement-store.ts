@@ -77,7 +77,6 @@ export function createEntitlementStore({
           await outbox.removeTransaction(transaction);
           return 'rejected';
         }
-        await outbox.addTransaction(transaction);
         set({ failedSubmissionCount: get().failedSubmissionCount + 1 });
         return 'unrecorded';
       }
@@ -101,6 +100,9 @@ export function createEntitlementStore({
       for (const transaction of transactions) {
         const result = await submitTransaction(transaction);
         hasResponse ||= result === 'active' || result === 'inactive';
+        // Such as a subscription that the store reports after a reinstall.
+        const isNewToServer = result === 'unrecorded' && !get().snapshot?.entitlement.premium;
+        if (isNewToServer) await outbox.addTransaction(transaction);
       }
       if (!hasResponse) await applyResponse(await api.fetchEntitlement());
     }

@@ -11,6 +11,7 @@ export function createRecordingNotifier(scenario: StoreApi<Scenario>) {
   return {
     getPermission: jest.fn(getPermission),
     requestPermission: jest.fn(getPermission),
+    openSettings: jest.fn(async () => {}),
     schedule: jest.fn(async (_time: string) => {}),
     cancel: jest.fn(async () => {}),
     subscribeToTaps: (listener: () => void) => {

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
 
 import type { NotificationPermission, Notifier } from './notifier';
 
@@ -28,6 +29,8 @@ export const deviceNotifier: Notifier = {
     await createChannel();
     return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied';
   },
+
+  openSettings: () => Linking.openSettings(),
 
   schedule: async (time) => {
     await createChannel();

@@ -4,6 +4,8 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 export interface Notifier {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
+  /** Opens the app's page in the system settings, where a denied permission can be granted. */
+  openSettings(): Promise<void>;
   /** Schedules the notification for `time` (HH:mm) every day, replacing any earlier schedule. */
   schedule(time: string): Promise<void>;
   cancel(): Promise<void>;

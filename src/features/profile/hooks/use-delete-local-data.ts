@@ -1,0 +1,24 @@
+import { useShowToast } from '@/components/ui/toast';
+import { useAdapters } from '@/hooks/use-adapters';
+import { loadUserState } from '@/stores/create-stores';
+import { useStores } from '@/stores/stores-context';
+
+/** Returns a function that deletes every `user` record and every file left by a share. */
+export function useDeleteLocalData(): () => Promise<void> {
+  const { sharing } = useAdapters();
+  const stores = useStores();
+  const showToast = useShowToast();
+
+  return async () => {
+    const results = await Promise.allSettled([
+      stores.records.deleteUserRecords(),
+      sharing.deleteSharedFiles(),
+    ]);
+    await loadUserState(stores);
+    if (results.every(({ status }) => status === 'fulfilled')) {
+      showToast('Your local data is deleted.', 'success');
+    } else {
+      showToast('Some of your data could not be deleted. Try again.', 'failure');
+    }
+  };
+}
