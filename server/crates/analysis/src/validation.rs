@@ -7,8 +7,15 @@ use crate::words::{count_words, find_words, normalize_word};
 pub const MIN_WORD_COUNT: usize = 50;
 pub const MAX_WORD_COUNT: usize = 1500;
 
-/// Standard English scores about 90, broad dialect about 55 and related languages under 30.
-const MIN_KNOWN_WORD_PERCENTAGE: usize = 36;
+/// About this many words are enough to identify the language of a longer passage.
+const SAMPLE_WORD_COUNT: usize = 300;
+const SAMPLE_BLOCK_WORD_COUNT: usize = 30;
+
+/// Words in the lexicon. Standard English scores about 90.
+const STANDARD_KNOWN_WORD_PERCENTAGE: usize = 70;
+/// Broad dialect can score as low as Dutch or French, so it must also have English markers.
+const DIALECT_KNOWN_WORD_PERCENTAGE: usize = 33;
+const DIALECT_MARKER_PERCENTAGE: usize = 4;
 /// Prose scores about 55. A list of nouns scores near 0.
 const MIN_FUNCTION_WORD_PERCENTAGE: usize = 12;
 const MAX_NUMBER_PERCENTAGE: usize = 30;
@@ -36,58 +43,79 @@ pub enum Refusal {
 
 /// Checks that `passage` is English prose of an accepted length.
 pub fn validate_passage(passage: &str) -> Result<(), Refusal> {
-    let word_count = count_words(passage);
+    let words: Vec<&str> = find_words(passage).map(|bytes| &passage[bytes]).collect();
+    let word_count = words.len();
     if word_count < MIN_WORD_COUNT {
         return Err(Refusal::TooShort { word_count });
     }
     if word_count > MAX_WORD_COUNT {
         return Err(Refusal::TooLong { word_count });
     }
-    let to_percentage = |count: usize| 100 * count / word_count;
-    let counts = classify_words(passage);
-    if to_percentage(counts.number_count) > MAX_NUMBER_PERCENTAGE
-        || to_percentage(count_code_symbols(passage)) > MAX_CODE_SYMBOL_PERCENTAGE
+    let percentages = classify_words(&words);
+    if percentages.numbers > MAX_NUMBER_PERCENTAGE
+        || 100 * count_code_symbols(passage) > MAX_CODE_SYMBOL_PERCENTAGE * word_count
     {
         return Err(Refusal::NotProse);
     }
-    if to_percentage(counts.known_word_count) < MIN_KNOWN_WORD_PERCENTAGE {
+    if !percentages.is_english() {
         return Err(Refusal::NotEnglish);
     }
-    if to_percentage(counts.function_word_count) < MIN_FUNCTION_WORD_PERCENTAGE
-        || to_percentage(counts.repeated_word_count) > MAX_REPEATED_WORD_PERCENTAGE
-        || to_percentage(count_list_words(passage)) > MAX_LIST_WORD_PERCENTAGE
+    if percentages.function_words < MIN_FUNCTION_WORD_PERCENTAGE
+        || percentages.repeated_words > MAX_REPEATED_WORD_PERCENTAGE
+        || 100 * count_list_words(passage) > MAX_LIST_WORD_PERCENTAGE * word_count
     {
         return Err(Refusal::NotProse);
     }
     Ok(())
 }
 
-#[derive(Default)]
-struct WordCounts {
-    known_word_count: usize,
-    function_word_count: usize,
-    number_count: usize,
-    repeated_word_count: usize,
+struct WordPercentages {
+    known_words: usize,
+    english_markers: usize,
+    function_words: usize,
+    numbers: usize,
+    repeated_words: usize,
 }
 
-fn classify_words(passage: &str) -> WordCounts {
-    let mut counts = WordCounts::default();
+impl WordPercentages {
+    fn is_english(&self) -> bool {
+        self.known_words >= STANDARD_KNOWN_WORD_PERCENTAGE
+            || self.known_words >= DIALECT_KNOWN_WORD_PERCENTAGE
+                && self.english_markers >= DIALECT_MARKER_PERCENTAGE
+    }
+}
+
+/// Classifies evenly spaced blocks of `words`, which must not be empty.
+fn classify_words(words: &[&str]) -> WordPercentages {
+    let sample = words
+        .chunks(SAMPLE_BLOCK_WORD_COUNT)
+        .step_by(words.len().div_ceil(SAMPLE_WORD_COUNT))
+        .flatten();
+    let (mut known_count, mut marker_count, mut function_count) = (0, 0, 0);
+    let (mut number_count, mut repeated_count) = (0, 0);
     let (mut word, mut previous_word) = (String::new(), String::new());
-    for bytes in find_words(passage) {
-        normalize_word(&passage[bytes], &mut word);
+    for written_word in sample.clone() {
+        normalize_word(written_word, &mut word);
         let entry = LEXICON
             .get_entry(&word)
             .or_else(|| LEXICON.get_entry(split_contraction(&word).0));
         if let Some(entry) = entry {
-            counts.known_word_count += 1;
-            counts.function_word_count +=
-                usize::from(entry.categories.contains(Category::Function));
+            known_count += 1;
+            marker_count += usize::from(entry.categories.contains(Category::EnglishMarker));
+            function_count += usize::from(entry.categories.contains(Category::Function));
         }
-        counts.number_count += usize::from(word.starts_with(char::is_numeric));
-        counts.repeated_word_count += usize::from(word == previous_word);
+        number_count += usize::from(word.starts_with(char::is_numeric));
+        repeated_count += usize::from(word == previous_word);
         std::mem::swap(&mut word, &mut previous_word);
     }
-    counts
+    let sample_size = sample.count();
+    WordPercentages {
+        known_words: 100 * known_count / sample_size,
+        english_markers: 100 * marker_count / sample_size,
+        function_words: 100 * function_count / sample_size,
+        numbers: 100 * number_count / sample_size,
+        repeated_words: 100 * repeated_count / sample_size,
+    }
 }
 
 /// A run of one symbol counts once, since writers draw scene breaks with them.

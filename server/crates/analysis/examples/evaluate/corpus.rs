@@ -4,7 +4,7 @@ use std::error::Error;
 use std::fs;
 use std::path::Path;
 
-use irongall_analysis::{Analysis, Finding, analyze_passage, count_words};
+use irongall_analysis::{Analysis, Finding, Metrics, analyze_passage, count_words};
 use serde::Deserialize;
 
 #[derive(Deserialize)]
@@ -22,6 +22,7 @@ struct EditedSpan {
 }
 
 pub struct Passage {
+    text: String,
     pub word_count: usize,
     pub analysis: Analysis,
     edited_spans: Vec<EditedSpan>,
@@ -60,6 +61,7 @@ impl Corpus {
                 word_count: count_words(&text),
                 analysis: analyze_passage(&text),
                 edited_spans: spans,
+                text,
             });
         }
         if passages.is_empty() {
@@ -89,6 +91,20 @@ impl Corpus {
     pub fn compute_density(&self, rule_id: Option<&str>) -> f64 {
         let word_count: usize = self.passages.iter().map(|passage| passage.word_count).sum();
         1000.0 * self.iter_findings(rule_id).count() as f64 / word_count as f64
+    }
+
+    /// Measures consecutive passages joined into samples of at least `min_word_count` words.
+    pub fn measure_samples(&self, min_word_count: usize) -> Vec<Metrics> {
+        let mut samples = Vec::new();
+        let mut text = String::new();
+        for passage in &self.passages {
+            text = text + &passage.text + "\n\n";
+            if count_words(&text) >= min_word_count {
+                samples.push(analyze_passage(&text).metrics);
+                text.clear();
+            }
+        }
+        samples
     }
 
     pub fn compute_precision(&self, rule_id: Option<&str>) -> f64 {

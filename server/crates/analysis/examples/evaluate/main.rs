@@ -10,6 +10,8 @@ use corpus::{Corpus, compute_mean, compute_share};
 use irongall_analysis::{Dimension, Metrics, count_words, list_rules};
 
 const LONG_PASSAGE_WORD_COUNT: usize = 300;
+/// Smells and tastes are too rare for a rate over a shorter sample to mean anything.
+const CANON_SAMPLE_WORD_COUNT: usize = 1000;
 
 fn main() -> Result<(), Box<dyn Error>> {
     let directory: PathBuf = std::env::args_os()
@@ -22,7 +24,7 @@ fn main() -> Result<(), Box<dyn Error>> {
 
     print_summary(&edited, &amateur, &canon);
     print_rules(&edited, &amateur, &canon);
-    print_canon_ranges(&canon);
+    print_canon_ranges(&canon.measure_samples(CANON_SAMPLE_WORD_COUNT));
     Ok(())
 }
 
@@ -79,19 +81,18 @@ fn print_rules(edited: &Corpus, amateur: &Corpus, canon: &Corpus) {
     }
 }
 
-fn print_canon_ranges(canon: &Corpus) {
+fn print_canon_ranges(samples: &[Metrics]) {
+    let Some(first_sample) = samples.first() else {
+        return;
+    };
     println!("\n{:<32}{:>10}{:>10}", "canon range", "10th", "90th");
     let print_range = |label: &str, get_value: &dyn Fn(&Metrics) -> f64| {
-        let mut values: Vec<f64> = canon
-            .passages
-            .iter()
-            .map(|passage| get_value(&passage.analysis.metrics))
-            .collect();
+        let mut values: Vec<f64> = samples.iter().map(get_value).collect();
         values.sort_by(f64::total_cmp);
         let (low, high) = (values[values.len() / 10], values[values.len() * 9 / 10]);
         println!("{label:<32}{low:>10.2}{high:>10.2}");
     };
-    let senses = &canon.passages[0].analysis.metrics.atmosphere.senses;
+    let senses = &first_sample.atmosphere.senses;
     for (index, usage) in senses.iter().enumerate() {
         print_range(&format!("{:?}", usage.sense), &|metrics| {
             metrics.atmosphere.senses[index].per_thousand_words

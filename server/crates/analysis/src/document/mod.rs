@@ -26,6 +26,7 @@ pub(crate) struct Sentence {
     pub words: Span,
     pub word_count: usize,
     pub paragraph_index: usize,
+    pub ends_paragraph: bool,
     pub has_speech: bool,
     pub is_narrative: bool,
 }
@@ -54,7 +55,11 @@ impl<'a> Document<'a> {
                 for token in &mut tokens[span.clone()] {
                     token.sentence_index = sentences.len();
                 }
-                sentences.push(build_sentence(&tokens, span, paragraph_index));
+                sentences.push(build_sentence(
+                    &tokens[..paragraph.end],
+                    span,
+                    paragraph_index,
+                ));
             }
         }
         tagger::tag_tokens(&mut tokens, &sentences);
@@ -107,7 +112,9 @@ impl<'a> Document<'a> {
     }
 }
 
+/// `tokens` are the document's tokens up to the end of the sentence's paragraph.
 fn build_sentence(tokens: &[Token], span: Span, paragraph_index: usize) -> Sentence {
+    let ends_paragraph = span.end == tokens.len();
     let tokens = &tokens[span.clone()];
     let is_mark = |token: &&Token| token.is(Category::Punctuation);
     let leading_mark_count = tokens.iter().take_while(is_mark).count();
@@ -117,6 +124,7 @@ fn build_sentence(tokens: &[Token], span: Span, paragraph_index: usize) -> Sente
         tokens: span,
         word_count: token::count_written_words(tokens),
         paragraph_index,
+        ends_paragraph,
         has_speech: tokens.iter().any(|token| token.is_speech),
         is_narrative: tokens
             .iter()

@@ -54,6 +54,7 @@ pub(crate) enum Category {
     Mention,
     Contrast,
     NarrativeMarker,
+    EnglishMarker,
     // Meanings.
     Sight,
     Sound,
@@ -65,6 +66,7 @@ pub(crate) enum Category {
     Abstract,
     SpeechVerb,
     FillerAdverb,
+    PlainSymptom,
 }
 
 const BLOCK_COUNT: usize = 4;

@@ -61,9 +61,8 @@ impl PatternIndex {
                 let found = candidate
                     .anchor_offsets
                     .clone()
-                    .rev()
                     .filter(|offset| sentence.tokens.start + offset <= token_index)
-                    .find_map(|offset| {
+                    .filter_map(|offset| {
                         match_pattern(
                             &candidate.pattern,
                             &document.tokens,
@@ -119,8 +118,8 @@ impl PatternIndex {
     }
 }
 
-/// Of two overlapping matches keeps the earlier, or the longer if they start together. Then drops
-/// each match that requires recurrence and has no neighbour.
+/// Of two overlapping matches keeps one that counts alone, then the earlier, then the longer. Drops
+/// each remaining match that requires recurrence and has no neighbour.
 fn resolve_matches(document: &Document, mut matches: Vec<(Match, &Pattern)>) -> Vec<Match> {
     matches.sort_by_key(|(found, pattern)| {
         (
@@ -129,7 +128,13 @@ fn resolve_matches(document: &Document, mut matches: Vec<(Match, &Pattern)>) -> 
             Reverse(found.span.end),
         )
     });
-    matches.dedup_by(|(next, _), (kept, _)| next.span.start < kept.span.end);
+    matches.dedup_by(|next, kept| {
+        let overlaps = next.0.span.start < kept.0.span.end;
+        if overlaps && kept.1.requires_recurrence && !next.1.requires_recurrence {
+            std::mem::swap(next, kept);
+        }
+        overlaps
+    });
     let get_word_number = |found: &Match| document.tokens[found.span.start].word_number;
     matches
         .chunk_by(|(found, _), (next, _)| {

@@ -4,7 +4,8 @@
 //!
 //! | Element | Matches |
 //! |---|---|
-//! | `creep` | Any inflection of the lemma. An inflected form, such as `crept`, matches only itself. |
+//! | `creep` | Any inflection of the lemma. |
+//! | `crept` | Only that form. |
 //! | `@emotion` | A token of the category. |
 //! | `_` | Any word except a conjunction, a subordinator or a negator. |
 //! | `fog\|@weather` | Either alternative. |
@@ -16,9 +17,12 @@
 //! | `[` and `]` | Nothing. They limit the quote, which is otherwise the whole match. |
 //! | `^` | The start of the sentence. |
 //! | `$` | The end of a clause: punctuation, a conjunction or the end of the sentence is next. |
+//! | `END` | The end of the last sentence of a paragraph. |
 //! | `!term`, `<!term` | Nothing, provided that the next, or the previous, token is not the term. |
-//! | `~` | Nothing. As the first element, it marks a phrase that a good writer may use once: it counts only if the same rule has another match nearby. |
-//! | `SPEECH` | Nothing. As the first element, it applies the pattern to speech, not narration. |
+//!
+//! A pattern that starts with `~` describes a phrase that a good writer may use once: it counts
+//! only if the same rule has another match nearby. One that starts with `SPEECH` applies to speech
+//! instead of narration.
 
 mod index;
 mod matcher;
@@ -92,6 +96,7 @@ enum Element {
     NotAfter(Term),
     SentenceStart,
     ClauseEnd,
+    ParagraphEnd,
     QuoteStart,
     QuoteEnd,
 }
@@ -180,6 +185,27 @@ mod tests {
     #[test]
     fn match_does_not_split_a_compound() {
         assert!(find_quotes("the fog", "The fog-bell rang.").is_empty());
+    }
+
+    #[test]
+    fn recurrent_pattern_ignores_a_single_use() {
+        assert!(find_quotes("~ fog", "The fog lifted.").is_empty());
+    }
+
+    #[test]
+    fn recurrent_pattern_matches_nearby_uses() {
+        assert_eq!(
+            find_quotes("~ fog", "The fog lifted. The fog fell."),
+            ["fog", "fog"]
+        );
+    }
+
+    #[test]
+    fn recurrent_pattern_yields_to_an_overlapping_match() {
+        assert_eq!(
+            find_quotes("~ thick fog\nfog creep", "Thick fog crept in."),
+            ["fog crept"]
+        );
     }
 
     #[test]

@@ -82,15 +82,17 @@ fn format_phrase_list(document: &Document, spans: &[Span]) -> String {
     let mut phrases: Vec<String> = Vec::new();
     for span in spans {
         let phrase = format!("“{}”", format_phrase(document, span));
-        if !phrases
+        if phrases
             .iter()
             .any(|listed| listed.eq_ignore_ascii_case(&phrase))
         {
-            phrases.push(phrase);
+            continue;
         }
         if phrases.len() == MAX_LISTED_PHRASE_COUNT {
+            phrases.push("others".to_owned());
             break;
         }
+        phrases.push(phrase);
     }
     match phrases.split_last() {
         Some((last, rest)) if !rest.is_empty() => format!("{} and {last}", rest.join(", ")),

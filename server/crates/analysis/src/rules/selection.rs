@@ -54,8 +54,8 @@ pub(super) fn select_clusters(
     clusters
 }
 
-/// Applies [`select_clusters`] to the matches that have the capture `capture_name`, which are faults
-/// only in numbers, and keeps every other match.
+/// Applies [`select_clusters`] to the matches that have the capture `capture_name`, which are
+/// faults only in numbers, and keeps every other match.
 pub(super) fn cluster_by_capture(
     document: &Document,
     matches: Vec<Match>,

@@ -48,7 +48,7 @@ fn rejects_other_languages() {
     for sample in [
         "La porte du grenier était ouverte, et personne dans la maison ne voulait monter. ",
         "Die Tür zum Dachboden stand offen, und niemand in dem Haus wollte hinaufgehen. ",
-        "De deur van de zolder was open, en niemand in het huis wilde naar boven gaan. ",
+        "Hij is over de brug gegaan, of hij was er al, want de man had me niet gezien. ",
         "La puerta del desván estaba abierta y no había nadie que quisiera subir a verla. ",
         "Дверь на чердак была открыта, и никто в доме не хотел подниматься. ",
         "屋根裏の戸は開いていた。誰も上がろうとしなかった。",

@@ -1,6 +1,6 @@
 use irongall_analysis::{Finding, analyze_passage};
 
-/// A story of nearly 1,500 words with faults in it, written for these tests.
+/// A story of 1,500 words with faults in it, written for these tests.
 pub const STORY: &str = include_str!("../fixtures/story.txt");
 
 pub fn get_findings(text: &str) -> Vec<Finding> {

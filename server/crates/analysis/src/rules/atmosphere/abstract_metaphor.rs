@@ -16,11 +16,12 @@ pub(super) static RULE: Rule = Rule {
         vehicle:weight of ( it all / everything / ] what / tenor:{word|year|world|day|century|\
             gaze|action|task|news|question|thing|event|conversation|generation|decade|mistake|day|\
             stare} )
-        vehicle:weight @link|@adverb*3 lift|settle|press \
-            from|off|on|upon|in|down|onto|over|against
+        vehicle:weight @link|@adverb*3 lift|settle|press down|in? \
+            from|off|on|upon|in|onto|over|against of? ( @object / @possessive \
+            shoulders|chest|heart|mind|stomach )
         vehicle:chasm|gulf|rift|distance|gap|wall|void @link|@adverb*3 \
             grow|widen|open|form|stretch between @object
-        vehicle:bridge the @adjective? gap|divide|distance|chasm|gulf
+        vehicle:bridge the @adjective? gap|divide|distance|chasm|gulf !with
         vehicle:void|hole|hollow|emptiness ( left by / in|inside|within @possessive \
             heart|soul|chest|life )
         fill the @adjective? vehicle:void
@@ -33,20 +34,21 @@ pub(super) static RULE: Rule = Rule {
         vehicle:facade|mask|armour|veneer|composure @link|@adverb*2 crack|crumble|slip
         tenor:relationship|bond|marriage|friendship|life|world|sanity|resolve|trust|reality \
             @link|@adverb*3 fray|unravel|crumble|shatter|fracture
+        cling to {hope|memory|past|belief|illusion|idea|dream|notion}
+        tenor:@abstract|silence|word @link|@adverb*2 vehicle:cling to @object
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” dresses an abstraction as an object, and the reader can see neither. \
-         “{vehicle}” only lends it a literary sound. Show the thing in the room that makes \
-         “{tenor}” felt.",
+        "“{quote}” dresses an abstraction as an object, and neither comes into view. “{vehicle}” \
+         only lends it a literary sound. Show the thing in the room that makes “{tenor}” felt.",
         "“{vehicle}” is only a figure of speech here, and “{tenor}” cannot be pictured. The \
          phrase sounds deep and shows nothing. Replace it with an act or an object.",
         "“{quote}” is a metaphor so worn that it has become a way of not looking. Dark fiction \
          lives on the literal. Say what is physically happening.",
-        "“{quote}” states the theme in figurative dress. The reader is told that something \
-         matters and given nothing to fear. Put a fact in its place.",
-        "Nobody can picture “{quote}”. A figure that calls up no image is only emphasis. Cut it \
-         and let a concrete detail bear the load.",
+        "“{quote}” states the theme in figurative dress. A theme is nothing to be afraid of. Put \
+         a fact in its place.",
+        "You do not mean “{quote}” literally, and it no longer works as an image. What is left \
+         is only emphasis. Cut it and let a concrete detail bear the load.",
     ],
 };
 

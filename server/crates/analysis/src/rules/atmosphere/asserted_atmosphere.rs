@@ -21,33 +21,41 @@ pub(super) static RULE: Rule = Rule {
             @adverb? thick|heavy|charged|alive|electric|pregnant|laden|dense|ripe|tense|filled|\
             crackle|hum|buzz|thicken|vibrate|thrum|pulse with \
             mood:{@abstract|@mood|weight|energy|word}
-        mood:@abstract|@mood|silence|energy|presence _*4 be|become|grow @adverb? \
-            palpable|tangible
-        palpable mood:@noun!@function
+        @abstract|@mood|silence|energy|presence _*4 be|become|grow @adverb? \
+            claim:palpable|tangible
+        claim:palpable @noun!@function
         mood:tension _*4 @copula @adverb? thick
         ~ @stock_degree? air|aura|atmosphere of @stock_degree? mood:@mood
         atmosphere|mood ( / in|of the @location ) @link|@adverb*2 \
             shift|darken|lighten|thicken|sour|change
         atmosphere ( / in|of the @location ) @copula @adverb? \
-            tense|heavy|oppressive|electric|thick|charged
+            tense|heavy|oppressive|electric|thick|charged|@mood_label
         tense|oppressive|charged|heavy|dark|electric atmosphere
-        <!@concrete|@weather|@smell_noun|smoke|it|that|which|and|@auxiliary|@adverb hang \
-            heavy|thick|heavily? in the air
+        @abstract|silence|comment|remark|contrast @link|@adverb*2 hang heavy|thick|heavily? \
+            in the air
         mood:@mood|@emotion|silence|absence|word|secret|decision|responsibility \
             @link|@adverb*2 weigh|hang|sit heavy|heavily
+        @adjective? mood:evil|danger|death|horror|malevolence @link|@adverb*2 lurk
+        place|@location|air @adverb? feel @adverb? \
+            evil|wrong|haunted|hostile|oppressive|alive|cursed
+        bad|dark|negative|strange|weird energy|vibe|aura
+        air @link|@adverb*2 grow|get|turn|become|feel @adverb? heavy|thick|heavier|thicker ] \
+            @period|@comma|around|as
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” treats “{mood}” as if it were weather. A reader cannot breathe an \
-         abstraction. Show what the people here do, or avoid doing, because of it.",
-        "You assert that “{mood}” is present and give it nothing to be present in. Atmosphere is \
-         made of objects, sounds and behaviour. Choose one and let it carry the mood.",
+        "“{claim}” promises something that can be touched and supplies nothing to touch. It is \
+         the word that writers use when the feeling has not arrived. Give the physical sign.",
+        "You treat “{mood}” as if it were weather. A reader cannot breathe an abstraction. Show \
+         what the people here do, or avoid doing, because of it.",
+        "You leave “{mood}” floating, with nothing to be present in. Atmosphere is made of \
+         objects, sounds and behaviour. Choose one and let it carry the mood.",
         "“{quote}” announces an atmosphere in place of building one. The scene is no darker for \
          the announcement. Cut it and describe what a witness would notice.",
         "“{quote}” is a stage direction for a mood. In this genre the mood has to leak out of \
          the particulars. Give the particulars.",
-        "“{quote}” asks the reader to take the mood on trust. Replace it with the one thing in \
-         this place that has changed.",
+        "With “{quote}” the mood is supplied on credit. Pay for it with the one thing in this \
+         place that has changed.",
     ],
 };
 

@@ -11,41 +11,42 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Major,
     patterns: "
-        a @adjective|@gerund|@comma*3 gloss:testament to {@noun}
-        a @adjective|@gerund|@comma*3 gloss:testament ] to
+        a @adjective|@gerund|@comma!new!old*3 gloss:testament to {@noun!fact} ( / of {@noun} )
+        a @adjective|@gerund|@comma!new!old*3 gloss:testament ] to
         @comma|@dash|as|become|@noun|each|one|also|but [ a gloss:reminder ( of {@noun} ] / ] \
             of|that )
         ~ be [ a gloss:reminder ( of {@noun} ] / ] of|that )
         a @adjective|@gerund @adjective|@gerund|@comma*2 gloss:reminder ( of {@noun} / ] \
             of|that )
-        @comma|@dash|be|as|become [ a @adjective|@gerund|@comma*3 gloss:@gloss_noun!reminder \
-            of|to|for {@noun!@name} ]
+        @comma|@dash|be|as|become [ a @adjective|@gerund|@comma*3 \
+            gloss:@gloss_noun!reminder!metaphor of|to|for {@noun!@name} ]
         a|in stark|sharp|jarring|striking gloss:contrast
         @comma|@dash [ a silent|quiet|small|subtle|wordless|tacit|gentle|simple|shared|final|\
             tiny|private|fleeting @adjective? meaning:promise|plea|acknowledgement|acknowledgment|\
             gesture|act|rebellion|understanding|agreement|apology|invitation|offering|victory|vow|\
             pact|witness|protest|admission|declaration|reassurance|comfort|signal|sign|ritual|\
             connection|language|accusation|challenge|recognition|approval ]
-        <!@determiner|@adjective|@personal|@name|@person|to|@modal|and|who speak|whisper of \
+        that|which|@concrete|@comma|@abstract [ speak|whisper of \
             {@abstract!time!life!love!thought!experience}
-        hinting|hinted|hints at {@noun}
+        that|which|@comma|@concrete|@facial_feature|@abstract [ hinting|hinted|hints at \
+            {@noun} ( / of {@noun} ) ]
         speak volumes
         <!@personal|@name|@auxiliary|@comma @gloss_verb|betray !no \
             {@abstract|@jargon_noun|sense|weight|depth|hint|flicker} ( / of {@noun} )
-        <!@personal|@name|@person|to|@modal|@negator|and|who tell|whisper a|the|their|its? \
-            own? @adjective? story|tale ] of
+        that|which|@concrete|@comma [ tell|whisper a|the|their|its? own? @adjective? \
+            story|tale ] of
         silent|mute witness|testament|sentinel
         @comma [ each @noun|one a @adjective|@past_participle*2 meaning:@noun!@concrete ]
         ~ @comma [ reminding @object|@name ] of|that
         small|quiet|simple|tiny|silent act of meaning:@abstract
-        @comma|@dash [ a @adjective|@past_participle*2 meaning:@abstract|gesture|ritual|\
-            feeling|habit|reminder!time!life!thought!dream!secret!lie that|born|made|too @word*6 \
-            ] $
+        @comma|@dash [ a @adjective|@past_participle*2 \
+            meaning:@abstract|gesture|ritual|feeling!time!life!thought!dream!secret!lie \
+            that|born|made|too @word*6 ] @period
         ~ @comma [ as if|though trying|sensing|willing|searching|daring|afraid|seeking|\
             mocking|waiting|welcoming|hoping|acknowledging @word*7 ] $
-        @comma|@dash [ one that @word*8 ] $
         @comma|@dash [ a @adjective? meaning:@abstract|moment|ritual|gesture|world|language \
             of @adjective? @abstract ]
+        a @adjective? gloss:metaphor for @possessive {@noun}
     ",
     select_matches: select_in_narrative,
     reasons: &[
@@ -55,11 +56,11 @@ pub(super) static RULE: Rule = Rule {
          own. What they infer will stay with them longer. Keep the act and cut its meaning.",
         "“{quote}” tells the reader what the detail means. An image that has been explained \
          cannot go on working in the dark. End on the detail.",
-        "With “{gloss}” you step in front of your own picture to caption it. The reader who \
+        "With “{gloss}” you step in front of your own picture to explain it. The reader who \
          draws the inference becomes your accomplice. Leave it to them.",
         "“{quote}” turns a thing into evidence for a point. If the detail is right it needs no \
          gloss, and if it is wrong the gloss will not save it. Cut the explanation.",
-        "“{gloss}” is a critic’s word, and here you are reviewing your own scene. Show the thing \
+        "“{gloss}” belongs in a margin, and you are annotating your own scene. Show the thing \
          and withhold its significance.",
     ],
 };

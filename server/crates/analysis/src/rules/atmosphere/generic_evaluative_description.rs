@@ -22,34 +22,37 @@ pub(super) static RULE: Rule = Rule {
         label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|little|@gerund ) \
             noun:noise|sound|smell|odour|stench|sensation|shape|symbol|marking|scream|whisper|\
             substance|liquid|energy|occurrence|happening|nightmare|grin !of|like|as
-        label:weird|freaky|horrific|horrendous|gruesome|disgusting|gross|demonic|hellish ( / \
+        label:weird|freaky|horrific|horrendous|gruesome|disgusting|demonic|hellish ( / \
             little|old / looking ) \
             noun:@generic_noun|man|guy|monster|beast|object|picture|stuff|dream|death
         label:mysterious|strange noun:figure|stranger|force|entity
         ~ label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|little|old / looking \
             ) noun:feeling|creature|figure|face|look|voice|dream|light|object|monster|scene|image|\
-            smile|laugh|beast|man|pain !of|like|as|that
+            smile|laugh|beast|man|pain!looking !of|like|as|that
         label:strange|weird|odd noun:things|stuff @link*2 happen
         first:@generic_adjective @comma|and? second:@generic_adjective ( / @comma? \
             @generic_adjective ) setting:@location|place
         about|around|roughly|approximately|maybe|least|over|nearly|almost|easily [ @number ( \
             / and a half / or|to @number ) measure:@measure_unit tall ]
+        noun:sound|noise|sight|creature|face|thing|scene|scream be @adverb? \
+            label:horrible|hideous|awful|grotesque|horrendous|revolting $
+        be a [ label:horrible|terrible|awful|gruesome|hideous|grisly noun:sight ]
+        label:weird|freaky ( / little|old|looking ) noun:@noun!@function!@name!@adjective
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is a line from a police statement. Nobody is frightened in “{measure}”. Show \
-         the size by what it has to stoop under or can reach.",
+        "“{quote}” is a line from a police statement. The word “{measure}” makes the reader \
+         calculate when they should see. Show the size by what it stoops under or can reach.",
         "“{quote}” describes a type. Neither “{first}” nor “{second}” could help anyone \
          recognise it. Say what a visitor would notice first.",
         "“{first}” and “{second}” are the first adjectives that anyone would give “{setting}”. \
-         The reader gets the general idea and no place. Trade both for one thing that is only \
-         here.",
-        "“{label}” is your opinion of “{noun}”, and the reader cannot see, hear or smell an \
-         opinion. Give the detail that earned the word.",
+         They give a general idea and no place. Trade both for one thing that is only here.",
+        "“{label}” adds only your opinion to “{noun}”, and the reader cannot see, hear or smell \
+         an opinion. Give the detail that earned the word.",
         "“{label}” would fit ten thousand other things equally well. It rates without \
          describing. Say what sets this one apart.",
-        "“{label}” is the verdict, and you have kept back the evidence. A reader believes only \
-         what they have judged for themselves. Put the evidence on the page.",
+        "“{label}” is a verdict, and a reader believes only what they have judged for \
+         themselves. Strike it out and rely on the evidence.",
         "Take “{label}” away and the picture is no different, because it never made one. Replace \
          it with a fact.",
     ],

@@ -28,6 +28,9 @@ pub(super) static RULE: Rule = Rule {
         label:creepy|scary|spooky|eerie as hell|shit|fuck
         label:evil|demonic|hellish|ghostly|ghastly|ghoulish|malevolent noun:glow|aura|energy|\
             atmosphere|light|whisper|wail|moan|laugh|laughter|voice|glint|glare|feeling
+        label:scary|disturbing|terrifying|horrifying|unsettling|unnerving|chilling \
+            noun:@noun!@concrete!@function!@name!@person!@adjective!movie!film \
+            !@noun!@verb!@function
     ",
     select_matches: select_all,
     reasons: &[

@@ -37,8 +37,8 @@ pub(super) static RULE: Rule = Rule {
          have surprised. Cut it, or say what the reader would not assume.",
         "“{quote}” says one thing twice. A modifier earns its place by changing the picture, and \
          “{modifier}” does not. Let the noun stand alone.",
-        "Nobody would have imagined “{noun}” otherwise, so “{modifier}” is padding. Padding \
-         teaches the reader to skim where you need them to listen. Remove it.",
+        "Given “{noun}”, the reader has already assumed “{modifier}”. Padding teaches the reader \
+         to skim where you need them to listen. Remove it.",
     ],
 };
 

@@ -1,4 +1,4 @@
-//! The frightening thing is assembled from the genre's commonest parts.
+//! A figure is assembled from the genre's commonest parts.
 
 use crate::finding::{Dimension, EssayId};
 use crate::rules::selection::select_all;
@@ -7,48 +7,46 @@ use crate::rules::{Rule, Severity};
 pub(super) static RULE: Rule = Rule {
     id: "stock_apparition",
     dimension: Dimension::Atmosphere,
-    title: "A monster off the shelf",
+    title: "A face off the shelf",
     essay_id: EssayId::House,
     severity: Severity::Major,
     patterns: "
         glowing|burning|piercing|beady|soulless|lifeless|hollow|sunken|bloodshot|dead|demonic|\
-            evil|fiery|empty|emotionless|hypnotic ( / @comma? @adjective ) part:eyes
-        ( pitch|jet|pure|solid|completely|coal|large|big / blood|bright|deep ) black|red \
-            part:eyes
-        red part:eyes
-        part:eyes @link|@adverb*2 glow ( / a? @adjective? @colour )
-        part:eyes be @adverb|pitch|jet|pure|solid|blood black|red
-        part:eyes|gaze|stare @link|@adverb*2 bore|burn|pierce|drill|boring \
-            right|straight|deep? into|through
+            evil|fiery|empty|emotionless|hypnotic ( / @comma? @adjective ) eyes
+        ( pitch|jet|pure|solid|completely|coal|large|big / blood|bright|deep ) black|red eyes
+        <!her|his|my|have red eyes
+        eyes @link|@adverb*2 glow ( / a? @adjective? @colour )
+        eyes be @adverb|pitch|jet|pure|solid|blood black|red
+        eyes|gaze|stare @link|@adverb*2 bore|burn|pierce|drill|boring right|straight|deep? \
+            into|through
         stare|look|pierce|peer|gaze|see _*2 into|through @possessive very? soul
-        empty|hollow|black|gaping|dark eye? part:sockets
+        empty|hollow|black|gaping|dark eye? sockets
         ( razor|needle sharp|like / \
             jagged|sharp|pointed|pointy|rotting|rotten|yellowed|sharpened|serrated ) @adjective? \
-            part:teeth|fangs|claws|talons
-        row of @adjective|razor|needle*3 part:teeth|fangs
+            teeth|fangs|claws|talons
+        row of @adjective|razor|needle*3 teeth|fangs
         evil|wicked|twisted|sadistic|demonic|maniacal|devilish|malicious|sickening|sick|\
-            toothy|crazed|demented|psychotic|malevolent|deranged|insane|manic @adjective? \
-            part:@grin
+            toothy|crazed|demented|psychotic|malevolent|deranged|insane|manic @adjective? @grin
         @grin|mouth _*3 from? ear to ear
         laugh|grin|smile|cackle|chuckle \
             maniacally|evilly|wickedly|manically|sadistically|devilishly
         dark|shadowy|hooded|cloaked|ghostly|humanoid|looming|spectral ( / @comma? \
-            tall|dark|black|shadowy|hooded ) figure:figure|silhouette|entity|presence
+            tall|dark|black|shadowy|hooded ) figure:figure|silhouette|entity|presence \
+            !@noun!@verb!@function
         shadowy|humanoid|ghostly figure:shape|form|creature|being
-        ( long @comma? / ) bony|skeletal|spindly|clawed|gnarled|elongated \
-            part:finger|hand|limb|arm
+        ( long @comma? / ) bony|skeletal|spindly|clawed|gnarled|elongated finger|hand|limb|arm
         ( deathly|ghostly|sickly pale / deathly white )
-        pale|ashen|grey|leathery ( / @comma? white|grey ) part:skin
-        ( stringy|greasy / long @comma? matted ) @colour? part:hair
+        pale|ashen|grey|leathery ( / @comma? white|grey ) skin
+        ( stringy|greasy / long @comma? matted ) @colour? hair
         face|features @link|@adverb*2 contort|twist in|into|with {@noun}
         twist|bend _*2 at|in a? unnatural|impossible|odd|awkward|weird|strange angle
         crawl|scuttle|scurry|skitter _*2 on all fours
         wide|huge|big|massive|crooked @adjective? grin
         unnaturally|impossibly|inhumanly|abnormally|freakishly \
             long|wide|tall|large|thin|fast|pale|big
-        blank|vacant|emotionless|soulless stare|expression
+        ~ blank|vacant|emotionless|soulless stare|expression
         stare blankly
-        stare|look|glare ( right|straight|directly back? / back ) at me \
+        stare|look|glare ( right|straight|directly back? / back ) at me ] \
             @period|@exclamation_mark|@ellipsis
         where @possessive|the eyes|face|mouth|nose should|would|once|used have|to? be
         stand|sit|standing _*2 at the foot|end of my|his|her bed
@@ -72,17 +70,24 @@ pub(super) static RULE: Rule = Rule {
         cold @comma? dead eyes|hand|stare|finger
         eyes like burning|hot|glowing? coals|embers
         pair of @adjective|@gerund @adjective|@gerund|@comma*2 eyes
+        emerald|sapphire|azure|cerulean|chocolate|amethyst|onyx|obsidian @colour? eyes|orbs
+        @possessive @colour|dark orbs
+        porcelain|alabaster|flawless|ivory skin|complexion
+        chiselled jaw|features
+        the raven|golden|flame|silver haired man|woman|girl|boy|beauty
+        raven black? hair|locks|tresses
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” comes from the same box of parts as everyone else’s horrors. What the reader \
-         has seen before cannot frighten them. Give one feature that they would not have guessed.",
-        "“{quote}” is the first picture that anyone would reach for. It identifies the genre and \
-         shows nothing. Look again, and report the detail that does not fit.",
-        "The reader could have supplied “{quote}” without you. A thing is dreadful when it is \
-         nearly ordinary and wrong in one exact way. Find that way.",
-        "“{quote}” is a placeholder where an apparition should be. “{figure}” has no height, \
-         gait or business here. Give it one of them.",
+        "“{quote}” comes from the box of parts that every writer builds figures from. What the \
+         reader has met before cannot trouble them. Give one feature that they would not have \
+         guessed.",
+        "“{quote}” is the first picture that anyone would reach for. It gives a type and no \
+         individual. Look again, and report the detail that does not fit.",
+        "There is no surprise left in “{quote}”. A thing is dreadful when it is nearly ordinary \
+         and wrong in one exact way. Find that way.",
+        "“{quote}” is a placeholder where an apparition should be. The word “{figure}” gives the \
+         eye nothing to hold. Let it have a gait, a garment or some business of its own.",
     ],
 };
 

@@ -11,22 +11,22 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
-        ( send|sending a? / ) @adjective? @chill|thrill|ice|cold|fear|dread _*4 \
-            up|down|through|along @possessive part:spine|back|body|neck
+        ( send|sending a? / ) @adjective? @chill|thrill|fear|dread _*4 up|down|through|along \
+            @possessive spine|back|body|neck
         send a? @adjective? @chill through|down|over @object|@name
         @chill @link|@adverb*2 run|go|creep|crawl|shoot|pass|wash|race|sweep|course \
             through|over|down @object|@name
-        part:spine|skin|scalp|flesh @link|@adverb*2 tingle|crawl|prickle
+        spine|skin|scalp|flesh @link|@adverb*2 tingle|crawl|prickle
         hair _*7 stand|rise|prickle|bristle ( on end / straight? up )
-        hair on the back of @possessive part:neck
+        hair on the back of @possessive neck
         goosebumps|gooseflesh
         goose bumps|flesh|pimples
-        chill|cold|freeze @object? to the|@possessive very? part:bone|core|marrow
+        chill|cold|freeze @object? to the|@possessive very? bone|core|marrow
         bone|spine|heart|blood chilling|tingling
         temperature _*4 drop|plummet
         room|air @link|@adverb*2 grow|get|turn|become|go @adverb|ice? cold|colder|icy|frigid
         ~ cold|icy|sudden chill
-        seep|creep|settle|sink deep? into @possessive very? part:bones
+        seep|creep|settle|sink deep? into @possessive very? bones
         cold|hot|icy|warm breath on|against|down the? back? of? @possessive neck
         ice|freezing|icy|stone cold $
         cold|icy|freezing to the touch
@@ -35,19 +35,19 @@ pub(super) static RULE: Rule = Rule {
         gust|blast|rush|wave of cold|icy|freezing|frigid air|wind
         icy|chilling|frigid breeze|wind|air|gust
         can|could see my|his|her|our own? breath
-        air @link|@adverb*2 grow|get|turn|become|feel @adverb? heavy|thick|heavier|thicker $
         chill @object $
         give @object chills|shivers|goosebumps
         get the? chills|shivers
+        cold|icy|chill|chilly wind|breeze @link*2 blow|sweep ] through
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is the shiver issued with every ghost story. The reader recognises it and \
-         feels nothing. Describe what causes it and leave the shivering to them.",
+        "“{quote}” is the shiver issued with every ghost story. It has not raised a hair in a \
+         hundred years. Describe the cause and leave the shivering to others.",
         "“{quote}” is how the genre signals the uncanny when it has nothing to show. Find a \
          sensation that belongs to this place and no other.",
-        "Readers have met “{quote}” so often that it has no temperature left. Cut it, or put the \
-         cold somewhere they do not expect.",
+        "“{quote}” belongs to a family of phrases with no temperature left in them. Cut it, or \
+         put the cold somewhere they do not expect.",
     ],
 };
 

@@ -12,7 +12,7 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Major,
     patterns: "
         pitch black|dark|blackness|darkness
-        inky|impenetrable|suffocating|oppressive|endless|complete|total|absolute|pure|\
+        ~ inky|impenetrable|suffocating|oppressive|endless|complete|total|absolute|pure|\
             encroaching|consuming|enveloping darkness|blackness
         dark|black|endless|bottomless|inky ( / @comma? @adjective ) abyss|void|nothingness
         dark:@darkness|night @link|@adverb*3 verb:@engulfing_verb!cloaks!blankets!shrouds
@@ -24,34 +24,45 @@ pub(super) static RULE: Rule = Rule {
         dancing|creeping|looming|lurking|flickering dark:shadows
         lurk|hide|wait _*2 in|within the @adjective? shadows
         lurk _*2 in|within the darkness|dark
-        emerge|step|melt|slip|disappear|vanish|fade|retreat|blend back? ( from / into / out \
-            of ) the shadows
-        disappear|vanish|melt|fade into the night
-        emerge from the darkness
-        everything|world|vision|all @link|@adverb*2 ( go|turn / fade to ) black
-        dead of the? night
+        motion:emerge|step|melt|slip|disappear|vanish|fade|retreat|blend back? ( from / into \
+            / out of ) the shadows
+        motion:disappear|vanish|melt|fade into the night
+        motion:emerge from the darkness
+        view:everything|world|vision|all @link|@adverb*2 ( go|turn / fade to ) black
+        dead of the? hour:night
         under the? cover of darkness|night
         darker|blacker than the? dark|black|night|darkest|blackest
         nothing but darkness|blackness
-        vision @link|@adverb*2 ( blur|fade|darken / go black|dark|blurry )
+        view:vision @link|@adverb*2 ( blur|fade|darken / go black|dark|blurry )
         stare|peer|gaze out|off|down? into the void|abyss|blackness|nothingness
         ~ stare|peer|gaze out|off|down? into the darkness
-        dark|darkest|deepest ( / @comma? darkest ) corner|recesses|depths of
+        ( darkest / deepest @comma? darkest ) corner|recesses|depths
         blanket|veil|cloak|shroud|sea|wall of darkness|blackness|night|shadow
         see @possessive own? hand in front of @possessive face
         ~ eyes @link|@adverb*3 adjust to the dark|darkness|gloom
         ~ dark|darkened hallway|alley|alleyway|basement|woods|forest|corridor
-        slip|drift|fade|fall|sink into unconsciousness|oblivion|blackness|nothingness
+        slip|drift|fade|fall|sink into view:unconsciousness|oblivion|blackness|nothingness
         thing that go bump in the night
-        the witching hour
+        the witching hour:hour
         moonless night
+        dark:darkness|blackness @copula @adverb|to|be*3 \
+            suffocating|oppressive|alive|absolute|endless|consuming|overwhelming
+        dark:shadows seem to verb:move|shift|reach|grow|come|breathe
+        inky|suffocating|oppressive|endless|encroaching|consuming|enveloping \
+            darkness|blackness
     ",
     select_matches: select_all,
     reasons: &[
+        "“{quote}” tells the time by formula, and the word “{hour}” gains no darkness from it. \
+         Show the lateness by what has stopped.",
+        "“{quote}” is a stage entrance or exit, with the dark for a curtain. “{motion}” shows no \
+         movement that the reader can follow. Say which part is seen first, or last.",
+        "“{quote}” is the blackout that ends a scene on film. On the page, the word “{view}” \
+         shows nothing. Stop on the last exact thing perceived.",
         "“{quote}” is the dark of a thousand other stories, and nobody sees it any more. \
          Darkness is felt through what it takes away. Say what can no longer be made out.",
-        "“{quote}” costs you nothing to write and the reader nothing to read. Give the one thing \
-         that is still visible, or what has to be found by touch.",
+        "“{quote}” cost nothing to write and costs nothing to read. Give the one thing that is \
+         still visible, or what has to be found by touch.",
         "“{quote}” is a formula, and a formula is the safest place a reader can be. Describe \
          this dark as someone standing in it would meet it.",
         "“{dark}” and “{verb}” have been paired so often that the image is dead. Stock darkness \

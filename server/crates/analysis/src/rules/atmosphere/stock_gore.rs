@@ -30,7 +30,7 @@ pub(super) static RULE: Rule = Rule {
         blood splatter|spatter
         guts|intestines|entrails|organs|brains|insides @link|@adverb*2 \
             spill|hang|splatter|scatter|strew out?
-        chunk|strip|piece|bit of @adjective? flesh
+        chunk|piece|bit of @adjective? flesh
         drip|ooze with blood
         dripping|oozing|gushing blood
         so much blood
@@ -38,12 +38,12 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is gore in its standard packaging. The reader has seen it too often to \
-         flinch. One small, exact fact about the damage would do more.",
+        "“{quote}” is gore in its standard packaging. Nobody flinches at a phrase they know. One \
+         small, exact fact about the damage would do more.",
         "“{quote}” reaches for disgust, and reaches for the nearest phrase. Report it as a \
          witness would, by the one detail that they could not forget.",
-        "“{quote}” could be lifted into any horror story unchanged. Quantity and colour do not \
-         shock. Say what it has got on, or what it has spoiled.",
+        "“{quote}” could be lifted into any horror story unchanged. The general idea of injury \
+         shocks nobody. Say what it has done to one ordinary thing.",
     ],
 };
 

@@ -33,7 +33,7 @@ pub(super) static RULE: Rule = Rule {
         fading|dying|waning light|sunlight|daylight
         star @link|@adverb*2 twinkle
         twinkling lights|stars
-        the only light|source ( / source / of light ) @link? come ] from
+        ~ the only light|source ( / source / of light ) ] @link? come from
         illuminate|light only by
         only illuminate|lit by
         blinding ( / white|bright ) light|flash
@@ -49,8 +49,8 @@ pub(super) static RULE: Rule = Rule {
     reasons: &[
         "“{quote}” is lighting hired for the occasion. It has fallen on so many scenes that it \
          shows nothing of this one. Say what the light picks out and what it misses.",
-        "“{quote}” is the first thing that anyone writes about light. The reader skims it as \
-         they would a weather report. Show one object as this light alters it.",
+        "“{quote}” is the first thing that anyone writes about light. It gets skimmed like a \
+         weather report. Show one object as this light alters it.",
         "You light the scene with “{quote}”, a phrase worn smooth by use. In dark fiction light \
          matters for what it fails to reach. Describe that, or cut it.",
     ],

@@ -11,7 +11,7 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Moderate,
     patterns: "
-        ornament:@ornament of {@noun!@name}
+        ornament:@ornament of {@noun!@name!@concrete!field}
         rich|intricate|vibrant|complex|delicate|cultural \
             ornament:tapestry|mosaic|dance|web|symphony
         delicate|careful|silent|familiar|complicated|tender \
@@ -29,7 +29,7 @@ pub(super) static RULE: Rule = Rule {
             {@abstract|weight|hint|line|sense}
         @location|world|air|wall|night|time|universe|everything itself? @link*2 ornament:hold \
             its|their breath
-        @location|world|air|wall|night|shadow|tree|darkness|silence itself? seem to \
+        @location|world|air|wall|night|shadow|tree|darkness|silence itself? seem to be? \
             ornament:breathe|whisper|pulse|hum|exhale|sigh|vibrate|mock|shrink|watch|swallow|\
             close|shimmer|fade|press|stretch|melt
         seem to ornament:hold|carry|whisper|mock \
@@ -50,16 +50,19 @@ pub(super) static RULE: Rule = Rule {
             ornament:rhythm|cadence|pulse|lull ] of|that
         ~ gentle|steady|quiet|familiar|soothing|comforting ornament:rhythm|cadence
         warm|cold|gentle|comforting|icy|dark|cool|familiar ornament:embrace|cocoon
+        @abstract|story|scene|world|event|drama|evening|conversation|narrative|chapter \
+            @link|@adverb*2 ornament:unfold
+        ornament:suspended in {@abstract|moment|limbo|silence|amber|state}
     ",
     select_matches: select_in_narrative,
     reasons: &[
-        "“{ornament}” is there to sound like literature. It decorates the sentence and describes \
-         nothing. Say what is literally present.",
-        "“{quote}” is a flourish that many hands have used. Prettiness of this kind tells the \
-         reader that nothing here can hurt them. Replace it with something observed.",
-        "“{quote}” puts a poetic gesture where a perception should be. Cut the figure and name \
-         the thing that you meant by it.",
-        "The reader has seen “{quote}” too often to take it as a picture. Ornament muffles \
+        "In “{quote}”, “{ornament}” is a poetic reflex. It has the manner of an image and none \
+         of the substance. Name the thing that you meant by it.",
+        "“{ornament}” has a literary sound here and no literal meaning. It decorates the \
+         sentence and shows nothing. Say what is actually present.",
+        "“{quote}” is a flourish that many hands have used. Prettiness of this kind promises \
+         that nothing here will hurt. Be plain, and be exact.",
+        "Take “{quote}” literally and there is nothing there. Ornament of this kind muffles \
          dread. Use the plain word.",
     ],
 };

@@ -1,7 +1,8 @@
 //! Scenery is described with the verb or adjective that always comes with it.
 
+use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::pattern::{Capture, Match};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -11,18 +12,17 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Major,
     patterns: "
-        noun:@fog @link|@adverb*3 word:@fog_verb
+        noun:@fog @link|@adverb*3 word:@fog_verb!hang!drift
         word:tendril|wisp|blanket|veil|shroud|finger|curtain|wall of @adjective? noun:@fog
         word:tendril of noun:smoke|darkness|shadow
         word:swirling|creeping|rolling|ghostly noun:@fog
         shroud|cloak|blanket|veil|envelop|steep in|by a? @adjective? \
             @fog|mystery|secrecy|history|tradition
-        noun:wind|breeze @link|@adverb*3 \
-            word:howl|whisper|moan|whip|sigh|caress|whistle|rustle|scream
+        noun:wind|breeze @link|@adverb*3 word:howl|whisper|moan|whip|sigh|caress|rustle|scream
         word:howling|biting|whispering noun:wind|breeze
         noun:rain|raindrop @link|@adverb*3 word:lash|pelt|pound|patter|drum|hammer|batter|tap
         word:pouring|torrential|relentless noun:rain|downpour
-        noun:thunder @link|@adverb*2 word:rumble|boom|crash|crack
+        noun:thunder @link|@adverb*2 word:rumble|boom|crash|crack|roar
         noun:lightning @link|@adverb*2 word:split|illuminate|streak|light up|across? the \
             night? sky
         noun:storm @link|@adverb*2 word:rage|brew
@@ -30,9 +30,10 @@ pub(super) static RULE: Rule = Rule {
         word:gnarled|skeletal|twisted|towering ( / @comma? @adjective ) \
             noun:tree|branch|oak|root|pine
         noun:leaves|tree|branch @link|@adverb*2 word:whisper|dance|claw
-        ~ leaves|gravel|snow|twig @link|@adverb*2 crunch ( underfoot / under|beneath )
+        ~ leaves|gravel|snow|twig @link|@adverb*2 crunch ( underfoot / ] under|beneath )
         rustle|rustling of the? leaves
-        sway|rustle|dance|flutter|billow gently|softly|lazily? in the @adjective? breeze|wind
+        sway|rustle|dance|flutter|billow gently|softly|lazily? in the \
+            gentle|soft|cool|cold|night? breeze|wind
         noun:wave @link|@adverb*2 word:crash|lap against|on|at|onto
         word:crashing|lapping noun:wave
         word:crisp ( / morning|autumn|fall|night|evening|winter|mountain ) noun:air
@@ -62,30 +63,54 @@ pub(super) static RULE: Rule = Rule {
         thick? layer|coat|film|blanket of dust
         cover|coat|cake in dust|cobwebs
         collect|gather dust
-        ~ thick|dense|heavy fog|mist|forest|woods
+        ~ thick|dense|heavy fog|mist
         deep in|into|within the woods|forest
         rain @link|@adverb*2 pour|come down in sheets|buckets|torrents
-        rain @link|@adverb*2 pour down?
         dark|storm|ominous|black clouds @link|@adverb*2 gather|loom|roll
         not a cloud in the sky
         overgrown with weeds
         boarded up windows
         small town where everyone|everybody know
+        noun:@fog @link|@adverb*2 word:hang heavy|heavily|thick|low
+        cobwebs @link? hang|cling|drape from|in|to the|every ceiling|corner|rafter
+        velvet|velvety|inky|starry|starless @colour? sky|night
+        windows _*2 like @adjective*2 eyes
+        word:creaky noun:floorboard|door|stair|step
     ",
-    select_matches: select_all,
+    select_matches,
     reasons: &[
         "“{noun}” and “{word}” have kept company in so many stories that nobody sees them. \
          Borrowed scenery makes the place feel safe. Describe what is there on this day only.",
-        "“{word}” is the word that comes free with “{noun}”. The reader supplies it before you \
-         do, and so pictures nothing. Replace it with something observed.",
+        "“{word}” is the word that comes free with “{noun}”. What is expected goes unseen. \
+         Replace it with something observed.",
         "“{quote}” is scenery off the shelf. A place that could be anywhere cannot be haunted. \
          Give one detail that belongs to this one.",
         "“{quote}” has been written too often to call up a picture. Cut it, or look until you \
          find what other writers missed.",
-        "You have set the scene with “{quote}”, which the reader already owns. Atmosphere starts \
-         where their expectation fails. Give them something that they could not have predicted.",
+        "The reader already owns “{quote}”, and gets nothing by being given it again. Atmosphere \
+         starts where their expectation fails. Go and look at the place.",
     ],
 };
+
+/// A noun used this often within `THEME_TOKEN_DISTANCE` of a match is a theme, not scenery.
+const MIN_THEME_COUNT: usize = 5;
+const THEME_TOKEN_DISTANCE: usize = 60;
+
+fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
+    matches.retain(|found| {
+        let Some(Capture::Phrase(noun)) = found.get_capture("noun") else {
+            return true;
+        };
+        let nearby = document.tokens[noun.start.saturating_sub(THEME_TOKEN_DISTANCE)..]
+            .iter()
+            .take(2 * THEME_TOKEN_DISTANCE);
+        nearby
+            .filter(|token| token.lemma == document.tokens[noun.start].lemma)
+            .count()
+            < MIN_THEME_COUNT
+    });
+    matches
+}
 
 #[cfg(test)]
 mod tests {
@@ -114,5 +139,12 @@ mod tests {
     #[test]
     fn accepts_stock_verb_with_another_subject() {
         assert_no_finding(&RULE, "The dog howled all night.");
+    }
+
+    #[test]
+    fn accepts_noun_that_is_repeated_as_a_theme() {
+        let text = "Fog on the quay. Fog in the nets. Fog creeping into the loft. Fog in the \
+                    bread. Fog in the bed.";
+        assert_no_finding(&RULE, text);
     }
 }

@@ -25,8 +25,8 @@ pub(super) static RULE: Rule = Rule {
             silence|stillness|quiet !@noun!@function!@verb
         cut|slice|rip|tear through the @adjective? silence|stillness|quiet \
             !@noun!@function!@verb
-        broken|punctuated|interrupted only by
-        ~ only broken|punctuated|interrupted by
+        silence|silent|quiet|stillness|hush @word*5 @comma? [ ( broken|punctuated|interrupted \
+            only / only broken|punctuated|interrupted ) by ]
         dead|deathly|deadly silent|quiet
         ~ the only sound ( be / the|@possessive|came / @comma )
         hear a pin drop
@@ -44,9 +44,8 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is what silence always does in fiction, so the reader hears nothing. A \
-         silence is made of the sounds that have stopped and the small ones that remain. Name \
-         one.",
+        "“{quote}” is how quiet is always written, and it has gone slack with use. A silence is \
+         made of the sounds that have stopped and the small ones that remain. Name one.",
         "“{quote}” is a ready-made phrase in the place where this genre does its best work. Let \
          the quiet show in what someone can hear, or will not say.",
         "You have borrowed “{quote}” instead of listening to the scene. Cut the formula and give \

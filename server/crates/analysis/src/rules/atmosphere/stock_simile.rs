@@ -13,7 +13,7 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         silent|quiet|still|cold|dark as ( the|a vehicle:grave|tomb / a \
             vehicle:mouse|statue|stone / vehicle:death|stone|ice|night )
-        white|pale as a? vehicle:sheet|ghost|snow|chalk|paper|death
+        white|pale as a|the? vehicle:sheet|ghost|snow|chalk|paper|death|moon
         black|dark as the? vehicle:night|coal|pitch|ink|midnight
         clear|plain|light|sharp|dry|hard|stiff|quick|smooth|red|heavy|thin as a? vehicle:day|\
             crystal|bell|feather|razor|knife|bone|rock|board|flash|lightning|silk|glass|blood|\
@@ -22,7 +22,7 @@ pub(super) static RULE: Rule = Rule {
             {movie|film|nightmare|story|dream|book|novel|tale}
         straight|right out of {movie|film|nightmare|story|novel}
         like|in a|some @adjective? horror movie|film
-        <!@subject|@modal|@negator|do|to like a|some? \
+        <!@subject|@modal|@negator|do|to|shaped|look|smell|taste|sound like a|some? \
             @adjective|@gerund|@past_participle|rag|freight|jigsaw? vehicle:@stock_vehicle \
             !@noun|@possessive!@verb!@function!@adjective
         like a ton of bricks
@@ -53,14 +53,14 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
-        "Writers have been comparing things to “{vehicle}” for too long. A simile that the \
-         reader can finish for you shows them nothing. Find a likeness from this character’s own \
-         life, or do without.",
+        "The reader sees “{vehicle}” coming before you get there. A simile that they can finish \
+         for you shows them nothing. Find a likeness from this character’s own life, or do \
+         without.",
         "“{quote}” has been passed from hand to hand until the picture wore off. In dark fiction \
          a comparison should make the familiar strange. Cut this one or replace it.",
         "“{quote}” is the comparison that arrives first, and it arrived first for every other \
          writer too. State the thing plainly unless you can make the reader see it anew.",
-        "The reader skips “{quote}” without forming an image. A borrowed simile slows the \
+        "The eye slides over “{quote}” without forming an image. A borrowed simile slows the \
          sentence and adds no dread. Remove it.",
     ],
 };

@@ -13,9 +13,9 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         @smell_noun of @adjective? \
             source:death|decay|rot|fear|evil|despair|desperation|decomposition
-        @smell_noun ( / of @word @word*5 ) @link|@adverb*2 \
-            verb:waft|mingle|linger|permeate|assault|envelop
-        @smell_noun of @word*6 verb:fill|hang|cling heavy|thick? in|to? the air|room
+        ~ @smell_noun ( / of @word @word*5 ) @link|@adverb*2 \
+            waft|mingle|linger|permeate|assault|envelop
+        @smell_noun of @word*6 fill|hang|cling heavy|thick? in|to? the air|room
         air @link|@adverb*2 thick|heavy|filled|fill|rich|alive with the @adjective? \
             @smell_noun
         fill|assault|hit|invade|sting|burn|flood @possessive nostrils|nose
@@ -27,19 +27,22 @@ pub(super) static RULE: Rule = Rule {
         @smell_noun|smell|reek of|like rotting|rotten|decaying|burning|burnt flesh|meat|eggs
         musty smell|odour|scent !of
         ~ horrible|awful|terrible|horrid|disgusting|vile smell|stench|odour
+        @smell_noun ( / of @word @word*3 ) @link|@adverb*2 waft|assault
+        @smell_noun @copula @adverb? unbearable|overpowering|overwhelming|horrible|awful|\
+            horrendous|nauseating|sickening
+        @smell_noun @link|@adverb*2 ( make @object want? to? gag|retch|vomit / hit @object )
     ",
     select_matches: select_all,
     reasons: &[
-        "“{source}” is a conclusion, and the nose does not draw conclusions. “{quote}” gives the \
-         reader nothing to smell. Compare it to something that they have had in their own \
-         kitchen.",
+        "“{source}” is an idea, and the nose does not deal in ideas. “{quote}” cannot be \
+         smelled. Compare it to something that anyone has had in their own kitchen.",
         "“{quote}” is how smells always behave on the page. The sense that should reach the \
          reader fastest arrives as a formula. Say where it is strongest and what it makes \
          someone do.",
         "“{quote}” is the standard wording for a smell, and it has none left. Keep the source, \
          if there is one, and find your own verb or likeness.",
-        "The reader has passed “{quote}” too many times to breathe in. Make the smell \
-         particular, or make it wrong for the place.",
+        "Nobody breathes in at “{quote}” any more. Make the smell particular, or make it wrong \
+         for the place.",
     ],
 };
 

@@ -14,47 +14,50 @@ pub(super) static RULE: Rule = Rule {
         ( blood curdling / bloodcurdling / ear piercing|splitting|shattering / earsplitting / \
             gut wrenching ) @noun?
         piercing|deafening|guttural|thunderous|agonizing|bloody \
-            sound:scream|shriek|screech|roar|growl|wail|howl|crash|moan|sound|noise|boom
-        sickening|resounding|dull sound:thud|crunch|crack|snap|thump|squelch|sound
-        sound:footstep|footfall|scream|laughter|laugh|voice|word|sound|cry|shot|gunshot|step \
+            scream|shriek|screech|roar|growl|wail|howl|crash|moan|sound|noise|boom
+        sickening|resounding|dull thud|crunch|crack|snap|thump|squelch|sound
+        footstep|footfall|scream|laughter|laugh|voice|word|sound|cry|shot|gunshot|step \
             @link|@adverb!be*2 echo|reverberate|resonate ] \
             through|throughout|off|down|in|across|around
-        echoing sound:footstep|footfall
+        echoing footstep|footfall
         scream|shriek|cry|sound|siren|wail @link|@adverb*2 \
             pierce|split|fill|rip|tear|cut|slice through? the @adjective? air|night|room
         ~ scream|shot|gunshot|voice|laughter ring out
         soft|gentle|quiet|low|distant|steady|constant|faint|familiar|dull|rhythmic|monotonous|\
-            mechanical|muted sound:hum|buzz|thrum|drone
-        sound:hum|buzz|thrum|drone of {refrigerator|fridge|traffic|city|light|conversation|\
-            engine|life|activity|machinery|machine|conditioner}
-        fluorescent light @link|@adverb*2 hum|buzz|flicker
-        floorboard|floor|stair|hinge @link|@adverb*2 creak|groan ] under|beneath|behind
+            mechanical|muted hum|buzz|thrum|drone
+        hum|buzz|thrum|drone of {refrigerator|fridge|traffic|city|light|conversation|life|\
+            activity|machinery|machine|conditioner}
+        fluorescent light @link|@adverb*2 hum|buzz
+        floorboard|floor|stair @link|@adverb*2 creak|groan ] under|beneath
         creak|groan|scream|squeal in protest
         door @link|@adverb*2 creak open
-        creaking|creaky floorboard|door|stair|step
-        clink|clinking|clatter of {glass|cutlery|silverware|dish|plate|cup}
+        creaking floorboard|door|stair|step
+        ~ clink|clinking|clatter of {glass|cutlery|silverware|dish|plate|cup}
         let out a @adjective|@comma*3 \
-            sound:scream|shriek|screech|gasp|groan|moan|growl|yelp|cry|howl|roar|whimper|wail
+            scream|shriek|screech|gasp|groan|moan|growl|yelp|cry|howl|roar|whimper|wail !of
         nail on a chalkboard|blackboard
         raspy|gravelly|demonic|booming|guttural|distorted|disembodied ( / @comma? @adjective \
             ) voice|whisper|laugh|breathing
-        low|deep ( / @comma? @adjective|@gerund ) growl
+        ~ low|deep ( / @comma? @adjective|@gerund ) growl
         high pitched scream|screech|shriek|squeal|wail
         heavy|ragged|laboured breathing
         scream|cry|shriek of agony
         door @link|@adverb*2 slam shut
         door @link|@adverb*2 creak $
         twig|branch @link? snap $
-        snap|snapping|crack of a twig
+        ~ snap|snapping|crack of a twig
         creak|creaking of the|a @adjective? floorboard|stair
         rustle|rustling in the bushes|leaves|trees|undergrowth
         scream|cry|shriek|howl|wail|moan out? in agony
         clap|crack|crash|boom of thunder
+        owl|wolf|dog|coyote|crow @link? hoot|howl|bark|caw somewhere? in the distance
+        creak|groan|squeal|screech on its|their? rusty|rusted hinges
+        lightning flash and thunder roar|boom|crash|roll|rumble
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is a sound effect from the common library. The reader registers the cue and \
-         hears nothing. Say what this noise resembles, or what it does to the listener.",
+        "“{quote}” is a sound effect from the common library. It marks the place where a noise \
+         goes and makes none. Say what this noise resembles, or what it does to the listener.",
         "Everyone describes this noise as “{quote}”, which is why it no longer carries. A sound \
          unsettles when it is exact. Give its pitch, its distance or its source.",
         "“{quote}” arrives as a single worn unit. Listen to the scene again and write down the \

@@ -1,9 +1,8 @@
-//! Similes crowd together, or one of several is added after its clause has ended.
+//! Among several comparisons, one is tacked on after a comma or grows a scene of its own.
 
 use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
 use crate::pattern::Match;
-use crate::rules::selection::{Window, cluster_by_capture};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -13,26 +12,37 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Moderate,
     patterns: "
-        ~ @comma [ marker:like a|the|some {@noun!@name!@time_unit!@person} @word*6 ] @period
-        ~ <!@subject|@modal|@negator|@copula|do|to|something|anything|nothing|@comma \
-            member:like a {@noun!@name!@time_unit!lot} ( / of {@noun} )
+        ~ @comma [ marker:like a|the|some \
+            {@noun!@name!@time_unit!@person!one!other!way!rest!lot} ( @word*5 ] @period / ] \
+            @word*10 @period )
+        ~ <!@subject|@modal|@negator|do|to|something|anything|nothing|look|sound|seem like a \
+            vehicle:{@noun!@name!@time_unit!@person!lot} ( \
+            @gerund|@past_participle|that|@preposition!of!to!@auxiliary @word @word*4 $ / ] \
+            @gerund|that!@auxiliary )
+        ~ <!@subject|@modal|@negator|@copula|do|to|something|anything|nothing plain:like a \
+            {@noun!@name!@time_unit!lot}
+        ~ plain:as if|though
     ",
     select_matches,
     reasons: &[
-        "{list} come close together. Each picture wipes out the one before, and the scene itself \
-         is lost behind them. Keep the one that disturbs.",
-        "You reach for a likeness {count} times in a short stretch, starting with “{quote}”. A \
-         reader who is always being sent elsewhere is never trapped here. Let most things be \
-         what they are.",
-        "“{quote}” is added after the clause has made its point, and it is not the only simile \
-         hereabouts. The habit of “{marker}” softens every statement. Stop at the comma.",
+        "“{quote}” is added after the clause has made its point, and it is not the only \
+         comparison hereabouts. The habit of “{marker}” softens every statement. Stop at the \
+         comma.",
         "The sentence has done its work when “{marker}” brings in a second picture of the same \
-         thing. With other similes close by, this one only dilutes. Cut “{quote}”.",
+         thing. With another comparison close by, this one only dilutes. Cut “{quote}”.",
+        "“{vehicle}” gets a small scene of its own here, and the reader leaves yours to watch \
+         it. There is another comparison close by. Keep the one that disturbs and let this thing \
+         be what it is.",
+        "“{quote}” is one of several comparisons in a short stretch, and it lingers on \
+         “{vehicle}”, away from the scene. A reader who is always being sent elsewhere is never \
+         trapped here. Cut it.",
     ],
 };
 
-fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
-    cluster_by_capture(document, matches, "member", 3, Window::Words(200))
+/// A plain comparison is no fault. It only shows that the others are part of a habit.
+fn select_matches(_: &Document, mut matches: Vec<Match>) -> Vec<Match> {
+    matches.retain(|found| !found.has_capture("plain"));
+    matches
 }
 
 #[cfg(test)]
@@ -41,11 +51,11 @@ mod tests {
     use crate::rules::testing::{assert_no_finding, assert_quotes};
 
     #[test]
-    fn flags_crowded_similes() {
+    fn flags_tacked_on_simile_among_others() {
         assert_quotes(
             &RULE,
-            "It rose like a heron, hung like a coat and fell like a sack.",
-            &["like a heron"],
+            "It rose like a heron. Then it fell, like a wet sack.",
+            &["like a wet sack"],
         );
     }
 

@@ -14,23 +14,25 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Major,
     patterns: "
-        claim:indescribable|unimaginable|unexplainable|unfathomable|incomprehensible|\
-            unspeakable|unnameable|nameless|inexplicable @adjective? \
+        indescribable|unimaginable|unexplainable|unfathomable|incomprehensible|unspeakable|\
+            unnameable|inexplicable @adjective? \
             @abstract|@generic_noun|weight|urge|force|act|monster|stench!look!air!way!manner
-        be @adverb? claim:indescribable|unimaginable|unexplainable
-        claim:indescribably|unimaginably @adjective
-        beyond claim:words|description|comprehension|imagination|imagining
+        be @adverb? indescribable|unimaginable|unexplainable
+        indescribably|unimaginably @adjective
+        beyond words|description|comprehension|imagination|imagining
         ( word|words can|could not / no words can|could|to ) @adverb|begin|to*3 \
-            claim:describe|express|capture|explain|convey
-        can|could not @adverb|begin|to*3 claim:describe|articulate
-        can|could not quite|exactly|really \
-            claim:name|place|explain|identify|define|pinpoint|grasp|decipher
-        can|could not claim:name|place|pinpoint $
+            describe|express|capture|explain|convey
+        can|could not @adverb|begin|to*3 describe|articulate
+        can|could not quite|exactly|really name|place|explain|identify|define|pinpoint
+        can|could not name|place|pinpoint $
         can|could not @adverb? put ( @possessive|a finger on / it? into words )
-        hard|impossible|difficult to claim:describe|explain
+        hard|impossible|difficult to describe|explain
         ( like nothing / unlike anything ) @personal have|'d ever? \
             see|hear|feel|experience|encounter|know
         for some strange|odd|unknown|inexplicable|weird reason
+        ~ for some reason !or
+        for whatever reason
+        nameless dread|horror|terror|fear|evil
     ",
     select_matches,
     reasons: &[

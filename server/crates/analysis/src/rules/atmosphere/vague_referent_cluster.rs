@@ -13,7 +13,7 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Moderate,
     patterns: "
-        be|like|see|hear|with|in|by|hold|wear [ some kind|sort|type of {@noun} ]
+        be|like|see|hear|wear [ some kind|sort|type of {@noun} ]
         or something|whatever ( $ / like that )
         and stuff|shit $
         and things|stuff like that
@@ -27,15 +27,14 @@ pub(super) static RULE: Rule = Rule {
         vague:something about|in the way
         there be just? [ vague:something @adverb? @odd_label|different|off ] about
         ^ vague:something about {@noun}
-        ~ some kind|sort|type of {@noun}
+        ~ some kind|sort|type of {@noun!@abstract}
         or some shit
         vague:something deep? in|inside|within of? @object|@name have|@adverb*2 \
             break|snap|stir|click|crack|die
         hear a|some|this? loud|faint|small|slight|soft|little? sound:noise \
             !of|like|as|that|which
-        what look like {@noun}
+        ~ what look like {@noun}
         ~ there be just? [ vague:something about {@noun} ]
-        ~ see|hear|notice|feel vague:something $
         ~ see|hear|notice vague:something move|moving
         unknown|unseen|invisible force|entity|substance|liquid
         black|dark|thick|sticky|strange|unknown|viscous ( / @comma? @adjective ) substance
@@ -43,9 +42,12 @@ pub(super) static RULE: Rule = Rule {
         ~ what appear|seem to be {@noun}
         member:something|somewhere|somehow|someone|thing|stuff
         loud|faint sound:noise|sound !of|like|as|that|which
+        number:countless @noun!@function
     ",
     select_matches,
     reasons: &[
+        "“{number}” is what a writer says who has not counted. A real figure, or one instance, \
+         would be believed. Give it.",
         "{list} crowd into a few words, and none of them can be pictured. One unknown is a \
          threat, but {count} are a blur. Make all but one of them exact.",
         "“{sound}” is the heading under which a sound would go, and the sound is missing. The \
@@ -54,10 +56,10 @@ pub(super) static RULE: Rule = Rule {
          the writer has not pictured. Decide what it is, then choose how much to show.",
         "“{vague}” stands where the observation should be. Withholding works only when the \
          reader senses an exact thing behind it. Name it, or give one of its effects.",
-        "“{quote}” shrugs at the point where you should be looking hardest. Commit to a \
-         particular, even a mistaken one.",
-        "With “{quote}” the picture goes out of focus, and not by design. Cut the blur or \
-         replace it with what was actually perceived.",
+        "“{quote}” is a shrug, and the reader shrugs with you. Commit to a particular, even a \
+         mistaken one.",
+        "At “{quote}” the sentence goes out of focus. A blur is not a shadow, and nothing can \
+         hide in it. Cut it or name the thing.",
     ],
 };
 

@@ -3,8 +3,8 @@
 use crate::document::{Document, Sentence};
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
-use crate::pattern::Match;
-use crate::rules::sentence_runs::{find_sentence_runs, quote_first_sentence};
+use crate::pattern::{Capture, Match};
+use crate::rules::sentence_runs::find_sentence_runs;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -16,11 +16,11 @@ pub(super) static RULE: Rule = Rule {
     patterns: "",
     select_matches,
     reasons: &[
-        "“{quote}” begins a run of {count} fragments. Full stops are being asked to supply a \
+        "“{opening}” begins a run of {count} fragments. Full stops are being asked to supply a \
          force that the words lack. Write the sentence, and save the fragment for one real blow.",
-        "From “{quote}” you drop {count} fragments in a row. The device announces intensity, and \
-         the reader hears the announcement. Keep one at most.",
-        "The {count} fragments that start with “{quote}” give labels and no event. Put a verb \
+        "From “{opening}” you drop {count} fragments in a row. The device announces intensity, \
+         and the reader hears the announcement. Keep one at most.",
+        "The {count} fragments that start with “{opening}” give labels and no event. Put a verb \
          among them.",
     ],
 };
@@ -45,7 +45,11 @@ fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
             })
     };
     find_sentence_runs(document, MIN_FRAGMENT_COUNT, is_fragment)
-        .map(|run| quote_first_sentence(document, run))
+        .map(|run| {
+            Match::new(run[0].words.start..run[MIN_FRAGMENT_COUNT - 1].words.end)
+                .with_capture("opening", Capture::Phrase(run[0].words.clone()))
+                .with_capture("count", Capture::Number(run.len()))
+        })
         .collect()
 }
 
@@ -56,7 +60,7 @@ mod tests {
 
     #[test]
     fn flags_run_of_adjectives() {
-        assert_quotes(&RULE, "Dark. Cold. Alone. Afraid.", &["Dark."]);
+        assert_quotes(&RULE, "Dark. Cold. Alone. Afraid.", &["Dark. Cold. Alone"]);
     }
 
     #[test]

@@ -22,8 +22,8 @@ pub(super) static RULE: Rule = Rule {
          action happen during another, and none of them lands. Start with who does what.",
         "{count} sentences in a short stretch open on a side action, beginning with “{quote}”. \
          The lilt becomes audible and the events do not. Give the important act its own sentence.",
-        "“{quote}” is the first of {count} openings built alike. A tune that the reader can hum \
-         is no use to dread. Recast all but one.",
+        "Counting from “{quote}”, {count} openings are built alike. A tune that the reader can \
+         hum is no use to dread. Recast all but one.",
     ],
 };
 

@@ -24,8 +24,8 @@ pub(super) static RULE: Rule = Rule {
         "The marks piled after “{last}” raise the narrator’s voice. Volume is the opposite of \
          dread, and the reader steps back from it. Use one, and put the force in the words.",
         "“{quote}” is the first of {count} places in a short stretch where the narration trails \
-         into dots. The mark asks for a suspense that the words have not made. End the sentences \
-         and let the facts hang.",
+         into dots. The mark asks for a suspense that only words can make. End the sentences and \
+         let the facts hang.",
         "The narration trails off {count} times from “{quote}” onward. A pause that is typed out \
          is not felt. Use full stops.",
         "From “{quote}”, {count} ellipses do the work of timing. They make the voice sound coy \
@@ -34,7 +34,7 @@ pub(super) static RULE: Rule = Rule {
 };
 
 fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
-    cluster_by_capture(document, matches, "dots", 3, Window::Words(200))
+    cluster_by_capture(document, matches, "dots", 3, Window::Words(300))
 }
 
 #[cfg(test)]

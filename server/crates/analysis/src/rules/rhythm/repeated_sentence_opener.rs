@@ -1,10 +1,11 @@
-//! Consecutive narrated sentences open with the same pronoun, and are not anaphora.
+//! Consecutive sentences open with one pronoun and are not anaphora, or nearby sentences open with
+//! "then" or "so".
 
 use crate::document::{Document, Sentence, Span};
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
 use crate::pattern::{Capture, Match};
-use crate::rules::selection::capture_group;
+use crate::rules::selection::{Window, capture_group, select_clusters};
 use crate::rules::sentence_runs::is_anaphora;
 use crate::rules::{Rule, Severity};
 
@@ -14,22 +15,39 @@ pub(super) static RULE: Rule = Rule {
     title: "The same foot first",
     essay_id: EssayId::House,
     severity: Severity::Moderate,
-    patterns: "",
+    patterns: "
+        ^ [ and? link:then @comma? @personal|@name ]
+        ^ [ link:so @personal ]
+    ",
     select_matches,
     reasons: &[
-        "{count} sentences in a row open on “{opener}”: {list}. The prose becomes a list of \
-         things done, and the place drops out of it. Let something else be the subject.",
-        "“{opener}” starts {count} consecutive sentences. The reader hears the pattern and stops \
-         hearing the events. Begin one with what is seen, and join two others.",
-        "From “{quote}”, {count} sentences set off on the same word. Repetition that does not \
-         build is only a plod. Vary where the sentences begin.",
+        "You open on “{opener}” {count} times running: {list}. The prose turns into a list, and \
+         everything else drops out of it. Let something else be the subject.",
+        "“{opener}” starts {count} consecutive sentences. The pattern drowns the events. Begin \
+         one with what is seen, and join two others.",
+        "From “{quote}”, {count} sentences set off on “{opener}”. Repetition that does not build \
+         is only a plod. Vary where the sentences begin.",
+        "From “{quote}” onward, {count} nearby sentences are hooked on with a word such as \
+         “{link}”. One thing after another is a sequence, and a story is one thing because of \
+         another. Drop the hooks.",
     ],
 };
 
 const MIN_SENTENCE_COUNT: usize = 5;
 const OPENING_WORD_COUNT: usize = 2;
 
-fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
+fn select_matches(document: &Document, connectives: Vec<Match>) -> Vec<Match> {
+    let mut matches = find_pronoun_runs(document);
+    matches.extend(select_clusters(
+        document,
+        &connectives,
+        3,
+        Window::Sentences(6),
+    ));
+    matches
+}
+
+fn find_pronoun_runs(document: &Document) -> Vec<Match> {
     let get_opener = |sentence: &Sentence| &document.tokens[sentence.words.start];
     document
         .iter_narration_runs()
@@ -43,7 +61,11 @@ fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
                 .iter()
                 .map(|sentence| document.take_words(&sentence.words, OPENING_WORD_COUNT))
                 .collect();
-            let opener = document.take_words(&run[0].words, 1);
+            // The shortest opener is the pronoun without a contraction.
+            let openers = run
+                .iter()
+                .map(|sentence| document.take_words(&sentence.words, 1));
+            let opener = openers.min_by_key(Span::len).unwrap_or_default();
             capture_group(Match::new(openings[0].clone()), openings)
                 .with_capture("opener", Capture::Phrase(opener))
         })
@@ -77,5 +99,14 @@ mod tests {
         let text = "I heard the sea. I heard the bell. I heard the oars. I heard the keel. I \
                     heard him land.";
         assert_no_finding(&RULE, text);
+    }
+
+    #[test]
+    fn flags_chain_of_connectives() {
+        assert_quotes(
+            &RULE,
+            "Then I knelt. Then I dug. The ground was soft. So I stopped.",
+            &["Then I"],
+        );
     }
 }

@@ -1,7 +1,10 @@
 //! A statement is set up by denying something that nobody had proposed.
 
+use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_in_narrative;
+use crate::lexicon::Category;
+use crate::pattern::Match;
+use crate::rules::selection::{Window, cluster_by_capture, select_in_narrative};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -21,17 +24,42 @@ pub(super) static RULE: Rule = Rule {
         ~ both @adjective|@gerund and @adjective|@gerund $
         ~ not with|from|as|for|out|through @word @word*7 @comma|@dash but \
             with|from|as|for|out|through|rather
+        ~ @comma [ contrast:once @word @word*6 @comma now ]
+        ^ denial:it|this be not @word @word*5 ] @period
     ",
-    select_matches: select_in_narrative,
+    select_matches,
     reasons: &[
-        "“{quote}” sets up one description in order to trump it with another. The seesaw is a \
-         speechwriter’s cadence, and the reader hears it coming. State the half that you mean.",
+        "“{quote}” starts a pattern that you use {count} times: deny one thing, then supply \
+         another. Once is a correction, and more is a mannerism. Say what it was.",
+        "“{contrast}” this, now that: the before-and-after is folded into the sentence like a \
+         caption. The cadence is too neat to be felt. Show the present state and let the reader \
+         infer the past.",
+        "“{quote}” plays one description off against another. The seesaw is a speechwriter’s \
+         cadence, audible a long way off. State the half that you mean.",
         "“{quote}” is a frame that makes any remark sound like an insight. Its balance is too \
          comfortable for this genre. Say the one thing plainly.",
         "With “{quote}” the sentence weighs two accounts instead of giving one. The rhythm \
          belongs to an argument. Cut the frame and keep the fact.",
     ],
 };
+
+fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
+    matches.retain(|found| !found.has_capture("denial") || is_corrected(document, found));
+    let matches = cluster_by_capture(document, matches, "denial", 2, Window::Words(300));
+    select_in_narrative(document, matches)
+}
+
+/// Whether the sentence after `denial` repeats its first two words without the negator.
+fn is_corrected(document: &Document, denial: &Match) -> bool {
+    let opening = document.get_tokens(&denial.span);
+    matches!(
+        document.get_following_tokens(&denial.span, 1),
+        [_period, subject, verb, next, ..]
+            if subject.form == opening[0].form
+                && verb.form == opening[1].form
+                && !next.is(Category::Negator)
+    )
+}
 
 #[cfg(test)]
 mod tests {
@@ -57,6 +85,15 @@ mod tests {
         assert_no_finding(
             &RULE,
             "It was not a groan of pain. It was the sound of terror.",
+        );
+    }
+
+    #[test]
+    fn flags_repeated_correction() {
+        assert_quotes(
+            &RULE,
+            "It was not wind. It was breath. It was not rain. It was spit.",
+            &["It was not wind"],
         );
     }
 }

@@ -1,4 +1,4 @@
-//! A finished sentence trails a participle that interprets it.
+//! A finished sentence trails a phrase that interprets it.
 
 use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
@@ -15,12 +15,18 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         ~ @comma [ participle:knowing|wondering|hoping|sensing|wishing|imagining|pondering|\
             contemplating|yearning|longing|unsure @word @word*10 ] $
-        @comma [ @adverb? participle:@comment_participle @word*6 @abstract|@emotion_adjective|\
-            @felt_state|sense|uncertain|world!time!helpless!small @word*5 ] $
+        @comma [ @adverb? participle:@comment_participle @word*6 \
+            @abstract|@emotion_adjective|sense|uncertain|world!time!helpless!miserable @word*5 ] $
         @comma [ participle:leaving|making @object|@name feel|wonder|question|to @word*8 ] $
+        @comma [ @adverb? closer:@mental_participle @word @word*10 ] END
+        @comma [ relative:one that @word @word*9 ] @period
     ",
     select_matches,
     reasons: &[
+        "“{relative} that” picks the sentence up after it has ended, in order to qualify it. The \
+         second wind is weaker than the first. Fold the point in, or stop at the comma.",
+        "The paragraph ends on “{closer}” and the comment that follows it, when it could have \
+         ended on the act. The last words are the ones left ringing. Cut from the comma.",
         "The sentence has finished when “{participle}” starts it up again to add a comment. The \
          stress falls on the afterthought and the event is muffled. Stop at the comma.",
         "“{quote}” trails after the action to explain it. A sentence that ends on the fact \
@@ -30,7 +36,7 @@ pub(super) static RULE: Rule = Rule {
     ],
 };
 
-/// Only a phrase that ends its sentence is a tail.
+/// A phrase is a tail only if it ends its sentence.
 fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
     matches.retain(|found| found.span.end == document.get_sentence(&found.span).words.end);
     select_in_narrative(document, matches)

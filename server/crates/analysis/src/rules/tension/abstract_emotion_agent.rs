@@ -34,14 +34,17 @@ pub(super) static RULE: Rule = Rule {
         verb:gnaw|nag at @object|@name
         verb:wash over @object|@name
         verb:paralyse|frozen|consumed|gripped|wracked with|by @stock_degree? feeling:@emotion
+        @possessive @adjective? feeling:@emotion @link|@adverb*2 ( \
+            verb:melt|dissolve|evaporate|peak|spike|dissipate|morph|boil|crumble / give way ] to )
+        ~ feeling:@emotion @link|@adverb*2 verb:grow|deepen|build|rise $
     ",
     select_matches: select_all,
     reasons: &[
         "In “{quote}” the feeling does the acting and the character does nothing. Naming \
          “{feeling}” does not pass it to the reader. Show what the person does next, and let it \
          be slightly wrong.",
-        "“{feeling}” with “{verb}” is a pairing that the reader has met too often to feel. Cut \
-         the report and give the thought or act that betrays it.",
+        "“{feeling}” with “{verb}” is a pairing worn too smooth to catch on anything. Cut the \
+         report and give the thought or act that betrays it.",
         "“{quote}” makes an emotion into an attacker so that the sentence will seem to move. \
          Nothing has happened. Stay with what causes the feeling.",
         "“{quote}” is a bulletin from inside the character, in the usual words. Tension drops \

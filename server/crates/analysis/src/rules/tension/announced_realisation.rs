@@ -11,31 +11,36 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Major,
     patterns: "
-        [ @personal|@name!you @adverb|@link|come*3 verb:realise ] ( that / @comma? @subject|\
-            @determiner|@possessive|how|what|then|with|now|just|this|there|something )
+        [ @personal|@name!you @adverb|@link|come*3 verb:realise ] ( that / {@noun} @adverb? \
+            @auxiliary|@past|@third_person|of|@period / @comma? \
+            @subject|how|what|then|with|now|just|this|there|something )
         @comma [ verb:realising ]
         ^ verb:realising
         the|a|this @adjective? verb:realisation|epiphany
-        it @adverb|@link*3 verb:dawn on|upon @object|@name
-        ( then|suddenly|when [ it / truth|reality ) @adverb? verb:hit @object|@name ] $
-        it all? @adverb? verb:click $
+        it @adverb|@link*3 dawn on|upon @object|@name
+        ( then|suddenly|when [ it / truth|reality ) @adverb? hit @object|@name ] $
+        it all? @adverb? click $
         it|everything all? finally|suddenly? made sense
         piece|everything @link|@adverb*3 fall|click into place
         @personal|@name finally|suddenly verb:understand
         ~ i|he|she|@name verb:understand|know then|now
         in that|this moment|instant @comma? @personal|@name @adverb? \
-            verb:know|understand|realise|see|feel
+            know|understand|realise|see
         @personal|@name know deep down
         deep down @comma? @personal|@name know
         see _*3 in a new|different light
     ",
     select_matches: select_all,
     reasons: &[
+        "“{verb}” warns that a conclusion is coming, and then you hand it over ready-drawn. In \
+         this genre the reader should get there first, and wish they had not. Give only the \
+         evidence.",
+        "“{verb}” puts a mind between the reader and the fact. To hear that someone has \
+         understood is not to be struck. State the fact bare.",
         "“{quote}” announces a discovery that the reader should be making. What they work out \
          for themselves, they cannot put down. Lay out the evidence and stop.",
-        "With “{verb}” you do the reader’s thinking for them. The moment of understanding is the \
-         best that this genre has, and it belongs on their side of the page. Show what was \
-         noticed and what was done.",
+        "With “{verb}” you do the reader’s thinking for them. The moment of understanding \
+         belongs on their side of the page. Show what was noticed and what was done.",
         "“{quote}” turns a shock into a summary. Give the fact bare, without the mind that \
          receives it.",
         "“{quote}” flags the insight before it comes. If the scene has earned it, the flag is \

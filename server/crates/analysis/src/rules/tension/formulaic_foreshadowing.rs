@@ -16,7 +16,7 @@ pub(super) static RULE: Rule = Rule {
         @personal have no idea ( what be about|coming|waiting / how wrong / what lay|awaited )
         or so @personal|@name think
         ( how|boy|oh @comma? wrong @personal be / be @personal wrong $ / @personal be \
-            so|dead|sadly|very wrong|mistaken )
+            so|dead|very wrong $ )
         could not have be more wrong
         never|nothing @modal? ever? be the same ( again / $ )
         change _*2 life|everything|world forever
@@ -48,15 +48,28 @@ pub(super) static RULE: Rule = Rule {
         here|this be|come ( where it|things get / the ) weird|strange|scary|creepy part?
         i wish i have|'d never
         i should have? know|listen|leave|run ( better / then / $ )
+        ^ that be @comma? until
+        ^ until now|today|tonight|yesterday $
+        ^ until one|that @adjective? day|night
+        that be the last time i|we|anyone ever? see|hear
+        never speak|talk of|about it again
+        to this day ] @comma? i|we|no|nobody
+        still have nightmares
+        i wish i could say
+        if i have|'d know ( then? what i know now / what )
+        nothing could be further from the truth
+        ^ but? i was wrong ] @period
+        be about to find out
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” promises a fright instead of preparing one. The reader braces, and a braced \
-         reader is safe. Plant a detail that they will understand too late.",
+        "“{quote}” vouches for the importance of events instead of letting them prove it. The \
+         reader braces, and a braced reader is safe. Plant a detail that they will understand \
+         too late.",
         "With “{quote}” the narrator advertises the story from outside it. Dread comes from what \
          the reader notices unaided. Cut the announcement.",
         "“{quote}” is a drumroll that every reader has heard before. It spends the surprise and \
-         buys no unease. Go straight to what happens.",
+         buys no unease. Tell what happens and claim nothing for it.",
     ],
 };
 

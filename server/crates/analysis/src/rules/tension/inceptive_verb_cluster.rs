@@ -18,13 +18,15 @@ pub(super) static RULE: Rule = Rule {
         ~ proceed to @base_form!@noun
         onset:find @reflexive @gerund
         ~ can|could not help but @base_form
+        onset:end up @gerund
+        onset:make @possessive way
     ",
     select_matches,
     reasons: &[
         "Close together you have {list}, and each time a spare verb stands in front of the one \
          that matters. The scene is all preparation. Let people simply do things.",
-        "You hold the action at arm’s length {count} times here: {list}. Keep the first verb \
-         only where something interrupts the second.",
+        "You hold the action at arm’s length {count} times here: {list}. Go straight to the verb \
+         that matters.",
         "“{quote}” takes the long way to a plain act. The delay adds words and no suspense. Use \
          the main verb alone.",
         "In “{quote}” the character drifts into the action instead of taking it. An act that \

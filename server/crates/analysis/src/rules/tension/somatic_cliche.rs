@@ -13,77 +13,78 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
-        organ:@pulse @link|@adverb*3 ( @pulse_verb!beat / beat \
+        @pulse @link|@adverb*3 ( @pulse_verb!beat / beat \
             fast|faster|wildly|rapidly|furiously|harder|hard ) ( / a beat / in|against|out of? \
             @possessive chest|ribs|ears|throat|ribcage )
-        pounding|racing|hammering|thudding|thumping organ:@pulse
-        organ:heart @link? in @possessive throat|mouth
-        organ:heart @adverb? stop $
-        organ:heart @link? heavy
-        organ:blood @link|@adverb*2 ( run|go|turn cold / turn to ice / freeze|boil|curdle )
-        organ:blood|colour @link|@adverb*2 drain ( from / out of ) @possessive face|cheeks
-        organ:blood pound|rush|roar in|through @possessive ears
-        organ:stomach|gut|insides @link|@adverb*3 @gut_verb
-        turn|churn @possessive organ:stomach
+        pounding|racing|hammering|thudding|thumping @pulse
+        heart @link? in @possessive throat|mouth
+        heart @adverb? stop $
+        heart @link? heavy
+        blood @link|@adverb*2 ( run|go|turn cold / turn to ice / freeze|boil|curdle )
+        blood|colour @link|@adverb*2 drain ( from / out of ) @possessive face|cheeks
+        blood pound|rush|roar in|through @possessive ears
+        stomach|gut|insides @link|@adverb*3 @gut_verb
+        turn|churn @possessive stomach
         knot|pit|butterflies|lump|tightness|ache|weight|flutter|hollow _*2 in|of @possessive \
-            organ:stomach|throat|gut|chest
-        sick to @possessive organ:stomach
-        organ:throat|chest @link|@adverb*2 tighten|constrict|clench|tight|ache|heave
-        organ:mouth|throat @link|@adverb*2 go|turn|run dry
+            stomach|throat|gut|chest
+        sick to @possessive stomach
+        throat|chest @link|@adverb*2 tighten|constrict|clench|tight|ache|heave
+        mouth|throat @link|@adverb*2 go|turn|run dry
         bile @link*2 rise
-        organ:breath @link|@adverb*2 catch|hitch|quicken ( $ / in @possessive throat|chest / \
-            ] as|when|at )
-        organ:breath @personal do|have not @adverb? know|realise
-        organ:breath|breathing come in @adjective|@comma*3 gasp|burst
-        ~ hold my|his|her|their|our|your organ:breath
-        organ:knees|legs @link|@adverb*3 ( buckle|wobble / go|feel|grow|turn to|like? \
+        breath @link|@adverb*2 catch|hitch|quicken ( $ / in @possessive throat|chest / ] \
+            as|when|at )
+        breath @personal do|have not @adverb? know|realise
+        breath|breathing come in @adjective|@comma*3 gasp|burst
+        ~ hold my|his|her|their|our|your breath
+        knees|legs @link|@adverb*3 ( buckle|wobble / go|feel|grow|turn to|like? \
             weak|jelly|lead|rubber / give out )
-        ~ organ:hand|finger|lip|voice|body @link|@adverb*3 tremble|quiver|shaking ( $ / \
+        ~ hand|finger|lip|voice|body @link|@adverb*3 tremble|quiver|shaking ( $ / \
             slightly|uncontrollably|violently / ] as )
-        ~ trembling|shaking|shaky|sweaty|clammy organ:hands|fingers|palms|breath
-        organ:palms @link|@adverb|grow*2 sweat|sweaty|slick|clammy
+        ~ trembling|shaking|shaky|sweaty|clammy hands|fingers|palms|breath
+        palms @link|@adverb|grow*2 sweat|sweaty|slick|clammy
         shake|tremble|sob|shiver|cry uncontrollably
         cold sweat
         ~ bead of sweat
         sweat @link|@adverb*3 bead|drip|trickle|pour|roll|run on|down|from
         sweat profusely
         drenched|soaked|covered in sweat
-        organ:knuckles @link|turn|go*2 white|whiten
+        knuckles @link|turn|go*2 white|whiten
         tear @link|@adverb*3 \
             stream|roll|well|prick|sting|spill|slide|trickle|pour|run|blur|fill ( down|up|in|at? \
             @possessive face|cheek|eyes|vision / up )
-        organ:eyes @link|@adverb*2 well|brim|glisten|sting ( up / with @adjective|unshed? \
-            tears )
+        eyes @link|@adverb*2 well|brim|glisten|sting ( up / with @adjective|unshed? tears )
         single tear
         unshed tears
         blink|fight|choke|hold back the? tears
-        organ:eyes @link|@adverb*2 ( widen / go|grow wide )
-        organ:jaw|mouth @link|@adverb*2 ( drop / hang|fall open )
+        eyes @link|@adverb*2 ( widen / go|grow wide )
+        jaw|mouth @link|@adverb*2 ( drop / hang|fall open )
         adrenaline @link|@adverb*2 pump|course|surge|rush
         rush|surge|burst|shot of adrenaline
-        course through @possessive organ:veins
+        course through @possessive veins
         every fibre of @possessive being
         searing|blinding|excruciating|shooting pain
         pain @link|@adverb*2 shoot|sear|rip|explode|surge through|up|in @possessive|@object \
             @body?
-        organ:face @link|@adverb*2 ( drain of colour|blood / go white|pale )
+        face @link|@adverb*2 ( drain of colour|blood / go white|pale )
+        heart @link|feel|like|as|if|it|going|about|ready*7 explode
     ",
     select_matches,
     reasons: &[
-        "“{quote}” is a symptom that every character in fiction has had. It tells the reader \
-         that a sensation is due and does not cause one. Find what this person alone would do.",
-        "You go to “{organ}” for proof of feeling, as everyone does, and get the usual answer. \
-         The reader’s own pulse does not move. Cut it and sharpen what provoked it.",
-        "“{quote}” is the body on automatic. While you take the character’s readings, the threat \
+        "“{quote}” is a reading off the standard instruments. It proves that the character has a \
+         body and says nothing about whose. Show a reaction that nobody else would have.",
+        "“{quote}” is a symptom that every character in fiction has had. It announces that a \
+         sensation is due and fails to cause one. Find what this person alone would do.",
+        "“{quote}” is the body on automatic. While you take the character’s readings, the scene \
          has to wait. Keep the reader looking at the cause.",
-        "The reader has seen “{quote}” too often for it to register as a sensation. Give a \
-         reaction that is particular, or none.",
+        "“{quote}” stopped being a sensation long ago and became a signal. Signals are read and \
+         forgotten. Give a particular reaction, or none.",
     ],
 };
 
-/// A first-person narrator is a witness and may report one symptom.
+/// A first-person narrator is a witness and may report one symptom in plain words.
 fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
     if let [only] = matches.as_slice()
+        && document.has_category(&only.span, Category::PlainSymptom)
         && document.tokens[..only.span.start]
             .last()
             .is_some_and(|owner| owner.is(Category::FirstPerson))

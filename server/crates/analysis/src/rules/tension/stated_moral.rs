@@ -17,20 +17,22 @@ pub(super) static RULE: Rule = Rule {
         for the first time in ( a long? while|time / years|months|weeks|days|ages|decades )
         maybe|perhaps @comma? just maybe|perhaps
         and|but|now|somehow|maybe|perhaps|@comma [ that|it would? be enough ] @period
-        ~ ^ and|but|yet? @comma? [ in the end ] @comma
-        ^ and|but|yet? @comma? [ in that|those|these @adjective? moment ]
-        ^ and|but|yet @comma? [ for now ]
+        ~ ^ and|but|yet? @comma? [ in the cue:end ] @comma
+        ^ and|but|yet? @comma? [ in that|those|these @adjective? cue:moment ]
         if only for a @adjective? moment|while|second|instant|night
-        realise|learn|know|understand|reminder|remind|@object [ that sometimes ]
-        one @adjective? step|day|moment|breath|victory at a time
+        realise|learn|know|understand|reminder|remind|@object [ that sometimes ( / @comma? \
+            @word @word*7 $ )
+        ( one @adjective? day|moment|breath|victory / one small step ) at a time
         whatever @link*2 lie|come|await ahead|next
-        challenge|journey|road|path|uncertainty|future|unknown|possibility|task ( that lie / \
-            ) ahead
-        ready to face
-        new|next chapter|beginning
+        ( challenge|journey|uncertainty|future|unknown|possibility / \
+            challenge|journey|road|path|uncertainty|future|unknown|possibility|task that lie ) \
+            ahead
+        ready to face ( whatever / anything / the world|day|future|unknown|challenge )
+        ( new chapter|beginning / next chapter of|in @possessive life )
         fresh start
         glimmer|spark|flicker|ray|sliver|beacon of hope
-        find|seek|take a? @adjective? solace|comfort|peace|strength|beauty|meaning ] in
+        find|seek|take a? @adjective? \
+            consolation:solace|comfort|peace|strength|beauty|meaning ] in
         come to terms with
         make peace with
         let go of {@abstract}
@@ -52,16 +54,22 @@ pub(super) static RULE: Rule = Rule {
         lost|broken|shattered|forgotten|deferred|faded dreams|promises|innocence
         what could|might have be $
         the|those|these small|little|simple|quiet @comma? everyday? \
-            things|moments|joys|victories|pleasures
-        in a? way|ways @personal @auxiliary|never|not*3 expect|imagine|anticipate|thought|know
-        @personal have|'d not|never know existed
+            things|joys|victories|pleasures
+        in a? way|ways @personal @auxiliary|never|not*3 ( expect|imagine|anticipate / thought \
+            possible )
         @personal do|have not know @personal need|have $
     ",
     select_matches,
     reasons: &[
-        "Your last sentence leaves the scene for {list}. Abstractions at the close tell the \
-         reader what to take away, and so they take nothing. Finish on what happens.",
-        "The paragraph closes on {list}, with nothing that can be seen or touched. That is a \
+        "“{quote}” is the hush before a pronouncement. The word “{cue}” claims a significance \
+         that events should earn. Cut it and let the event be judged.",
+        "“{quote}” is the greetings-card account of what a thing does for someone. \
+         “{consolation}” is an outcome, and you have skipped the experience. Show what they \
+         actually do.",
+        "The last sentence of the paragraph leaves the scene for {list}. Abstractions at the \
+         close tell the reader what to take away, and so they take nothing. Finish on what \
+         happens.",
+        "The paragraph closes on {list}, none of which can be seen or touched. That is a \
          summing-up, and it shuts the door that you had opened. End a sentence earlier, on a \
          thing.",
         "“{quote}” is the sound of a story explaining what it meant. A meaning that has been \
@@ -69,15 +77,15 @@ pub(super) static RULE: Rule = Rule {
          act or an image.",
         "With “{quote}” you step back from the scene to draw its lesson, in words that would \
          suit any other. Cut the summary and trust what happened.",
-        "“{quote}” tidies the experience into a sentiment. Comfort of this kind releases \
-         whatever tension you had built. Leave the matter open.",
+        "“{quote}” tidies the experience into a sentiment. What has been tidied cannot go on \
+         troubling anyone. Leave the matter open.",
     ],
 };
 
 const MIN_PARAGRAPH_SENTENCE_COUNT: usize = 3;
 const MIN_ABSTRACTION_COUNT: usize = 3;
 const MAX_CLOSING_WORD_COUNT: usize = 36;
-const MAX_QUOTE_TOKEN_COUNT: usize = 9;
+const MAX_QUOTE_TOKEN_COUNT: usize = 7;
 
 fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
     let closing_sentences = document
@@ -92,7 +100,7 @@ fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
 }
 
 /// Matches a narrated sentence of several abstractions and nothing concrete. The quote runs between
-/// the two abstractions that are closest together.
+/// the two abstractions that are closest together in one phrase.
 fn match_abstract_summary(document: &Document, sentence: &Sentence) -> Option<Match> {
     if sentence.has_speech
         || sentence.word_count > MAX_CLOSING_WORD_COUNT
@@ -112,7 +120,12 @@ fn match_abstract_summary(document: &Document, sentence: &Sentence) -> Option<Ma
     let quote = abstractions
         .windows(2)
         .map(|pair| pair[0].start..pair[1].end)
-        .filter(|span| !document.has_category(span, Category::Punctuation))
+        .filter(|span| {
+            document
+                .get_tokens(span)
+                .iter()
+                .all(|token| !token.is(Category::Punctuation) && !token.can_be_finite_verb())
+        })
         .min_by_key(Span::len)?;
     (abstractions.len() >= MIN_ABSTRACTION_COUNT && quote.len() <= MAX_QUOTE_TOKEN_COUNT)
         .then(|| capture_group(Match::new(quote), abstractions))

@@ -26,29 +26,37 @@ pub(super) static RULE: Rule = Rule {
         be probably|just|only just? ( nothing / the wind )
         be|just|only the old? house settling
         logical|rational|reasonable explanation
-        nothing|anything out of the ordinary
-        everything|all @link|@adverb|look*3 normal|fine $
-        a perfectly|completely|pretty|fairly? normal|typical|ordinary|regular|average \
+        nothing|anything out of the claim:ordinary
+        everything|all @link|@adverb|look*3 claim:normal|fine $
+        a perfectly|completely|pretty|fairly? claim:normal|typical|ordinary|regular|average \
             @time_unit|life
-        just another|a @adjective? day|night $
-        like any other ( day|night|morning / $ )
+        just ( another @adjective? / a claim:normal|typical|regular|ordinary ) day|night $
+        day|night|morning|evening|@link|out|off @word? [ like any other ( day|night|morning / \
+            $ ) ]
         back to normal
         as if|though nothing have? ever? happen
         as if|though nothing be wrong
         against @possessive better judgement
         try to ignore|forget about? it
         figure|assume|think it be just|only|probably
-        start|begin out|off? like any other|normal @noun
         things|life be pretty|fairly|perfectly? normal
+        nothing unusual|strange|weird|suspicious|special $
+        dismiss|pass it off? as
+        pay it? no mind|attention to it
+        pay it no mind
+        overactive imagination
+        tell|convince @reflexive that? it be ( nothing / just|only|all|probably {@noun} )
+        must have be dreaming|imagining|hallucinating
+        be just a bad? dream|nightmare|prank|coincidence|glitch
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is what stories say just before things go wrong, so the reader hears an alarm \
-         where you meant a lull. Show the ordinary in particulars, and let someone believe in it.",
-        "“{quote}” is a step in a routine that every reader of horror knows by heart. If the \
-         character must feel safe, give them a reason good enough to fool the reader too.",
-        "With “{quote}” you assert calm by formula. Nobody is reassured and nobody is worried. \
-         Replace it with one particular that looks safe.",
+        "Stories say “{claim}” just before things go wrong, so the reader hears the word as an \
+         alarm. A lull has to be made of particulars. Give them and do not vouch for them.",
+        "“{quote}” is a step in a routine that every reader knows by heart. If the character is \
+         to feel safe, give them a reason good enough to fool the reader too.",
+        "“{quote}” reassures by formula, so nobody is reassured and nobody is worried. Show one \
+         ordinary thing, exactly, and let it stand for safety.",
     ],
 };
 

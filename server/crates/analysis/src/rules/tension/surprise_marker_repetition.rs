@@ -18,7 +18,7 @@ pub(super) static RULE: Rule = Rule {
         out of nowhere
         out of the blue
         ^ without any? warning
-        ^ and|but? [ that be when ]
+        ^ and|but? [ that be pointer:when ]
         before @personal know it
         before @personal|anyone could even? react
         the next thing @personal know
@@ -27,8 +27,12 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches,
     reasons: &[
-        "“{marker}” introduces {count} events in a short stretch. The word warns the reader and \
-         then delivers the shock late. Cut it and let the event interrupt the sentence.",
+        "With “{quote}” the teller leans forward to signal the turn. A turn that has been \
+         signalled has been survived. Begin after “{pointer}”.",
+        "“{quote}” points at the next event and says that it matters. After “{pointer}”, nothing \
+         can arrive unannounced. Start with the event.",
+        "“{marker}” ushers in {count} events, one soon after another. The word warns the reader \
+         and then delivers the shock late. Cut it and let the event interrupt the sentence.",
         "You announce {count} surprises with “{marker}”, and each one lands softer than the \
          last. An event is sudden when nothing introduces it.",
         "“{quote}” rings the bell before the shock arrives. Nothing that has been announced can \

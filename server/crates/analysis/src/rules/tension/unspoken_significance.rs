@@ -16,7 +16,7 @@ pub(super) static RULE: Rule = Rule {
         leave|remain|go|hang|thing|word label:unsaid|unspoken
         label:silent|tacit|shared|quiet understanding|agreement|acknowledgement|\
             acknowledgment|pact|plea|promise|conversation|communication|language|question|\
-            accusation|apology|vow|exchange|history|secret|recognition
+            accusation|apology|vow|exchange|history|secret|recognition !of
         label:knowing|meaningful look|glance|smile|nod|smirk|grin|wink
         ~ exchange|share a? @adjective|@past_participle? glance|look
         something|understanding|look|recognition @link|@adverb*2 pass between them|us
@@ -31,12 +31,12 @@ pub(super) static RULE: Rule = Rule {
     reasons: &[
         "“{label}” tells the reader that there is a subtext, which turns it into text. What goes \
          unsaid has force only while nobody mentions it. Write what is said instead.",
-        "“{quote}” claims a depth that the scene has to supply. Let the characters talk about \
-         something else, and let the reader hear what is missing.",
+        "“{quote}” claims a depth that the scene has to supply. Put something ordinary in the \
+         foreground and let the reader notice what it hides.",
         "With “{quote}” you point at the silence and so break it. Show the evasion and do not \
          name it.",
-        "“{quote}” assures the reader that something significant is passing, without saying or \
-         showing what. Give the gesture exactly and drop the assurance.",
+        "“{quote}” assures the reader that something significant is there, and asks to be taken \
+         on trust. Give the gesture exactly and drop the assurance.",
     ],
 };
 

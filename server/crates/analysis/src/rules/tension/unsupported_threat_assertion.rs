@@ -12,7 +12,7 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Critical,
     patterns: "
         can|could not @adverb? shake off? the|this|that|a @adjective? \
-            feeling|sense|sensation|thought|image|suspicion|unease|notion
+            hunch:feeling|sense|sensation|thought|image|suspicion|unease|notion
         <!do|say something ( @link|feel|@adverb @link|@adverb|feel*2 @comma? @adverb? ) \
             wrong|off|amiss !with|@determiner|@possessive
         something @adverb? @auxiliary @adverb? not feel|seem|sit|look? quite? right
@@ -34,12 +34,14 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
+        "“{quote}” reports a misgiving in the standard words. The word “{hunch}” gives the \
+         reader nothing to share. Give the small fact that set it off.",
         "“{quote}” asks the reader to be alarmed on the character’s word. Suspicion is catching \
          only when its grounds are on the page. Show what is out of place and say nothing.",
         "“{quote}” is the genre’s oldest way of claiming a threat. The reader should reach that \
          thought before the character does. Give the evidence and cut the conclusion.",
         "With “{quote}” you report an intuition in the usual words. An intuition cannot be seen \
-         or heard. Find the small fact that set it off.",
+         or heard. Say what was noticed.",
     ],
 };
 

@@ -7,7 +7,7 @@ use crate::rules::{Rule, Severity};
 pub(super) static RULE: Rule = Rule {
     id: "abstract_diction",
     dimension: Dimension::Voice,
-    title: "The language of a report",
+    title: "Summary in place of scene",
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
@@ -21,7 +21,7 @@ pub(super) static RULE: Rule = Rule {
         term:inner|emotional noun:turmoil|peace|demon|strength|struggle|conflict|world|\
             landscape|baggage|toll|distance|weight
         term:human noun:connection|experience|condition|spirit
-        term:carefully|meticulously constructed|crafted|curated|cultivated|maintained|built
+        term:carefully|meticulously constructed|crafted|curated|cultivated
         @abstract|simmer|bubble|lurk|brew|lie|hide _*2 [ beneath|below the term:surface ] $
         term:shared noun:history|experience|memory|pain|grief|humanity|struggle|past|moment|\
             loss|solitude|silence
@@ -31,15 +31,19 @@ pub(super) static RULE: Rule = Rule {
         daunting|overwhelming task|prospect|challenge
         term:moment|display of @adjective? noun:vulnerability|connection|clarity|desperation|\
             weakness|intimacy|understanding|recognition|peace
+        ~ of|with|by [ @abstract!time!life!thought and @abstract!time!life!thought ] $
+        in the face of {@abstract|unknown|challenge|death}
     ",
     select_matches: select_in_narrative,
     reasons: &[
+        "“{noun}” is a general term, and “{term}” does not make it a particular one. \
+         Generalities cannot hurt anyone. Give the instance that you had in mind.",
         "“{quote}” is how a reviewer would summarise the scene. Nobody lives through anything in \
          those words. Come down to what was said, touched or done.",
-        "“{term}” gives “{noun}” an air of fine perception, but nothing has been perceived. Two \
+        "“{term}” makes “{noun}” sound closely observed, but there is still nothing to see. Two \
          abstractions do not make a detail. Show the behaviour that you are summarising.",
-        "“{quote}” belongs to a case note. Abstract diction puts a desk between the reader and \
-         the scene. Say what actually happens.",
+        "“{quote}” is the language of a report. Abstract diction puts a desk between the reader \
+         and the scene. Say what actually happens.",
         "With “{quote}” the voice stops telling a story and starts discussing one. Replace the \
          general term with one instance of it.",
     ],

@@ -11,10 +11,10 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Major,
     patterns: "
-        unit:@mixture of @adjective? first:@abstract @comma? and|@abstract @comma? and? \
+        @mixture of @adjective? first:@emotion @comma? and|@abstract @comma? and? \
             @adjective|a|something*2 second:@noun
         unit:@mixture of {@emotion|feeling}
-        unit:@mixture of @adjective? first:@noun and @adjective? second:@emotion
+        @mixture of @adjective? first:@noun and @adjective? second:@emotion
         equal unit:parts first:@word and second:@word
         @stock_degree? unit:@emotion_unit!sense of @stock_degree? feeling:@emotion|calm|peace|\
             recognition|nausea|understanding|warmth|loss|connection|mischief|familiarity|clarity|\
@@ -29,16 +29,18 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
+        "You list “{first}” and “{second}” as if feelings came labelled. Nobody in their grip \
+         could draw up the list. Let one show in the words and the other in the hands.",
         "“{first}” and “{second}” are ingredients, and you have printed the recipe. Mixed \
          feeling shows as contradiction in what someone does. Write the contradiction.",
         "“{quote}” names a feeling and measures out a portion. “{unit}” does not make \
          “{feeling}” any less of a label. Show what the feeling makes this person notice or do.",
-        "“{quote}” files the emotion under its heading. The reader is informed and unmoved. \
-         Replace the heading with the thought behind it.",
+        "“{quote}” files the emotion under its heading. Filing is not feeling. Replace the \
+         heading with the thought behind it.",
         "“{unit}” is a stock container, and what you have put in it is an abstraction. A voice \
          convinces by what it lets slip. Cut the phrase and let the feeling show elsewhere.",
-        "With “{quote}” the narrator diagnoses what the reader ought to catch. Give the symptom \
-         that nobody else would have.",
+        "With “{quote}” the narrator diagnoses what the reader ought to catch. Withhold the \
+         diagnosis and show the behaviour.",
     ],
 };
 

@@ -22,13 +22,15 @@ pub(super) static RULE: Rule = Rule {
         almost like
         seemingly endless|innocuous|ordinary|mundane|insignificant|random|impossible|innocent|\
             simple|trivial
+        pretty much
+        kinda|sorta @word
     ",
     select_matches,
     reasons: &[
-        "{list} all qualify the same few words. One doubt is uncanny, but {count} are a writer \
-         declining to commit. Keep one and assert the rest.",
-        "“{quote}” withdraws the claim while making it. The reader cannot be troubled by what \
-         only nearly happened. Say that it did, or say what did.",
+        "By the time {list} have had their say, little is left standing. One doubt is uncanny, \
+         but {count} are a writer declining to commit. Keep one and assert the rest.",
+        "“{quote}” withdraws the claim while making it. The reader cannot be troubled by what is \
+         only nearly so. Commit to it or cut it.",
         "“{quote}” blurs the statement without making it mysterious. Uncertainty belongs in what \
          the facts mean. State the fact firmly.",
         "With “{quote}” the narrator backs away from their own observation. Remove the hedge and \

@@ -22,11 +22,12 @@ pub(super) static RULE: Rule = Rule {
         intensifier:insanely|super|unbelievably|ridiculously word:@adjective
         completely|totally and utterly|totally|completely @adjective|@past_participle
         really @comma? really @adjective|@verb
+        ~ intensifier:really word:@adjective!@function!@noun!sure !@noun!@function
     ",
     select_matches,
     reasons: &[
-        "{list} crowd into a few lines. Each intensifier admits that the word after it was not \
-         enough. Find the words that are, and lower your voice.",
+        "You insist with {list} almost in one breath. Each intensifier admits that the word \
+         after it was not enough. Find the words that are, and lower your voice.",
         "“{intensifier}” adds volume to “{word}” and no information. Insistence makes a reader \
          doubt the witness. Use the bare word, or a more exact one.",
         "“{quote}” leans on the reader. The frightening narrators are the ones who understate. \

@@ -11,7 +11,7 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        <!when|because|if|what @personal|@name have? be|get|become|grow \
+        <!when|because|if|what|that @personal|@name have? be|get|become \
             @adverb|pretty|a|little|bit|kind|of|beyond*3 feeling:@acute_emotion \
             !of|to|that|at|by|with|about|for|@determiner|@possessive|@subject !@noun!@function
         <!to|@modal feel @adverb|pretty|a|little|bit|more|both*3 feeling:@emotion_adjective \
@@ -26,11 +26,19 @@ pub(super) static RULE: Rule = Rule {
             mind|wits / shitless|stiff|sick )
         scare|freak|creep ( the _ out of @object / @object out )
         freak out
-        it|this|that|which @adverb? terrify|scare|unnerve|unsettle|horrify me|her|him
+        ^ it|this|that @adverb? terrify|scare|unnerve|unsettle|horrify me|her|him
         made|makes @object|@name feel? @adverb? \
             feeling:uneasy|nervous|uncomfortable|anxious|sad|angry
         ~ <!to|@modal ( grow / leave @object|@name ) @adverb? feeling:@emotion_adjective \
             !@noun!@function
+        @possessive|a [ growing|mounting|rising|creeping|lingering feeling:@emotion ]
+        <!when|because|if|what @personal|@name be|get \
+            so|really|pretty|extremely|incredibly|super|kinda|beyond feeling:@emotion_adjective \
+            !of|to|that|as|at|by|with|@subject
+        @personal|@name be in feeling:shock|disbelief|awe $
+        @personal|@name ( start|begin to feeling:panic / feeling:panicked ) $
+        be @adverb|more|so*2 feeling:@emotion_adjective in @possessive entire|whole? life
+        creeped|weirded|grossed out
     ",
     select_matches: select_all,
     reasons: &[

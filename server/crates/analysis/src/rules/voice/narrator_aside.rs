@@ -45,7 +45,6 @@ pub(super) static RULE: Rule = Rule {
         ~ ^ at this|that point
         ~ at this point $
         ^ okay|alright @comma? so
-        blah @comma? blah ( / @comma? blah )
         fast forward
         if you know what i mean
         this be a true story

@@ -33,6 +33,9 @@ pub(super) static RULE: Rule = Rule {
         verb:pause extra:momentarily|briefly
         verb:rise|raise|lift|ascend extra:upward
         verb:smile|grin extra:happily
+        verb:descend|kneel|crouch extra:downward
+        verb:descend extra:down
+        verb:enter extra:inside
     ",
     select_matches: select_all,
     reasons: &[

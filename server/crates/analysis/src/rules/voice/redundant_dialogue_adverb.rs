@@ -13,7 +13,7 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         whisper|murmur|mutter|mumble adverb:quietly|softly
         shout|yell|scream|bellow|roar|exclaim|shriek adverb:loudly
-        ~ @speech_verb @object|@name? adverb:@emotion_adverb|@tag_adverb
+        @speech_verb @object|@name? adverb:@emotion_adverb|@tag_adverb
         @double_quote|@single_quote [ @personal|@name tag:@ornate_tag ] \
             !@determiner|@possessive|@object
         @comma @double_quote|@single_quote [ @personal|@name tag:@mute_tag ] @period

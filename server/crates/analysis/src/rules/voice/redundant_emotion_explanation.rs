@@ -40,7 +40,7 @@ pub(super) static RULE: Rule = Rule {
         "“{gesture}” is the picture and “{feeling}” is its subtitle. The reader who is given \
          both has nothing to infer. Make the gesture exact and drop the explanation.",
         "“{quote}” shows a reaction and then names it, in case the reader was slow. Trust them. \
-         Cut “{feeling}”.",
+         Keep the reaction and lose “{feeling}”.",
         "With “{feeling}” you tell the reader how to read the moment. A feeling that is \
          certified in advance cannot disturb anyone. Leave only what could be seen or heard.",
         "“{quote}” labels the emotion instead of letting it be caught. If the scene does not \

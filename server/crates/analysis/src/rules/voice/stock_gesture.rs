@@ -41,10 +41,10 @@ pub(super) static RULE: Rule = Rule {
     reasons: &[
         "“{quote}” is business that any character in any book could be given. It fills a beat \
          and reveals nobody. Find a habit that is this person’s own, or leave the beat empty.",
-        "“{quote}” comes from the common stock of gestures. The reader sees an actor marking \
+        "“{quote}” comes from the common stock of gestures. It has the look of an actor marking \
          time. Give the hands or face something to do that only this scene would ask of them.",
-        "You reach for “{quote}” when the scene needs a pause. A borrowed gesture makes the \
-         person borrowed too. Cut it or observe a better one.",
+        "“{quote}” is what writers reach for when a scene needs a pause. A borrowed gesture \
+         makes the person borrowed too. Cut it or observe a better one.",
     ],
 };
 

@@ -11,34 +11,34 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        mind:@mind|head @link|@adverb*3 race|reel|spin|swirl|whirl|churn|spiral|buzz
-        ~ mind:mind|thought @link|@adverb*3 wander|drift
-        mind:mind go blank
-        mind:mind a @adjective? jumble|whirlwind|blur|maze|tangle|whirlpool|storm|mess
-        mind:memory|image|emotion|thought|question|it ( / of {@noun} ) \
-            @link|@adverb|all|come*3 flood|rush back|in
-        mind:memory|image|thought|question|word|possibility|doubt|idea|scenario|voice \
+        @mind|head @link|@adverb*3 race|reel|spin|swirl|whirl|churn|spiral|buzz
+        ~ mind|thought @link|@adverb*3 wander|drift
+        mind go blank
+        mind a @adjective? jumble|whirlwind|blur|maze|tangle|whirlpool|storm|mess
+        memory|image|emotion|thought|question|it ( / of {@noun} ) @link|@adverb|all|come*3 \
+            flood|rush back|in
+        memory|image|thought|question|word|possibility|doubt|idea|scenario|voice \
             @link|@adverb*3 \
             flood|swirl|race|flash|run|echo|linger|replay|ring|dance|spin|tumble|play \
             through|in|into|around? @possessive mind|head|brain|ears
-        mind:memory @link|@adverb*3 surface|resurface|linger|haunt|stir|wash
-        lost in ( mind:thought / @possessive own? mind:thought|world|memory )
-        the back|recesses|corners of @possessive mind:mind
-        rack|wrack @possessive mind:brain
-        wrap @possessive mind:head|mind around
-        ~ replay _*4 in @possessive mind:mind|head
-        burn|sear|etch|engrave _*2 in|into @possessive mind:mind|memory|brain|retina
+        memory @link|@adverb*3 surface|resurface|linger|haunt|stir|wash
+        lost in ( thought / @possessive own? thought|world|memory )
+        the back|recesses|corners of @possessive mind
+        rack|wrack @possessive brain
+        wrap @possessive head|mind around
+        ~ replay _*4 in @possessive mind|head
+        burn|sear|etch|engrave _*2 in|into @possessive mind|memory|brain|retina
         transport @object|@name? back
         ~ a? small? part of me|her|him @adverb? want|wish|know|wonder|hope|feel|long|fear
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” reports that thinking is going on and withholds the thought. A voice is made \
-         of what it thinks. Give the thought itself, in the character’s words.",
+        "“{quote}” reports only that thinking is going on. A voice is made of what it thinks. \
+         Give the thought in the character’s words and drop the report.",
         "“{quote}” is the standard caption for an inner life. It keeps the reader outside the \
          head that you need them trapped in. Go straight to what is remembered or feared.",
-        "“{quote}” is a worn hinge between the scene and the character’s mind. The reader needs \
-         no hinge. Cut it and make the jump.",
+        "“{quote}” is a worn hinge between the scene and the character’s mind. None is needed. \
+         Cut it and make the jump.",
     ],
 };
 
