@@ -4,13 +4,15 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 import { SOURCE_ZOOMS } from '@/features/map/utils/tile-format';
 
+import { PACK_COMMAND } from './build-pack';
+
 const CARGO_RUN = 'cargo run --quiet --locked --manifest-path server/Cargo.toml';
 
 /** Each command prints its file. The API types follow the OpenAPI document that they read. */
 const COMMAND_BY_PATH: Record<string, string> = {
   'server/openapi.json': `${CARGO_RUN} --example print_openapi`,
   'src/services/api/openapi.generated.ts': 'openapi-typescript server/openapi.json',
-  'assets/content/free-pack.json': `${CARGO_RUN} -p irongall-pack -- build content --tier free`,
+  'assets/content/free-pack.json': `${PACK_COMMAND} build content --tier free`,
   ...Object.fromEntries(
     SOURCE_ZOOMS.map((zoom) => [
       `assets/map/zoom-${zoom}.json`,

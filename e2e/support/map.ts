@@ -1,0 +1,25 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { expect, pressButton, pressTab } from './app';
+
+export async function openMap(page: Page) {
+  await pressTab(page, 'Explore');
+  await pressButton(page, 'Map');
+  await expect(page.getByTestId('map-marker').first()).toBeVisible();
+}
+
+/** Opens a place's page through the library search, and follows its link to the map. */
+export async function openMapAtLocation(page: Page, name: string) {
+  await pressTab(page, 'Explore');
+  await pressButton(page, /^Search/);
+  await page.getByRole('searchbox').fill(name);
+  await pressButton(page, name);
+  await pressButton(page, /on the map$/);
+}
+
+/** The centre and width of `locator`, once it has stopped moving. */
+export async function measureAtRest(locator: Locator) {
+  await (await locator.elementHandle())!.waitForElementState('stable');
+  const { x, y, width, height } = (await locator.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2, width };
+}
