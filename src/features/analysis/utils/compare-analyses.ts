@@ -54,8 +54,12 @@ export function compareAnalyses(
     const wasOverRuleLimit =
       hasReachedRuleLimit(previous, finding.ruleId) && previousText.containsAnchor(anchor);
     if (matches[index] || wasOverRuleLimit) return 'remaining';
-    const context = anchor.prefix + anchor.quote + anchor.suffix;
-    const wasCovered = !previous.isDraftExcerpt || previousText.countSharedShingles(context) > 0;
+    // An excerpt is contiguous, so it covered a position if it shares text on both sides of it.
+    const wasCovered =
+      !previous.isDraftExcerpt ||
+      [current.passage.slice(0, finding.start), current.passage.slice(finding.end)].every(
+        (side) => previousText.countSharedShingles(side) > 0,
+      );
     return wasCovered ? 'new' : 'uncompared';
   }
 

@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+
+import { analyzeStory, listHighlights, openAnalysisHistory } from '@test/analysis';
+import { STORY } from '@test/fixtures/story';
+import { enterText, pressButton, renderApp, restartApp } from '@test/render-app';
+
+async function reviseAndAnalyze() {
+  await pressButton('Fix in draft: By Friday the');
+  await enterText('Draft text', STORY.replace('By Friday', 'On Sunday'));
+  await pressButton('Analyse');
+  await pressButton('Submit');
+}
+
+test('a pasted passage becomes one draft, however often it is opened', async () => {
+  const { storage } = await renderApp();
+  await analyzeStory();
+
+  await pressButton('Save as a draft');
+  await pressButton('Fix in draft: By Friday the');
+
+  expect(screen.getByLabelText('Draft text')).toHaveDisplayValue(/^By Friday .* correctly\.$/);
+  expect(storage.listKeys('user:draft:')).toHaveLength(1);
+});
+
+test('analysing a draft again counts the findings that are gone, remain and are new', async () => {
+  await renderApp();
+  await analyzeStory();
+
+  await reviseAndAnalyze();
+
+  for (const total of ['1 gone', '1 remain', '1 new']) {
+    expect(screen.getByLabelText(total)).toBeVisible();
+  }
+});
+
+test('a dismissal applies to later analyses of the draft until it is undone', async () => {
+  await renderApp();
+  await analyzeStory();
+  await pressButton('I meant this: Behind the chapel,');
+
+  await reviseAndAnalyze();
+  expect(listHighlights()).toEqual(['On Sunday the']);
+
+  await pressButton('Undo: Behind the chapel,');
+  expect(listHighlights()).toEqual(['On Sunday the', 'Behind the chapel,']);
+});
+
+test('a dismissal does not apply to an unrelated analysis', async () => {
+  await renderApp();
+  await analyzeStory();
+  await pressButton('I meant this: Behind the chapel,');
+  await pressButton('Back');
+
+  await pressButton('Submit');
+
+  expect(listHighlights()).toContain('Behind the chapel,');
+});
+
+test('a dismissal survives a restart', async () => {
+  const environment = await renderApp();
+  await analyzeStory();
+  await pressButton('I meant this: Behind the chapel,');
+
+  await restartApp(environment);
+  await openAnalysisHistory();
+  await pressButton(/, 2 findings, /);
+
+  expect(listHighlights()).toEqual(['By Friday the']);
+});
