@@ -43,7 +43,11 @@ export function listHighlights() {
 }
 
 /** A finding on the first occurrence of `quote` at or after `overrides.start`. */
-export function createFinding(passage: string, quote: string, overrides: Partial<Finding> = {}): Finding {
+export function createFinding(
+  passage: string,
+  quote: string,
+  overrides: Partial<Finding> = {},
+): Finding {
   const start = passage.indexOf(quote, overrides.start);
   return {
     dimension: 'atmosphere',
@@ -58,7 +62,11 @@ export function createFinding(passage: string, quote: string, overrides: Partial
   };
 }
 
-export function createAnalysis(passage: string, quotes: string[], overrides: Partial<Analysis> = {}): Analysis {
+export function createAnalysis(
+  passage: string,
+  quotes: string[],
+  overrides: Partial<Analysis> = {},
+): Analysis {
   return {
     id: 'analysis',
     passage,

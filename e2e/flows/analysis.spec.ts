@@ -3,18 +3,34 @@ import type { Page } from '@playwright/test';
 import type { AnalysisResponse, Dimension } from '@/services/api/types';
 import { STORY, takeWords } from '@test/fixtures/story';
 
-import { analyzePassage, getHighlights, getPassageInput, getPassagePane, launchAsSubscriber, openAnalyse, pastePassage, submitPassage } from '../support/analysis';
+import {
+  analyzePassage,
+  getHighlights,
+  getPassageInput,
+  getPassagePane,
+  launchAsSubscriber,
+  openAnalyse,
+  pastePassage,
+  submitPassage,
+} from '../support/analysis';
 import { expect, getButton, getText, launchApp, pressButton, pressTab, test } from '../support/app';
 
 const DIMENSIONS: Dimension[] = ['voice', 'atmosphere', 'tension', 'rhythm'];
 const removeWhitespace = (text: string) => text.replace(/\s/g, '');
 
 /** Compares each highlight, and all the text drawn before it, with the server's offsets. */
-async function expectHighlights(page: Page, passage: string, { findings }: AnalysisResponse, dimension: Dimension) {
+async function expectHighlights(
+  page: Page,
+  passage: string,
+  { findings }: AnalysisResponse,
+  dimension: Dimension,
+) {
   const expected = findings
     .filter((finding) => finding.dimension === dimension)
     .sort((left, right) => left.start - right.start)
-    .map(({ start, end }) => [passage.slice(0, start), passage.slice(start, end)].map(removeWhitespace));
+    .map(({ start, end }) =>
+      [passage.slice(0, start), passage.slice(start, end)].map(removeWhitespace),
+    );
   expect(expected).not.toHaveLength(0);
   await pressTab(page, new RegExp(`^${dimension} ${expected.length}$`, 'i'));
   const actual = await getPassagePane(page).evaluate((pane) =>
@@ -37,12 +53,15 @@ test('a 30-word passage cannot be submitted', async ({ page }) => {
   await expect(getButton(page, 'Submit')).toBeDisabled();
 });
 
-test('a free result highlights atmosphere at the server’s offsets and locks the rest', async ({ page }) => {
+test('a free result highlights atmosphere at the server’s offsets and locks the rest', async ({
+  page,
+}) => {
   await launchApp(page);
   const response = await analyzePassage(page, STORY);
 
   await expectHighlights(page, STORY, response, 'atmosphere');
   await expect(getButton(page, /^Unlock /)).toHaveCount(3);
+  expect(await page.getByRole('alert').count()).toBe(0);
   await pressButton(page, 'Unlock voice');
   await expect(page.getByRole('heading', { name: 'Irongall Premium' })).toBeVisible();
 });
@@ -56,7 +75,9 @@ test('a premium result shows every finding of all four dimensions', async ({ pag
 });
 
 test('highlights stay exact after emoji, combining accents and hard wraps', async ({ page }) => {
-  const passage = `\u{1F56F}\uFE0F\u{1F987} ${STORY}`.normalize('NFD').replace(/(.{55,}?) /g, '$1\n');
+  const passage = `\u{1F56F}\uFE0F\u{1F987} ${STORY}`
+    .normalize('NFD')
+    .replace(/(.{55,}?) /g, '$1\n');
   await launchApp(page);
 
   await expectHighlights(page, passage, await analyzePassage(page, passage), 'atmosphere');
@@ -120,7 +141,8 @@ test('an unanswered request fails after 60 s, and Retry then succeeds', async ({
 });
 
 test('a passage in another language is refused and uses no quota', async ({ page }) => {
-  const sentence = 'Le vendredi, les bateaux étaient couchés dans la vase et personne ne descendait vers eux. ';
+  const sentence =
+    'Le vendredi, les bateaux étaient couchés dans la vase et personne ne descendait vers eux. ';
   await launchApp(page);
   await openAnalyse(page);
   await pastePassage(page, sentence.repeat(5));

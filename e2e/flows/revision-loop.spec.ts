@@ -13,7 +13,9 @@ test('a pasted story becomes a draft, is revised, analysed again and deleted', a
     await pressButton(page, 'Fix in draft: shadows danced');
     await expect
       .poll(() =>
-        editor.evaluate((input: HTMLTextAreaElement) => input.value.slice(input.selectionStart, input.selectionEnd)),
+        editor.evaluate((input: HTMLTextAreaElement) =>
+          input.value.slice(input.selectionStart, input.selectionEnd),
+        ),
       )
       .toBe('shadows danced');
   });

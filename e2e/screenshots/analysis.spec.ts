@@ -2,7 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { STORY, takeWords } from '@test/fixtures/story';
 
-import { analyzePassage, launchAsSubscriber, openAnalyse, pastePassage, submitPassage } from '../support/analysis';
+import {
+  analyzePassage,
+  launchAsSubscriber,
+  openAnalyse,
+  pastePassage,
+  submitPassage,
+} from '../support/analysis';
 import { getText, pressButton, pressTab, setScenarioOption, test } from '../support/app';
 import { captureState, launchForScreenshots } from '../support/screenshots';
 
@@ -14,7 +20,9 @@ const CHART_TITLES = {
 };
 
 async function scrollToCard(page: Page, title: string) {
-  await getText(page, title).evaluate((element) => element.parentElement?.scrollIntoView({ block: 'center' }));
+  await getText(page, title).evaluate((element) =>
+    element.parentElement?.scrollIntoView({ block: 'center' }),
+  );
 }
 
 test('Analyse', async ({ page }) => {
@@ -73,7 +81,9 @@ test('a full result, revised', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Title' }).fill('Low Water');
   await page
     .getByRole('textbox', { name: 'Draft text' })
-    .fill(STORY.replace('An eerie silence hung over', 'The gulls had left').replace(' angrily', ''));
+    .fill(
+      STORY.replace('An eerie silence hung over', 'The gulls had left').replace(' angrily', ''),
+    );
   await pressButton(page, 'Analyse');
   await captureState(page, 'analyse-draft');
   await submitPassage(page);

@@ -9,12 +9,19 @@ test('a premium result shows findings under all four dimensions', async () => {
 
   await analyzeStory();
 
-  const headingsAndTitles = screen.getAllByText(/^(Voice|Atmosphere|Tension|Rhythm|Sample \w+ finding)$/);
+  const headingsAndTitles = screen.getAllByText(
+    /^(Voice|Atmosphere|Tension|Rhythm|Sample \w+ finding)$/,
+  );
   expect(headingsAndTitles.map((element) => element.props.children)).toEqual([
-    'Voice', 'Sample voice finding',
-    'Atmosphere', 'Sample atmosphere finding', 'Sample atmosphere finding',
-    'Tension', 'Sample tension finding',
-    'Rhythm', 'Sample rhythm finding',
+    'Voice',
+    'Sample voice finding',
+    'Atmosphere',
+    'Sample atmosphere finding',
+    'Sample atmosphere finding',
+    'Tension',
+    'Sample tension finding',
+    'Rhythm',
+    'Sample rhythm finding',
   ]);
   expect(screen.queryByRole('button', { name: /^Unlock/ })).toBeNull();
 });

@@ -6,7 +6,9 @@ import { STORY } from '@test/fixtures/story';
 import { advanceTime, pressButton, renderApp, updateScenario } from '@test/render-app';
 
 function listStoredStatuses({ storage }: Environment) {
-  return storage.listKeys('user:analysis:').map((key) => JSON.parse(storage.entries.get(key)!).data.status);
+  return storage
+    .listKeys('user:analysis:')
+    .map((key) => JSON.parse(storage.entries.get(key)!).data.status);
 }
 
 test('an analysis fails after 60 s, and Retry succeeds once the service recovers', async () => {

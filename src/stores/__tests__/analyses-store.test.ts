@@ -5,7 +5,9 @@ import fixture from '@test/fixtures/stored-formats/analysis.v1.json';
 import { createStores, loadUserState } from '../create-stores';
 
 function createFixtureStorage() {
-  return new MemoryStorage(new Map(Object.entries(fixture).map(([key, value]) => [key, JSON.stringify(value)])));
+  return new MemoryStorage(
+    new Map(Object.entries(fixture).map(([key, value]) => [key, JSON.stringify(value)])),
+  );
 }
 
 async function loadStores(storage = createFixtureStorage()) {
@@ -24,7 +26,9 @@ describe('version 1 of the stored formats', () => {
   test('opens the dismissals, the paste box and the daily count', async () => {
     const { dismissals, pasteBox, quota } = await loadStores();
 
-    expect(await dismissals.getState().loadDismissals('low-water')).toEqual(fixture['user:dismissed-findings:low-water'].data);
+    expect(await dismissals.getState().loadDismissals('low-water')).toEqual(
+      fixture['user:dismissed-findings:low-water'].data,
+    );
     expect(pasteBox.getState().text).toBe('The latch lifted.');
     expect(quota.getState().usage).toEqual({ date: '2027-01-18', usedCount: 2 });
   });
@@ -45,7 +49,10 @@ test('deleting a draft unlinks its analyses and deletes its dismissals', async (
   await (await loadStores(storage)).drafts.getState().deleteDraft('low-water');
 
   const { analyses } = await loadStores(storage);
-  expect(await analyses.getState().loadAnalysis('revised')).toEqual({ ...fixture['user:analysis:revised'].data, draftId: undefined });
+  expect(await analyses.getState().loadAnalysis('revised')).toEqual({
+    ...fixture['user:analysis:revised'].data,
+    draftId: undefined,
+  });
   expect(storage.listKeys('user:dismissed-findings:')).toEqual([]);
 });
 

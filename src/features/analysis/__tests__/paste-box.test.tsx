@@ -3,7 +3,15 @@ import { getStringAsync } from 'expo-clipboard';
 
 import { openAnalyse } from '@test/analysis';
 import { STORY, takeWords } from '@test/fixtures/story';
-import { advanceTime, enterText, pressButton, renderApp, restartApp, setAppState, updateScenario } from '@test/render-app';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  renderApp,
+  restartApp,
+  setAppState,
+  updateScenario,
+} from '@test/render-app';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 

@@ -5,7 +5,14 @@ import { createFakeAnalysis } from '@dev/fakes/analysis';
 import { analyzeStory, createFinding, listHighlights, openAnalysisHistory } from '@test/analysis';
 import { PREMIUM_SCENARIO } from '@test/create-environment';
 import { STORY } from '@test/fixtures/story';
-import { pressButton, pressControl, pressTab, renderApp, restartApp, updateScenario } from '@test/render-app';
+import {
+  pressButton,
+  pressControl,
+  pressTab,
+  renderApp,
+  restartApp,
+  updateScenario,
+} from '@test/render-app';
 import type { Finding } from '@/services/api/types';
 
 async function renderFreeResult(findings: Finding[]) {
@@ -37,7 +44,9 @@ test('pressing a highlight selects its finding', async () => {
 
   await pressControl('link', 'Behind the chapel,');
 
-  expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName(/^“Behind the chapel,”/);
+  expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName(
+    /^“Behind the chapel,”/,
+  );
 });
 
 test('says that a dimension has no findings, and still charts it', async () => {
@@ -52,7 +61,12 @@ test('gives each chart a text alternative', async () => {
 
   await analyzeStory();
 
-  for (const name of [/^Narration: 300 words/, /1 word of sound, or 3 in a thousand\. The classics use 2 to 20/, /^From start to end/, /^Words in each sentence, in order: 17, 7, /]) {
+  for (const name of [
+    /^Narration: 300 words/,
+    /1 word of sound, or 3 in a thousand\. The classics use 2 to 20/,
+    /^From start to end/,
+    /^Words in each sentence, in order: 17, 7, /,
+  ]) {
     expect(screen.getByRole('img', { name })).toBeVisible();
   }
 });
@@ -95,7 +109,9 @@ test('a failed second run keeps the free result', async () => {
 test('a full result stays readable after the subscription ends', async () => {
   const environment = await renderApp({ scenario: PREMIUM_SCENARIO });
   await analyzeStory();
-  await updateScenario(environment, { subscription: { id: 'test', plan: 'monthly', state: 'expired' } });
+  await updateScenario(environment, {
+    subscription: { id: 'test', plan: 'monthly', state: 'expired' },
+  });
 
   await restartApp(environment);
   await openAnalysisHistory();

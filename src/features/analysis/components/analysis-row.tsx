@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -17,16 +18,17 @@ interface AnalysisRowProps {
   onDelete: (id: string) => void;
 }
 
-function formatStatus({ status, findingCount }: AnalysisSummary): string {
-  if (status === 'done') return formatCount(findingCount, 'finding');
-  return status === 'pending' ? 'Being read' : 'Failed';
+function formatStatus({ status, findingCount, lockedFindingCount }: AnalysisSummary): string {
+  if (status !== 'done') return status === 'pending' ? 'Being read' : 'Failed';
+  const findings = formatCount(findingCount, 'finding');
+  return lockedFindingCount > 0 ? `${findings}, ${lockedFindingCount} more locked` : findings;
 }
 
 export function AnalysisRow({ summary, onDelete }: AnalysisRowProps): ReactElement {
   const navigation = useNavigation();
   const title = useDraftTitle(summary.draftId) ?? 'Passage without a draft';
   const status = formatStatus(summary);
-  const date = formatRecentDate(summary.createdAt);
+  const date = `${formatRecentDate(summary.createdAt)}, ${dayjs(summary.createdAt).format('HH:mm')}`;
   return (
     <View>
       <PressableCard

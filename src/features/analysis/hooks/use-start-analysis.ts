@@ -21,6 +21,14 @@ export function useStartAnalysis(): (analysis: Analysis) => Promise<void> {
     return stores.analyses.getState().analysesById[id]?.status;
   }
 
+  /** Tells a user who has left the analysis screens how the request ended. */
+  function announceOutcome(hasFailed: boolean): void {
+    const routeName = navigation.getState()?.routes.at(-1)?.name;
+    if (routeName === 'Analyse' || routeName === 'AnalysisResult') return;
+    if (hasFailed) showToast('The analysis failed. Its passage is kept under Write.', 'failure');
+    else showToast('Your analysis is ready under Write.', 'success');
+  }
+
   return async (analysis) => {
     if (getStatus(analysis.id) === 'pending') return;
     if (remainingCount === 0) return navigation.navigate('Paywall', { reason: 'quota' });
@@ -28,11 +36,9 @@ export function useStartAnalysis(): (analysis: Analysis) => Promise<void> {
     const failureCode = await runAnalysis(api, stores, analysis);
     const isDeleted = getStatus(analysis.id) === undefined;
     if (isDeleted) return;
-    if (!navigation.isFocused()) {
-      if (failureCode)
-        showToast('The analysis failed. Its passage is kept under Write.', 'failure');
-      else showToast('Your analysis is ready under Write.', 'success');
-    } else if (failureCode === 'quota_exceeded' && remainingCount !== null) {
+    if (!navigation.isFocused()) return announceOutcome(failureCode !== undefined);
+
+    if (failureCode === 'quota_exceeded' && remainingCount !== null) {
       navigation.navigate('Paywall', { reason: 'quota' });
     } else if (failureCode && analysis.status === 'done') {
       const { title, message } = describeFailure(failureCode);

@@ -7,6 +7,9 @@ export type TensionMetrics = NonNullable<Metrics['tension']>;
 export type RhythmMetrics = NonNullable<Metrics['rhythm']>;
 export type CanonRange = VoiceMetrics['canonRange'];
 
+/** In a short passage one or two words exceed a canon range by chance. */
+const MIN_FREQUENT_SENSE_COUNT = 3;
+
 export function formatPercentage(ratio: number): `${number}%` {
   return `${Math.round(100 * ratio)}%`;
 }
@@ -32,6 +35,7 @@ export function describeSense(usage: AtmosphereMetrics['senses'][number]): strin
 export function describeAtmosphere({ senses }: AtmosphereMetrics): string {
   const absentSenses = senses.filter(({ count }) => count === 0).map(({ sense }) => sense);
   const frequentSenses = senses
+    .filter(({ count }) => count >= MIN_FREQUENT_SENSE_COUNT)
     .filter(({ perThousandWords, canonRange }) => perThousandWords > canonRange.high)
     .map(({ sense }) => sense);
   const coverage =

@@ -15,12 +15,12 @@ function listShingles(words: string[]): string[] {
 /** Answers whether other text occurs in a text, ignoring case, punctuation and spacing. */
 export class SearchableText {
   private readonly paddedText: string;
-  private readonly shingles: Set<string>;
+  private readonly words: string[];
+  private shingles: Set<string> | undefined;
 
   constructor(text: string) {
-    const words = splitWords(text);
-    this.paddedText = ` ${words.join(' ')} `;
-    this.shingles = new Set(listShingles(words));
+    this.words = splitWords(text);
+    this.paddedText = ` ${this.words.join(' ')} `;
   }
 
   /** Whether the quote occurs with its neighbouring words on at least one side. */
@@ -35,7 +35,7 @@ export class SearchableText {
   }
 
   countSharedShingles(otherText: string): number {
-    return listShingles(splitWords(otherText)).filter((shingle) => this.shingles.has(shingle))
-      .length;
+    const shingles = (this.shingles ??= new Set(listShingles(this.words)));
+    return listShingles(splitWords(otherText)).filter((shingle) => shingles.has(shingle)).length;
   }
 }

@@ -26,7 +26,7 @@ const analysisSchema = z.object({
   findings: z.array(findingSchema),
   metrics: analysisResponseSchema.shape.metrics.optional(),
   lockedFindingCounts: analysisResponseSchema.shape.lockedFindingCounts.optional(),
-  /** An ApiErrorCode. Absent from a failed analysis whose request the app did not outlive. */
+  /** An ApiErrorCode. Absent if the app was terminated during the request. */
   failureCode: z.string().optional(),
   /** Whether the draft held text besides `passage`. */
   isDraftExcerpt: z.boolean().optional(),
@@ -36,7 +36,12 @@ const analysisSchema = z.object({
 
 const summarySchema = analysisSchema
   .pick({ id: true, draftId: true, createdAt: true, status: true })
-  .extend({ excerpt: z.string(), wordCount: z.int(), findingCount: z.int() });
+  .extend({
+    excerpt: z.string(),
+    wordCount: z.int(),
+    findingCount: z.int(),
+    lockedFindingCount: z.int(),
+  });
 
 const findingAnchorSchema = z.object({
   ruleId: z.string(),
@@ -55,6 +60,10 @@ export type FindingChange = Comparison['changes'][number];
 export type FindingAnchor = z.infer<typeof findingAnchorSchema>;
 export type QuotaUsage = z.infer<typeof quotaUsageSchema>;
 
+export function sumLockedCounts(counts: Analysis['lockedFindingCounts'] = {}): number {
+  return Object.values(counts).reduce((sum, count) => sum + count, 0);
+}
+
 export const ANALYSIS_COLLECTION: CollectionType<Analysis, AnalysisSummary> = {
   record: { scope: 'user', name: 'analysis', schemaVersion: 1, schema: analysisSchema },
   summary: {
@@ -64,7 +73,7 @@ export const ANALYSIS_COLLECTION: CollectionType<Analysis, AnalysisSummary> = {
     schema: summarySchema,
     isDerived: true,
   },
-  createSummary: ({ id, draftId, passage, createdAt, status, findings }) => ({
+  createSummary: ({ id, draftId, passage, createdAt, status, findings, lockedFindingCounts }) => ({
     id,
     draftId,
     createdAt,
@@ -72,6 +81,7 @@ export const ANALYSIS_COLLECTION: CollectionType<Analysis, AnalysisSummary> = {
     excerpt: createExcerpt(passage),
     wordCount: countWords(passage),
     findingCount: findings.length,
+    lockedFindingCount: sumLockedCounts(lockedFindingCounts),
   }),
 };
 

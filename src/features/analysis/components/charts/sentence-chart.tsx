@@ -27,7 +27,7 @@ export function SentenceChart({ metrics, findings }: SentenceChartProps): ReactE
   const wordCounts = sentences.map(({ wordCount }) => wordCount);
   const maxWordCount = Math.max(1, ...wordCounts);
   const viewBox = `0 0 ${Math.max(sentences.length, MIN_COLUMN_COUNT)} ${maxWordCount}`;
-  const legend = findings.length > 0 ? ' Gold columns are the sentences quoted above.' : '';
+  const legend = findings.length > 0 ? ' Highlighted columns are sentences quoted above.' : '';
 
   function isQuoted(sentence: TextRange): boolean {
     return findings.some(({ start, end }) => start < sentence.end && sentence.start < end);

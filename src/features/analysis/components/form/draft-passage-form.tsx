@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ConfirmationSheet } from '@/components/confirmation-sheet';
 import { Text } from '@/components/ui/text';
+import { useExitCheck } from '@/hooks/use-exit-check';
 
-import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { useDraftTitle } from '../../hooks/use-draft-title';
 import { usePassageInput } from '../../hooks/use-passage-input';
 import { useSubmission } from '../../hooks/use-submission';
@@ -20,7 +20,8 @@ export function DraftPassageForm({ draftId, passage }: DraftPassageFormProps): R
   const input = usePassageInput(passage);
   const submission = useSubmission({ draftId, passage: input.text });
   const isEdited = input.text !== passage;
-  const discardGuard = useDiscardGuard(isEdited && input.text !== submission.submittedPassage);
+  const hasUnstoredEdits = isEdited && input.text !== submission.submittedPassage;
+  const exit = useExitCheck(hasUnstoredEdits, async () => 'edited');
   return (
     <>
       <PassageForm label={`Draft: ${title}`} input={input} submission={submission}>
@@ -34,7 +35,9 @@ export function DraftPassageForm({ draftId, passage }: DraftPassageFormProps): R
         title="Discard these changes?"
         message="What you changed here is not in the draft."
         confirmLabel="Discard"
-        {...discardGuard}
+        isOpen={exit.blockReason !== undefined}
+        onConfirm={exit.confirmExit}
+        onClose={exit.cancelExit}
       />
     </>
   );

@@ -23,7 +23,7 @@ export function SectionHeading({ section }: { section: ResultSection }): ReactEl
         {isLocked && <Icon name="lock" color="muted-foreground" size={14} />}
       </View>
       {isEmpty && (
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" className="pb-2">
           No fault of {dimension} was found. That does not prove it works.
         </Text>
       )}

@@ -3,14 +3,21 @@ import { getVerticalRatio, splitParagraphs, splitSegments } from '../passage-lay
 describe('splitParagraphs', () => {
   test.each([
     ['blank lines with CRLF', 'He knocked.\r\n\r\nHe waited.', ['He knocked.', 'He waited.']],
-    ['single line breaks', 'She barred it.\n“Who?”\nNobody.', ['She barred it.', '“Who?”', 'Nobody.']],
+    [
+      'single line breaks',
+      'She barred it.\n“Who?”\nNobody.',
+      ['She barred it.', '“Who?”', 'Nobody.'],
+    ],
     ['the end of a title', 'Low Water\nThe tide went out.', ['Low Water', 'The tide went out.']],
   ])('splits at %s', (_name, passage, expected) => {
-    expect(splitParagraphs(passage).map(({ start, end }) => passage.slice(start, end))).toEqual(expected);
+    expect(splitParagraphs(passage).map(({ start, end }) => passage.slice(start, end))).toEqual(
+      expected,
+    );
   });
 
   test('joins hard-wrapped lines', () => {
-    const passage = 'Along the whole length of the ward an eerie\nsilence followed the matron as far as old\nOrme.';
+    const passage =
+      'Along the whole length of the ward an eerie\nsilence followed the matron as far as old\nOrme.';
 
     expect(splitParagraphs(passage)).toEqual([{ start: 0, end: passage.length }]);
   });
@@ -18,7 +25,10 @@ describe('splitParagraphs', () => {
 
 describe('splitSegments', () => {
   test('orders highlights by position, whatever their rank', () => {
-    const highlights = [{ start: 8, end: 13 }, { start: 0, end: 3 }];
+    const highlights = [
+      { start: 8, end: 13 },
+      { start: 0, end: 3 },
+    ];
 
     expect(splitSegments('One two three.', { start: 0, end: 14 }, highlights)).toEqual([
       { start: 0, text: 'One', highlight: highlights[1] },
