@@ -51,6 +51,9 @@ impl FieldChecker<'_> {
             (Rule::Text, Value::String(text)) if text.trim().is_empty() => {
                 self.report_problem(path, "is empty")
             }
+            (Rule::Text, Value::String(text)) if text.contains(is_unprintable) => {
+                self.report_problem(path, "contains a control character; paste it as plain text")
+            }
             (Rule::List(_), Value::Array(elements)) if elements.is_empty() => {
                 self.report_problem(path, "is empty")
             }
@@ -121,6 +124,10 @@ fn is_valid_scalar(rule: &Rule, value: &Value) -> bool {
             .is_some_and(|degrees| degrees.abs() <= *limit),
         _ => false,
     }
+}
+
+fn is_unprintable(character: char) -> bool {
+    character.is_control() && !character.is_whitespace()
 }
 
 fn is_valid_id(id: &str) -> bool {

@@ -146,6 +146,14 @@ fn rejects_empty_body() {
 }
 
 #[test]
+fn rejects_control_character_in_body() {
+    assert_eq!(
+        list_problems_after_edit("books/book-1.md", "note.", "note.\0"),
+        ["books/book-1.md: note: contains a control character; paste it as plain text"]
+    );
+}
+
+#[test]
 fn rejects_file_name_that_is_not_an_id() {
     let fixture = ContentFixture::create();
     fixture.write_file(
