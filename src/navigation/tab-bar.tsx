@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { Route } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -19,9 +20,9 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  function selectTab({ key, name }: { key: string; name: string }): void {
+  function selectTab({ key, name, params }: Route<string>): void {
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-    navigation.navigate(name);
+    navigation.navigate(name, params);
   }
 
   return (

@@ -19,3 +19,12 @@ test('returns to Today when the notification is tapped', async () => {
   await act(async () => notifier.tapNotification());
   expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
 });
+
+test('keeps the Archive section when its tab is reopened', async () => {
+  await renderApp();
+  await pressTab('Archive');
+  await pressTab('Folklore');
+  await pressTab('Today');
+  await pressTab('Archive');
+  expect(screen.getByRole('tab', { name: 'Folklore' })).toBeSelected();
+});
