@@ -19,9 +19,6 @@ export function CompassIntroduction({ source }: { source?: DraftSource }): React
         {SOURCE_LABELS[source.kind]}
       </Text>
       <Text variant="subtitle">{source.text}</Text>
-      <Text variant="caption" tone="muted">
-        All three choices are optional.
-      </Text>
     </View>
   );
 }

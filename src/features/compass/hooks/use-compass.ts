@@ -12,6 +12,8 @@ type CompassKind = CompassOption['kind'];
 export interface CompassPickerModel {
   title: string;
   labels: string[];
+  /** How many labels fill about two rows on a phone, so that all three pickers fit. */
+  collapsedCount: number;
   selectedLabel: string | undefined;
   /** Selects `label`, or clears it if it is already selected. */
   toggleLabel(label: string): void;
@@ -22,10 +24,10 @@ interface Compass {
   beginDraft(): void;
 }
 
-const PICKERS: { kind: CompassKind; title: string }[] = [
-  { kind: 'mood', title: 'Mood' },
-  { kind: 'form', title: 'Form' },
-  { kind: 'constraint', title: 'Constraint' },
+const PICKERS: { kind: CompassKind; title: string; collapsedCount: number }[] = [
+  { kind: 'mood', title: 'Mood', collapsedCount: 7 },
+  { kind: 'form', title: 'Form', collapsedCount: 5 },
+  { kind: 'constraint', title: 'Constraint', collapsedCount: 5 },
 ];
 
 export function useCompass(source: DraftSource | undefined): Compass {
@@ -42,8 +44,9 @@ export function useCompass(source: DraftSource | undefined): Compass {
   }
 
   return {
-    pickers: PICKERS.map(({ kind, title }) => ({
+    pickers: PICKERS.map(({ kind, title, collapsedCount }) => ({
       title,
+      collapsedCount,
       labels: options.filter((option) => option.kind === kind).map(({ label }) => label),
       selectedLabel: selection[kind],
       toggleLabel: (label) =>
