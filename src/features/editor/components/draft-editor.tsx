@@ -1,7 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { StackHeader } from '@/components/screen/stack-header';
-import { IconButton } from '@/components/ui/icon-button';
 import type { PhraseAnchor } from '@/navigation/routes';
 import type { DraftInput } from '@/stores/drafts-store';
 
@@ -10,6 +8,7 @@ import { useEditorActions } from '../hooks/use-editor-actions';
 import { useExitGuard } from '../hooks/use-exit-guard';
 import { ActionSheets } from './action-sheets';
 import { EditorFooter } from './editor-footer';
+import { EditorHeader } from './editor-header';
 import { EditorPage } from './editor-page';
 import { ExitSheet } from './exit-sheet';
 
@@ -26,10 +25,9 @@ export function DraftEditor({ initialDraft, selectedPhrase }: DraftEditorProps):
   const guard = useExitGuard(editor, isInputFocused);
   return (
     <>
-      <StackHeader
-        action={
-          <IconButton icon="ellipsis" label="More" onPress={() => actions.openSheet('menu')} />
-        }
+      <EditorHeader
+        onOpenFindings={actions.openFindings}
+        onOpenMenu={() => actions.openSheet('menu')}
       />
       <EditorPage
         store={editor.store}

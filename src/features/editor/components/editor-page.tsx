@@ -43,9 +43,14 @@ export function EditorPage({
   const bodyInputRef = useRef<TextInputRef>(null);
   const [isHeaderExpanded, setIsHeaderExpanded] = useState(false);
   const [headerHeight, setHeaderHeight] = useState(0);
-  const { phraseRange, releaseSelection } = usePhraseSelection(store, selectedPhrase, bodyInputRef);
+  const { phraseRange, confirmFocus, releaseSelection } = usePhraseSelection(
+    store,
+    selectedPhrase,
+    bodyInputRef,
+  );
 
   function handleFocus(): void {
+    confirmFocus();
     setIsHeaderExpanded(false);
     onFocusChange(true);
   }

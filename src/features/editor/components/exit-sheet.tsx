@@ -32,7 +32,7 @@ export function ExitSheet({ guard }: { guard: ExitGuard }): ReactElement {
         title="This draft is not saved"
         message="Saving is tried again every few seconds while you stay. If you leave, paste the copied text somewhere safe."
         confirmLabel="Copy text and leave"
-        onConfirm={guard.copyTextAndExit}
+        onConfirm={guard.copyDraftAndExit}
         alternative={keepWriting}
         onClose={guard.cancelExit}
       />

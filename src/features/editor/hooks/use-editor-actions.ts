@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { useShowToast } from '@/components/ui/toast';
 import { MAX_WORD_COUNT } from '@/constants/analysis';
+import { useAnalysesStore } from '@/stores/stores-context';
 
 import { useDraftDeletion } from './use-draft-deletion';
 import type { Editor } from './use-editor';
@@ -21,6 +22,8 @@ export interface EditorActions {
   closeSheet(): void;
   analyzeDraft(): void;
   analyzePassage(passage: string): void;
+  /** Opens the latest analysis. Undefined if the draft has none. */
+  openFindings: (() => void) | undefined;
   shareText(text: string): void;
   openVersions(): void;
   deleteDraft(): void;
@@ -30,6 +33,11 @@ export function useEditorActions({ draftId, store, flushChanges }: Editor): Edit
   const navigation = useNavigation();
   const showToast = useShowToast();
   const [sheet, setSheet] = useState<EditorSheet>();
+  const latestAnalysisId = useAnalysesStore(
+    (state) =>
+      state.summaries.find((summary) => summary.draftId === draftId && summary.status === 'done')
+        ?.id,
+  );
   const deleteDraftAndExit = useDraftDeletion(store.getState().deleteDraft, navigation.goBack);
 
   function openSheet(kind: EditorSheet['kind']): void {
@@ -41,12 +49,21 @@ export function useEditorActions({ draftId, store, flushChanges }: Editor): Edit
     setSheet(undefined);
   }
 
-  async function analyzePassage(passage: string): Promise<void> {
+  /** After a failed write, the editor keeps the text beneath the next screen and retries. */
+  async function prepareNavigation(): Promise<void> {
     closeSheet();
     Keyboard.dismiss();
-    // After a failed write, the editor keeps the text beneath Analyse and continues to retry.
     await flushChanges();
+  }
+
+  async function analyzePassage(passage: string): Promise<void> {
+    await prepareNavigation();
     navigation.navigate('Analyse', { draftId, passage });
+  }
+
+  async function openAnalysis(analysisId: string): Promise<void> {
+    await prepareNavigation();
+    navigation.navigate('AnalysisResult', { analysisId }, { pop: true });
   }
 
   function analyzeDraft(): void {
@@ -84,6 +101,7 @@ export function useEditorActions({ draftId, store, flushChanges }: Editor): Edit
     closeSheet,
     analyzeDraft,
     analyzePassage,
+    openFindings: latestAnalysisId ? () => void openAnalysis(latestAnalysisId) : undefined,
     shareText,
     openVersions,
     deleteDraft,

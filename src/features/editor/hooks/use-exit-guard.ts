@@ -1,8 +1,5 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import * as Clipboard from 'expo-clipboard';
-import { useRef, useState } from 'react';
-
 import { useShowToast } from '@/components/ui/toast';
+import { useExitCheck, type ExitCheck } from '@/hooks/use-exit-check';
 
 import { getContentStatus } from '../utils/editor-status';
 import { useDraftDeletion } from './use-draft-deletion';
@@ -10,14 +7,10 @@ import type { Editor } from './use-editor';
 
 type BlockReason = 'cleared' | 'title_only' | 'save_failed';
 
-export interface ExitGuard {
-  /** Why the editor stayed open, until the user answers. */
-  blockReason: BlockReason | undefined;
-  cancelExit(): void;
-  confirmExit(): void;
+export interface ExitGuard extends Omit<ExitCheck<BlockReason>, 'copyTextAndExit'> {
   keepSavedTextAndExit(): void;
   deleteDraftAndExit(): void;
-  copyTextAndExit(): void;
+  copyDraftAndExit(): void;
 }
 
 /** Saves before the editor closes, and asks first if closing would lose text. */
@@ -25,59 +18,35 @@ export function useExitGuard(
   { store, status, flushChanges }: Editor,
   isInputFocused: boolean,
 ): ExitGuard {
-  const navigation = useNavigation();
   const showToast = useShowToast();
-  const [blockedExit, setBlockedExit] = useState<{
-    reason: BlockReason;
-    action: NavigationAction;
-  }>();
-  const isFlushingRef = useRef(false);
 
-  async function handleExit(action: NavigationAction): Promise<void> {
-    // A second press during the write would otherwise close the screen beneath too.
-    if (isFlushingRef.current) return;
-    isFlushingRef.current = true;
+  async function findBlockReason(): Promise<BlockReason | undefined> {
     const isSaved = await flushChanges();
-    isFlushingRef.current = false;
-
     const contentStatus = getContentStatus(store.getState());
-    if (store.getState().isDeleted || contentStatus === 'blank') navigation.dispatch(action);
-    else if (contentStatus !== 'written') setBlockedExit({ reason: contentStatus, action });
-    else if (isSaved) navigation.dispatch(action);
-    else setBlockedExit({ reason: 'save_failed', action });
+    if (store.getState().isDeleted || contentStatus === 'blank') return undefined;
+    if (contentStatus !== 'written') return contentStatus;
+    return isSaved ? undefined : 'save_failed';
   }
 
-  // Toggling the guard renders the navigator, so it stays on while an input is focused. It is off
+  // Toggling the check renders the navigator, so it stays on while an input is focused. It is off
   // when nothing can be lost, because it makes the swipe-back gesture of iOS non-interactive.
   const isEnabled = isInputFocused || (status !== 'saved' && status !== 'blank');
-  usePreventRemove(isEnabled, ({ data }) => void handleExit(data.action));
-
-  function confirmExit(): void {
-    setBlockedExit(undefined);
-    if (blockedExit) navigation.dispatch(blockedExit.action);
-  }
+  const { copyTextAndExit, ...exitCheck } = useExitCheck(isEnabled, findBlockReason);
 
   function keepSavedTextAndExit(): void {
     showToast('The last saved text was kept.', 'info');
-    confirmExit();
+    exitCheck.confirmExit();
   }
 
-  async function copyTextAndExit(): Promise<void> {
+  function copyDraftAndExit(): void {
     const { title, body } = store.getState();
-    const isCopied = await Clipboard.setStringAsync(`${title}\n\n${body}`.trim()).catch(
-      () => false,
-    );
-    if (!isCopied) return showToast('The text could not be copied.', 'failure');
-    showToast('Text copied. Paste it somewhere safe.', 'info');
-    confirmExit();
+    void copyTextAndExit(`${title}\n\n${body}`.trim());
   }
 
   return {
-    blockReason: blockedExit?.reason,
-    cancelExit: () => setBlockedExit(undefined),
-    confirmExit,
+    ...exitCheck,
     keepSavedTextAndExit,
-    deleteDraftAndExit: useDraftDeletion(store.getState().deleteDraft, confirmExit),
-    copyTextAndExit: () => void copyTextAndExit(),
+    deleteDraftAndExit: useDraftDeletion(store.getState().deleteDraft, exitCheck.confirmExit),
+    copyDraftAndExit,
   };
 }

@@ -13,6 +13,8 @@ interface PhraseSelection {
   /** The range that the input must select, until `releaseSelection` is called. */
   phraseRange: TextRange | undefined;
   releaseSelection(): void;
+  /** Call when an input reports that it has focus. */
+  confirmFocus(): void;
 }
 
 /** Consumes the route's `selectedPhrase`: focuses the input on it, or reports that it has gone. */
@@ -31,7 +33,7 @@ export function usePhraseSelection(
 
   useEffect(() => {
     if (phraseRange) {
-      isFocusPendingRef.current = true;
+      isFocusPendingRef.current = !inputRef.current?.isFocused();
       inputRef.current?.focus();
     } else if (selectedPhrase) {
       showToast('That phrase has gone from the draft.', 'info');
@@ -43,14 +45,20 @@ export function usePhraseSelection(
   useEffect(
     () =>
       navigation.addListener('transitionEnd', ({ data }) => {
-        if (isFocusPendingRef.current && !data.closing) inputRef.current?.focus();
+        if (!isFocusPendingRef.current || data.closing) return;
         isFocusPendingRef.current = false;
+        // React Native ignores a second focus() unless blur() comes between.
+        inputRef.current?.blur();
+        inputRef.current?.focus();
       }),
     [inputRef, navigation],
   );
 
   return {
     phraseRange,
+    confirmFocus: () => {
+      isFocusPendingRef.current = false;
+    },
     releaseSelection: () => navigation.setParams({ selectedPhrase: undefined }),
   };
 }
