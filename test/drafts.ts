@@ -28,7 +28,7 @@ export function createLongBody(wordCount: number) {
     (_, index) =>
       `On day ${index + 1} the keeper climbed the tower, trimmed the lamp and wrote the weather ` +
       'in the book. He counted the steps going down, as he had counted them going up, and made ' +
-      `the difference ${index + 2}. Then he laid the table for two and ate his supper standing.`,
+      `the difference ${index + 2}. Then he laid the table for two and ate his own supper standing up.`,
   ).join('\n\n');
 }
 
