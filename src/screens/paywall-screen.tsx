@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '@/components/screen/screen';
 import { ScreenFooter } from '@/components/screen/screen-footer';
 import { StackHeader } from '@/components/screen/stack-header';
+import { Text } from '@/components/ui/text';
 import { PaywallAction } from '@/features/subscription/components/paywall-action';
 import { PaywallBody } from '@/features/subscription/components/paywall-body';
 import { PaywallLinks } from '@/features/subscription/components/paywall-links';
@@ -17,6 +18,9 @@ export function PaywallScreen({ route }: RootScreenProps<'Paywall'>): ReactEleme
       <PaywallBody paywall={paywall} />
       <ScreenFooter>
         <PaywallAction paywall={paywall} />
+        <Text variant="footnote" tone="muted" maxFontSizeMultiplier={1.4} className="text-center">
+          {paywall.renewalTerms}
+        </Text>
         <PaywallLinks actions={paywall.actions} />
       </ScreenFooter>
     </Screen>

@@ -23,7 +23,7 @@ export const LEGAL_DOCUMENTS: Record<RootStackParamList['Legal']['document'], Le
   },
   credits: {
     title: 'Credits',
-    summary: 'Where the words, the map and the type come from.',
+    summary: 'The words, the map and the type.',
     markdown: CREDITS_MARKDOWN,
   },
 };

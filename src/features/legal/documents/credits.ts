@@ -22,11 +22,11 @@ licence).
 
 ## Type and icons
 
-**Newsreader** is by the Newsreader Project Authors and **Manrope** by the Manrope Project Authors.
-Both are used under the SIL Open Font License 1.1.
+**Newsreader** (© 2020 The Newsreader Project Authors) and **Manrope** (© 2018 The Manrope Project
+Authors) are used under the SIL Open Font License 1.1.
 
-The icons are **Lucide**, used under the ISC licence. Some derive from Feather, under the MIT
-licence.
+The icons are **Lucide** (© 2026 Lucide Icons and Contributors, ISC licence). Some derive from
+Feather (© 2013-present Cole Bemis, MIT licence).
 
 The engravings and book covers are drawn by the app itself.
 `;

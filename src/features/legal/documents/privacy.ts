@@ -33,8 +33,9 @@ policies.
 
 ## Permissions
 
-Irongall asks only to show notifications, and only when you switch the daily reminder on. The
-reminder is set on the phone itself. The map never asks where you are.
+Irongall asks to show notifications when you switch the daily reminder on. The reminder is set on
+the phone itself. An iPhone also asks before it saves a card to your photos. The map never asks
+where you are.
 
 ## Deleting your data
 

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { PrimaryButton } from '@/components/ui/primary-button';
-import { Text } from '@/components/ui/text';
 
 import type { Paywall } from '../hooks/use-paywall';
-import { describeRenewal } from '../utils/offer-copy';
 
 const PROGRESS_LABELS = { loading: 'Fetching prices', subscribed: 'Opening Premium' } as const;
 
@@ -25,15 +23,10 @@ export function PaywallAction({ paywall }: { paywall: Paywall }): ReactElement {
     return <PrimaryButton disabled label="Subscribe" onPress={reloadOffers} />;
   if (!selectedOffer) return <PrimaryButton label="Try again" onPress={reloadOffers} />;
   return (
-    <>
-      <PrimaryButton
-        isBusy={isBusy}
-        label={isBusy ? 'Waiting for the store' : `Subscribe ${selectedOffer.plan}`}
-        onPress={() => actions.purchasePlan(selectedOffer.plan)}
-      />
-      <Text variant="footnote" tone="muted" className="text-center">
-        {describeRenewal(selectedOffer)}
-      </Text>
-    </>
+    <PrimaryButton
+      isBusy={isBusy}
+      label={isBusy ? 'Waiting for the store' : `Subscribe ${selectedOffer.plan}`}
+      onPress={() => actions.purchasePlan(selectedOffer.plan)}
+    />
   );
 }

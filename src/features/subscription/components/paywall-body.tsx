@@ -19,7 +19,7 @@ export function PaywallBody({ paywall }: { paywall: Paywall }): ReactElement {
   const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   const benefitList = <BenefitList benefits={copy.benefits} />;
   return (
-    <ScreenScrollView gap={16}>
+    <ScreenScrollView gap={isCompact ? 16 : 24}>
       {isApprovalPending && <Notice icon="clock" {...PURCHASE_NOTICES.pending} />}
       <PaywallHeading copy={copy} hasArtwork={!isCompact && !isApprovalPending} />
       {!isCompact && benefitList}

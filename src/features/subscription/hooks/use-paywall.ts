@@ -5,6 +5,7 @@ import type { PaywallTrigger } from '@/navigation/routes';
 import type { Offer, PaidPlan } from '@/services/billing/billing';
 import { useContentStore, useDeviceStore, useEntitlementStore } from '@/stores/stores-context';
 
+import { describeRenewal } from '../utils/offer-copy';
 import { getPaywallCopy, type PaywallCopy } from '../utils/paywall-copy';
 import { getPaywallStatus, type PaywallStatus } from '../utils/paywall-status';
 import { usePaywallExit } from './use-paywall-exit';
@@ -15,6 +16,7 @@ export interface Paywall {
   copy: PaywallCopy;
   offers: Offer[];
   selectedOffer: Offer | undefined;
+  renewalTerms: string;
   isApprovalPending: boolean;
   actions: StoreActions;
   selectPlan(plan: PaidPlan): void;
@@ -42,6 +44,7 @@ export function usePaywall(trigger: PaywallTrigger): Paywall {
   usePaywallExit(trigger.destination);
 
   const offers = offersQuery.data ?? [];
+  const selectedOffer = offers.find(({ plan }) => plan === selectedPlan) ?? offers[0];
   return {
     status: getPaywallStatus({
       tier,
@@ -53,7 +56,8 @@ export function usePaywall(trigger: PaywallTrigger): Paywall {
     }),
     copy: getPaywallCopy(trigger, library),
     offers,
-    selectedOffer: offers.find(({ plan }) => plan === selectedPlan) ?? offers[0],
+    selectedOffer,
+    renewalTerms: describeRenewal(selectedOffer),
     isApprovalPending,
     actions,
     selectPlan,

@@ -15,6 +15,7 @@ export function describeBilling({ plan, price, currencyCode }: Offer): string {
   return `${format.format(price / MONTHS_PER_YEAR)} a month, billed yearly`;
 }
 
-export function describeRenewal(offer: Offer): string {
-  return `Renews at ${describePrice(offer)} until you cancel in your store account. Irongall also works without Premium.`;
+export function describeRenewal(offer: Offer | undefined): string {
+  const terms = offer ? `at ${describePrice(offer)}` : 'each month or year';
+  return `Renews ${terms} until you cancel in your store account. Irongall also works without Premium.`;
 }

@@ -35,7 +35,7 @@ export function getSubscriptionSummary({
     return { title, message: describeExpiry(snapshot), action: 'manage' };
   }
   if (hasUnrecordedPurchase) return { ...PURCHASE_NOTICES.unrecorded, action: 'refresh' };
-  if (isApprovalPending) return { ...PURCHASE_NOTICES.pending, action: 'refresh' };
+  if (isApprovalPending) return { ...PURCHASE_NOTICES.pending, action: 'subscribe' };
   if (snapshot?.entitlement.premium) {
     const date = formatDate(snapshot.entitlement.lastVerified);
     return {
