@@ -12,6 +12,13 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
+// On Android the picker requires its native modules as soon as it is imported.
+jest.mock('@react-native-community/datetimepicker', () =>
+  require('react-native').Platform.OS === 'android'
+    ? { DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() } }
+    : jest.requireActual('@react-native-community/datetimepicker'),
+);
+
 // Only Metro compiles theme.css, so its variables have no values under Jest.
 jest.mock('uniwind', () => ({ ...jest.requireActual('uniwind'), useCSSVariable: () => '#808080' }));
 
