@@ -1,10 +1,27 @@
 import type { PhraseAnchor } from '@/navigation/routes';
 import { getCommonPrefixLength, getCommonSuffixLength, type TextRange } from '@/utils/text-diff';
 
-/** How far the anchor's context may have moved from its phrase, in code units. */
-const CONTEXT_MARGIN = 30;
+/** Lengths are in UTF-16 code units, on each side of the phrase. */
+const CONTEXT_LENGTH = 60;
+const SHIFTED_CONTEXT_LENGTH = 90;
 const MIN_DISTINCTIVE_LENGTH = 20;
 const MIN_WORD_OVERLAP = 0.6;
+
+function listOccurrences(text: string, quote: string): PhraseAnchor[] {
+  const occurrences: PhraseAnchor[] = [];
+  for (let start = text.indexOf(quote); start !== -1; start = text.indexOf(quote, start + 1)) {
+    occurrences.push({
+      prefix: text.slice(0, start),
+      quote,
+      suffix: text.slice(start + quote.length),
+    });
+  }
+  return occurrences;
+}
+
+function truncateContext({ prefix, quote, suffix }: PhraseAnchor, length: number): PhraseAnchor {
+  return { prefix: prefix.slice(-length), quote, suffix: suffix.slice(0, length) };
+}
 
 function splitWords(text: string): string[] {
   return text.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
@@ -17,62 +34,56 @@ function getSharedWordLength(expectedText: string, actualText: string): number {
     .join('').length;
 }
 
-/** The share of the anchor's context words, by length, that remain on the same side. */
+/** The share of the words around `anchor`, by length, that are on the same side of `candidate`. */
 function getWordOverlap(anchor: PhraseAnchor, candidate: PhraseAnchor): number {
-  const totalLength = splitWords(anchor.prefix + anchor.suffix).join('').length;
+  const expected = truncateContext(anchor, CONTEXT_LENGTH);
+  const actual = truncateContext(candidate, SHIFTED_CONTEXT_LENGTH);
+  const totalLength = splitWords(expected.prefix + expected.suffix).join('').length;
   const sharedLength =
-    getSharedWordLength(anchor.prefix, candidate.prefix) +
-    getSharedWordLength(anchor.suffix, candidate.suffix);
+    getSharedWordLength(expected.prefix, actual.prefix) +
+    getSharedWordLength(expected.suffix, actual.suffix);
   return totalLength === 0 ? 1 : sharedLength / totalLength;
 }
 
-/** The share of the anchor's context that still adjoins the phrase unchanged. */
-function getExactOverlap(anchor: PhraseAnchor, candidate: PhraseAnchor): number {
-  const totalLength = anchor.prefix.length + anchor.suffix.length;
-  const sharedLength =
+/** Grows with the overlap of nearby words, and with the unchanged text that adjoins the phrase. */
+function getSimilarity(anchor: PhraseAnchor, candidate: PhraseAnchor): number {
+  const unchangedLength =
     getCommonSuffixLength(anchor.prefix, candidate.prefix) +
     getCommonPrefixLength(anchor.suffix, candidate.suffix);
-  return totalLength === 0 ? 1 : sharedLength / totalLength;
-}
-
-function hasUnchangedSide({ prefix, suffix }: PhraseAnchor, candidate: PhraseAnchor): boolean {
-  return (
-    (prefix.length >= MIN_DISTINCTIVE_LENGTH && candidate.prefix.endsWith(prefix)) ||
-    (suffix.length >= MIN_DISTINCTIVE_LENGTH && candidate.suffix.startsWith(suffix))
-  );
+  return getWordOverlap(anchor, candidate) + unchangedLength / (2 * CONTEXT_LENGTH);
 }
 
 function isInsideWord({ prefix, suffix }: PhraseAnchor): boolean {
-  return /\p{L}$/u.test(prefix) || /^\p{L}/u.test(suffix);
+  return /\p{L}/u.test(prefix.slice(-1) + suffix.slice(0, 1));
 }
 
-function isSameOccurrence(anchor: PhraseAnchor, candidate: PhraseAnchor): boolean {
+function isPlausibleMatch(anchor: PhraseAnchor, candidate: PhraseAnchor): boolean {
   if (isInsideWord(candidate) && !isInsideWord(anchor)) return false;
-  if (getExactOverlap(anchor, candidate) === 1 || hasUnchangedSide(anchor, candidate)) return true;
-  // A nearby repetition shares most context words, so word overlap cannot tell the two apart.
-  const isRepeatedNearby =
-    anchor.prefix.includes(anchor.quote) || anchor.suffix.includes(anchor.quote);
-  return !isRepeatedNearby && getWordOverlap(anchor, candidate) >= MIN_WORD_OVERLAP;
+  const { prefix, suffix } = truncateContext(anchor, CONTEXT_LENGTH);
+  return (
+    (prefix.length >= MIN_DISTINCTIVE_LENGTH && candidate.prefix.endsWith(prefix)) ||
+    (suffix.length >= MIN_DISTINCTIVE_LENGTH && candidate.suffix.startsWith(suffix)) ||
+    getWordOverlap(anchor, candidate) >= MIN_WORD_OVERLAP
+  );
 }
 
-/** Finds the anchored phrase in an edited `text`. The same words in another context do not match. */
+/**
+ * Finds the anchored phrase in an edited `text`. The same words in another context do not match,
+ * nor does an occurrence that is closer to a repetition within the anchor's own prefix or suffix.
+ * An anchor that spans the whole analysed passage therefore tells a refrain's repetitions apart.
+ */
 export function locatePhrase(text: string, anchor: PhraseAnchor): TextRange | undefined {
   const { prefix, quote, suffix } = anchor;
   if (quote === '') return undefined;
-  let bestRange: TextRange | undefined;
-  let bestScore = 0;
-  for (let start = text.indexOf(quote); start !== -1; start = text.indexOf(quote, start + 1)) {
-    const end = start + quote.length;
-    const candidate = {
-      prefix: text.slice(Math.max(0, start - prefix.length - CONTEXT_MARGIN), start),
-      quote,
-      suffix: text.slice(end, end + suffix.length + CONTEXT_MARGIN),
-    };
-    const score = getExactOverlap(anchor, candidate) + getWordOverlap(anchor, candidate);
-    if (score > bestScore && isSameOccurrence(anchor, candidate)) {
-      bestRange = { start, end };
-      bestScore = score;
-    }
-  }
-  return bestRange;
+  const originalOccurrences = listOccurrences(prefix + quote + suffix, quote);
+  const match = listOccurrences(text, quote)
+    .filter((candidate) => isPlausibleMatch(anchor, candidate))
+    .map((candidate) => ({ candidate, similarity: getSimilarity(anchor, candidate) }))
+    .sort((left, right) => right.similarity - left.similarity)
+    .find(({ candidate, similarity }) =>
+      originalOccurrences.every((original) => getSimilarity(original, candidate) <= similarity),
+    );
+  if (!match) return undefined;
+  const start = match.candidate.prefix.length;
+  return { start, end: start + quote.length };
 }

@@ -8,9 +8,9 @@ const OTHER_OCCURRENCE = 'The miller barred his door at dusk. An eerie silence h
 function createAnchor(text: string, start = text.indexOf(QUOTE)) {
   const end = start + QUOTE.length;
   return {
-    prefix: text.slice(0, start).slice(-60),
+    prefix: text.slice(0, start),
     quote: QUOTE,
-    suffix: text.slice(end, end + 60),
+    suffix: text.slice(end),
   };
 }
 
@@ -40,10 +40,13 @@ test.each([
   expect(locatePhrase(text, createAnchor(DRAFT_BODY))).toBeUndefined();
 });
 
-describe('with the phrase repeated in the next sentence', () => {
-  const text =
-    'He knocked twice at the vestry door. An eerie silence fell. An eerie silence answered it from the nave.';
-
+describe.each([
+  [
+    'in the next sentence',
+    'He knocked twice at the vestry door. An eerie silence fell. An eerie silence answered it from the nave.',
+  ],
+  ['with its paragraphs as a refrain', `${DRAFT_BODY}\n\nA year passed.\n\n${DRAFT_BODY}`],
+])('with the phrase repeated %s', (_name, text) => {
   test.each([text.indexOf(QUOTE), text.lastIndexOf(QUOTE)])(
     'finds the occurrence at %i',
     (start) => {
