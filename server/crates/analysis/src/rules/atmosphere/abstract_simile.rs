@@ -11,13 +11,15 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Major,
     patterns: "
-        <!@subject|@modal|@negator|do|to|something|anything|nothing|@dash like \
+        <!@subject|@modal|@negator|do|to|something|anything|nothing|@dash|@comma|so like \
             !@adverb|@demonstrative vehicle:{@abstract|prayer|mantra|lullaby|benediction|\
             afterthought|omen|invitation|challenge|question|admission|gift|weight|relic|echo|\
             melody|symphony|dance|talisman|curse|presence|entity|\
             force!time!life!thought!eternity!shock!dream} ( / of {@noun} )
-        <!@subject|@modal|@negator|do|to like a @adjective? @noun of vehicle:{@abstract}
-        like a living|physical @adjective? thing|weight|presence|force|entity|creature|being
+        <!@subject|@modal|@negator|do|to|something like a @adjective? @noun of \
+            vehicle:{@abstract}
+        like a living|physical @adjective? \
+            barrier|blow|thing|weight|presence|force|entity|creature|being
         feel @adverb|less|more*2 like a \
             feeling:{@noun!@time_unit!eternity!@craving!bit!idea!kind!form!place!sort} ( / of \
             {@noun} )
@@ -25,15 +27,25 @@ pub(super) static RULE: Rule = Rule {
             feeling!time!life!lie!thought!calm \
             @word!@concrete!@subordinator!@conjunction!@personal*7 @comma? [ like a \
             {@noun!@name!@time_unit!@person!lot} ( / of {@noun} ) ]
-        it|that be|feel @adverb? [ like @gerund!@noun!being @word*7 ] $
+        ( be|much / it|that feel ) @adverb? [ like @gerund!@noun!being ( @word*7 $ / \
+            @preposition? {@noun} ) ]
         @comma [ like trying|watching|waking|holding @word*7 ] $
         feel like @personal be \
             drowning|suffocating|floating|sinking|trapped|disappearing|drifting
+        tenor:@abstract|silence|moment|influence|atmosphere|feeling!lie!calm \
+            @word!@concrete!@subordinator!@personal*7 @comma much? [ like a|the \
+            {@noun!@name!@time_unit!@person!lot!way!rest} ( / of {@noun} ) ]
+        unfold|unravel|beckon [ like {@noun!@name} ( / of {@noun} ) ]
+        <!@subject|@modal|@negator|do|to like a|the \
+            softener:gentle|slow|fragile|subtle|tentative|quiet|gradual|steady @word!@function*2 \
+            @noun!@adjective ( $ / of {@noun} )
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” sums up a feeling by analogy. “{feeling}” is the character’s conclusion, and \
-         the reader is left nothing to conclude. Give the moment that led to it.",
+        "“{quote}” makes the thing milder than it was. With “{softener}” the comparison soothes, \
+         and a simile in this genre should sharpen. Cut it.",
+        "“{quote}” sums up a feeling by analogy. By the word “{feeling}” the conclusion has been \
+         drawn, and the reader is left none to draw. Give the moment that led to it.",
         "Your comparison arrives at “{vehicle}”, which is no easier to picture than what you \
          began with. A simile should move towards the senses. Choose something that can be seen \
          or handled.",
@@ -41,8 +53,8 @@ pub(super) static RULE: Rule = Rule {
          Cut the comparison and trust the thing itself.",
         "With “{feeling}” you say what the experience resembles and skip what it is. Dread needs \
          the event itself. Show what produces the impression.",
-        "“{tenor}” cannot be seen, and “{quote}” decorates it without making it happen. Drop the \
-         simile and show its effect on someone.",
+        "There is nothing to picture in “{tenor}”, and “{quote}” decorates it without making it \
+         happen. Drop the simile and show its effect on someone.",
         "“{quote}” stops the scene to say what it is like. An interpretation has taken the place \
          of a fact. Give the fact.",
         "“{quote}” is an analogy where the experience should be. Remove it and see whether \

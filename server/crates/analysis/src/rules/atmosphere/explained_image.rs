@@ -28,8 +28,8 @@ pub(super) static RULE: Rule = Rule {
             connection|language|accusation|challenge|recognition|approval ]
         that|which|@concrete|@comma|@abstract [ speak|whisper of \
             {@abstract!time!life!love!thought!experience}
-        that|which|@comma|@concrete|@facial_feature|@abstract [ hinting|hinted|hints at \
-            {@noun} ( / of {@noun} ) ]
+        that|which|@comma|@noun!@name!@person [ hinting|hinted|hints at {@noun} ( / of \
+            {@noun} ) ]
         speak volumes
         <!@personal|@name|@auxiliary|@comma @gloss_verb|betray !no \
             {@abstract|@jargon_noun|sense|weight|depth|hint|flicker} ( / of {@noun} )

@@ -53,6 +53,7 @@ pub(super) static RULE: Rule = Rule {
         @abstract|story|scene|world|event|drama|evening|conversation|narrative|chapter \
             @link|@adverb*2 ornament:unfold
         ornament:suspended in {@abstract|moment|limbo|silence|amber|state}
+        shared|fragile|subtle|living|colourful|grand ornament:tapestry|mosaic
     ",
     select_matches: select_in_narrative,
     reasons: &[

@@ -50,6 +50,8 @@ pub(super) static RULE: Rule = Rule {
         like a sack of @noun
         like a little|scared|frightened girl|kid|child $
         like it be|happen only|just? yesterday
+        like a ( siren 's call|song / held breath / spider 's web / rubber band / breath of \
+            fresh air )
     ",
     select_matches: select_all,
     reasons: &[

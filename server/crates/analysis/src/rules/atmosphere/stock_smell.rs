@@ -13,8 +13,6 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         @smell_noun of @adjective? \
             source:death|decay|rot|fear|evil|despair|desperation|decomposition
-        ~ @smell_noun ( / of @word @word*5 ) @link|@adverb*2 \
-            waft|mingle|linger|permeate|assault|envelop
         @smell_noun of @word*6 fill|hang|cling heavy|thick? in|to? the air|room
         air @link|@adverb*2 thick|heavy|filled|fill|rich|alive with the @adjective? \
             @smell_noun

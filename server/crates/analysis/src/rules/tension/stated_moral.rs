@@ -4,7 +4,7 @@ use crate::document::{Document, Sentence, Span};
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
 use crate::pattern::Match;
-use crate::rules::selection::capture_group;
+use crate::rules::selection::{capture_group, select_in_narrative};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -18,7 +18,7 @@ pub(super) static RULE: Rule = Rule {
         maybe|perhaps @comma? just maybe|perhaps
         and|but|now|somehow|maybe|perhaps|@comma [ that|it would? be enough ] @period
         ~ ^ and|but|yet? @comma? [ in the cue:end ] @comma
-        ^ and|but|yet? @comma? [ in that|those|these @adjective? cue:moment ]
+        ~ ^ and|but|yet? @comma? [ in that|those|these @adjective? cue:moment ]
         if only for a @adjective? moment|while|second|instant|night
         realise|learn|know|understand|reminder|remind|@object [ that sometimes ( / @comma? \
             @word @word*7 $ )
@@ -31,7 +31,7 @@ pub(super) static RULE: Rule = Rule {
         ( new chapter|beginning / next chapter of|in @possessive life )
         fresh start
         glimmer|spark|flicker|ray|sliver|beacon of hope
-        find|seek|take a? @adjective? \
+        ~ find|seek|take a? @adjective? \
             consolation:solace|comfort|peace|strength|beauty|meaning ] in
         come to terms with
         make peace with
@@ -96,7 +96,7 @@ fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
     matches.extend(
         closing_sentences.filter_map(|sentence| match_abstract_summary(document, sentence)),
     );
-    matches
+    select_in_narrative(document, matches)
 }
 
 /// Matches a narrated sentence of several abstractions and nothing concrete. The quote runs between
