@@ -8,7 +8,7 @@ import { SearchResults } from '@/features/search/components/search-results';
 import { useLibrarySearch } from '@/features/search/hooks/use-library-search';
 
 export function LibrarySearchScreen(): ReactElement {
-  const { query, results, setQuery } = useLibrarySearch();
+  const { query, deferredQuery, results, setQuery } = useLibrarySearch();
   return (
     <Screen>
       <StackHeader title="Search">
@@ -20,7 +20,8 @@ export function LibrarySearchScreen(): ReactElement {
         />
       </StackHeader>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <SearchResults results={results} />
+        {/* The key returns the list to its top for each query. */}
+        <SearchResults key={deferredQuery} results={results} />
       </KeyboardAvoidingView>
     </Screen>
   );

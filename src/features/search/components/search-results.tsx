@@ -7,8 +7,7 @@ import type { SearchResult } from '../utils/search-library';
 import { SearchResultList } from './search-result-list';
 
 export function SearchResults({ results }: { results?: SearchResult[] }): ReactElement {
-  // The key returns the list to its top when the results change.
-  if (results?.length) return <SearchResultList key={results.length} results={results} />;
+  if (results?.length) return <SearchResultList results={results} />;
   return (
     <ScreenScrollView>
       {results ? (

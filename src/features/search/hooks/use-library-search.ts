@@ -6,6 +6,8 @@ import { searchLibrary, type SearchResult } from '../utils/search-library';
 
 interface LibrarySearch {
   query: string;
+  /** The query that `results` answer, which may lag behind `query`. */
+  deferredQuery: string;
   /** Undefined until something is typed. */
   results: SearchResult[] | undefined;
   setQuery(query: string): void;
@@ -19,5 +21,5 @@ export function useLibrarySearch(): LibrarySearch {
     () => (deferredQuery === '' ? undefined : searchLibrary(library, deferredQuery)),
     [library, deferredQuery],
   );
-  return { query, results, setQuery };
+  return { query, deferredQuery, results, setQuery };
 }

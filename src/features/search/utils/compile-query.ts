@@ -1,11 +1,12 @@
 import { normalizeForSearch } from '@/utils/normalize-for-search';
 
-/** Inclusive code point ranges of the Latin letters beyond ASCII. */
-const LATIN_RANGES = [
+/** Inclusive code point ranges of the Latin letters other than a to z. */
+const LETTER_RANGES = [
+  [0x0041, 0x005a],
   [0x00c0, 0x025b],
   [0x1e00, 0x1eff],
 ] as const;
-const WORD_CHARACTERS = String.raw`a-z0-9\u00c0-\u025b\u0300-\u036f\u1e00-\u1eff`;
+const WORD_CHARACTERS = String.raw`A-Za-z0-9\u00c0-\u025b\u0300-\u036f\u1e00-\u1eff`;
 /** Combining marks, apostrophes and hyphens, which a query may leave out of a word. */
 const OPTIONAL_CHARACTERS = String.raw`[\u0300-\u036f'’-]*`;
 /** One letter, or a pair that the text may write as æ, œ, ß or þ. */
@@ -20,21 +21,21 @@ export interface CompiledQuery {
 }
 
 function createVariantTable(): Map<string, string> {
+  const letters = LETTER_RANGES.flatMap(([first, last]) =>
+    Array.from({ length: last - first + 1 }, (_, offset) => String.fromCodePoint(first + offset)),
+  );
   const table = new Map<string, string>();
-  for (const [firstCodePoint, lastCodePoint] of LATIN_RANGES) {
-    for (let codePoint = firstCodePoint; codePoint <= lastCodePoint; codePoint += 1) {
-      const letter = String.fromCodePoint(codePoint);
-      if (letter !== letter.toLowerCase()) continue;
-      const baseLetters = normalizeForSearch(letter);
-      table.set(baseLetters, (table.get(baseLetters) ?? '') + letter);
-    }
-  }
+  normalizeForSearch(letters.join(','))
+    .split(',')
+    .forEach((baseLetters, index) =>
+      table.set(baseLetters, `${table.get(baseLetters) ?? ''}${letters[index]}`),
+    );
   return table;
 }
 
 let variantTable: Map<string, string> | undefined;
 
-/** Every lower-case letter that normalises to `baseLetters`: "ĺļľł…" for "l". */
+/** Every other letter that normalises to `baseLetters`: "LĹĺŁł…" for "l". */
 function getVariants(baseLetters: string): string {
   variantTable ??= createVariantTable();
   return variantTable.get(baseLetters) ?? '';
@@ -51,8 +52,9 @@ function createTermSource(term: string): string {
   });
 }
 
+/** The lookbehind follows `source`, so that it runs at each match and not at each character. */
 function createWordStartPattern(source: string): RegExp {
-  return new RegExp(`(?<![${WORD_CHARACTERS}])${source}`, 'i');
+  return new RegExp(`${source}(?<![${WORD_CHARACTERS}]${source})`);
 }
 
 /**
