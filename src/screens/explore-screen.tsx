@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Screen } from '@/components/screen/screen';
 import { ScreenScrollView } from '@/components/screen/screen-scroll-view';
@@ -21,13 +22,13 @@ export function ExploreScreen(): ReactElement {
           <MapTeaser onPress={() => navigation.navigate('Map')} />
         </Section>
         <Section index={1}>
-          <RecommendsTeaser onPress={(params) => navigation.navigate('Recommends', params)} />
+          <View className="flex-row flex-wrap gap-4">
+            <RecommendsTeaser onPress={(params) => navigation.navigate('Recommends', params)} />
+            <NewsTeaser onPress={() => navigation.navigate('News')} />
+          </View>
         </Section>
         <Section index={2}>
           <BookClubTeaser onPress={() => navigation.navigate('BookClub')} />
-        </Section>
-        <Section index={3}>
-          <NewsTeaser onPress={() => navigation.navigate('News')} />
         </Section>
       </ScreenScrollView>
     </Screen>

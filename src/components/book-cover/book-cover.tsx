@@ -66,7 +66,7 @@ export const BookCover = memo(function BookCover({
         ))}
       </View>
       {isLocked && (
-        <View className="absolute right-0 bottom-0 size-6 items-center justify-center bg-background">
+        <View className="absolute right-0 bottom-0 size-6 items-center justify-center border border-border bg-card">
           <Icon name="lock" color="muted-foreground" size={13} />
         </View>
       )}

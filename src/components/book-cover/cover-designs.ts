@@ -28,7 +28,7 @@ const CLOTH_COLORS = Object.values({
   prussian: '#14293A',
   bottle: '#182E20',
   plum: '#321B36',
-  umber: '#382812',
+  ebony: '#1A1612',
   slate: '#292D32',
   teal: '#0F3133',
   rust: '#4A2412',

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/text';
 
 /** Matches a title too long for the display size, or with a word that could break at that size. */
-const LONG_TITLE_PATTERN = /.{29}|\S{12}/;
+const LONG_TITLE_PATTERN = /.{29}|\S{13}/;
 
 interface PageTitleProps {
   title: string;

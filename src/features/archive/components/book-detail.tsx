@@ -22,7 +22,7 @@ export function BookDetail({ book }: { book: Book }): ReactElement {
       <Section label="Why it matters">
         <Prose markdown={book.note ?? ''} />
       </Section>
-      <LinkSection isCategoryVisible label="Also in the library" links={relatedLinks} />
+      <LinkSection label="Also in the library" links={relatedLinks} />
     </ArticleLayout>
   );
 }

@@ -23,7 +23,7 @@ export function BookTile({ book, width, isLocked, onOpen }: BookTileProps): Reac
       style={{ width }}
     >
       <BookCover bookId={book.id} title={book.title} width={width} isLocked={isLocked} />
-      <Text variant="footnote" tone="muted">
+      <Text variant="footnote" tone="muted" className="text-[11px] leading-[16px]">
         {formatByline({ author: book.authorSurname, year: book.year })}
       </Text>
     </Pressable>

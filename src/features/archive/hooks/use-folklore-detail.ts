@@ -33,7 +33,8 @@ export function useFolkloreDetail(entry: FolkloreEntry): FolkloreDetailModel {
     locations,
     locationLinks: locations.map(createLocationLink),
     showOnMap:
-      firstLocation && (() => navigation.navigate('Map', { locationId: firstLocation.id })),
+      firstLocation &&
+      (() => navigation.navigate('Map', { locationId: firstLocation.id }, { pop: true })),
     shareCard: () => navigation.navigate('ShareCard', createFolkloreShareContent(entry)),
     startDraft: () => navigation.navigate('Compass', { source: createFolkloreSource(entry) }),
   };

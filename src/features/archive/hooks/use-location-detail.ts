@@ -23,7 +23,7 @@ export function useLocationDetail(location: Location): LocationDetailModel {
     folkloreLinks: folklore
       .filter(({ id }) => location.folkloreIds.includes(id))
       .map(createFolkloreLink),
-    showOnMap: () => navigation.navigate('Map', { locationId: location.id }),
+    showOnMap: () => navigation.navigate('Map', { locationId: location.id }, { pop: true }),
     shareCard: () => navigation.navigate('ShareCard', createLocationShareContent(location)),
     startDraft: () => navigation.navigate('Compass', { source: createLocationSource(location) }),
   };

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PressableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+
+const MIN_COMPACT_WIDTH = 148;
 
 interface ExploreCardProps {
   label: string;
@@ -12,8 +14,8 @@ interface ExploreCardProps {
   onPress: () => void;
   /** Drawn from edge to edge, above the text. */
   artwork?: ReactNode;
-  /** Drawn beneath the caption. */
-  children?: ReactNode;
+  /** For a card that shares a row with another. */
+  isCompact?: boolean;
 }
 
 export function ExploreCard({
@@ -22,30 +24,29 @@ export function ExploreCard({
   caption,
   onPress,
   artwork,
-  children,
+  isCompact,
 }: ExploreCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <PressableCard
       aria-label={label}
       accessibilityHint={`${title}. ${caption}`}
       onPress={onPress}
-      className="p-0"
+      className={isCompact ? 'shrink grow p-0' : 'p-0'}
+      style={isCompact && { flexBasis: MIN_COMPACT_WIDTH * fontScale }}
     >
       {artwork}
-      <View className="gap-1 p-4">
-        <View className="flex-row items-center justify-between gap-4">
+      <View className="grow gap-1.5 p-4">
+        <View className="flex-row items-center justify-between gap-1">
           <Text variant="label" tone="primary">
             {label}
           </Text>
           <Icon name="arrow-right" color="primary" />
         </View>
-        <Text variant="heading" numberOfLines={3}>
-          {title}
-        </Text>
-        <Text variant="caption" tone="muted">
+        <Text variant={isCompact ? 'subheading' : 'heading'}>{title}</Text>
+        <Text variant={isCompact ? 'footnote' : 'caption'} tone="muted" className="mt-auto">
           {caption}
         </Text>
-        {children}
       </View>
     </PressableCard>
   );

@@ -7,5 +7,7 @@ import { ExploreCard } from './explore-card';
 
 export function NewsTeaser({ onPress }: { onPress: () => void }): ReactElement {
   const { headline = 'From the literary press', caption } = createNewsTeaser(useNews().state);
-  return <ExploreCard label="News" title={headline} caption={caption} onPress={onPress} />;
+  return (
+    <ExploreCard isCompact label="News" title={headline} caption={caption} onPress={onPress} />
+  );
 }

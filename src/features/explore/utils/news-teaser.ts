@@ -1,4 +1,7 @@
 import type { NewsState } from '@/hooks/use-news';
+import { createExcerpt } from '@/utils/create-excerpt';
+
+const MAX_HEADLINE_LENGTH = 42;
 
 export interface NewsTeaser {
   headline?: string;
@@ -15,5 +18,8 @@ const CAPTION_BY_STATUS: Record<NewsState['status'], string> = {
 export function createNewsTeaser(state: NewsState): NewsTeaser {
   const latestItem = state.status === 'loaded' ? state.items[0] : undefined;
   if (!latestItem) return { caption: CAPTION_BY_STATUS[state.status] };
-  return { headline: latestItem.headline, caption: latestItem.source };
+  return {
+    headline: createExcerpt(latestItem.headline, MAX_HEADLINE_LENGTH),
+    caption: latestItem.source,
+  };
 }
