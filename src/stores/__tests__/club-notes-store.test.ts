@@ -1,5 +1,7 @@
 import { RecordStorage } from '@/services/storage/record-storage';
 import { MemoryStorage } from '@test/fakes/memory-storage';
+import storedNotes from '@test/fixtures/stored-formats/club-note.v1.json';
+import storedProgress from '@test/fixtures/stored-formats/club-progress.v1.json';
 
 import { createClubNotesStore } from '../club-notes-store';
 
@@ -27,4 +29,17 @@ test('keeps one note for a section, with the latest text', async () => {
 
 test('deletes a note that is saved blank', async () => {
   expect(await saveAndReload(['First.', ' \n'])).toEqual([]);
+});
+
+test.each([
+  ['notes', storedNotes],
+  ['progress', storedProgress],
+] as const)('opens %s stored in version 1', async (field, fixture) => {
+  const storage = new MemoryStorage();
+  Object.entries(fixture).forEach(([key, value]) =>
+    storage.entries.set(key, JSON.stringify(value)),
+  );
+  const store = createClubNotesStore(new RecordStorage(storage, () => {}));
+  await store.getState().loadNotes();
+  expect(store.getState()[field]).toEqual(Object.values(fixture).map(({ data }) => data));
 });
