@@ -96,6 +96,26 @@ test('a finding and its highlight each bring the other into view', async ({ page
   await expect(getButton(page, /^“eerie silence”/)).toBeInViewport();
 });
 
+test('pressing the selected finding returns the passage to its highlight', async ({ page }) => {
+  await launchApp(page);
+  await analyzePassage(page, STORY);
+  await getHighlights(page).last().scrollIntoViewIfNeeded();
+  await expect(getHighlights(page).first()).not.toBeInViewport();
+
+  await pressButton(page, /^“eerie silence”/);
+
+  await expect(getHighlights(page).first()).toBeInViewport();
+});
+
+test('a result opens on the first dimension that has findings', async ({ page }) => {
+  await launchAsSubscriber(page);
+
+  await analyzePassage(page, takeWords(77));
+
+  await expect(page.getByRole('tab', { name: 'Voice 0', selected: false })).toBeVisible();
+  await expect(getButton(page, /^“eerie silence”/)).toBeInViewport({ ratio: 1 });
+});
+
 test('the fourth analysis of a day opens the Paywall without a request', async ({ page }) => {
   await launchApp(page);
   await analyzePassage(page, STORY);

@@ -85,14 +85,29 @@ test('a full result, revised', async ({ page }) => {
       STORY.replace('An eerie silence hung over', 'The gulls had left').replace(' angrily', ''),
     );
   await pressButton(page, 'Analyse');
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await captureState(page, 'analyse-draft');
   await submitPassage(page);
-  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await captureState(page, 'analysis-revised');
   await page.reload();
   await pressTab(page, 'Write');
   await pressTab(page, 'Analyses');
   await captureState(page, 'analysis-history');
+});
+
+test('the longest result, with storage full', async ({ page }) => {
+  await launchAsSubscriber(page, launchForScreenshots);
+  await analyzePassage(page, Array(5).fill(STORY).join('\n\n'));
+  await pressTab(page, /^Rhythm/);
+  await captureState(page, 'analysis-longest');
+  await pressButton(page, 'Back');
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('The storage quota is exceeded.');
+    };
+  });
+  await submitPassage(page);
+  await captureState(page, 'analysis-unsaved');
 });
 
 test('a result without findings', async ({ page }) => {

@@ -57,6 +57,39 @@ test('keeps text while the connection goes and returns', async () => {
   expect(getPassage()).toBe(TYPED_TEXT);
 });
 
+test('keeps and counts dictated text', async () => {
+  await renderPasteBox('the tide\uFFFC turned');
+
+  expect(getPassage()).toBe('the tide\uFFFC turned');
+  expect(screen.getByText('3 words')).toBeVisible();
+});
+
+test('accepts no typing until slow storage has returned the saved text', async () => {
+  const { storage } = await renderPasteBox();
+  await setAppState('background');
+  await screen.unmount();
+  jest.spyOn(storage, 'getItem').mockImplementation(async (key) => {
+    if (key.includes('paste-box')) await new Promise((resolve) => setTimeout(resolve, 3000));
+    return storage.entries.get(key) ?? null;
+  });
+
+  await renderApp({ storage });
+  await openAnalyse();
+  expect(screen.queryByLabelText('Passage')).toBeNull();
+
+  await advanceTime(3000);
+  expect(getPassage()).toBe(TYPED_TEXT);
+});
+
+test('a keystroke causes no storage write', async () => {
+  const { storage } = await renderPasteBox();
+  const setItem = jest.spyOn(storage, 'setItem');
+
+  await enterText('Passage', `${TYPED_TEXT} S`);
+
+  expect(setItem).not.toHaveBeenCalled();
+});
+
 test('reports a failed save and keeps the text until the app closes', async () => {
   const { storage } = await renderPasteBox();
   storage.isFull = true;

@@ -19,10 +19,11 @@ interface PassageScroll {
   recordLines(paragraph: TextRange, event: TextLayoutEvent): void;
 }
 
-/** Measures the passage, and keeps the character at `selectedOffset` in view. */
+/** Measures the passage, and scrolls to `selectedOffset` whenever it or `pressCount` changes. */
 export function usePassageScroll(
   passage: string,
   selectedOffset: number | undefined,
+  pressCount: number,
   scrollRef: RefObject<ScrollViewInstance | null>,
 ): PassageScroll {
   const isMotionReduced = useReducedMotion();
@@ -47,6 +48,7 @@ export function usePassageScroll(
     isMotionReduced,
     paragraphs,
     passage,
+    pressCount,
     scrollRef,
     selectedOffset,
     viewportHeight,

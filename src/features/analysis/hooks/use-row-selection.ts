@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type RefObject } from 'react';
+import { useCallback, useMemo, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, ScrollEvent, ScrollViewInstance } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -14,16 +14,18 @@ import { useRowOffsets } from './use-row-offsets';
 export const LIST_HEADER_KEY = 'header';
 /** While the user scrolls, the row this far below the top of the list is selected. */
 const SELECTION_OFFSET = 72;
-/** Scroll events for this long after `scrollToRow` come from its animation, not from the user. */
+/** Scroll events for this long after a press come from an animation, and select nothing. */
 const SCROLL_ANIMATION_MS = 1000;
 
 interface RowSelection {
   rows: ResultRow[];
   selectedSection: ResultSection | undefined;
   selectedFinding: ResultFinding | undefined;
+  /** Increases with every selection by press, also of the row that is already selected. */
+  pressCount: number;
   selectRow(key: string): void;
   scrollToRow(key: string): void;
-  recordLayout(key: string, event: LayoutChangeEvent): void;
+  handleLayout(key: string, event: LayoutChangeEvent): void;
   handleScroll(event: ScrollEvent): void;
   handleDragStart(): void;
 }
@@ -36,9 +38,31 @@ export function useRowSelection(
   const isMotionReduced = useReducedMotion();
   const rows = useMemo(() => sections.flatMap(createRows), [sections]);
   const keys = useMemo(() => [LIST_HEADER_KEY, ...rows.map(({ key }) => key)], [rows]);
-  const { recordLayout, getOffset } = useRowOffsets(keys);
-  const [selectedKey, selectRow] = useState<string>();
+  const { recordLayout, isMeasured, getOffset } = useRowOffsets(keys);
+  const [selectedKey, setSelectedKey] = useState<string>();
+  const [pressCount, setPressCount] = useState(0);
   const animationEndTimeRef = useRef(0);
+
+  const selectRow = useCallback((key: string): void => {
+    animationEndTimeRef.current = performance.now() + SCROLL_ANIMATION_MS;
+    setSelectedKey(key);
+    setPressCount((count) => count + 1);
+  }, []);
+
+  function scrollToRow(key: string, animated: boolean = !isMotionReduced): void {
+    selectRow(key);
+    listRef.current?.scrollTo({ y: getOffset(keys.indexOf(key)), animated });
+  }
+
+  /** Once measured, the list opens on the first section with findings, unless it has a header. */
+  function handleLayout(key: string, event: LayoutChangeEvent): void {
+    const wasMeasured = isMeasured();
+    recordLayout(key, event);
+    const hasHeader = getOffset(1) > 0;
+    if (wasMeasured || !isMeasured() || hasHeader) return;
+    const firstSection = sections.find(({ findings }) => findings.length > 0);
+    if (firstSection && firstSection !== sections[0]) scrollToRow(firstSection.dimension, false);
+  }
 
   const selectedIndex = Math.max(
     0,
@@ -51,17 +75,14 @@ export function useRowSelection(
     rows,
     selectedSection: selectedRow?.section,
     selectedFinding: findingRow?.finding,
+    pressCount,
     selectRow,
-    recordLayout,
-    scrollToRow: (key) => {
-      selectRow(key);
-      animationEndTimeRef.current = performance.now() + SCROLL_ANIMATION_MS;
-      listRef.current?.scrollTo({ y: getOffset(keys.indexOf(key)), animated: !isMotionReduced });
-    },
+    scrollToRow,
+    handleLayout,
     handleScroll: ({ nativeEvent }) => {
       if (performance.now() < animationEndTimeRef.current) return;
       const offset = nativeEvent.contentOffset.y + SELECTION_OFFSET;
-      selectRow(keys.findLast((_, index) => getOffset(index) <= offset));
+      setSelectedKey(keys.findLast((_, index) => getOffset(index) <= offset));
     },
     handleDragStart: () => {
       animationEndTimeRef.current = 0;

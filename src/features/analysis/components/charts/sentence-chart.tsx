@@ -23,7 +23,7 @@ interface SentenceChartProps {
 export function SentenceChart({ metrics, findings }: SentenceChartProps): ReactElement {
   const { sentences, meanWordCount, canonRange } = metrics;
   const quotedStyle = { fill: useThemeColor('primary') };
-  const plainStyle = { fill: useThemeColor('muted-foreground'), fillOpacity: 0.5 };
+  const plainStyle = { fill: useThemeColor('muted-foreground'), fillOpacity: 0.6 };
   const wordCounts = sentences.map(({ wordCount }) => wordCount);
   const maxWordCount = Math.max(1, ...wordCounts);
   const viewBox = `0 0 ${Math.max(sentences.length, MIN_COLUMN_COUNT)} ${maxWordCount}`;

@@ -17,6 +17,7 @@ interface PassagePaneProps {
   passage: string;
   highlights: ResultFinding[];
   selectedFinding: ResultFinding | undefined;
+  pressCount: number;
   onSelect: (key: string) => void;
 }
 
@@ -24,11 +25,12 @@ export function PassagePane({
   passage,
   highlights,
   selectedFinding,
+  pressCount,
   onSelect,
 }: PassagePaneProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const scrollRef = useRef<ScrollViewInstance>(null);
-  const scroll = usePassageScroll(passage, selectedFinding?.start, scrollRef);
+  const scroll = usePassageScroll(passage, selectedFinding?.start, pressCount, scrollRef);
   const maxHeight = isExpanded ? '72%' : '29%';
   return (
     <>

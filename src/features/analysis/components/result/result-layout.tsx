@@ -52,6 +52,7 @@ export function ResultLayout({
           passage={passage}
           highlights={excludeDismissed(selectedSection?.findings ?? [])}
           selectedFinding={selectedFinding}
+          pressCount={list.pressCount}
           onSelect={list.scrollToRow}
         />
         <ScreenScrollView
@@ -61,11 +62,11 @@ export function ResultLayout({
           onScroll={list.handleScroll}
           onScrollBeginDrag={list.handleDragStart}
         >
-          <View onLayout={(event) => list.recordLayout(LIST_HEADER_KEY, event)}>{listHeader}</View>
+          <View onLayout={(event) => list.handleLayout(LIST_HEADER_KEY, event)}>{listHeader}</View>
           {rows.map((row) => (
             <View
               key={row.key}
-              onLayout={(event) => list.recordLayout(row.key, event)}
+              onLayout={(event) => list.handleLayout(row.key, event)}
               className="pb-3"
             >
               <ResultRowView

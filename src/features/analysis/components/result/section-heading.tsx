@@ -24,7 +24,7 @@ export function SectionHeading({ section }: { section: ResultSection }): ReactEl
       </View>
       {isEmpty && (
         <Text variant="caption" tone="muted" className="pb-2">
-          No fault of {dimension} was found. That does not prove it works.
+          No fault of {dimension} was found.
         </Text>
       )}
     </View>
