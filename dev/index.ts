@@ -1,3 +1,5 @@
+import './browser/preview.css';
+
 import { registerRootComponent } from 'expo';
 
 import { DevelopmentApp } from './development-app';
