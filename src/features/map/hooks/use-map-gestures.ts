@@ -27,7 +27,7 @@ interface MapGestures {
 
 /** Every callback here is a worklet, and runs on the UI thread. */
 export function useMapGestures(
-  { camera, animateCamera, setTargetZoom }: CameraController,
+  { camera, targetZoom, animateCamera, setTargetZoom }: CameraController,
   viewport: Size,
   onTap: () => void,
 ): MapGestures {
@@ -35,6 +35,11 @@ export function useMapGestures(
 
   const pan = usePanGesture({
     averageTouches: true,
+    onBegin: () => {
+      'worklet';
+      // A touch stops inertia at once, but lets a zoom finish unless it becomes a drag.
+      if (getZoom(camera.get()) === targetZoom) cancelAnimation(camera);
+    },
     onActivate: () => {
       'worklet';
       cancelAnimation(camera);

@@ -8,7 +8,7 @@ import { projectCoordinates, type Point, type Size } from './projection';
 const DEFAULT_VIEW = { lat: 52, lng: 7, zoom: 3.5 };
 const WORLD_CENTER = { lat: 25, lng: 0 };
 /** Keeps the markers of an expanded cluster clear of the edges and the map's controls. */
-const CLUSTER_PADDING = { x: 40, y: 90 };
+const CLUSTER_PADDING = { x: 48, y: 110 };
 const PREVIEW_PADDING = { x: 32, y: 32 };
 const MAX_PREVIEW_ZOOM = 4;
 /** The height of a location's sheet at the default text size. */
@@ -49,14 +49,16 @@ export function createPreviewCamera(locations: Location[], viewport: Size): Came
     Math.min(zoom, MAX_PREVIEW_ZOOM),
     0,
   );
-  return createCamera(center, getCenter(viewport), clampedZoom);
+  const camera = createCamera(center, getCenter(viewport), clampedZoom);
+  // The frame stops at the antimeridian, where the tiles end.
+  return { ...camera, x: Math.max(viewport.width - camera.worldSize, Math.min(camera.x, 0)) };
 }
 
-/** Fits the locations of `cluster` in `viewport`, at an integer zoom above `currentZoom`. */
+/** Fits the locations of `cluster` in `viewport`, at least one level above `currentZoom`. */
 export function createClusterCamera(cluster: Cluster, currentZoom: number, viewport: Size): Camera {
   const { center, zoom } = fitLocations(cluster.locations, viewport, CLUSTER_PADDING);
-  const integerZoom = Math.floor(Math.max(zoom, currentZoom + 1));
-  return createCamera(center, getCenter(viewport), Math.min(integerZoom, MAX_ZOOM));
+  const clampedZoom = Math.min(Math.max(zoom, currentZoom + 1), MAX_ZOOM);
+  return createCamera(center, getCenter(viewport), clampedZoom);
 }
 
 /** Centres `location` above its sheet, zoomed in from `minZoom` until it leaves its cluster. */

@@ -25,11 +25,11 @@ function mergeClusters(first: Cluster, second: Cluster): Cluster {
 }
 
 function insertCluster(clusters: Cluster[], cluster: Cluster, minDistance: number): void {
-  const neighbor = clusters.find(
-    ({ center }) =>
-      Math.abs(center.x - cluster.center.x) < minDistance &&
-      Math.abs(center.y - cluster.center.y) < minDistance,
-  );
+  const getDistance = ({ center }: Cluster): number =>
+    Math.max(Math.abs(center.x - cluster.center.x), Math.abs(center.y - cluster.center.y));
+  const [neighbor] = clusters
+    .filter((candidate) => getDistance(candidate) < minDistance)
+    .sort((first, second) => getDistance(first) - getDistance(second));
   if (!neighbor) {
     clusters.push(cluster);
     return;

@@ -21,6 +21,8 @@ export function ShareCard({ content, cardStyle, width }: ShareCardProps): ReactE
   const { text, fontSize } = fitText(content.text, CARD_LAYOUT.textBox);
   const [, bottomColor] = cardStyle.background;
   const tracking = { letterSpacing: 1.2 * scale };
+  // A text view clips to its bounds, which an italic f or j overhangs.
+  const overhang = { paddingHorizontal: 8 * scale, marginHorizontal: -8 * scale };
 
   function createTextStyle(size: number, color: string): TextStyle {
     return { color, fontSize: size * scale, lineHeight: size * LINE_HEIGHT_RATIO * scale };
@@ -61,7 +63,7 @@ export function ShareCard({ content, cardStyle, width }: ShareCardProps): ReactE
           allowFontScaling={false}
           textBreakStrategy="simple"
           className="font-italic"
-          style={createTextStyle(fontSize, cardStyle.text)}
+          style={[createTextStyle(fontSize, cardStyle.text), overhang]}
         >
           {text}
         </Text>
