@@ -1,5 +1,5 @@
 import { createPremiumScenario, expect, getText, pressButton, test } from '../support/app';
-import { openMap, openMapAtLocation } from '../support/map';
+import { openMap, openMapFromItem } from '../support/map';
 import { captureState, launchForScreenshots } from '../support/screenshots';
 
 test('map as a free user', async ({ page }) => {
@@ -23,7 +23,7 @@ for (const [state, name] of Object.entries({
 })) {
   test(`${state} as a premium user`, async ({ page }) => {
     await launchForScreenshots(page, { scenario: createPremiumScenario() });
-    await openMapAtLocation(page, name);
+    await openMapFromItem(page, name);
     await expect(getText(page, '102 of 102 open')).toBeVisible();
     await captureState(page, state);
   });
@@ -31,8 +31,15 @@ for (const [state, name] of Object.entries({
 
 test('map with places too close to separate', async ({ page }) => {
   await launchForScreenshots(page);
-  await openMapAtLocation(page, 'The Canals of Xochimilco');
+  await openMapFromItem(page, 'The Canals of Xochimilco');
   await pressButton(page, /^2 places near/);
   await expect(getText(page, '2 places here')).toBeVisible();
   await captureState(page, 'map-close-places');
+});
+
+test('map opened on a locked place', async ({ page }) => {
+  await launchForScreenshots(page);
+  await openMapFromItem(page, 'Banshee');
+  await expect(getText(page, 'Unlock the story')).toBeVisible();
+  await captureState(page, 'map-locked-place');
 });

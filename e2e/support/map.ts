@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { expect, pressButton, pressTab } from './app';
+import { openSearchResult } from './library';
 
 export async function openMap(page: Page) {
   await pressTab(page, 'Explore');
@@ -8,13 +9,12 @@ export async function openMap(page: Page) {
   await expect(page.getByTestId('map-marker').first()).toBeVisible();
 }
 
-/** Opens a place's page through the library search, and follows its link to the map. */
-export async function openMapAtLocation(page: Page, name: string) {
+/** Opens a place or a folklore entry through the search, and follows its link to the map. */
+export async function openMapFromItem(page: Page, name: string) {
   await pressTab(page, 'Explore');
   await pressButton(page, /^Search/);
-  await page.getByRole('searchbox').fill(name);
-  await pressButton(page, name);
-  await pressButton(page, /on the map$/);
+  await openSearchResult(page, name);
+  await pressButton(page, 'Show on the map');
 }
 
 /** The centre and width of `locator`, once it has stopped moving. */
