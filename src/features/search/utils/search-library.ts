@@ -5,7 +5,7 @@ import { listSearchDocuments, type SearchDocument, type SearchTarget } from './s
 
 /** A shorter query would match nearly every body, so it searches names and details only. */
 const MIN_TEXT_QUERY_LENGTH = 3;
-const LEADING_ARTICLE_PATTERN = /^(?:The|An?) /;
+const OPTIONAL_ARTICLE_PATTERN = /^(?:The |An? )?$/;
 
 const RANK = { nameStart: 0, name: 1, details: 2, textPhrase: 3, textTerms: 4 };
 
@@ -26,12 +26,14 @@ function hasAllTerms(text: string, { termPatterns }: CompiledQuery): boolean {
   return termPatterns.every((pattern) => pattern.test(text));
 }
 
+function startsWithPhrase(name: string, { phrasePattern }: CompiledQuery): boolean {
+  const index = name.search(phrasePattern);
+  return index >= 0 && OPTIONAL_ARTICLE_PATTERN.test(name.slice(0, index));
+}
+
 function matchHeading({ names, details }: SearchDocument, query: CompiledQuery): Match | undefined {
   if (!hasAllTerms([...names, ...details].join(' '), query)) return undefined;
-  const isAtNameStart = names
-    .flatMap((name) => [name, name.replace(LEADING_ARTICLE_PATTERN, '')])
-    .some((name) => name.search(query.phrasePattern) === 0);
-  if (isAtNameStart) return { rank: RANK.nameStart };
+  if (names.some((name) => startsWithPhrase(name, query))) return { rank: RANK.nameStart };
   return { rank: names.some((name) => hasAllTerms(name, query)) ? RANK.name : RANK.details };
 }
 
