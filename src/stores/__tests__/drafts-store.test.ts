@@ -4,6 +4,7 @@ import {
 } from '@/services/storage/draft-history';
 import { RecordStorage } from '@/services/storage/record-storage';
 import { createExcerpt } from '@/utils/create-excerpt';
+import { createFixtureStorage } from '@test/create-fixture-storage';
 import { createDraft, createLongBody, DRAFT_BODY } from '@test/drafts';
 import { MemoryStorage } from '@test/fakes/memory-storage';
 import fixture from '@test/fixtures/stored-formats/draft.v1.json';
@@ -35,11 +36,8 @@ const readVersionBodies = async (drafts: DraftsState) =>
   (await drafts.readVersions(DRAFT_ID)).map(({ body }) => body);
 
 test('opens the version 1 formats of a draft, its summary and its versions', async () => {
-  const entries = Object.entries(fixture).map(
-    ([key, value]) => [key, JSON.stringify(value)] as const,
-  );
   const [draft, summary, version] = Object.values(fixture).map(({ data }) => data);
-  const drafts = await loadDrafts(new MemoryStorage(new Map(entries)));
+  const drafts = await loadDrafts(createFixtureStorage(fixture));
   expect(await drafts.readAllDrafts()).toEqual([draft]);
   expect(drafts.summaries).toEqual([summary]);
   expect(await drafts.readVersions(draft!.id)).toEqual([version]);
