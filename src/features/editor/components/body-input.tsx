@@ -31,7 +31,7 @@ export function BodyInput({ store, ...props }: BodyInputProps): ReactElement {
       value={body}
       onChangeText={setBody}
       onSelectionChange={({ nativeEvent }) => setSelection(nativeEvent.selection)}
-      className="field-sizing-content resize-none grow"
+      className="field-sizing-content grow"
       {...props}
     />
   );

@@ -30,7 +30,7 @@ export function TitleInput({ store, ...props }: TitleInputProps): ReactElement {
       maxFontSizeMultiplier={1.4}
       value={title}
       onChangeText={store.getState().setTitle}
-      className="field-sizing-content resize-none min-h-11 pt-1.5 pb-1"
+      className="field-sizing-content min-h-11 pt-1.5 pb-1"
       {...props}
     />
   );
