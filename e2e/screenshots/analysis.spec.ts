@@ -19,10 +19,12 @@ const CHART_TITLES = {
   rhythm: 'Words in each sentence',
 };
 
+/** The list ignores scrolling for a second after it has moved itself, as it does on a resize. */
+const SCROLL_LOCK_MS = 1500;
+
 async function scrollToCard(page: Page, title: string) {
-  await getText(page, title).evaluate((element) =>
-    element.parentElement?.scrollIntoView({ block: 'center' }),
-  );
+  await page.waitForTimeout(SCROLL_LOCK_MS);
+  await getText(page, title).evaluate((element) => element.parentElement?.scrollIntoView());
 }
 
 test('Analyse', async ({ page }) => {
@@ -75,6 +77,7 @@ test('a full result, revised', async ({ page }) => {
   await captureState(page, 'analysis-premium');
   for (const [dimension, title] of Object.entries(CHART_TITLES)) {
     await scrollToCard(page, title);
+    await page.getByRole('tab', { name: dimension, selected: true }).waitFor();
     await captureState(page, `analysis-chart-${dimension}`);
   }
   await pressButton(page, 'Fix in draft: eerie silence');

@@ -1,16 +1,10 @@
 import { createEnvironment } from '@test/create-environment';
-import { MemoryStorage } from '@test/fakes/memory-storage';
+import { createFixtureStorage } from '@test/create-fixture-storage';
 import fixture from '@test/fixtures/stored-formats/analysis.v1.json';
 
 import { createStores, loadUserState } from '../create-stores';
 
-function createFixtureStorage() {
-  return new MemoryStorage(
-    new Map(Object.entries(fixture).map(([key, value]) => [key, JSON.stringify(value)])),
-  );
-}
-
-async function loadStores(storage = createFixtureStorage()) {
+async function loadStores(storage = createFixtureStorage(fixture)) {
   const stores = createStores(createEnvironment({ storage }).adapters);
   await loadUserState(stores);
   return stores;
@@ -35,7 +29,7 @@ describe('version 1 of the stored formats', () => {
 });
 
 test('an unreadable analysis hides no other', async () => {
-  const storage = createFixtureStorage();
+  const storage = createFixtureStorage(fixture);
   storage.entries.set('user:analysis:damaged', '{"schemaVersion":1,"da');
 
   const { analyses } = await loadStores(storage);
@@ -44,7 +38,7 @@ test('an unreadable analysis hides no other', async () => {
 });
 
 test('deleting a draft unlinks its analyses and deletes its dismissals', async () => {
-  const storage = createFixtureStorage();
+  const storage = createFixtureStorage(fixture);
 
   await (await loadStores(storage)).drafts.getState().deleteDraft('low-water');
 
@@ -57,7 +51,7 @@ test('deleting a draft unlinks its analyses and deletes its dismissals', async (
 });
 
 test('deleting all user records keeps only the daily count', async () => {
-  const storage = createFixtureStorage();
+  const storage = createFixtureStorage(fixture);
   const stores = await loadStores(storage);
   await stores.analyses.getState().loadAnalysis('revised');
   await stores.dismissals.getState().loadDismissals('low-water');

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { loadBundledPack } from '@/services/content/bundled-pack';
 import { createFakeAnalysis } from '@dev/fakes/analysis';
-import { analyzeStory, createFinding, listHighlights, openAnalysisHistory } from '@test/analysis';
+import { analyzeStory, listHighlights, openAnalysisHistory } from '@test/analysis';
 import { PREMIUM_SCENARIO } from '@test/create-environment';
+import { createFinding } from '@test/fixtures/analysis';
 import { STORY } from '@test/fixtures/story';
 import {
   pressButton,

@@ -4,12 +4,12 @@ import { ApiError } from '@/services/api/api-client';
 import { createFakeAnalysis } from '@dev/fakes/analysis';
 import {
   analyzeStory,
-  createFinding,
   exhaustQuota,
   listHighlights,
   openAnalyse,
   openAnalysisHistory,
 } from '@test/analysis';
+import { createFinding } from '@test/fixtures/analysis';
 import { STORY } from '@test/fixtures/story';
 import { advanceTime, enterText, pressButton, renderApp, restartApp } from '@test/render-app';
 

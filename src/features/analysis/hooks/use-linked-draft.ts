@@ -8,7 +8,6 @@ import type { Analysis } from '@/services/storage/records/analysis';
 import { useStores } from '@/stores/stores-context';
 import { createTaskQueue } from '@/utils/create-task-queue';
 
-import { createAnchor } from '../utils/finding-anchors';
 import { useCreateDraft } from './use-create-draft';
 import { useDraftTitle } from './use-draft-title';
 
@@ -54,6 +53,8 @@ export function useLinkedDraft({ id, draftId, passage }: Analysis): LinkedDraft 
     title: useDraftTitle(draftId),
     saveAsDraft: () => void enqueueTask(findOrCreateDraft),
     openDraft: () => void openEditor(),
-    fixInDraft: (finding) => void openEditor(createAnchor(passage, finding)),
+    // The whole passage is the context, so that the editor can tell repeated phrases apart.
+    fixInDraft: ({ start, end, quote }) =>
+      void openEditor({ prefix: passage.slice(0, start), quote, suffix: passage.slice(end) }),
   };
 }

@@ -38,7 +38,7 @@ export function useRowSelection(
   const isMotionReduced = useReducedMotion();
   const rows = useMemo(() => sections.flatMap(createRows), [sections]);
   const keys = useMemo(() => [LIST_HEADER_KEY, ...rows.map(({ key }) => key)], [rows]);
-  const { recordLayout, isMeasured, getOffset } = useRowOffsets(keys);
+  const { recordLayout, isMeasured, getWidth, getOffset } = useRowOffsets(keys);
   const [selectedKey, setSelectedKey] = useState<string>();
   const [pressCount, setPressCount] = useState(0);
   const animationEndTimeRef = useRef(0);
@@ -54,14 +54,20 @@ export function useRowSelection(
     listRef.current?.scrollTo({ y: getOffset(keys.indexOf(key)), animated });
   }
 
-  /** Once measured, the list opens on the first section with findings, unless it has a header. */
+  /** Opens on the first section with findings, unless that would hide the list's header. */
+  function scrollToFirstFindings(): void {
+    const hasHeader = getOffset(1) > 0;
+    const section = sections.find(({ findings }) => findings.length > 0);
+    if (section && section !== sections[0] && !hasHeader) scrollToRow(section.dimension, false);
+  }
+
   function handleLayout(key: string, event: LayoutChangeEvent): void {
     const wasMeasured = isMeasured();
+    const isResized = wasMeasured && getWidth(key) !== event.nativeEvent.layout.width;
     recordLayout(key, event);
-    const hasHeader = getOffset(1) > 0;
-    if (wasMeasured || !isMeasured() || hasHeader) return;
-    const firstSection = sections.find(({ findings }) => findings.length > 0);
-    if (firstSection && firstSection !== sections[0]) scrollToRow(firstSection.dimension, false);
+    if (!wasMeasured && isMeasured()) scrollToFirstFindings();
+    // A new width rewraps every row, which would move the selected one out of view.
+    if (isResized && selectedKey) scrollToRow(selectedKey, false);
   }
 
   const selectedIndex = Math.max(

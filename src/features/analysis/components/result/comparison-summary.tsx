@@ -28,7 +28,7 @@ export function ComparisonSummary({ comparison, sections }: ComparisonSummaryPro
             key={label}
             accessible
             aria-label={`${count} ${label}`}
-            className="min-w-24 grow py-3"
+            className="min-w-24 grow basis-0 py-3 pr-0"
           >
             <Text variant="title">{count}</Text>
             <Text variant="label" tone="muted">

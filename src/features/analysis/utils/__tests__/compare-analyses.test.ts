@@ -1,4 +1,4 @@
-import { createAnalysis, createFinding } from '@test/analysis';
+import { createAnalysis, createFinding } from '@test/fixtures/analysis';
 import { STORY } from '@test/fixtures/story';
 
 import { areComparable, compareAnalyses } from '../compare-analyses';
