@@ -3,7 +3,6 @@ import { createStore } from 'zustand';
 import type { Adapters } from '@/services/adapters';
 import { loadBundledPack } from '@/services/content/bundled-pack';
 import type { Sharing } from '@/services/sharing/sharing';
-import { DeviceTimePicker } from '@/services/time-picker/device-time-picker';
 import { createScenarioApi } from '@dev/fakes/api';
 import { createFakeBilling } from '@dev/fakes/billing';
 import { createScenarioConnectivity } from '@dev/fakes/connectivity';
@@ -46,7 +45,7 @@ export function createEnvironment(options: EnvironmentOptions = {}) {
     storage,
     loadBundledPack,
     openUrl,
-    TimePicker: DeviceTimePicker,
+    TimePicker: () => null,
     ...options.adapters,
   };
   return { adapters, notifier, openUrl, scenario, server, sharing, storage };

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { App } from '@/app';
+import { DeviceTimePicker } from '@/services/time-picker/device-time-picker';
 import type { Scenario } from '@dev/scenario';
 
 import { createEnvironment, type Environment, type EnvironmentOptions } from './create-environment';
@@ -27,7 +28,10 @@ export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
 
 /** Launches the whole app, which opens on Today. */
 export async function renderApp(options?: EnvironmentOptions) {
-  const environment = createEnvironment(options);
+  const environment = createEnvironment({
+    ...options,
+    adapters: { TimePicker: DeviceTimePicker, ...options?.adapters },
+  });
   await render(<App adapters={environment.adapters} />);
   await advanceTime();
   return environment;
