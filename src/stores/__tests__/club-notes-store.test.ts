@@ -1,4 +1,5 @@
 import { RecordStorage } from '@/services/storage/record-storage';
+import { createFixtureStorage } from '@test/create-fixture-storage';
 import { MemoryStorage } from '@test/fakes/memory-storage';
 import storedNotes from '@test/fixtures/stored-formats/club-note.v1.json';
 import storedProgress from '@test/fixtures/stored-formats/club-progress.v1.json';
@@ -35,10 +36,7 @@ test.each([
   ['notes', storedNotes],
   ['progress', storedProgress],
 ] as const)('opens %s stored in version 1', async (field, fixture) => {
-  const storage = new MemoryStorage();
-  Object.entries(fixture).forEach(([key, value]) =>
-    storage.entries.set(key, JSON.stringify(value)),
-  );
+  const storage = createFixtureStorage(fixture);
   const store = createClubNotesStore(new RecordStorage(storage, () => {}));
   await store.getState().loadNotes();
   expect(store.getState()[field]).toEqual(Object.values(fixture).map(({ data }) => data));
