@@ -23,10 +23,13 @@ const MAX_NUMBER_PERCENTAGE: usize = 30;
 const MAX_REPEATED_WORD_PERCENTAGE: usize = 50;
 /// `CODE_SYMBOLS` for each 100 words.
 const MAX_CODE_SYMBOL_PERCENTAGE: usize = 15;
-const CODE_SYMBOLS: &[u8] = b"{}[]<>=|\\/@$";
+/// Omits `[`, `]` and `>`, which mark times and lines in stories told as logs or messages.
+const CODE_SYMBOLS: &[u8] = b"{}<=|\\/@$";
 /// Words in short unfinished lines that are followed by a fresh start, as in verse and lists.
 const MAX_LIST_WORD_PERCENTAGE: usize = 50;
 const MAX_LIST_LINE_WORD_COUNT: usize = 12;
+/// A line that starts with one of these is speech or a quoted message, not a list item.
+const PROSE_LINE_MARKERS: [char; 3] = ['—', '―', '>'];
 
 /// Why a passage is not analyzed. Never carries text from the passage.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, thiserror::Error)]
@@ -130,6 +133,7 @@ fn count_list_words(passage: &str) -> usize {
     split_lines(passage)
         .windows(2)
         .filter(|pair| pair[0].is_unfinished() && !pair[1].starts_in_lower_case())
+        .filter(|pair| !pair[0].text.starts_with(PROSE_LINE_MARKERS))
         .map(|pair| count_words(pair[0].text))
         .filter(|&line_word_count| line_word_count <= MAX_LIST_LINE_WORD_COUNT)
         .sum()

@@ -66,6 +66,8 @@ fn accepts_dialect() {
     for sample in [
         "Ah seen nowt, an’ them as has don’t tell, for t’ maister’s noan fond o’ sich talk. ",
         "The auld wife wadna gang ower the brig, an’ she didna ken whaur the bairn had gane. ",
+        "Mi nah go dung deh again, duppy deh a di riverside an im a call mi name. ",
+        "Ah wisnae gaun doon thae stairs, no efter whit ah'd heard, so ah jist sat oan ma bed. ",
     ] {
         assert_eq!(validate_sample(sample), Ok(()), "{sample}");
     }
@@ -85,6 +87,41 @@ fn accepts_prose_without_punctuation() {
         validate_sample("and we went down to the boats and nobody spoke "),
         Ok(())
     );
+}
+
+#[test]
+fn accepts_passage_that_is_all_dialogue() {
+    for sample in [
+        "“Who is it?”\n“Me.”\n“Which one?”\n“Open up, Ada.”\n",
+        "— Who is it\n— Only me\n— You were buried on Tuesday\n",
+        "\"Who is it\"\n\"Only me\"\n\"You were buried on Tuesday\"\n",
+    ] {
+        assert_eq!(validate_sample(sample), Ok(()), "{sample}");
+    }
+}
+
+#[test]
+fn accepts_diaries_and_letters() {
+    for sample in [
+        "3 March 1891\nRain. Dog would not eat.\n4 March\nNo post. Heard it again, 2 a.m.\n",
+        "Dear Edith,\nThe well is dry again. Do not come.\nYour loving brother,\nTom\n",
+        "[03:12] Pump stopped.\n[03:40] Went down. Water at the third rung.\n",
+        "Day 12\nFog. Oil low. Marsh still missing.\nDay 13\nFog. Knocking again. Did not answer.\n",
+    ] {
+        assert_eq!(validate_sample(sample), Ok(()), "{sample}");
+    }
+}
+
+#[test]
+fn accepts_prose_in_short_lines() {
+    for sample in [
+        "She knocked.\n\nNothing.\n\nShe knocked again.\n\n",
+        "i went down\nthe light was on\ni had not left it on\n",
+        "so I went down\nI had left the light off\nit was on\nI went back up\n",
+        ">be at the lake house\n>hear the boat come in\n>we sold the boat\n",
+    ] {
+        assert_eq!(validate_sample(sample), Ok(()), "{sample}");
+    }
 }
 
 #[test]
