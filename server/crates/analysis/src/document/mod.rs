@@ -25,8 +25,6 @@ pub(crate) struct Sentence {
     /// `tokens` without leading and trailing punctuation. Never empty.
     pub words: Span,
     pub word_count: usize,
-    pub paragraph_index: usize,
-    pub ends_paragraph: bool,
     pub has_speech: bool,
     pub is_narrative: bool,
 }
@@ -50,16 +48,12 @@ impl<'a> Document<'a> {
         speech::mark_speech(text, &mut tokens, &paragraphs);
 
         let mut sentences = Vec::new();
-        for (paragraph_index, paragraph) in paragraphs.iter().enumerate() {
+        for paragraph in &paragraphs {
             for span in sentences::split_sentences(text, &tokens, paragraph) {
                 for token in &mut tokens[span.clone()] {
                     token.sentence_index = sentences.len();
                 }
-                sentences.push(build_sentence(
-                    &tokens[..paragraph.end],
-                    span,
-                    paragraph_index,
-                ));
+                sentences.push(build_sentence(&tokens, span));
             }
         }
         tagger::tag_tokens(&mut tokens, &sentences);
@@ -112,9 +106,7 @@ impl<'a> Document<'a> {
     }
 }
 
-/// `tokens` are the document's tokens up to the end of the sentence's paragraph.
-fn build_sentence(tokens: &[Token], span: Span, paragraph_index: usize) -> Sentence {
-    let ends_paragraph = span.end == tokens.len();
+fn build_sentence(tokens: &[Token], span: Span) -> Sentence {
     let tokens = &tokens[span.clone()];
     let is_mark = |token: &&Token| token.is(Category::Punctuation);
     let leading_mark_count = tokens.iter().take_while(is_mark).count();
@@ -123,8 +115,6 @@ fn build_sentence(tokens: &[Token], span: Span, paragraph_index: usize) -> Sente
         words: span.start + leading_mark_count..span.end - trailing_mark_count,
         tokens: span,
         word_count: token::count_written_words(tokens),
-        paragraph_index,
-        ends_paragraph,
         has_speech: tokens.iter().any(|token| token.is_speech),
         is_narrative: tokens
             .iter()

@@ -63,7 +63,6 @@ pub(crate) enum Category {
     Taste,
     Fear,
     Concrete,
-    Abstract,
     SpeechVerb,
     FillerAdverb,
     PlainSymptom,

@@ -21,6 +21,24 @@ struct AnchoredPattern {
     source_index: usize,
     /// How many tokens can precede the anchor term in a match.
     anchor_offsets: RangeInclusive<usize>,
+    /// The second rarest required term, or the anchor term if the pattern has no other.
+    prefilter: WordSet,
+    /// How many tokens can precede the `prefilter` term in a match.
+    prefilter_offsets: RangeInclusive<usize>,
+}
+
+impl AnchoredPattern {
+    /// Whether `prefilter` occurs where a match anchored at `anchor_index` could contain it. This
+    /// rejects most candidates without running the matcher.
+    fn passes_prefilter(&self, tokens: &[Token], anchor_index: usize) -> bool {
+        let start = (anchor_index + self.prefilter_offsets.start())
+            .saturating_sub(*self.anchor_offsets.end());
+        let end = (anchor_index + self.prefilter_offsets.end() + 1)
+            .saturating_sub(*self.anchor_offsets.start());
+        tokens
+            .get(start..end.min(tokens.len()))
+            .is_some_and(|window| window.iter().any(|token| self.prefilter.contains(token)))
+    }
 }
 
 pub(crate) struct PatternIndex {
@@ -58,6 +76,9 @@ impl PatternIndex {
         for (token_index, token) in document.tokens.iter().enumerate() {
             let sentence = &document.sentences[token.sentence_index];
             for candidate in self.iter_candidates(token) {
+                if !candidate.passes_prefilter(&document.tokens, token_index) {
+                    continue;
+                }
                 let found = candidate
                     .anchor_offsets
                     .clone()
@@ -97,12 +118,13 @@ impl PatternIndex {
     }
 
     fn insert_pattern(&mut self, pattern: Pattern, category_frequencies: &[usize]) {
-        let (anchor, anchor_offsets) = list_required_terms(&pattern)
-            .into_iter()
-            .min_by_key(|(words, offsets)| {
-                estimate_frequency(words, category_frequencies) * offsets.clone().count()
-            })
-            .expect("pattern must have a required term");
+        let mut terms = list_required_terms(&pattern);
+        terms.sort_by_key(|(words, offsets)| {
+            estimate_frequency(words, category_frequencies) * offsets.clone().count()
+        });
+        let rarest_term = terms.first().expect("pattern must have a required term");
+        let (anchor, anchor_offsets) = rarest_term.clone();
+        let (prefilter, prefilter_offsets) = terms.get(1).unwrap_or(rarest_term).clone();
         for word in &anchor.words {
             self.by_word[word.to_index()].push(self.patterns.len());
         }
@@ -111,9 +133,11 @@ impl PatternIndex {
         }
         self.anchor_categories.insert_all(&anchor.categories);
         self.patterns.push(AnchoredPattern {
-            pattern,
             source_index: self.source_count,
             anchor_offsets,
+            prefilter: prefilter.clone(),
+            prefilter_offsets,
+            pattern,
         });
     }
 }

@@ -91,9 +91,6 @@ impl Matcher<'_> {
                     next.is_any(&[Category::Punctuation, Category::Conjunction])
                 }))
             }
-            Element::ParagraphEnd => {
-                match_rest_if(self.sentence.ends_paragraph && index == self.sentence.words.end)
-            }
             Element::QuoteStart => {
                 let found = self.match_elements(rest, index)?;
                 Some(Match {

@@ -17,7 +17,6 @@
 //! | `[` and `]` | Nothing. They limit the quote, which is otherwise the whole match. |
 //! | `^` | The start of the sentence. |
 //! | `$` | The end of a clause: punctuation, a conjunction or the end of the sentence is next. |
-//! | `END` | The end of the last sentence of a paragraph. |
 //! | `!term`, `<!term` | Nothing, provided that the next, or the previous, token is not the term. |
 //!
 //! A pattern that starts with `~` describes a phrase that a good writer may use once: it counts
@@ -96,7 +95,6 @@ enum Element {
     NotAfter(Term),
     SentenceStart,
     ClauseEnd,
-    ParagraphEnd,
     QuoteStart,
     QuoteEnd,
 }
@@ -112,7 +110,7 @@ impl Term {
     }
 }
 
-#[derive(Default)]
+#[derive(Clone, Default)]
 struct WordSet {
     words: Vec<WordId>,
     categories: CategorySet,

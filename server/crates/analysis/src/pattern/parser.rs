@@ -43,7 +43,6 @@ fn parse_element(source: &'static str) -> Element {
     match source {
         "^" => return Element::SentenceStart,
         "$" => return Element::ClauseEnd,
-        "END" => return Element::ParagraphEnd,
         "[" => return Element::QuoteStart,
         "]" => return Element::QuoteEnd,
         _ => {}

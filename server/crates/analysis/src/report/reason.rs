@@ -31,8 +31,8 @@ impl ReasonWriter {
         if let Some(total) = self.total_count.map(format_number) {
             reason.push_str(&match self.used_templates.len() {
                 0 => format!(" (one of {total} cases in this passage)"),
-                1 => format!(" (the passage has {total} of the kind)"),
-                _ => format!(" (the fault occurs {total} times)"),
+                1 => format!(" (the passage has {total} faults of this kind)"),
+                _ => format!(" (a kind of fault that occurs {total} times here)"),
             });
         }
         fill_template(&mut reason, rest, document, found);

@@ -38,3 +38,8 @@ fn long_sentence_is_not_a_fault() {
 fn name_is_not_read_as_a_common_word() {
     assert_findings("On the stairs Joy gripped him by the sleeve.", &[]);
 }
+
+#[test]
+fn strong_contemporary_prose_has_no_findings() {
+    assert_findings(include_str!("../fixtures/literary.txt"), &[]);
+}

@@ -52,3 +52,22 @@ fn flawed_story_has_findings_in_every_dimension() {
 
     assert_eq!(dimensions.len(), 4);
 }
+
+#[test]
+fn weak_prose_in_each_style_has_atmosphere_and_tension_findings() {
+    for text in [
+        include_str!("../fixtures/purple.txt"),
+        include_str!("../fixtures/present-tense.txt"),
+        include_str!("../fixtures/flat.txt"),
+    ] {
+        let dimensions: HashSet<Dimension> = get_findings(text)
+            .iter()
+            .map(|finding| finding.dimension)
+            .collect();
+
+        assert!(
+            dimensions.is_superset(&[Dimension::Atmosphere, Dimension::Tension].into()),
+            "{text}"
+        );
+    }
+}

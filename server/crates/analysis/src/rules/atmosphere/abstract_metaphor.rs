@@ -11,31 +11,68 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Major,
     patterns: "
-        vehicle:@vehicle of \
-            tenor:{@abstract|silence|unknown|mind|soul|moment|situation|story|presence|self}
-        vehicle:weight of ( it all / everything / ] what / tenor:{word|year|world|day|century|\
-            gaze|action|task|news|question|thing|event|conversation|generation|decade|mistake|day|\
-            stare} )
-        vehicle:weight @link|@adverb*3 lift|settle|press down|in? \
-            from|off|on|upon|in|onto|over|against of? ( @object / @possessive \
-            shoulders|chest|heart|mind|stomach )
-        vehicle:chasm|gulf|rift|distance|gap|wall|void @link|@adverb*3 \
-            grow|widen|open|form|stretch between @object
+        vehicle:@vehicle of tenor:{@abstract|silence|unknown|mind|soul|moment|situation|story|\
+            presence|self}
+        vehicle:weight of ( it all / everything / what @word @word*5 $ / tenor:{word|year|world|\
+            day|century|gaze|action|task|news|question|thing|event|conversation|generation|\
+            decade|mistake|day|stare} )
+        vehicle:weight @link|@adverb*3 lift|settle|press down|in? from|off|on|upon|in|onto|over|\
+            against of? ( @object / @possessive shoulders|chest|heart|mind|stomach )
+        vehicle:chasm|gulf|rift|distance|gap|wall|void @link|@adverb*3 grow|widen|open|form|\
+            stretch between @object
         vehicle:bridge the @adjective? gap|divide|distance|chasm|gulf !with
-        vehicle:void|hole|hollow|emptiness ( left by / in|inside|within @possessive \
-            heart|soul|chest|life )
+        vehicle:void|hole|hollow|emptiness ( left by / in|inside|within @possessive heart|soul|\
+            chest|life )
         fill the @adjective? vehicle:void
         ~ vehicle:@faded_vehicle of tenor:{@abstract|silence|unknown|mind|soul|self}
-        drown|drowning|adrift|trapped|suspended|lost in a @adjective? \
-            vehicle:sea|ocean|web|cycle|fog|haze|bubble|world|maze|quicksand of {@noun!@concrete}
-        be|become|@comma|@dash [ a @adjective? vehicle:lifeline|anchor|balm|beacon|sanctuary|\
-            battleground|battlefield|minefield|void|chasm|tether|crucible|catalyst|cocoon|\
-            whirlwind|blur ]
+        drown|drowning|adrift|trapped|suspended|lost in a @adjective? vehicle:sea|ocean|web|\
+            cycle|fog|haze|bubble|world|maze|quicksand of {@noun!@concrete}
+        be|become|@comma|@dash [ a @adjective? vehicle:lifeline|balm|battleground|minefield|void|\
+            chasm|tether|crucible|catalyst|cocoon|whirlwind|blur ]
+        become|@comma|@dash [ a @adjective? vehicle:anchor|beacon|sanctuary|battlefield|cage|\
+            prison ]
         vehicle:facade|mask|armour|veneer|composure @link|@adverb*2 crack|crumble|slip
         tenor:relationship|bond|marriage|friendship|life|world|sanity|resolve|trust|reality \
             @link|@adverb*3 fray|unravel|crumble|shatter|fracture
         cling to {hope|memory|past|belief|illusion|idea|dream|notion}
         tenor:@abstract|silence|word @link|@adverb*2 vehicle:cling to @object
+        tenor:@abstract|silence|presence|word|voice|laughter|mind|soul|heart|smile!time!lie \
+            @link|become|@adverb*2 a @adjective|@gerund|@comma*3 vehicle:@vehicle|\
+            @faded_vehicle!whisper!echo!mask!@adjective !@noun!@verb!@function
+        feel [ the @adjective? vehicle:weight|pulse|pull of {@noun!@concrete!@person!@name} ] \
+            !@single_quote
+        carry|hold|bear a|the|its own? @adjective? vehicle:weight ( $ / ] that )
+        peel back|away the? vehicle:layers
+        teeter|hover|balance on the vehicle:brink|edge|verge of {@noun!@concrete}
+        vehicle:seed of tenor:{@abstract}
+        @abstract|silence be a living|physical|tangible @comma? breathing? thing|presence|force|\
+            entity
+        @comma|@dash [ a @adjective|@gerund @adjective|@gerund|@comma*2 vehicle:echo|heartbeat|\
+            pulse|thread|dance|undercurrent|shield|backdrop|blanket ( $ / ] in|against|that|to|\
+            between / of {@noun} )
+        darkness|shadow|ice|cold @link|@adverb*2 vehicle:@seizing_verb around|into|over|through|\
+            in? @possessive heart|soul
+        sweet|cold|icy|dark vehicle:release|embrace|grip|kiss|hand|finger of tenor:death|\
+            oblivion|sleep|night|fear|dread|terror
+        tenor:death|night|darkness|sleep 's sweet|cold|icy|dark? vehicle:embrace|grip|grasp|kiss
+        invisible|unseen|fragile|tenuous|delicate vehicle:thread|tether|barrier|wall|weight ] \
+            that|between|of|connecting
+        vehicle:thread that? bind|connect|tie|hold|tether them|us
+        vehicle:wall|barrier @personal have|'d @adverb*2 build|erect|construct up? ( around \
+            @reflexive / around @possessive heart / between them|us )
+        vehicle:crack in @possessive|the @adjective|@adverb|@past_participle*2 facade|armour|\
+            composure|veneer|relationship|marriage|resolve
+        growing|widening|unbridgeable|emotional vehicle:chasm|rift|gulf|distance|divide ] \
+            between them|us
+        vehicle:storm|war|battle|fire|tempest @link|@adverb*2 rage|brew|burn ( within|inside of? \
+            @object / in @possessive mind|heart|soul|chest )
+        vehicle:anchor|tether|ground @object to|in ( reality / the present|moment|past )
+        tenor:@abstract|silence|word!time!life @link|@adverb*2 vehicle:press|bear down? on|upon|\
+            against @object $
+        tenor:@abstract|future|past!time!life @link|@adverb*2 vehicle:loom ( large / over \
+            @object / ahead )
+        cast a long? vehicle:shadow over {@abstract|day|evening|conversation|family}
+        heavy|laden|weighed down? with|by the vehicle:weight of {@noun!@concrete}
     ",
     select_matches: select_all,
     reasons: &[
@@ -74,5 +111,19 @@ mod tests {
     #[test]
     fn accepts_literal_weight() {
         assert_no_finding(&RULE, "She bore the weight of the coffin.");
+    }
+
+    #[test]
+    fn flags_abstraction_equated_with_a_stock_vehicle() {
+        assert_quotes(
+            &RULE,
+            "The silence was a heavy blanket.",
+            &["silence was a heavy blanket"],
+        );
+    }
+
+    #[test]
+    fn accepts_literal_beacon() {
+        assert_no_finding(&RULE, "The light that they saw was a beacon.");
     }
 }

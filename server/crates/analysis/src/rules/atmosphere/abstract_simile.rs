@@ -13,35 +13,45 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         <!@subject|@modal|@negator|do|to|something|anything|nothing|@dash|@comma|so like \
             !@adverb|@demonstrative vehicle:{@abstract|prayer|mantra|lullaby|benediction|\
-            afterthought|omen|invitation|challenge|question|admission|gift|weight|relic|echo|\
-            melody|symphony|dance|talisman|curse|presence|entity|\
+            afterthought|omen|invitation|challenge|question|admission|gift|reminder|warning|\
+            residue|weight|relic|echo|melody|symphony|dance|talisman|curse|presence|entity|\
             force!time!life!thought!eternity!shock!dream} ( / of {@noun} )
-        <!@subject|@modal|@negator|do|to|something like a @adjective? @noun of \
-            vehicle:{@abstract}
-        like a living|physical @adjective? \
-            barrier|blow|thing|weight|presence|force|entity|creature|being
+        <!@subject|@modal|@negator|do|to|something like a @adjective? @noun of vehicle:{@abstract}
+        like a living|physical @adjective? barrier|blow|thing|weight|presence|force|entity|\
+            creature|being
         feel @adverb|less|more*2 like a \
-            feeling:{@noun!@time_unit!eternity!@craving!bit!idea!kind!form!place!sort} ( / of \
-            {@noun} )
+            feeling:{@noun!@concrete!@time_unit!eternity!@craving!bit!idea!kind!form!place!sort} \
+            ( / of {@noun} )
         tenor:@abstract|silence|word|question|mind|presence|conversation|days|years|\
-            feeling!time!life!lie!thought!calm \
-            @word!@concrete!@subordinator!@conjunction!@personal*7 @comma? [ like a \
-            {@noun!@name!@time_unit!@person!lot} ( / of {@noun} ) ]
-        ( be|much / it|that feel ) @adverb? [ like @gerund!@noun!being ( @word*7 $ / \
-            @preposition? {@noun} ) ]
+            feeling!time!life!lie!thought!calm!pain @adverb? @verb \
+            @word!@concrete!@subordinator!@conjunction!@personal*6 @comma? [ like a \
+            {@noun!@name!@time_unit!@person!@concrete!lot} ( / of {@noun} ) ]
+        ( be|much / it|that feel ) @adverb? [ like trying|watching|being @word @word*7 ] $
+        it|that feel @adverb? [ like @gerund!@noun @word @word*7 ] $
         @comma [ like trying|watching|waking|holding @word*7 ] $
-        feel like @personal be \
-            drowning|suffocating|floating|sinking|trapped|disappearing|drifting
-        tenor:@abstract|silence|moment|influence|atmosphere|feeling!lie!calm \
-            @word!@concrete!@subordinator!@personal*7 @comma much? [ like a|the \
-            {@noun!@name!@time_unit!@person!lot!way!rest} ( / of {@noun} ) ]
+        feel like @personal be drowning|suffocating|floating|sinking|trapped|disappearing|drifting
+        tenor:@abstract|silence|moment|influence|atmosphere|feeling!lie!calm!time @adverb? @verb \
+            @word!@concrete!@subordinator!@personal*6 @comma much? [ like a|the \
+            {@noun!@name!@time_unit!@person!@concrete!lot!way!rest} ( / of {@noun} ) ]
         unfold|unravel|beckon [ like {@noun!@name} ( / of {@noun} ) ]
-        <!@subject|@modal|@negator|do|to like a|the \
-            softener:gentle|slow|fragile|subtle|tentative|quiet|gradual|steady @word!@function*2 \
-            @noun!@adjective ( $ / of {@noun} )
+        <!@subject|@modal|@negator|do|to like a|the softener:gentle|slow|fragile|subtle|\
+            tentative|quiet|gradual|steady @word!@function*2 @noun!@adjective ( $ / of {@noun} )
+        @comma [ like a|the @adjective|@gerund*2 @noun!@person!rest!way!one!other of \
+            vehicle:{@abstract|sound|world|story!time!life} ]
+        seem like a @adjective? feeling:@vehicle!mask!map
+        figure:@abstract|silence|word|presence!time!life!pain!lie @link|@adverb*2 \
+            verb:@seizing_verb|@pervading_verb|spill|drift|unravel|fade|echo|slip|dissolve|\
+            tumble @word!@subordinator!@conjunction!@subject*6 @comma? [ like a|the? \
+            {@noun!@name!@time_unit!@person!lot!way} ( / of {@noun} ) ]
     ",
     select_matches: select_all,
     reasons: &[
+        "“{figure}” already has a figure of speech in “{verb}”, and “{quote}” piles a second on \
+         top of it. Neither shows anything that is happening in the room. Cut the simile and \
+         give one fact.",
+        "“{quote}” illustrates “{verb}”, which was itself only a metaphor for what “{figure}” \
+         does. The reader is now two steps from anything real. Come back to what the character \
+         does.",
         "“{quote}” makes the thing milder than it was. With “{softener}” the comparison soothes, \
          and a simile in this genre should sharpen. Cut it.",
         "“{quote}” sums up a feeling by analogy. By the word “{feeling}” the conclusion has been \
@@ -77,15 +87,6 @@ mod tests {
     }
 
     #[test]
-    fn flags_simile_for_a_feeling() {
-        assert_quotes(
-            &RULE,
-            "Guilt sat on her like a wet coat.",
-            &["like a wet coat"],
-        );
-    }
-
-    #[test]
     fn accepts_concrete_comparison() {
         assert_no_finding(&RULE, "The lamp burned like a boil.");
     }
@@ -93,5 +94,34 @@ mod tests {
     #[test]
     fn accepts_approximation() {
         assert_no_finding(&RULE, "He watched with something like envy.");
+    }
+
+    #[test]
+    fn flags_simile_for_a_feeling() {
+        assert_quotes(&RULE, "Guilt rose in her like a tide.", &["like a tide"]);
+    }
+
+    #[test]
+    fn accepts_concrete_simile_for_a_feeling() {
+        assert_no_finding(&RULE, "Guilt sat on her like a wet coat.");
+    }
+
+    #[test]
+    fn accepts_sound_compared_to_an_activity() {
+        assert_no_finding(&RULE, "The sound was like whittling.");
+    }
+
+    #[test]
+    fn accepts_comparison_by_touch() {
+        assert_no_finding(&RULE, "The handle felt like a wet glove.");
+    }
+
+    #[test]
+    fn flags_simile_added_to_a_metaphor() {
+        assert_quotes(
+            &RULE,
+            "Doubt crept in like a cold draught.",
+            &["like a cold draught"],
+        );
     }
 }

@@ -11,36 +11,40 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Critical,
     patterns: "
-        mood:@mood|@emotion|@utterance|weight|secret|memory|history|truth|chill \
-            @link|@adverb*3 hang|linger|hover|float|crackle heavy|thick|heavily|suspended? ( in \
-            the @adjective? air / between|over them|us )
+        mood:@mood|@emotion|@utterance|weight|secret|memory|history|truth|chill @link|@adverb*3 \
+            hang|linger|hover|float|crackle heavy|thick|heavily|suspended? ( in the @adjective? \
+            air / between|over them|us )
         ( / sense|air|aura|feeling|atmosphere of @stock_degree? ) mood:@mood @link|@adverb*3 \
-            @pervading_verb over|upon|on|in|into|through|throughout|from|to? \
-            {@location|air|place|space|table|atmosphere|group|area}
+            @pervading_verb over|upon|on|in|into|through|throughout|from|to? {@location|air|\
+            place|space|table|atmosphere|group|area}
         air|atmosphere|room|silence|house|night @adverb|@preposition|@object*2 @copula|hang? \
             @adverb? thick|heavy|charged|alive|electric|pregnant|laden|dense|ripe|tense|filled|\
-            crackle|hum|buzz|thicken|vibrate|thrum|pulse with \
-            mood:{@abstract|@mood|weight|energy|word}
-        @abstract|@mood|silence|energy|presence _*4 be|become|grow @adverb? \
-            claim:palpable|tangible
-        claim:palpable @noun!@function
+            crackle|hum|buzz|thicken|vibrate|thrum|pulse with ( / the weight of ) \
+            mood:{@abstract|@mood|energy|word} ( / of {@noun} )
+        @abstract|@mood|silence|energy|presence _*4 be|become|grow @adverb? claim:palpable|\
+            tangible
+        claim:palpable @abstract|@mood|silence|energy|presence|sense|weight|force
         mood:tension _*4 @copula @adverb? thick
         ~ @stock_degree? air|aura|atmosphere of @stock_degree? mood:@mood
-        atmosphere|mood ( / in|of the @location ) @link|@adverb*2 \
-            shift|darken|lighten|thicken|sour|change
-        atmosphere ( / in|of the @location ) @copula @adverb? \
-            tense|heavy|oppressive|electric|thick|charged|@mood_label
+        atmosphere|mood ( / in|of the @location ) @link|@adverb*2 shift|darken|lighten|thicken|\
+            sour|change
+        atmosphere ( / in|of the @location ) @copula @adverb? tense|heavy|oppressive|electric|\
+            thick|charged|@mood_label
         tense|oppressive|charged|heavy|dark|electric atmosphere
-        @abstract|silence|comment|remark|contrast @link|@adverb*2 hang heavy|thick|heavily? \
-            in the air
-        mood:@mood|@emotion|silence|absence|word|secret|decision|responsibility \
-            @link|@adverb*2 weigh|hang|sit heavy|heavily
+        @abstract|silence|comment|remark|contrast @link|@adverb*2 hang heavy|thick|heavily? in \
+            the air
+        @mood|@emotion|silence|absence|word|secret|decision|responsibility @link|@adverb*2 weigh|\
+            hang|sit heavy|heavily
         @adjective? mood:evil|danger|death|horror|malevolence @link|@adverb*2 lurk
-        place|@location|air @adverb? feel @adverb? \
-            evil|wrong|haunted|hostile|oppressive|alive|cursed
+        place|@location|air @adverb? feel @adverb? evil|wrong|haunted|hostile|oppressive|alive|\
+            cursed
         bad|dark|negative|strange|weird energy|vibe|aura
         air @link|@adverb*2 grow|get|turn|become|feel @adverb? heavy|thick|heavier|thicker ] \
             @period|@comma|around|as
+        ( / sense|air|aura|feeling of @stock_degree? ) mood:@mood @link|@adverb*2 emanate|\
+            radiate|ooze|seep ] from
+        aura of @stock_degree? mood:@mood|power|darkness
+        exude|radiate|emanate a|the? @adjective? sense|air|aura of @adjective? @noun
     ",
     select_matches: select_all,
     reasons: &[
@@ -90,5 +94,14 @@ mod tests {
     #[test]
     fn accepts_air_thick_with_something_literal() {
         assert_no_finding(&RULE, "The air was thick with flies.");
+    }
+
+    #[test]
+    fn flags_mood_that_emanates() {
+        assert_quotes(
+            &RULE,
+            "A sense of evil emanated from the walls.",
+            &["sense of evil emanated"],
+        );
     }
 }

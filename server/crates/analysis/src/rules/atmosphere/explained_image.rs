@@ -13,40 +13,43 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         a @adjective|@gerund|@comma!new!old*3 gloss:testament to {@noun!fact} ( / of {@noun} )
         a @adjective|@gerund|@comma!new!old*3 gloss:testament ] to
-        @comma|@dash|as|become|@noun|each|one|also|but [ a gloss:reminder ( of {@noun} ] / ] \
-            of|that )
+        @comma|@dash|as|become|@noun|each|one|also|but [ a gloss:reminder ( of {@noun} ] / ] of|\
+            that )
         ~ be [ a gloss:reminder ( of {@noun} ] / ] of|that )
-        a @adjective|@gerund @adjective|@gerund|@comma*2 gloss:reminder ( of {@noun} / ] \
-            of|that )
+        a @adjective|@gerund @adjective|@gerund|@comma*2 gloss:reminder ( of {@noun} / ] of|that )
         @comma|@dash|be|as|become [ a @adjective|@gerund|@comma*3 \
             gloss:@gloss_noun!reminder!metaphor of|to|for {@noun!@name} ]
         a|in stark|sharp|jarring|striking gloss:contrast
         @comma|@dash [ a silent|quiet|small|subtle|wordless|tacit|gentle|simple|shared|final|\
-            tiny|private|fleeting @adjective? meaning:promise|plea|acknowledgement|acknowledgment|\
-            gesture|act|rebellion|understanding|agreement|apology|invitation|offering|victory|vow|\
-            pact|witness|protest|admission|declaration|reassurance|comfort|signal|sign|ritual|\
-            connection|language|accusation|challenge|recognition|approval ]
+            tiny|private|fleeting @adjective? meaning:promise|plea|acknowledgement|\
+            acknowledgment|gesture|act|rebellion|understanding|agreement|apology|invitation|\
+            offering|victory|vow|pact|witness|protest|admission|declaration|reassurance|comfort|\
+            signal|sign|ritual|connection|language|accusation|challenge|recognition|approval ]
         that|which|@concrete|@comma|@abstract [ speak|whisper of \
             {@abstract!time!life!love!thought!experience}
-        that|which|@comma|@noun!@name!@person [ hinting|hinted|hints at {@noun} ( / of \
-            {@noun} ) ]
+        that|which|@comma|@noun!@name!@person [ hinting|hinted|hints at {@noun} ( / of {@noun} ) ]
         speak volumes
-        <!@personal|@name|@auxiliary|@comma @gloss_verb|betray !no \
-            {@abstract|@jargon_noun|sense|weight|depth|hint|flicker} ( / of {@noun} )
-        that|which|@concrete|@comma [ tell|whisper a|the|their|its? own? @adjective? \
-            story|tale ] of
+        @noun|that|which|and!@name!@person @adverb? [ @gloss_verb|betray !no {@abstract|\
+            @jargon_noun|sense|weight|depth|hint|flicker} ( / of {@noun} )
+        that|which|@concrete|@comma [ tell|whisper a|the|their|its? own? @adjective? story|tale \
+            ] of
         silent|mute witness|testament|sentinel
         @comma [ each @noun|one a @adjective|@past_participle*2 meaning:@noun!@concrete ]
         ~ @comma [ reminding @object|@name ] of|that
         small|quiet|simple|tiny|silent act of meaning:@abstract
-        @comma|@dash [ a @adjective|@past_participle*2 \
-            meaning:@abstract|gesture|ritual|feeling!time!life!thought!dream!secret!lie \
-            that|born|made|too @word*6 ] @period
-        ~ @comma [ as if|though trying|sensing|willing|searching|daring|afraid|seeking|\
-            mocking|waiting|welcoming|hoping|acknowledging @word*7 ] $
-        @comma|@dash [ a @adjective? meaning:@abstract|moment|ritual|gesture|world|language \
-            of @adjective? @abstract ]
+        @comma|@dash [ a @adjective|@past_participle|@gerund*2 meaning:@abstract|gesture|ritual|\
+            feeling|sense|sensation!decision!time!life!thought!dream!secret!lie ( that|born|made|\
+            too @word*6 ] @period / ] that )
+        ~ @comma [ as if|though trying|searching|seeking|afraid|waiting|hoping @word*7 ] $
+        as if|though sensing|willing|daring|mocking|welcoming|acknowledging|holding|whispering \
+            @word*7 $
+        @comma|@dash [ a @adjective? meaning:@abstract|moment|ritual|gesture|world|language of \
+            @adjective? @abstract ]
         a @adjective? gloss:metaphor for @possessive {@noun}
+        serve|stand as a @adjective|@gerund*2 gloss:@gloss_noun ] of|to|for|that
+        a @adjective? physical|tangible|visible|living gloss:@gloss_noun|proof|link ] of|to
+        that|which|@concrete|@comma [ say|speak more than words ( / ever? can|could ) ]
+        contrast sharply|starkly ] with
     ",
     select_matches: select_in_narrative,
     reasons: &[
@@ -87,5 +90,10 @@ mod tests {
     #[test]
     fn accepts_appositive_that_adds_a_fact() {
         assert_no_finding(&RULE, "His boots stood by the door, a size too small.");
+    }
+
+    #[test]
+    fn accepts_literal_betrayal() {
+        assert_no_finding(&RULE, "He was hanged for betraying the secret.");
     }
 }

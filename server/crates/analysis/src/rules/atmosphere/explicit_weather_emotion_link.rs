@@ -11,21 +11,21 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Critical,
     patterns: "
-        <!@determiner|@possessive|@adjective|@preposition!to verb:@mirroring_verb !@adverb \
-            {@emotion|turbulence|numbness|dullness|mood|thought|chaos|state|storm|struggle|\
-            tension|isolation|feeling|solitude|fragility}
-        <!@determiner|@possessive|@adjective|@preposition!to verb:mirror|echo|match \
-            @possessive own $
+        <!@determiner|@possessive|@adjective|@facial_feature|@preposition!to \
+            verb:@mirroring_verb !@adverb {@emotion|turbulence|numbness|dullness|mood|thought|\
+            chaos|state|storm|struggle|tension|isolation|feeling|solitude|fragility}
+        <!@determiner|@possessive|@adjective|@preposition!to verb:mirror|echo|match @possessive \
+            own $
         as if|though the @weather|world|universe|heaven|house|nature|city itself|themselves? \
             @link*2 verb:weep|cry|mourn|grieve|know|sense|understand|share|conspire
-        @weather @link*2 verb:weep|mourn|grieve
+        @weather|heaven|firmament @link*2 verb:weep|mourn|grieve
         verb:mirroring|mirrored @possessive own|inner|internal @noun
+        seem to verb:mirror {@noun!@concrete}
     ",
     select_matches: select_all,
     reasons: &[
-        "“{verb}” explains the likeness that the reader should have been left to find. A setting \
-         that is declared to be a symbol stops being a place. Keep the thing and cut the \
-         comparison.",
+        "“{verb}” explains the likeness that the reader should have been left to find. Whatever \
+         is declared to be a symbol stops being real. Keep the thing and cut the comparison.",
         "“{quote}” points at your own symbolism. The world is more frightening when it is \
          indifferent. Let it act and say nothing of what it matches.",
         "With “{verb}” you draw the line between the scene and its meaning yourself. Put the two \
@@ -55,5 +55,10 @@ mod tests {
     #[test]
     fn accepts_literal_reflection() {
         assert_no_finding(&RULE, "The pond reflected her lantern.");
+    }
+
+    #[test]
+    fn accepts_face_that_shows_a_feeling() {
+        assert_no_finding(&RULE, "My face reflected my feelings.");
     }
 }

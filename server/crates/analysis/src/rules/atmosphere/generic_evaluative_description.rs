@@ -11,37 +11,44 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Moderate,
     patterns: "
-        label:@praise_label ( / little|old ) noun:@location|view|landscape|scenery|sight|\
-            sunset|day|girl|woman|place|beauty|vista|scene|sky|morning|evening|night
+        label:@praise_label ( / little|old ) noun:view|scenery|sight|sunset|day|girl|woman|place|\
+            vista|scene|sky|morning|evening|night|house|town|village \
+            !@noun!@verb!@function!@adjective
         @copula @adverb|pretty|a|little|bit|kind|of*3 label:weird|bizarre|freaky|gross|\
             disgusting|horrific|gruesome|breathtaking|gorgeous|stunning $
-        the most label:@praise_label|@bad_label|@mood_label|@odd_label @noun|thing ( \
-            @personal have|'d ever / imaginable )
+        the most label:@praise_label|@bad_label|@mood_label|@odd_label @noun|thing ( @personal \
+            have|'d ever @past_participle? / imaginable )
         the label:strangest|weirdest|weird noun:thing|part|look|feeling|sound|noise
         ~ something label:weird|strange|odd|horrible|terrible|awful|bizarre|unusual !about|in
         label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|little|@gerund ) \
             noun:noise|sound|smell|odour|stench|sensation|shape|symbol|marking|scream|whisper|\
             substance|liquid|energy|occurrence|happening|nightmare|grin !of|like|as
-        label:weird|freaky|horrific|horrendous|gruesome|disgusting|demonic|hellish ( / \
-            little|old / looking ) \
-            noun:@generic_noun|man|guy|monster|beast|object|picture|stuff|dream|death
+        label:weird|freaky|horrific|horrendous|gruesome|disgusting|demonic|hellish ( / little|\
+            old / looking ) noun:@generic_noun|man|guy|monster|beast|object|picture|stuff|dream|\
+            death
         label:mysterious|strange noun:figure|stranger|force|entity
-        ~ label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|little|old / looking \
-            ) noun:feeling|creature|figure|face|look|voice|dream|light|object|monster|scene|image|\
+        ~ label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|little|old / looking ) \
+            noun:feeling|creature|figure|face|look|voice|dream|light|object|monster|scene|image|\
             smile|laugh|beast|man|pain!looking !of|like|as|that
         label:strange|weird|odd noun:things|stuff @link*2 happen
-        first:@generic_adjective @comma|and? second:@generic_adjective ( / @comma? \
+        ~ first:@generic_adjective @comma|and? second:@generic_adjective ( / @comma? \
             @generic_adjective ) setting:@location|place
-        about|around|roughly|approximately|maybe|least|over|nearly|almost|easily [ @number ( \
-            / and a half / or|to @number ) measure:@measure_unit tall ]
-        noun:sound|noise|sight|creature|face|thing|scene|scream be @adverb? \
-            label:horrible|hideous|awful|grotesque|horrendous|revolting $
+        about|around|roughly|approximately|maybe|least|over|nearly|almost|easily [ @number ( / \
+            and a half / or|to @number ) measure:@measure_unit tall ]
+        noun:sound|noise|sight|creature|face|thing|scene|scream be @adverb? label:horrible|\
+            hideous|awful|grotesque|horrendous|revolting $
         be a [ label:horrible|terrible|awful|gruesome|hideous|grisly noun:sight ]
         label:weird|freaky ( / little|old|looking ) noun:@noun!@function!@name!@adjective
+        smell|taste|sound|look @adverb? label:horrible|awful|disgusting|horrid|hideous|nasty|\
+            revolting $
+        devastatingly|breathtakingly|stunningly|impossibly|achingly|incredibly label:handsome|\
+            beautiful
+        label:comforting|soothing|reassuring|calming noun:presence|hum|rhythm|familiarity|\
+            routine|warmth|scent|glow|ritual|embrace
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is a line from a police statement. The word “{measure}” makes the reader \
+        "“{quote}” is a line from a police statement. A height in “{measure}” makes the reader \
          calculate when they should see. Show the size by what it stoops under or can reach.",
         "“{quote}” describes a type. Neither “{first}” nor “{second}” could help anyone \
          recognise it. Say what a visitor would notice first.",
@@ -85,5 +92,10 @@ mod tests {
             "We stopped for the breathtaking view.",
             &["breathtaking view"],
         );
+    }
+
+    #[test]
+    fn accepts_praise_of_a_compound_noun() {
+        assert_no_finding(&RULE, "She bought a beautiful kitchen table.");
     }
 }

@@ -6,11 +6,13 @@ mod explicit_weather_emotion_link;
 mod generic_evaluative_description;
 mod generic_mood_label;
 mod gothic_noun_density;
+mod inflated_diction;
 mod redundant_setting_modifier;
 mod stock_apparition;
 mod stock_chill;
 mod stock_darkness;
 mod stock_gore;
+mod stock_haunting;
 mod stock_light;
 mod stock_ornament;
 mod stock_setting_collocation;
@@ -31,6 +33,7 @@ pub(super) static RULES: &[&Rule] = &[
     &explicit_weather_emotion_link::RULE,
     &stock_chill::RULE,
     &stock_apparition::RULE,
+    &stock_haunting::RULE,
     &stock_gore::RULE,
     &stock_darkness::RULE,
     &stock_silence::RULE,
@@ -43,6 +46,7 @@ pub(super) static RULES: &[&Rule] = &[
     &explained_image::RULE,
     &abstract_metaphor::RULE,
     &stock_ornament::RULE,
+    &inflated_diction::RULE,
     &unsupported_ineffability::RULE,
     &vague_referent_cluster::RULE,
     &generic_evaluative_description::RULE,

@@ -18,12 +18,12 @@ pub(super) static RULE: Rule = Rule {
         modifier:ghostly|spectral noun:apparition|ghost|phantom|spectre|spirit
         modifier:dead|lifeless noun:corpse|carcass|cadaver
         modifier:cold|frozen|freezing noun:ice|frost
-        modifier:hot|burning|fiery noun:flame|fire|inferno
+        modifier:hot|burning|fiery noun:flame|inferno
         modifier:wet noun:rain|water
         modifier:empty noun:void|nothingness|emptiness
         modifier:red|crimson noun:blood
         modifier:old|ancient noun:relic|antique
-        modifier:brief|quick|fleeting noun:glimpse|instant|second
+        modifier:brief|quick noun:glimpse|instant
         modifier:evil noun:demon|villain|fiend
         modifier:tiny|small|little noun:speck|sliver
         modifier:tall|towering noun:skyscraper|tower

@@ -11,57 +11,54 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Major,
     patterns: "
-        glowing|burning|piercing|beady|soulless|lifeless|hollow|sunken|bloodshot|dead|demonic|\
-            evil|fiery|empty|emotionless|hypnotic ( / @comma? @adjective ) eyes
+        glowing|burning|piercing|beady|soulless|lifeless|dead|demonic|evil|fiery|empty|\
+            emotionless|hypnotic ( / @comma? @adjective ) eyes
         ( pitch|jet|pure|solid|completely|coal|large|big / blood|bright|deep ) black|red eyes
         <!her|his|my|have red eyes
         eyes @link|@adverb*2 glow ( / a? @adjective? @colour )
         eyes be @adverb|pitch|jet|pure|solid|blood black|red
-        eyes|gaze|stare @link|@adverb*2 bore|burn|pierce|drill|boring right|straight|deep? \
-            into|through
+        eyes|gaze|stare @link|@adverb*2 bore|burn|pierce|drill|boring right|straight|deep? into|\
+            through
         stare|look|pierce|peer|gaze|see _*2 into|through @possessive very? soul
         empty|hollow|black|gaping|dark eye? sockets
-        ( razor|needle sharp|like / \
-            jagged|sharp|pointed|pointy|rotting|rotten|yellowed|sharpened|serrated ) @adjective? \
-            teeth|fangs|claws|talons
+        ( razor|needle sharp|like / jagged|sharp|pointed|pointy|rotting|rotten|yellowed|\
+            sharpened|serrated ) @adjective? teeth|fangs|claws|talons
         row of @adjective|razor|needle*3 teeth|fangs
-        evil|wicked|twisted|sadistic|demonic|maniacal|devilish|malicious|sickening|sick|\
-            toothy|crazed|demented|psychotic|malevolent|deranged|insane|manic @adjective? @grin
+        evil|wicked|twisted|sadistic|demonic|maniacal|devilish|malicious|sickening|sick|toothy|\
+            crazed|demented|psychotic|malevolent|deranged|insane|manic @adjective? @grin
         @grin|mouth _*3 from? ear to ear
-        laugh|grin|smile|cackle|chuckle \
-            maniacally|evilly|wickedly|manically|sadistically|devilishly
-        dark|shadowy|hooded|cloaked|ghostly|humanoid|looming|spectral ( / @comma? \
-            tall|dark|black|shadowy|hooded ) figure:figure|silhouette|entity|presence \
-            !@noun!@verb!@function
+        laugh|grin|smile|cackle|chuckle maniacally|evilly|wickedly|manically|sadistically|\
+            devilishly
+        dark|shadowy|hooded|cloaked|ghostly|humanoid|spectral ( / @comma? tall|dark|black|\
+            shadowy|hooded ) figure:figure|silhouette|entity|presence !@noun!@verb!@function
         shadowy|humanoid|ghostly figure:shape|form|creature|being
-        ( long @comma? / ) bony|skeletal|spindly|clawed|gnarled|elongated finger|hand|limb|arm
+        ( long @comma? / ) bony|skeletal|spindly|clawed|gnarled|elongated finger|hand|limb
         ( deathly|ghostly|sickly pale / deathly white )
-        pale|ashen|grey|leathery ( / @comma? white|grey ) skin
+        ~ pale|ashen|grey|leathery ( / @comma? white|grey ) skin
         ( stringy|greasy / long @comma? matted ) @colour? hair
         face|features @link|@adverb*2 contort|twist in|into|with {@noun}
         twist|bend _*2 at|in a? unnatural|impossible|odd|awkward|weird|strange angle
         crawl|scuttle|scurry|skitter _*2 on all fours
-        wide|huge|big|massive|crooked @adjective? grin
-        unnaturally|impossibly|inhumanly|abnormally|freakishly \
-            long|wide|tall|large|thin|fast|pale|big
+        ~ wide|huge|big|massive|crooked @adjective? grin
+        unnaturally|impossibly|inhumanly|abnormally|freakishly long|wide|tall|large|thin|fast|\
+            pale|big
         ~ blank|vacant|emotionless|soulless stare|expression
-        stare blankly
-        stare|look|glare ( right|straight|directly back? / back ) at me ] \
-            @period|@exclamation_mark|@ellipsis
+        stare|glare ( right|straight|directly back? / back ) at me ] @period|@exclamation_mark|\
+            @ellipsis
         where @possessive|the eyes|face|mouth|nose should|would|once|used have|to? be
         stand|sit|standing _*2 at the foot|end of my|his|her bed
         inhuman|supernatural|unnatural|superhuman speed|strength
         pure evil|hatred|malice
         from the depths|pits|bowels of hell
         long ( / @comma? @adjective ) claws|fangs|talons
-        tall @comma? dark|black|thin|slender|pale|shadowy|skinny|lanky \
-            figure:figure|silhouette|shape|creature
+        tall @comma? dark|black|thin|slender|pale|shadowy|skinny|lanky figure:figure|silhouette|\
+            shape|creature
         hair @link? cover|obscure|hide|hang over? her|its face
         little girl in a white dress|nightgown
         @grin @link|@adverb*2 too wide
         @grin @link|@adverb*2 ( widen / grow|get|stretch even? wider )
-        mouth|lips|face @link|@adverb*2 twist|curl|stretch|contort|split up? into a \
-            @adjective? @grin|snarl|grimace
+        mouth|lips|face @link|@adverb*2 twist|curl|stretch|contort|split up? into a @adjective? \
+            @grin|snarl|grimace
         dress|clad ( all|entirely|completely in / in all ) black
         horribly|hideously|grotesquely deformed|disfigured|mutilated|twisted|distorted
         twisted|distorted|disfigured|deformed|contorted|featureless face|features
@@ -76,6 +73,26 @@ pub(super) static RULE: Rule = Rule {
         chiselled jaw|features
         the raven|golden|flame|silver haired man|woman|girl|boy|beauty
         raven black? hair|locks|tresses
+        ~ hollow|sunken|bloodshot|unblinking|glassy|milky ( / @comma? @adjective ) eyes
+        eyes be|like|@comma|two|twin*3 @adjective*2 pits|voids|pools|orbs|coals
+        tilt|cock its head
+        voice like|of @adjective? velvet|silk|honey|gravel
+        crimson|ruby|scarlet lips
+        gaping maw|mouth|jaws
+        @grin @link? plastered on|across @possessive face
+        horribly|horrifically|sickeningly|grotesquely|disturbingly wide|long|thin @noun?
+        arms|limbs|fingers|neck @copula|far|much|way|@comma|just*4 too long $
+        ~ crooked|rotted|black|blackened @comma? yellow|yellowed? teeth
+        the|this|a @adjective? figure:monstrosity|abomination $
+        ~ long @comma? black|dark|messy|tangled|wet hair
+        ~ tattered|torn @colour? dress|gown|nightgown|robe|cloak
+        dark|black figure:shape|form|mass _*2 in the corner
+        skin @link|@adverb*2 stretch|pull tight|taut|tightly|thin? over|across its|his|her|the? \
+            bones|skull
+        insatiable|unquenchable|unholy hunger|thirst
+        far|way? too many teeth
+        flowing|billowing white gown|dress|robe|nightgown
+        ashen|leathery|pallid|papery|waxy skin
     ",
     select_matches: select_all,
     reasons: &[
@@ -84,9 +101,9 @@ pub(super) static RULE: Rule = Rule {
          guessed.",
         "“{quote}” is the first picture that anyone would reach for. It gives a type and no \
          individual. Look again, and report the detail that does not fit.",
-        "There is no surprise left in “{quote}”. A thing is dreadful when it is nearly ordinary \
-         and wrong in one exact way. Find that way.",
-        "“{quote}” is a placeholder where an apparition should be. The word “{figure}” gives the \
+        "There is no surprise left in “{quote}”. A figure stays in the mind when it is nearly \
+         ordinary and odd in one exact way. Find that way.",
+        "“{quote}” is a placeholder where a description should be. The word “{figure}” gives the \
          eye nothing to hold. Let it have a gait, a garment or some business of its own.",
     ],
 };
@@ -118,5 +135,19 @@ mod tests {
     #[test]
     fn accepts_stock_adjective_on_another_noun() {
         assert_no_finding(&RULE, "She raked out the glowing red coals.");
+    }
+
+    #[test]
+    fn flags_eyes_as_pits() {
+        assert_quotes(
+            &RULE,
+            "Her eyes were two black pits.",
+            &["eyes were two black pits"],
+        );
+    }
+
+    #[test]
+    fn accepts_single_sign_of_illness() {
+        assert_no_finding(&RULE, "The fever had left him with sunken eyes.");
     }
 }

@@ -14,8 +14,8 @@ pub(super) static RULE: Rule = Rule {
         ( send|sending a? / ) @adjective? @chill|thrill|fear|dread _*4 up|down|through|along \
             @possessive spine|back|body|neck
         send a? @adjective? @chill through|down|over @object|@name
-        @chill @link|@adverb*2 run|go|creep|crawl|shoot|pass|wash|race|sweep|course \
-            through|over|down @object|@name
+        @chill @link|@adverb*2 run|go|creep|crawl|shoot|pass|wash|race|sweep|course through|over|\
+            down @object|@name
         spine|skin|scalp|flesh @link|@adverb*2 tingle|crawl|prickle
         hair _*7 stand|rise|prickle|bristle ( on end / straight? up )
         hair on the back of @possessive neck
@@ -39,15 +39,16 @@ pub(super) static RULE: Rule = Rule {
         give @object chills|shivers|goosebumps
         get the? chills|shivers
         cold|icy|chill|chilly wind|breeze @link*2 blow|sweep ] through
+        ice _*2 through|in @possessive veins
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is the shiver issued with every ghost story. It has not raised a hair in a \
-         hundred years. Describe the cause and leave the shivering to others.",
+        "“{quote}” comes as standard with every ghost story. It has not raised a hair in a \
+         hundred years. Give one exact sensation and leave the shivering to the reader.",
         "“{quote}” is how the genre signals the uncanny when it has nothing to show. Find a \
          sensation that belongs to this place and no other.",
         "“{quote}” belongs to a family of phrases with no temperature left in them. Cut it, or \
-         put the cold somewhere they do not expect.",
+         put the cold where the reader does not expect it.",
     ],
 };
 

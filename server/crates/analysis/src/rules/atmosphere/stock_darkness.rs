@@ -19,13 +19,13 @@ pub(super) static RULE: Rule = Rule {
         dark:@darkness @link|@adverb*3 close|press|creep in !@determiner|@possessive
         verb:@engulfing_verb|plunge|bathe|wrap|drape @object? up? by|in|into the? @adjective? \
             dark:@darkness
-        dark:shadows @link|@adverb*3 \
-            verb:dance|creep|loom|lurk|crawl|slither|writhe|flicker|play|stretch|lengthen
+        dark:shadows @link|@adverb*3 verb:dance|creep|loom|lurk|crawl|slither|writhe|flicker|\
+            play|stretch|lengthen
         dancing|creeping|looming|lurking|flickering dark:shadows
         lurk|hide|wait _*2 in|within the @adjective? shadows
         lurk _*2 in|within the darkness|dark
-        motion:emerge|step|melt|slip|disappear|vanish|fade|retreat|blend back? ( from / into \
-            / out of ) the shadows
+        motion:emerge|step|melt|slip|disappear|vanish|fade|retreat|blend back? ( from / into / \
+            out of ) the shadows
         motion:disappear|vanish|melt|fade into the night
         motion:emerge from the darkness
         view:everything|world|vision|all @link|@adverb*2 ( go|turn / fade to ) black
@@ -44,12 +44,13 @@ pub(super) static RULE: Rule = Rule {
         slip|drift|fade|fall|sink into view:unconsciousness|oblivion|blackness|nothingness
         thing that go bump in the night
         the witching hour:hour
-        moonless night
-        dark:darkness|blackness @copula @adverb|to|be*3 \
-            suffocating|oppressive|alive|absolute|endless|consuming|overwhelming
+        ~ moonless night
+        dark:darkness|blackness @copula @adverb|to|be*3 suffocating|oppressive|alive|absolute|\
+            endless|consuming|overwhelming
         dark:shadows seem to verb:move|shift|reach|grow|come|breathe
-        inky|suffocating|oppressive|endless|encroaching|consuming|enveloping \
-            darkness|blackness
+        inky|suffocating|oppressive|endless|encroaching|consuming|enveloping darkness|blackness
+        dark:darkness|blackness @link|@adverb*2 verb:claim|take|overtake @object $
+        dark:shadow @link|@adverb*2 verb:dart|flit
     ",
     select_matches: select_all,
     reasons: &[

@@ -13,7 +13,7 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         pool|puddle|trail|river|fountain|spray of @possessive? own? @adjective*2 @gore|crimson
         @coating_verb ( / head to toe ) in|with @possessive? own? @adjective*2 @gore
-        blood soaked|drenched|splattered|spattered|covered|caked|stained @noun?
+        blood soaked|drenched|splattered|spattered|covered|caked|stained ( / {@noun} )
         bloodstained|bloodsoaked @noun?
         blood @link|@adverb*3 gush|spurt|spray|pour|ooze|splatter|pool|spill|drip|seep|squirt|\
             spew|trickle|stream
@@ -28,13 +28,21 @@ pub(super) static RULE: Rule = Rule {
         blood and gore|guts
         splatter|spatter|smear|spray|splash of blood
         blood splatter|spatter
-        guts|intestines|entrails|organs|brains|insides @link|@adverb*2 \
-            spill|hang|splatter|scatter|strew out?
+        guts|intestines|entrails|organs|brains|insides @link|@adverb*2 spill|hang|splatter|\
+            scatter|strew out?
         chunk|piece|bit of @adjective? flesh
         drip|ooze with blood
         dripping|oozing|gushing blood
         so much blood
         mutilated|mangled|burned|disfigured|charred beyond recognition
+        ~ rip|tear _*2 to pieces|ribbons ] $
+        spill|ooze|leak|dripping|oozing|gushing ( crimson / black liquid|ooze )
+        crimson trail|stain|pool|river|spray|streak
+        ~ severed|decapitated|dismembered head|limbs|body|corpse
+        bloody heap|handprint|footprint|knife
+        brutally|savagely|gruesomely|viciously murder|kill|stab|slaughter|mutilate|attack
+        ~ dried blood
+        body|face|head|corpse @comma|@dash|@ellipsis? [ or rather? what be left of it|@object ]
     ",
     select_matches: select_all,
     reasons: &[
@@ -42,8 +50,8 @@ pub(super) static RULE: Rule = Rule {
          small, exact fact about the damage would do more.",
         "“{quote}” reaches for disgust, and reaches for the nearest phrase. Report it as a \
          witness would, by the one detail that they could not forget.",
-        "“{quote}” could be lifted into any horror story unchanged. The general idea of injury \
-         shocks nobody. Say what it has done to one ordinary thing.",
+        "“{quote}” could be lifted into any horror story unchanged. Carnage in general terms \
+         shocks nobody. Give one fact that is true only of this body or this room.",
     ],
 };
 

@@ -13,22 +13,22 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         dimly|poorly|softly lit
         cast|throw a? @adjective|@gerund|@comma*3 glow|hue
-        cast @adjective|@gerund @adjective|@gerund|@comma*2 shadows|light
+        cast|throw @adjective|@gerund @adjective|@gerund|@comma*2 shadows|light
         bathe _*3 in a|the? @adjective|@gerund|@comma*3 @light|hue|gold
         @light|ray @link|@adverb*2 filter|stream|spill|pour|dance|peek|slant|dapple in? ] \
             through|across|into|over|onto|on
-        warm|soft|golden|gentle|amber|ethereal|harsh|faint|dim ( / @comma? @adjective ) glow
+        warm|soft|golden|gentle|amber|ethereal|harsh ( / @comma? @adjective ) glow
         golden|dappled light|hue|sunlight|ray
-        sun @link|@adverb*3 dip|sink|slip|disappear|set low|lower? \
-            below|beneath|behind|over|towards the horizon
-        as the sun @link|@adverb*3 set|dip
+        sun @link|@adverb*3 dip|sink|slip|disappear|set low|lower? below|beneath|behind|over|\
+            towards the horizon
+        ~ as the sun @link|@adverb*3 set|dip
         paint|streak the sky
         sky _*3 shade|hue of @colour
         moon|sun hang low|high|heavy
         pale|silvery|silver moonlight
-        flickering @adjective? light|candlelight|candle|bulb|streetlight|flame|lamp
+        ~ flickering @adjective? light|candlelight|candle|bulb|streetlight|flame|lamp
         harsh|flickering fluorescent @noun?
-        lights @link|@adverb*3 flicker
+        lights @link|@adverb*3 flicker !on
         dust? motes _*2 dance|float|swirl|drift
         fading|dying|waning light|sunlight|daylight
         star @link|@adverb*2 twinkle
@@ -40,10 +40,13 @@ pub(super) static RULE: Rule = Rule {
         bright white? flash of light
         ~ dim light
         flashlight|torch|bulb|streetlight|screen @link|@adverb*3 flicker
-        moonlight @link|@adverb*2 shine|come|creep|seep|leak in? through the \
-            window|curtain|blind|tree
+        moonlight @link|@adverb*2 shine|come|creep|seep|leak in? through the window|curtain|\
+            blind|tree
         full moon @link|@adverb*2 shine|hang|illuminate|cast|glow
         sun be shining
+        ~ faint|dim glow
+        bathe _*3 in silver
+        ~ candle @link|@adverb*2 gutter|flicker
     ",
     select_matches: select_all,
     reasons: &[
@@ -51,8 +54,8 @@ pub(super) static RULE: Rule = Rule {
          shows nothing of this one. Say what the light picks out and what it misses.",
         "“{quote}” is the first thing that anyone writes about light. It gets skimmed like a \
          weather report. Show one object as this light alters it.",
-        "You light the scene with “{quote}”, a phrase worn smooth by use. In dark fiction light \
-         matters for what it fails to reach. Describe that, or cut it.",
+        "“{quote}” has been worn smooth by use. In dark fiction light matters for what it fails \
+         to reach. Describe that, or cut it.",
     ],
 };
 
@@ -78,5 +81,10 @@ mod tests {
     #[test]
     fn accepts_literal_casting() {
         assert_no_finding(&RULE, "He cast the net twice.");
+    }
+
+    #[test]
+    fn accepts_single_faint_glow() {
+        assert_no_finding(&RULE, "From the hill I saw the faint glow of the town.");
     }
 }

@@ -12,10 +12,10 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Moderate,
     patterns: "
         ornament:@ornament of {@noun!@name!@concrete!field}
-        rich|intricate|vibrant|complex|delicate|cultural \
-            ornament:tapestry|mosaic|dance|web|symphony
-        delicate|careful|silent|familiar|complicated|tender \
-            ornament:dance|ballet|balance|choreography!balancing
+        rich|intricate|vibrant|complex|delicate|cultural ornament:tapestry|mosaic|dance|web|\
+            symphony
+        delicate|careful|silent|familiar|complicated|tender ornament:dance|ballet|balance|\
+            choreography!balancing
         ornament:riot|explosion|splash|burst of colour
         <!@personal|@name|@person|@modal|and|to ornament:whisper|hold its|their? own? \
             @adjective? secrets
@@ -25,35 +25,44 @@ pub(super) static RULE: Rule = Rule {
         <!@personal|@name|@person ornament:weave|woven|etch|etched|stitch|sear|seared|burned \
             itself|themselves|together|deep|deeply|forever? into|in|on|across|onto|through \
             {@abstract|@facial_feature|mind|brain|fabric|brow|soul|story|line|narrative}
-        ornament:etched|laced|tinged|imbued|infused|laden|fraught|steeped with|in \
-            {@abstract|weight|hint|line|sense}
+        ornament:etched|laced|tinged|imbued|infused|laden|fraught|steeped with|in {@abstract|\
+            weight|hint|line|sense} ( / of {@noun} )
         @location|world|air|wall|night|time|universe|everything itself? @link*2 ornament:hold \
             its|their breath
         @location|world|air|wall|night|shadow|tree|darkness|silence itself? seem to be? \
             ornament:breathe|whisper|pulse|hum|exhale|sigh|vibrate|mock|shrink|watch|swallow|\
             close|shimmer|fade|press|stretch|melt
-        seem to ornament:hold|carry|whisper|mock \
-            {@abstract|weight|story|tale|depth|world|key|wisdom}
+        seem to ornament:hold|carry|whisper|mock {@abstract|weight|story|tale|depth|world|key|\
+            wisdom|power} ( / of {@noun} )
         @location|night|world|air @link|@adverb*2 come ( ornament:alive / to ornament:life )
-        ornament:pulse|hum|thrum|buzz|teem|brim|alive|vibrate with \
-            {life|energy|possibility|activity|history|excitement|anticipation}
+        ornament:pulse|hum|thrum|buzz|teem|brim|alive|vibrate with {life|energy|possibility|\
+            activity|history|excitement|anticipation}
         ornament:pulse|heartbeat|soul|lifeblood of the @location
         @location 's ornament:pulse|heartbeat|soul
-        ornament:ebb and flow
+        ebb and flow
         wall @link|@adverb*3 ornament:close in
         bygone era|age|time|day
         days gone by
         @abstract|laughter|voice|sound ornament:mingle with
         constant|silent ornament:companion $
         @adjective? ornament:soundtrack|backdrop to|of|for @possessive @noun
-        gentle|steady|quiet|familiar|soothing|comforting|slow|easy \
-            ornament:rhythm|cadence|pulse|lull ] of|that
+        gentle|steady|quiet|familiar|soothing|comforting|slow|easy ornament:rhythm|cadence|pulse|\
+            lull ] of|that
         ~ gentle|steady|quiet|familiar|soothing|comforting ornament:rhythm|cadence
         warm|cold|gentle|comforting|icy|dark|cool|familiar ornament:embrace|cocoon
-        @abstract|story|scene|world|event|drama|evening|conversation|narrative|chapter \
-            @link|@adverb*2 ornament:unfold
+        @abstract|story|scene|world|event|drama|evening|conversation|narrative|chapter @link|\
+            @adverb*2 ornament:unfold
         ornament:suspended in {@abstract|moment|limbo|silence|amber|state}
         shared|fragile|subtle|living|colourful|grand ornament:tapestry|mosaic
+        seem to ornament:permeate|mock|taunt ( @object / {@noun} )
+        seem to ornament:pulse|vibrate|echo|hum|thrum with {@noun} ( / of its|their own )
+        ornament:swallow @object whole
+        @location|sea|wind|wall|river|tree @link? ornament:whisper|tell|sing ( of {@abstract} / \
+            its|their? own? stories|tales|secrets )
+        ornament:paint a @adjective? picture|portrait of {@abstract}
+        ornament:painted|bathed|awash in|with hues|shades of @colour
+        ornament:beckon with the promise of {@noun}
+        sun ornament:kissed|drenched|dappled @noun
     ",
     select_matches: select_in_narrative,
     reasons: &[

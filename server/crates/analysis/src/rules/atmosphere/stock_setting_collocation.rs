@@ -16,24 +16,25 @@ pub(super) static RULE: Rule = Rule {
         word:tendril|wisp|blanket|veil|shroud|finger|curtain|wall of @adjective? noun:@fog
         word:tendril of noun:smoke|darkness|shadow
         word:swirling|creeping|rolling|ghostly noun:@fog
-        shroud|cloak|blanket|veil|envelop|steep in|by a? @adjective? \
-            @fog|mystery|secrecy|history|tradition
-        noun:wind|breeze @link|@adverb*3 word:howl|whisper|moan|whip|sigh|caress|rustle|scream
+        shroud|cloak|blanket|veil|envelop|steep in|by a? @adjective? @fog|mystery|secrecy|\
+            history|tradition
+        noun:wind|breeze @link|@adverb*3 word:howl|wail|shriek|whisper|moan|whip|sigh|caress|\
+            rustle|scream
         word:howling|biting|whispering noun:wind|breeze
         noun:rain|raindrop @link|@adverb*3 word:lash|pelt|pound|patter|drum|hammer|batter|tap
         word:pouring|torrential|relentless noun:rain|downpour
         noun:thunder @link|@adverb*2 word:rumble|boom|crash|crack|roar
-        noun:lightning @link|@adverb*2 word:split|illuminate|streak|light up|across? the \
-            night? sky
+        noun:lightning @link|@adverb*2 word:split|illuminate|streak|light up|across? the night? \
+            sky
         noun:storm @link|@adverb*2 word:rage|brew
         dark and? stormy
-        word:gnarled|skeletal|twisted|towering ( / @comma? @adjective ) \
-            noun:tree|branch|oak|root|pine
+        word:gnarled|skeletal|twisted|towering ( / @comma? @adjective ) noun:tree|branch|oak|\
+            root|pine
         noun:leaves|tree|branch @link|@adverb*2 word:whisper|dance|claw
         ~ leaves|gravel|snow|twig @link|@adverb*2 crunch ( underfoot / ] under|beneath )
         rustle|rustling of the? leaves
-        sway|rustle|dance|flutter|billow gently|softly|lazily? in the \
-            gentle|soft|cool|cold|night? breeze|wind
+        sway|rustle|dance|flutter|billow gently|softly|lazily? in the gentle|soft|cool|cold|\
+            night? breeze|wind
         noun:wave @link|@adverb*2 word:crash|lap against|on|at|onto
         word:crashing|lapping noun:wave
         word:crisp ( / morning|autumn|fall|night|evening|winter|mountain ) noun:air
@@ -49,11 +50,10 @@ pub(super) static RULE: Rule = Rule {
         frozen|suspended in time
         see better days
         vast|endless expanse
-        ~ word:gentle|soft|cool noun:breeze
         word:weathered noun:face
         old @comma? creaky|rickety|creepy|decrepit|dilapidated @location
-        word:abandoned \
-            noun:house|building|asylum|hospital|mansion|cabin|warehouse|factory|school
+        ~ word:abandoned noun:house|building|asylum|hospital|mansion|cabin|warehouse|factory|\
+            school
         sleepy|quaint little? town|village
         small @comma? quiet town
         bird @link|@adverb*2 chirping
@@ -62,7 +62,6 @@ pub(super) static RULE: Rule = Rule {
         stormy night
         thick? layer|coat|film|blanket of dust
         cover|coat|cake in dust|cobwebs
-        collect|gather dust
         ~ thick|dense|heavy fog|mist
         deep in|into|within the woods|forest
         rain @link|@adverb*2 pour|come down in sheets|buckets|torrents
@@ -76,6 +75,13 @@ pub(super) static RULE: Rule = Rule {
         velvet|velvety|inky|starry|starless @colour? sky|night
         windows _*2 like @adjective*2 eyes
         word:creaky noun:floorboard|door|stair|step
+        choke|strangle with|by ivy|weeds|vines
+        heavy|massive oak|oaken door
+        ~ crumbling|ancient|imposing manor|mansion|walls|castle
+        ~ dust covered|coated @noun
+        ravaged by time
+        the ravages of time
+        ~ rusty|rusted|wrought iron gate
     ",
     select_matches,
     reasons: &[

@@ -11,20 +11,20 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Major,
     patterns: "
-        silent|quiet|still|cold|dark as ( the|a vehicle:grave|tomb / a \
-            vehicle:mouse|statue|stone / vehicle:death|stone|ice|night )
+        silent|quiet|still|cold|dark as ( the|a vehicle:grave|tomb / a vehicle:mouse|statue|\
+            stone / vehicle:death|stone|ice|night )
         white|pale as a|the? vehicle:sheet|ghost|snow|chalk|paper|death|moon
         black|dark as the? vehicle:night|coal|pitch|ink|midnight
         clear|plain|light|sharp|dry|hard|stiff|quick|smooth|red|heavy|thin as a? vehicle:day|\
             crystal|bell|feather|razor|knife|bone|rock|board|flash|lightning|silk|glass|blood|\
             lead|rail
-        like something straight? ( out of / from ) \
-            {movie|film|nightmare|story|dream|book|novel|tale}
+        like something straight? ( out of / from ) {movie|film|nightmare|story|dream|book|novel|\
+            tale}
         straight|right out of {movie|film|nightmare|story|novel}
         like|in a|some @adjective? horror movie|film
-        <!@subject|@modal|@negator|do|to|shaped|look|smell|taste|sound like a|some? \
-            @adjective|@gerund|@past_participle|rag|freight|jigsaw? vehicle:@stock_vehicle \
-            !@noun|@possessive!@verb!@function!@adjective
+        <!@subject|@modal|@negator|do|to|shaped|look|smell|taste|sound like a|some? @adjective|\
+            @gerund|@past_participle|rag|freight|jigsaw? vehicle:@stock_vehicle !@noun|\
+            @possessive!@verb!@function!@adjective
         like a ton of bricks
         like a @adjective? punch|blow|slap|kick ( / to|in the gut|stomach|face|chest )
         like a second skin
@@ -35,10 +35,10 @@ pub(super) static RULE: Rule = Rule {
         like a fish out of water
         like a open book|wound
         ~ <!@subject|@modal|@negator|do|to like a|some? @adjective|@past_participle? \
-            vehicle:snake|shadow|jewel|animal|smoke|rock|stone|star|dream|thunder \
-            !@noun|@possessive!@verb!@function!@adjective
+            vehicle:snake|shadow|jewel|animal|smoke|rock|stone|star|dream|thunder !@noun|\
+            @possessive!@verb!@function!@adjective
         like a caged|wild|wounded|trapped|cornered|rabid animal|dog|beast
-        @adjective as hell|shit|fuck
+        @adjective!sure as hell|shit|fuck
         like|if|though @possessive life depend on it
         like crazy|mad $
         like a thousand|million @adjective? knives|needles|daggers|suns|voices|insects|pins
@@ -52,6 +52,14 @@ pub(super) static RULE: Rule = Rule {
         like it be|happen only|just? yesterday
         like a ( siren 's call|song / held breath / spider 's web / rubber band / breath of \
             fresh air )
+        <!@subject|@modal|@negator|do|to like a|the @adjective|@gerund*2 vehicle:thread|piece|\
+            wisp|ray|current|echo|ripple|lapping|pages of {puzzle|tapestry|quilt|smoke|sunlight|\
+            sunshine|ocean|sea|river|wave|pond|book|sound|memory|fabric}
+        ~ cry|sob|weep|bawl [ like a child|baby ]
+        big|wide|round|large as vehicle:saucer
+        big|wide|round|large as dinner plates
+        like a fallen|avenging angel
+        so thick|heavy that? @personal can|could have|almost? cut it with a knife
     ",
     select_matches: select_all,
     reasons: &[

@@ -11,21 +11,20 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Moderate,
     patterns: "
-        @smell_noun of @adjective? \
-            source:death|decay|rot|fear|evil|despair|desperation|decomposition
+        @smell_noun of @adjective? source:death|decay|rot|fear|evil|despair|desperation|\
+            decomposition!@gerund
         @smell_noun of @word*6 fill|hang|cling heavy|thick? in|to? the air|room
-        air @link|@adverb*2 thick|heavy|filled|fill|rich|alive with the @adjective? \
-            @smell_noun
+        ~ air @link|@adverb*2 thick|heavy|filled|fill|rich|alive with the @adjective? @smell_noun
         fill|assault|hit|invade|sting|burn|flood @possessive nostrils|nose
         metallic|coppery tang|taste|smell|scent
         putrid|foul|rancid|overpowering|overwhelming|sickening|nauseating|pungent|acrid \
             @smell_noun
         sickly|sickeningly sweet
-        smell|reek|stink like|of source:death|decay
+        smell|reek|stink like|of source:death|decay!@gerund
         @smell_noun|smell|reek of|like rotting|rotten|decaying|burning|burnt flesh|meat|eggs
         musty smell|odour|scent !of
         ~ horrible|awful|terrible|horrid|disgusting|vile smell|stench|odour
-        @smell_noun ( / of @word @word*3 ) @link|@adverb*2 waft|assault
+        ~ @smell_noun ( / of @word @word*3 ) @link|@adverb*2 waft|assault
         @smell_noun @copula @adverb? unbearable|overpowering|overwhelming|horrible|awful|\
             horrendous|nauseating|sickening
         @smell_noun @link|@adverb*2 ( make @object want? to? gag|retch|vomit / hit @object )
@@ -55,15 +54,6 @@ mod tests {
     }
 
     #[test]
-    fn flags_wafting_smell() {
-        assert_quotes(
-            &RULE,
-            "The scent of lilies wafted in.",
-            &["scent of lilies wafted"],
-        );
-    }
-
-    #[test]
     fn accepts_particular_smell() {
         assert_no_finding(&RULE, "The room smelled of wet plaster and oranges.");
     }
@@ -71,5 +61,19 @@ mod tests {
     #[test]
     fn accepts_another_thing_that_lingers() {
         assert_no_finding(&RULE, "The sexton lingered at the gate.");
+    }
+
+    #[test]
+    fn flags_wafting_smell() {
+        assert_quotes(
+            &RULE,
+            "The scent of lilies wafted in. It filled her nostrils.",
+            &["scent of lilies wafted", "filled her nostrils"],
+        );
+    }
+
+    #[test]
+    fn accepts_smell_of_a_decaying_thing() {
+        assert_no_finding(&RULE, "There was a smell of decaying timber.");
     }
 }

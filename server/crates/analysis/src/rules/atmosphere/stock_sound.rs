@@ -1,7 +1,9 @@
 //! A noise is described in the words that always describe it.
 
+use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::pattern::Match;
+use crate::rules::selection::{Window, cluster_by_capture};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -13,18 +15,16 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         ( blood curdling / bloodcurdling / ear piercing|splitting|shattering / earsplitting / \
             gut wrenching ) @noun?
-        piercing|deafening|guttural|thunderous|agonizing|bloody \
-            scream|shriek|screech|roar|growl|wail|howl|crash|moan|sound|noise|boom
+        piercing|deafening|guttural|thunderous|agonizing|bloody scream|shriek|screech|roar|growl|\
+            wail|howl|crash|moan|sound|noise|boom
         sickening|resounding|dull thud|crunch|crack|snap|thump|squelch|sound
-        footstep|footfall|scream|laughter|laugh|voice|word|sound|cry|shot|gunshot|step \
-            @link|@adverb!be*2 echo|reverberate|resonate ] \
-            through|throughout|off|down|in|across|around
+        footstep|footfall|scream|laughter|laugh|sound|cry|shot|gunshot|step @link|@adverb!be*2 \
+            echo|reverberate|resonate ] through|throughout|off|down|in|across|around
         echoing footstep|footfall
-        scream|shriek|cry|sound|siren|wail @link|@adverb*2 \
-            pierce|split|fill|rip|tear|cut|slice through? the @adjective? air|night|room
+        scream|shriek|cry|sound|siren|wail @link|@adverb*2 pierce|split|fill|rip|tear|cut|slice \
+            through? the @adjective? air|night|room
         ~ scream|shot|gunshot|voice|laughter ring out
-        soft|gentle|quiet|low|distant|steady|constant|faint|familiar|dull|rhythmic|monotonous|\
-            mechanical|muted hum|buzz|thrum|drone
+        soft|gentle|quiet|steady|constant|familiar|muted hum|buzz|thrum|drone
         hum|buzz|thrum|drone of {refrigerator|fridge|traffic|city|light|conversation|life|\
             activity|machinery|machine|conditioner}
         fluorescent light @link|@adverb*2 hum|buzz
@@ -33,11 +33,11 @@ pub(super) static RULE: Rule = Rule {
         door @link|@adverb*2 creak open
         creaking floorboard|door|stair|step
         ~ clink|clinking|clatter of {glass|cutlery|silverware|dish|plate|cup}
-        let out a @adjective|@comma*3 \
-            scream|shriek|screech|gasp|groan|moan|growl|yelp|cry|howl|roar|whimper|wail !of
+        let out a @adjective|@comma*3 scream|shriek|screech|gasp|groan|moan|growl|yelp|cry|howl|\
+            roar|whimper|wail !of
         nail on a chalkboard|blackboard
-        raspy|gravelly|demonic|booming|guttural|distorted|disembodied ( / @comma? @adjective \
-            ) voice|whisper|laugh|breathing
+        raspy|gravelly|demonic|booming|guttural|distorted|disembodied ( / @comma? @adjective ) \
+            voice|whisper|laugh|breathing
         ~ low|deep ( / @comma? @adjective|@gerund ) growl
         high pitched scream|screech|shriek|squeal|wail
         heavy|ragged|laboured breathing
@@ -53,17 +53,34 @@ pub(super) static RULE: Rule = Rule {
         owl|wolf|dog|coyote|crow @link? hoot|howl|bark|caw somewhere? in the distance
         creak|groan|squeal|screech on its|their? rusty|rusted hinges
         lightning flash and thunder roar|boom|crash|roll|rumble
+        ~ low|distant|faint|dull|rhythmic|monotonous|mechanical hum|buzz|thrum|drone
+        door @link|@adverb*2 groan|creak|swing slowly open
+        door slowly open|swing open? $
+        ^ [ noise:bang|thud|thump|crash|boom|crack|creak|slam|crunch ] @exclamation_mark
+        creak slowly? open
+        maniacal|demonic|sinister|evil laughter
+        scream|shriek|cry of pure|sheer terror|pain|horror
+        inhuman|unearthly|ungodly|unholy scream|shriek|screech|howl|wail|roar|growl
+        heavy footstep|footfall
     ",
-    select_matches: select_all,
+    select_matches,
     reasons: &[
+        "“{noise}” is lettering from a comic strip. The name of a noise, however loudly printed, \
+         is not heard. Say what shook, and who stopped moving.",
         "“{quote}” is a sound effect from the common library. It marks the place where a noise \
-         goes and makes none. Say what this noise resembles, or what it does to the listener.",
+         goes and makes none. Drop the ready-made words and keep what only this listener would \
+         notice.",
         "Everyone describes this noise as “{quote}”, which is why it no longer carries. A sound \
-         unsettles when it is exact. Give its pitch, its distance or its source.",
+         unsettles when it is exact. Say what sets this one apart from others of its kind.",
         "“{quote}” arrives as a single worn unit. Listen to the scene again and write down the \
          part of the sound that you did not expect.",
     ],
 };
+
+/// A noise that is written out several times in a row is one fault.
+fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
+    cluster_by_capture(document, matches, "noise", 1, Window::Words(100))
+}
 
 #[cfg(test)]
 mod tests {
@@ -90,5 +107,10 @@ mod tests {
     #[test]
     fn accepts_literal_curdling() {
         assert_no_finding(&RULE, "The milk was curdling in the pail.");
+    }
+
+    #[test]
+    fn flags_comic_strip_noise() {
+        assert_quotes(&RULE, "He lay down. Bang! Bang! The door shook.", &["Bang"]);
     }
 }

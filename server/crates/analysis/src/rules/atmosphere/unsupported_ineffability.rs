@@ -15,20 +15,20 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Major,
     patterns: "
         indescribable|unimaginable|unexplainable|unfathomable|incomprehensible|unspeakable|\
-            unnameable|inexplicable @adjective? \
-            @abstract|@generic_noun|weight|urge|force|act|monster|stench!look!air!way!manner
-        be @adverb? indescribable|unimaginable|unexplainable
+            unnameable|inexplicable @adjective? @abstract|@generic_noun|weight|urge|force|act|\
+            monster|stench!look!air!way!manner
+        be @adverb? indescribable|unimaginable
         indescribably|unimaginably @adjective
         beyond words|description|comprehension|imagination|imagining
-        ( word|words can|could not / no words can|could|to ) @adverb|begin|to*3 \
-            describe|express|capture|explain|convey
+        ( word|words can|could not / no words can|could|to ) @adverb|begin|to*3 describe|express|\
+            capture|explain|convey
         can|could not @adverb|begin|to*3 describe|articulate
         can|could not quite|exactly|really name|place|explain|identify|define|pinpoint
         can|could not name|place|pinpoint $
-        can|could not @adverb? put ( @possessive|a finger on / it? into words )
+        can|could not @adverb? put ( @possessive|a finger on it? / it? into words )
         hard|impossible|difficult to describe|explain
-        ( like nothing / unlike anything ) @personal have|'d ever? \
-            see|hear|feel|experience|encounter|know
+        ( like nothing / unlike anything ) @personal have|'d ever? see|hear|feel|experience|\
+            encounter|know
         for some strange|odd|unknown|inexplicable|weird reason
         ~ for some reason !or
         for whatever reason

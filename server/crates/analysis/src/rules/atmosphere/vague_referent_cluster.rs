@@ -13,26 +13,21 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Moderate,
     patterns: "
-        be|like|see|hear|wear [ some kind|sort|type of {@noun} ]
-        or something|whatever ( $ / like that )
-        and stuff|shit $
-        and things|stuff like that
-        vague:something ( / deep? in|inside|within|between of? @object|@name / in the air ) \
-            have|be|@adverb*2 shift|change|unravel|soften|loosen
+        some kind|sort|type of {@concrete|@generic_noun|animal|monster|beast|object|liquid|\
+            substance|force|entity|demon|ritual|device}
+        vague:something ( / deep? in|inside|within|between of? @object|@name / in the air ) have|\
+            be|@adverb*2 shift|change|unravel|soften|loosen
         vague:something ( / far|much|even|altogether / else @comma something ) deeper|darker|\
             larger|bigger|greater|older|primal|profound|intangible|unnamed|ancient|sinister|evil|\
             fundamental|essential|raw
-        <!say|eat|want|know vague:something ( more $ / else entirely / more \
-            profound|sinister|complex|primal|meaningful )
+        <!say|eat|want|know vague:something ( more $ / else entirely / more profound|sinister|\
+            complex|primal|meaningful )
         vague:something about|in the way
         there be just? [ vague:something @adverb? @odd_label|different|off ] about
         ^ vague:something about {@noun}
-        ~ some kind|sort|type of {@noun!@abstract}
-        or some shit
-        vague:something deep? in|inside|within of? @object|@name have|@adverb*2 \
-            break|snap|stir|click|crack|die
-        hear a|some|this? loud|faint|small|slight|soft|little? sound:noise \
-            !of|like|as|that|which
+        vague:something deep? in|inside|within of? @object|@name have|@adverb*2 break|snap|stir|\
+            click|crack|die
+        hear a|some|this? loud|faint|small|slight|soft|little? sound:noise !of|like|as|that|which
         ~ what look like {@noun}
         ~ there be just? [ vague:something about {@noun} ]
         ~ see|hear|notice vague:something move|moving
@@ -42,12 +37,16 @@ pub(super) static RULE: Rule = Rule {
         ~ what appear|seem to be {@noun}
         member:something|somewhere|somehow|someone|thing|stuff
         loud|faint sound:noise|sound !of|like|as|that|which
-        number:countless @noun!@function
+        number:countless @noun!@function!time
+        vague:something in @possessive @facial_feature|manner|demeanour
+        see|hear|wear|carry|with|in|like [ some kind|sort|type of {@noun!@abstract} ]
+        vague:something akin|close to @abstract
+        ~ vague:something big|large|huge|dark|bad|different|new|horrible|terrible $
     ",
     select_matches,
     reasons: &[
-        "“{number}” is what a writer says who has not counted. A real figure, or one instance, \
-         would be believed. Give it.",
+        "“{number}” makes a quantity sound large and leaves it unimagined. One instance would be \
+         believed. Give it.",
         "{list} crowd into a few words, and none of them can be pictured. One unknown is a \
          threat, but {count} are a blur. Make all but one of them exact.",
         "“{sound}” is the heading under which a sound would go, and the sound is missing. The \
@@ -107,5 +106,10 @@ mod tests {
             "Something moved somewhere, and somehow she knew.",
             &["Something"],
         );
+    }
+
+    #[test]
+    fn accepts_guess_at_an_explanation() {
+        assert_no_finding(&RULE, "Perhaps it was some kind of electrical fault.");
     }
 }

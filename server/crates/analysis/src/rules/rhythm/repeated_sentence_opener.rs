@@ -34,6 +34,8 @@ pub(super) static RULE: Rule = Rule {
 };
 
 const MIN_SENTENCE_COUNT: usize = 5;
+/// Openers that are further apart than this on average are not heard as a pattern.
+const MAX_MEAN_WORD_COUNT: usize = 18;
 const OPENING_WORD_COUNT: usize = 2;
 
 fn select_matches(document: &Document, connectives: Vec<Match>) -> Vec<Match> {
@@ -55,6 +57,10 @@ fn find_pronoun_runs(document: &Document) -> Vec<Match> {
             run.chunk_by(|sentence, next| get_opener(sentence).form == get_opener(next).form)
         })
         .filter(|run| run.len() >= MIN_SENTENCE_COUNT && get_opener(&run[0]).is(Category::Subject))
+        .filter(|run| {
+            let word_count: usize = run.iter().map(|sentence| sentence.word_count).sum();
+            word_count <= MAX_MEAN_WORD_COUNT * run.len()
+        })
         .filter(|run| !is_anaphora(document, run))
         .map(|run| {
             let openings: Vec<Span> = run

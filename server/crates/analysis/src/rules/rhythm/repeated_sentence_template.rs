@@ -14,18 +14,21 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Moderate,
     patterns: "
-        not just @word @word*7 @comma|@dash? but
-        not because|about @word @word*7 @comma|@dash but because|about|rather
-        be not just|only|merely about? @word @word*6 @comma|@semicolon|@dash it|they|she|he be
-        be not about @word @word*6 @comma|@semicolon|@dash it be about
+        not just a|about @word @word*6 ] @comma|@dash? but
+        ~ not just @word @word*7 ] @comma|@dash? but
+        not because|about @word @word*7 ] @comma|@dash but because|about|rather
+        be not just|only|merely a|about @word @word*6 ] @comma|@semicolon|@dash it|they|she|he be
+        ~ be not just|only|merely @word @word*6 ] @comma|@semicolon|@dash it|they|she|he be
+        be not about @word @word*6 ] @comma|@semicolon|@dash it be about
         more than just|mere {@noun}
-        less about|like|a @word @word*5 and more about|like|a
+        less about|like|a @word @word*5 ] and more about|like|a
         both a @adjective? @noun and a @adjective? @noun
         ~ both @adjective|@gerund and @adjective|@gerund $
-        ~ not with|from|as|for|out|through @word @word*7 @comma|@dash but \
-            with|from|as|for|out|through|rather
+        ~ not with|from|as|for|out|through @word @word*7 ] @comma|@dash but with|from|as|for|out|\
+            through|rather
         ~ @comma [ contrast:once @word @word*6 @comma now ]
         ^ denial:it|this be not @word @word*5 ] @period
+        ~ at once @adjective|@gerund and @adverb? @adjective|@gerund
     ",
     select_matches,
     reasons: &[
@@ -34,10 +37,10 @@ pub(super) static RULE: Rule = Rule {
         "“{contrast}” this, now that: the before-and-after is folded into the sentence like a \
          caption. The cadence is too neat to be felt. Show the present state and let the reader \
          infer the past.",
-        "“{quote}” plays one description off against another. The seesaw is a speechwriter’s \
-         cadence, audible a long way off. State the half that you mean.",
-        "“{quote}” is a frame that makes any remark sound like an insight. Its balance is too \
-         comfortable for this genre. Say the one thing plainly.",
+        "With “{quote}” you play one description off against another. The seesaw is a \
+         speechwriter’s cadence, audible a long way off. State the half that you mean.",
+        "“{quote}” belongs to a frame that makes any remark sound like an insight. Its balance \
+         is too comfortable for this genre. Say the one thing plainly.",
         "With “{quote}” the sentence weighs two accounts instead of giving one. The rhythm \
          belongs to an argument. Cut the frame and keep the fact.",
     ],
@@ -67,15 +70,6 @@ mod tests {
     use crate::rules::testing::{assert_no_finding, assert_quotes};
 
     #[test]
-    fn flags_denial_that_sets_up_a_claim() {
-        assert_quotes(
-            &RULE,
-            "It was not just a house, but a promise.",
-            &["not just a house, but"],
-        );
-    }
-
-    #[test]
     fn accepts_direct_statement() {
         assert_no_finding(&RULE, "It was a house with no stairs.");
     }
@@ -94,6 +88,23 @@ mod tests {
             &RULE,
             "It was not wind. It was breath. It was not rain. It was spit.",
             &["It was not wind"],
+        );
+    }
+
+    #[test]
+    fn flags_denial_that_sets_up_a_claim() {
+        assert_quotes(
+            &RULE,
+            "It was not just a house, but a promise.",
+            &["not just a house"],
+        );
+    }
+
+    #[test]
+    fn accepts_single_addition_of_a_fact() {
+        assert_no_finding(
+            &RULE,
+            "The damp was not just in the cellar but in the attic.",
         );
     }
 }

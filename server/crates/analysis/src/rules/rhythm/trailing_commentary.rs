@@ -13,20 +13,26 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Moderate,
     patterns: "
-        ~ @comma [ participle:knowing|wondering|hoping|sensing|wishing|imagining|pondering|\
-            contemplating|yearning|longing|unsure @word @word*10 ] $
-        @comma [ @adverb? participle:@comment_participle @word*6 \
-            @abstract|@emotion_adjective|sense|uncertain|world!time!helpless!miserable @word*5 ] $
-        @comma [ participle:leaving|making @object|@name feel|wonder|question|to @word*8 ] $
-        @comma [ @adverb? closer:@mental_participle @word @word*10 ] END
+        ~ @comma [ participle:@mental_participle @word @word*10 ] $
+        @comma [ @adverb? participle:@comment_participle @word*6 @abstract|@emotion_adjective|\
+            sense|uncertain|world!time!helpless!miserable @word*5 ] $
+        @comma [ participle:leaving|making @object|@name to? feel|wonder|question|ponder @word*8 \
+            ] $
         @comma [ relative:one that @word @word*9 ] @period
+        @comma [ participle:wondering|unsure if|whether @word*4 ever|truly|really|always @word*8 \
+            ] $
+        @comma [ participle:knowing|sensing|understanding that @word @word*11 ] $
+        @comma [ @possessive @adjective? feeling:@emotion|tension|resolve|confidence @adverb? \
+            @gerund|@past_participle|@adjective!@past @word*8 ] $
+        @comma [ @possessive @adjective? feeling:@emotion|tension|resolve|confidence @adverb? \
+            @past_participle by|with @word*7 ] $
     ",
     select_matches,
     reasons: &[
+        "The sentence has made its point when “{quote}” is hung on the end of it. The stress \
+         falls on the label “{feeling}” and the act is muffled. Stop at the comma.",
         "“{relative} that” picks the sentence up after it has ended, in order to qualify it. The \
          second wind is weaker than the first. Fold the point in, or stop at the comma.",
-        "The paragraph ends on “{closer}” and the comment that follows it, when it could have \
-         ended on the act. The last words are the ones left ringing. Cut from the comma.",
         "The sentence has finished when “{participle}” starts it up again to add a comment. The \
          stress falls on the afterthought and the event is muffled. Stop at the comma.",
         "“{quote}” trails after the action to explain it. A sentence that ends on the fact \
@@ -64,5 +70,19 @@ mod tests {
     #[test]
     fn accepts_tail_that_adds_an_action() {
         assert_no_finding(&RULE, "She shut the door, catching her sleeve in it.");
+    }
+
+    #[test]
+    fn accepts_tail_that_reports_a_result() {
+        assert_no_finding(&RULE, "She rode off, leaving me to walk.");
+    }
+
+    #[test]
+    fn flags_tail_that_names_a_feeling() {
+        assert_quotes(
+            &RULE,
+            "He tried the key again, his frustration mounting.",
+            &["his frustration mounting"],
+        );
     }
 }

@@ -1,4 +1,4 @@
-//! Six or more consecutive narrated sentences have nearly the same word count.
+//! Six or more consecutive short sentences of narration have nearly the same word count.
 
 use crate::document::{Document, Sentence};
 use crate::finding::{Dimension, EssayId};
@@ -26,10 +26,10 @@ pub(super) static RULE: Rule = Rule {
 
 const MIN_SENTENCE_COUNT: usize = 6;
 const MIN_WORD_COUNT: usize = 7;
+/// Longer sentences are heard as clauses, so their equal lengths are inaudible.
+const MAX_WORD_COUNT: usize = 14;
 /// The most by which the longest sentence of a run may exceed the shortest.
-const MAX_SPREAD_PERCENTAGE: usize = 20;
-/// The spread that is allowed however short the sentences are.
-const MIN_SPREAD: usize = 2;
+const MAX_SPREAD: usize = 2;
 
 fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
     let mut matches = Vec::new();
@@ -54,8 +54,7 @@ fn take_uniform_run(sentences: &[Sentence]) -> &[Sentence] {
     let is_uniform = |sentence: &&Sentence| {
         shortest = shortest.min(sentence.word_count);
         longest = longest.max(sentence.word_count);
-        shortest >= MIN_WORD_COUNT
-            && longest - shortest <= MIN_SPREAD.max(MAX_SPREAD_PERCENTAGE * shortest / 100)
+        shortest >= MIN_WORD_COUNT && longest <= MAX_WORD_COUNT && longest - shortest <= MAX_SPREAD
     };
     &sentences[..sentences.iter().take_while(is_uniform).count()]
 }

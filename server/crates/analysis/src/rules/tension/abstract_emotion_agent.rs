@@ -11,32 +11,31 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
-        ( / @emotion_unit of ) @stock_degree? \
-            feeling:@emotion|adrenaline|nausea|realisation|calm|peace|tension|dizziness \
-            @link|@adverb!which*3 verb:@seizing_verb ( @object / @adverb? \
-            over|through|at|in|into|within|inside|up|on|upon|around|across @object / @adverb? \
-            over|through|at|in|into|within|inside|up|on|upon|around|across? @possessive \
-            @body|mind|voice|soul|thought|insides )
+        ( / @emotion_unit of ) @stock_degree? feeling:@emotion|adrenaline|nausea|realisation|\
+            calm|peace|tension|dizziness @link|@adverb!which*3 verb:@seizing_verb ( @object \
+            down? / @adverb? over|through|at|in|into|within|inside|up|on|upon|around|across \
+            @object / @adverb? over|through|at|in|into|within|inside|up|on|upon|around|across? \
+            @possessive @body|mind|voice|soul|thought|insides )
         <!@preposition!of feeling:@emotion|adrenaline|reality|realisation @link|@adverb*3 \
             verb:set|creep|kick|sink|settle|seep in !@determiner|@possessive
-        <!@preposition!of feeling:@emotion|adrenaline|instinct @link|@adverb*3 verb:take \
-            over|hold|root
-        <!@preposition!of feeling:@emotion|tension @link|@adverb*3 verb:gnaw|claw|bubble|\
-            simmer|surge|flare|welled|welling|mount|coil|churn|fester|swirl|bloom|ripple|flicker
-        <!@preposition!of feeling:@emotion|adrenaline @link|@adverb*3 \
-            verb:grip|seize|flood|consume|overwhelm|engulf|overtake|paralyse|fill @name !'s
+        <!@preposition!of feeling:@emotion|adrenaline|instinct @link|@adverb*3 verb:take over|\
+            hold|root
+        <!@preposition!of feeling:@emotion|tension @link|@adverb*3 verb:gnaw|claw|bubble|simmer|\
+            surge|flare|welled|welling|mount|coil|churn|fester|swirl|bloom|ripple|flicker
+        <!@preposition!of feeling:@emotion|adrenaline @link|@adverb*3 verb:grip|seize|flood|\
+            consume|overwhelm|engulf|overtake|paralyse|fill @name !'s
         ~ verb:overcome|overwhelmed|consumed|gripped|seized|paralyse|filled|wracked|racked|\
             flooded|frozen|stricken|engulfed with|by a? @stock_degree? ( / @emotion_unit of ) \
             feeling:@emotion
-        ~ verb:fill @object|@name with a? @stock_degree? ( / @emotion_unit of ) \
-            feeling:@emotion
+        ~ verb:fill @object|@name with a? @stock_degree? ( / @emotion_unit of ) feeling:@emotion
         feeling:curiosity @link|@adverb*2 get the best|better of @object
         verb:gnaw|nag at @object|@name
         verb:wash over @object|@name
         verb:paralyse|frozen|consumed|gripped|wracked with|by @stock_degree? feeling:@emotion
-        @possessive @adjective? feeling:@emotion @link|@adverb*2 ( \
-            verb:melt|dissolve|evaporate|peak|spike|dissipate|morph|boil|crumble / give way ] to )
-        ~ feeling:@emotion @link|@adverb*2 verb:grow|deepen|build|rise $
+        @possessive @adjective? feeling:@emotion @link|@adverb*2 ( verb:melt|dissolve|evaporate|\
+            peak|spike|dissipate|morph|boil|crumble / give way ] to )
+        @possessive|the @adjective? [ feeling:@emotion|tension!love @link|@adverb*2 verb:grow|\
+            deepen|build|rise|swell|intensify|spread ] ( $ / as|with|until )
     ",
     select_matches: select_all,
     reasons: &[
@@ -45,8 +44,8 @@ pub(super) static RULE: Rule = Rule {
          be slightly wrong.",
         "“{feeling}” with “{verb}” is a pairing worn too smooth to catch on anything. Cut the \
          report and give the thought or act that betrays it.",
-        "“{quote}” makes an emotion into an attacker so that the sentence will seem to move. \
-         Nothing has happened. Stay with what causes the feeling.",
+        "“{quote}” sets an emotion in motion so that the sentence will seem to move. Nothing has \
+         happened. Stay with what causes the feeling.",
         "“{quote}” is a bulletin from inside the character, in the usual words. Tension drops \
          whenever you stop to issue one. Keep the reader’s eye on the cause.",
         "You have written “{quote}” where a reaction should be. People under strain do odd, \

@@ -11,9 +11,13 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Major,
     patterns: "
-        [ @personal|@name!you @adverb|@link|come*3 verb:realise ] ( that / {@noun} @adverb? \
-            @auxiliary|@past|@third_person|of|@period / @comma? \
-            @subject|how|what|then|with|now|just|this|there|something )
+        <!more|that|until|before|if|once [ @personal|@name!you @adverb|@link*3 verb:realised|\
+            realises ] ( that / {@noun} @adverb? @auxiliary|@past|@third_person|of|@period / \
+            @comma? @subject|how|what|then|with|just|this|there|something )
+        @personal|@name!you ( suddenly|finally|then|quickly|slowly / have? come|begin|start to ) \
+            verb:realise
+        it be just|only? ( then / in|at that|those|these moment ) that @personal|@name \
+            verb:realise|understand|know
         @comma [ verb:realising ]
         ^ verb:realising
         the|a|this @adjective? verb:realisation|epiphany
@@ -24,8 +28,7 @@ pub(super) static RULE: Rule = Rule {
         piece|everything @link|@adverb*3 fall|click into place
         @personal|@name finally|suddenly verb:understand
         ~ i|he|she|@name verb:understand|know then|now
-        in that|this moment|instant @comma? @personal|@name @adverb? \
-            know|understand|realise|see
+        in that|this moment|instant @comma? @personal|@name @adverb? know|understand|realise|see
         @personal|@name know deep down
         deep down @comma? @personal|@name know
         see _*3 in a new|different light
@@ -35,8 +38,8 @@ pub(super) static RULE: Rule = Rule {
         "“{verb}” warns that a conclusion is coming, and then you hand it over ready-drawn. In \
          this genre the reader should get there first, and wish they had not. Give only the \
          evidence.",
-        "“{verb}” puts a mind between the reader and the fact. To hear that someone has \
-         understood is not to be struck. State the fact bare.",
+        "“{verb}” puts a mind between the reader and the fact. Being told that someone has \
+         understood gives no shock. State the fact bare.",
         "“{quote}” announces a discovery that the reader should be making. What they work out \
          for themselves, they cannot put down. Lay out the evidence and stop.",
         "With “{verb}” you do the reader’s thinking for them. The moment of understanding \
@@ -70,5 +73,18 @@ mod tests {
     #[test]
     fn accepts_failure_to_realise() {
         assert_no_finding(&RULE, "She did not realise that the house was empty.");
+    }
+
+    #[test]
+    fn accepts_concession() {
+        assert_no_finding(&RULE, "I realise that nobody will read this.");
+    }
+
+    #[test]
+    fn accepts_correlative_clause() {
+        assert_no_finding(
+            &RULE,
+            "The closer he came, the more I realised how tall he was.",
+        );
     }
 }

@@ -15,8 +15,8 @@ pub(super) static RULE: Rule = Rule {
         if only @personal have|'d? know
         @personal have no idea ( what be about|coming|waiting / how wrong / what lay|awaited )
         or so @personal|@name think
-        ( how|boy|oh @comma? wrong @personal be / be @personal wrong $ / @personal be \
-            so|dead|very wrong $ )
+        ( how|boy|oh @comma? wrong @personal be / be @personal wrong $ / @personal be so|dead|\
+            very wrong $ )
         could not have be more wrong
         never|nothing @modal? ever? be the same ( again / $ )
         change _*2 life|everything|world forever
@@ -30,7 +30,7 @@ pub(super) static RULE: Rule = Rule {
         what @personal? happen|see|come|find|do next ] will|would|still|change|make|be
         haunt @object|@possessive _*2 ( forever / for the rest of @possessive life|days / to \
             this day / until the day @personal die )
-        @personal will|would|'d never ever? forget
+        ( i|we will / @personal would|'d ) never ever? forget
         unbeknownst to
         biggest|worst mistake of @possessive life
         things @link*2 take a turn
@@ -52,20 +52,28 @@ pub(super) static RULE: Rule = Rule {
         ^ until now|today|tonight|yesterday $
         ^ until one|that @adjective? day|night
         that be the last time i|we|anyone ever? see|hear
-        never speak|talk of|about it again
-        to this day ] @comma? i|we|no|nobody
+        ~ never speak|talk of|about it again
+        ~ to this day ] @comma? i|we|no|nobody
         still have nightmares
         i wish i could say
         if i have|'d know ( then? what i know now / what )
         nothing could be further from the truth
         ^ but? i was wrong ] @period
         be about to find out
+        be never quite? the same ( ] after|since / $ )
+        @personal be sadly|sorely|gravely mistaken
+        you will understand|see why later|soon
+        @personal have no clue|idea ( what @personal be getting / just? how bad / of the whole? \
+            truth )
+        the part|thing that really|still|truly chill|scare|terrify|haunt|get|freak|disturb me
+        what @personal see|find|hear next? ] @adverb? chill|shock|terrify|horrify|haunt|freeze
+        ^ but|and|then*2 [ it gets|got even? worse ] @period
+        that|everything|life be all? about to change
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” vouches for the importance of events instead of letting them prove it. The \
-         reader braces, and a braced reader is safe. Plant a detail that they will understand \
-         too late.",
+        "“{quote}” passes comment on events instead of letting them speak. The reader braces, \
+         and a braced reader is safe. Plant a detail that they will understand too late.",
         "With “{quote}” the narrator advertises the story from outside it. Dread comes from what \
          the reader notices unaided. Cut the announcement.",
         "“{quote}” is a drumroll that every reader has heard before. It spends the surprise and \

@@ -13,13 +13,14 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Minor,
     patterns: "
-        onset:begin|start @adverb? ( to @base_form / @gerund )
+        onset:begin|start @adverb? ( to \
+            @base_form!notice!understand!see!find!realise!wonder!think!suspect / @gerund )
         onset:decide|manage to @base_form
         ~ proceed to @base_form!@noun
         onset:find @reflexive @gerund
-        ~ can|could not help but @base_form
         onset:end up @gerund
         onset:make @possessive way
+        ~ can|could not help but @base_form
     ",
     select_matches,
     reasons: &[
@@ -71,5 +72,13 @@ mod tests {
     #[test]
     fn accepts_single_gradual_onset() {
         assert_no_finding(&RULE, "The figure began to run.");
+    }
+
+    #[test]
+    fn accepts_gradual_understanding() {
+        assert_no_finding(
+            &RULE,
+            "She began to see why. He began to wonder. They began to understand.",
+        );
     }
 }

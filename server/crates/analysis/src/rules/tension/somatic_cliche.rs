@@ -13,16 +13,16 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
-        @pulse @link|@adverb*3 ( @pulse_verb!beat / beat \
-            fast|faster|wildly|rapidly|furiously|harder|hard ) ( / a beat / in|against|out of? \
-            @possessive chest|ribs|ears|throat|ribcage )
+        @pulse @link|@adverb*3 ( @pulse_verb!beat / beat so? fast|faster|wildly|rapidly|\
+            furiously|harder|hard ) ( / a beat / in|against|out of? @possessive chest|ribs|ears|\
+            throat|ribcage )
         pounding|racing|hammering|thudding|thumping @pulse
         heart @link? in @possessive throat|mouth
         heart @adverb? stop $
         heart @link? heavy
         blood @link|@adverb*2 ( run|go|turn cold / turn to ice / freeze|boil|curdle )
         blood|colour @link|@adverb*2 drain ( from / out of ) @possessive face|cheeks
-        blood pound|rush|roar in|through @possessive ears
+        blood|pulse pound|rush|roar in|through @possessive ears
         stomach|gut|insides @link|@adverb*3 @gut_verb
         turn|churn @possessive stomach
         knot|pit|butterflies|lump|tightness|ache|weight|flutter|hollow _*2 in|of @possessive \
@@ -31,15 +31,15 @@ pub(super) static RULE: Rule = Rule {
         throat|chest @link|@adverb*2 tighten|constrict|clench|tight|ache|heave
         mouth|throat @link|@adverb*2 go|turn|run dry
         bile @link*2 rise
-        breath @link|@adverb*2 catch|hitch|quicken ( $ / in @possessive throat|chest / ] \
-            as|when|at )
-        breath @personal do|have not @adverb? know|realise
+        breath @link|@adverb*2 catch|hitch|quicken ( $ / in @possessive throat|chest / ] as|when|\
+            at )
+        breath @personal do|have not @adverb? know|realise ( / @personal @link|'d*2 holding )
         breath|breathing come in @adjective|@comma*3 gasp|burst
         ~ hold my|his|her|their|our|your breath
-        knees|legs @link|@adverb*3 ( buckle|wobble / go|feel|grow|turn to|like? \
-            weak|jelly|lead|rubber / give out )
-        ~ hand|finger|lip|voice|body @link|@adverb*3 tremble|quiver|shaking ( $ / \
-            slightly|uncontrollably|violently / ] as )
+        knees|legs @link|@adverb*3 ( buckle|wobble / go|feel|grow|turn to|like? weak|jelly|lead|\
+            rubber / give out )
+        ~ hand|finger|lip|voice|body @link|@adverb*3 tremble|quiver|shaking ( $ / slightly|\
+            uncontrollably|violently / ] as )
         ~ trembling|shaking|shaky|sweaty|clammy hands|fingers|palms|breath
         palms @link|@adverb|grow*2 sweat|sweaty|slick|clammy
         shake|tremble|sob|shiver|cry uncontrollably
@@ -47,11 +47,10 @@ pub(super) static RULE: Rule = Rule {
         ~ bead of sweat
         sweat @link|@adverb*3 bead|drip|trickle|pour|roll|run on|down|from
         sweat profusely
-        drenched|soaked|covered in sweat
+        ~ drenched|soaked|covered in sweat
         knuckles @link|turn|go*2 white|whiten
-        tear @link|@adverb*3 \
-            stream|roll|well|prick|sting|spill|slide|trickle|pour|run|blur|fill ( down|up|in|at? \
-            @possessive face|cheek|eyes|vision / up )
+        tear @link|@adverb*3 stream|roll|well|prick|sting|spill|slide|trickle|pour|run|blur|fill \
+            ( down|up|in|at? @possessive face|cheek|eyes|vision / up )
         eyes @link|@adverb*2 well|brim|glisten|sting ( up / with @adjective|unshed? tears )
         single tear
         unshed tears
@@ -63,10 +62,21 @@ pub(super) static RULE: Rule = Rule {
         course through @possessive veins
         every fibre of @possessive being
         searing|blinding|excruciating|shooting pain
-        pain @link|@adverb*2 shoot|sear|rip|explode|surge through|up|in @possessive|@object \
-            @body?
-        face @link|@adverb*2 ( drain of colour|blood / go white|pale )
+        pain @link|@adverb*2 shoot|sear|rip|explode|surge through|up|in @possessive|@object @body?
+        face @link|@adverb*2 ( drain of colour|blood / go|turn white|pale )
         heart @link|feel|like|as|if|it|going|about|ready*7 explode
+        burst|break down? into tears
+        break down crying|sobbing
+        mouth|jaw @link? agape
+        stop @possessive heart $
+        heart @link|@adverb|nearly*3 ( beat|leap|jump|burst out of @possessive chest / beat a \
+            mile a minute )
+        @possessive whole|entire body @link|@adverb*2 shake|tremble|tense|freeze
+        ~ shake|tremble|shiver violently
+        eyes @link|@adverb*2 fill with tears
+        with tears in @possessive eyes
+        ~ shaky arms|legs|voice
+        scream|word|voice|cry|sob @link? catch|die|stick in @possessive throat
     ",
     select_matches,
     reasons: &[
@@ -121,5 +131,14 @@ mod tests {
     #[test]
     fn accepts_one_symptom_in_first_person() {
         assert_no_finding(&RULE, "Whenever it fell upon me, my blood ran cold.");
+    }
+
+    #[test]
+    fn flags_intensified_symptom() {
+        assert_quotes(
+            &RULE,
+            "Her heart is beating so fast.",
+            &["heart is beating so fast"],
+        );
     }
 }

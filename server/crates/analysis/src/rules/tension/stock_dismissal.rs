@@ -15,8 +15,6 @@ pub(super) static RULE: Rule = Rule {
         do not think much|anything of|about it
         shrug|brush|laugh|write it|this|that off
         shrug|brush|shake off|away the feeling|thought|unease
-        push|shove|brush the|that|those|these|@possessive @adjective? \
-            thought|feeling|doubt|fear|memory away|aside|down
         chalk it|this|that up to
         just|only @possessive imagination
         @possessive mind|eyes|imagination|brain|ears @link|@adverb*2 play tricks
@@ -31,8 +29,8 @@ pub(super) static RULE: Rule = Rule {
         a perfectly|completely|pretty|fairly? claim:normal|typical|ordinary|regular|average \
             @time_unit|life
         just ( another @adjective? / a claim:normal|typical|regular|ordinary ) day|night $
-        day|night|morning|evening|@link|out|off @word? [ like any other ( day|night|morning / \
-            $ ) ]
+        day|night|morning|evening|@link|out|off @word? [ like any other ( day|night|morning / $ \
+            ) ]
         back to normal
         as if|though nothing have? ever? happen
         as if|though nothing be wrong
@@ -40,7 +38,7 @@ pub(super) static RULE: Rule = Rule {
         try to ignore|forget about? it
         figure|assume|think it be just|only|probably
         things|life be pretty|fairly|perfectly? normal
-        nothing unusual|strange|weird|suspicious|special $
+        nothing unusual|strange|weird|suspicious|special ] @punctuation
         dismiss|pass it off? as
         pay it? no mind|attention to it
         pay it no mind
@@ -48,6 +46,18 @@ pub(super) static RULE: Rule = Rule {
         tell|convince @reflexive that? it be ( nothing / just|only|all|probably {@noun} )
         must have be dreaming|imagining|hallucinating
         be just a bad? dream|nightmare|prank|coincidence|glitch
+        pray|hope that? it be just|only|all? a bad? dream|nightmare
+        be just|only imagining things|it
+        figure|assume|think|guess|decide that? it be just|only|probably? the wind|cat|pipes
+        do not let it bother|get to? @object
+        blame it on ( @possessive imagination|nerves / the wind / stress|exhaustion / lack of \
+            sleep )
+        no big deal
+        have|must|got to? be a|some ( joke|prank|coincidence / kind|sort of joke|prank / sick \
+            joke )
+        do not believe in ghosts
+        never believe in ( ghosts / the supernatural )
+        at first @comma? everything|things|it be|seem|go great|fine|normal|perfect|good|well
     ",
     select_matches: select_all,
     reasons: &[
@@ -55,8 +65,8 @@ pub(super) static RULE: Rule = Rule {
          alarm. A lull has to be made of particulars. Give them and do not vouch for them.",
         "“{quote}” is a step in a routine that every reader knows by heart. If the character is \
          to feel safe, give them a reason good enough to fool the reader too.",
-        "“{quote}” reassures by formula, so nobody is reassured and nobody is worried. Show one \
-         ordinary thing, exactly, and let it stand for safety.",
+        "“{quote}” reassures by formula, so nobody is reassured and nobody is worried. Show the \
+         exact, ordinary thing that was seen, said or done.",
     ],
 };
 

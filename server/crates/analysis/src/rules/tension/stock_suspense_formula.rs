@@ -11,25 +11,26 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
-        what seem|feel ( like / to be ) a? \
-            time:eternity|hours|forever|ages|lifetime|years|days|minutes
+        what seem|feel ( like / to be ) a? time:eternity|hours|forever|ages|lifetime|years|days|\
+            minutes
         seem|feel|stretch|last like|into|for a? time:eternity|hours|forever|lifetime
         time:time itself? @link|@adverb*3 ( stand still / stop|freeze|slow|stretch|crawl|blur \
             !@determiner|@possessive|@object )
         in slow motion
-        time:seconds|minutes|hours|days|weeks @link*2 tick|drag|crawl|blur|bleed \
-            by|on|past|together|into
-        time:seconds|minutes|hours|days|weeks|months turn|stretch into|to \
-            minutes|hours|days|weeks|months|years
+        time:seconds|minutes|hours|days|weeks @link*2 tick|drag|crawl|blur|bleed by|on|past|\
+            together|into
+        time:seconds|minutes|hours|days|weeks|months turn|stretch into|to minutes|hours|days|\
+            weeks|months|years
         split second
-        world|room|everything ( / else / around @object ) @link|@adverb*3 \
-            spin|tilt|fall|fade|melt|blur|narrow|shrink ( away / $ )
+        world|room|everything ( / else / around @object ) @link|@adverb*3 spin|tilt|fall|fade|\
+            melt|blur|narrow|shrink ( away / $ )
         freeze|frozen|root|rooted|glued _*1 ( in place / to|on the spot )
         stop|freeze dead? in @possessive tracks
         @personal|@name freeze $
         ~ stand|sit|lie frozen|paralyse|transfixed
         ~ unable to move
-        as fast|loud|loudly as @personal possibly? could|can
+        run|sprint|drive|race|bolt|scream|yell|shout|swim|pedal|climb|crawl|leave|get _*5 [ as \
+            fast|loud|loudly as @personal possibly? could|can ]
         as fast as @possessive legs|feet
         run|fight for @possessive life
         for dear life
@@ -38,14 +39,14 @@ pub(super) static RULE: Rule = Rule {
         jump out of @possessive skin
         ( out of / from / in ) the corner of @possessive eye
         could have? swear
-        muster|gather|summon|work|build up? the|@possessive|enough|all \
-            last|of|the|@possessive*3 courage|nerve|strength
+        muster|gather|summon|work|build up? the|@possessive|enough|all last|of|the|@possessive*3 \
+            courage|nerve|strength
         ~ with all of? @possessive might|strength
         ~ it be already? too late $
-        never to? be? seen|heard ( / or heard ) from? again
-        without a trace
-        into thin air
-        nowhere to be found|seen
+        vanishing:never to? be? seen|heard ( / or heard ) from? again
+        vanishing:without a trace
+        into vanishing:thin air
+        vanishing:nowhere to be found|seen
         closer and closer
         ~ louder and louder
         jolt|shoot|jerk|snap|bolted upright|awake
@@ -54,7 +55,7 @@ pub(super) static RULE: Rule = Rule {
         catch a glimpse|flash of movement|something
         the last thing @personal remember|see|hear
         wake up? in a cold sweat
-        can|could not take it anymore
+        can|could not take|handle ( it|this? anymore / it any more|longer )
         ~ as quickly|suddenly as it have? come|appear|start|begin
         try to scream @comma? but
         ( nothing / no sound|words ) @modal? come out $
@@ -75,9 +76,29 @@ pub(super) static RULE: Rule = Rule {
         ~ as quickly|hard as @personal possibly? could|can
         pace:slowly ( turn around / back away / open the door / make @possessive way )
         ~ @personal [ pace:slowly turn|open|approach|walk|look|reach|move|get ]
+        feet|legs|body ( would|will not / refuse to ) move|obey|budge|cooperate
+        try to move|run|speak @comma? but @personal can|could not
+        lungs @link? burn|scream
+        for a small? time:eternity $
+        the longest time:@time_unit of @possessive life
+        the longest @number|few time:@time_unit of @possessive life
+        scream @possessive head off
+        ~ wake|awake|awaken up? with a start|jolt
+        ~ sit bolt upright
+        pull the|@possessive covers|blanket|sheet up? over @possessive head
+        squeeze @possessive eyes shut
+        stop @object dead? in @possessive tracks
+        it all? happen so fast|quickly
+        ~ without thinking $
+        open @possessive mouth to scream
     ",
     select_matches: select_all,
     reasons: &[
+        "“{quote}” is the newspaper’s phrase for a disappearance, and after “{vanishing}” the \
+         reader can finish it for you. An absence is felt through what is left behind. Show \
+         that.",
+        "Whatever goes missing in a story goes with the words “{quote}”. From “{vanishing}” \
+         onward the loss is routine. Say what the search turned up instead.",
         "“{pace}” is how everything is done in a frightening story. The word asks for suspense \
          and takes no time at all. Draw the act out with what is noticed during it.",
         "“{quote}” is the stock way of saying that time passed. Duration is felt only through \
@@ -89,8 +110,8 @@ pub(super) static RULE: Rule = Rule {
         "You reach for “{quote}”, as a great many writers have. A phrase that the reader can \
          predict tells them that the outcome is predictable too. Write this instant as it is for \
          this person.",
-        "“{quote}” has done duty in too many other stories. It marks intensity without creating \
-         any. Replace it with one exact action.",
+        "“{quote}” has done duty in too many other stories. It stands for a tense moment without \
+         creating one. Replace it with one exact fact.",
     ],
 };
 
@@ -121,5 +142,10 @@ mod tests {
     #[test]
     fn accepts_literal_freezing() {
         assert_no_finding(&RULE, "The pump froze in January.");
+    }
+
+    #[test]
+    fn accepts_haste_outside_a_flight() {
+        assert_no_finding(&RULE, "They are building huts as fast as they can.");
     }
 }

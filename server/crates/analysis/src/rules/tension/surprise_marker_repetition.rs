@@ -23,7 +23,8 @@ pub(super) static RULE: Rule = Rule {
         before @personal|anyone could even? react
         the next thing @personal know
         in the blink of a eye
-        then|when @comma? suddenly @comma
+        then|when @comma? suddenly ] @comma
+        ^ and|but? [ pointer:then @comma? @personal see|hear it ] @period|@ellipsis|@colon|@dash
     ",
     select_matches,
     reasons: &[
@@ -78,5 +79,14 @@ mod tests {
     #[test]
     fn accepts_single_marker() {
         assert_no_finding(&RULE, "Suddenly the lamp failed.");
+    }
+
+    #[test]
+    fn flags_sentence_that_only_points() {
+        assert_quotes(
+            &RULE,
+            "Then she saw it. A hand lay on the sill.",
+            &["Then she saw it"],
+        );
     }
 }

@@ -11,21 +11,25 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Major,
     patterns: "
-        label:unspoken|unsaid|unvoiced|unasked|unexpressed|unacknowledged|wordless \
-            @adjective? @noun!@function!@name
+        label:unspoken|unsaid|unvoiced|unasked|unexpressed|unacknowledged|wordless @adjective? \
+            @noun!@function!@name
         leave|remain|go|hang|thing|word label:unsaid|unspoken
-        label:silent|tacit|shared|quiet understanding|agreement|acknowledgement|\
-            acknowledgment|pact|plea|promise|conversation|communication|language|question|\
-            accusation|apology|vow|exchange|history|secret|recognition !of
+        label:silent|tacit|shared|quiet understanding|agreement|acknowledgement|acknowledgment|\
+            pact|plea|conversation|communication|language|question|accusation|apology|vow|\
+            exchange|history|secret|recognition !of
         label:knowing|meaningful look|glance|smile|nod|smirk|grin|wink
-        ~ exchange|share a? @adjective|@past_participle? glance|look
         something|understanding|look|recognition @link|@adverb*2 pass between them|us
         space|silence|pause between the|their|our|her|his? words
         more|louder than any? words
         without a need for words
         no words be needed|necessary
-        untold|unresolved|unfulfilled|buried|hidden @adjective? \
-            story|@emotion|dream|tension|conflict|trauma|history|issue|meaning|depths
+        untold|unfulfilled|buried @adjective? story|@emotion|dream|tension|conflict|trauma|\
+            history|meaning|depths
+        expression|face @copula? label:unreadable|inscrutable
+        label:unreadable|enigmatic expression|smile|look
+        the things|words @personal can|could|have not|never say|said $
+        silence @link? ( say|speak more|everything|louder / speak for itself )
+        heavy|thick|loaded|charged|pregnant with meaning|significance|implication
     ",
     select_matches: select_all,
     reasons: &[

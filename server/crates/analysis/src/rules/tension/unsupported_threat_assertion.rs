@@ -11,17 +11,17 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Critical,
     patterns: "
-        can|could not @adverb? shake off? the|this|that|a @adjective? \
-            hunch:feeling|sense|sensation|thought|image|suspicion|unease|notion
-        <!do|say something ( @link|feel|@adverb @link|@adverb|feel*2 @comma? @adverb? ) \
-            wrong|off|amiss !with|@determiner|@possessive
+        can|could not @adverb? shake off? the|this|that|a @adjective? hunch:feeling|sense|\
+            sensation|thought|image|suspicion|unease|notion
+        <!do|say something ( @link|feel|@adverb @link|@adverb|feel*2 @comma? @adverb? ) wrong|\
+            off|amiss !with|@determiner|@possessive
         something @adverb? @auxiliary @adverb? not feel|seem|sit|look? quite? right
         ~ not quite right
-        feel|feeling|sense|sensation _*1 like|that|as|of if|though? @personal? be*2 \
-            watched|followed
+        feel|feeling|sense|sensation _*1 like|that|as|of if|though? @personal? be*2 watched|\
+            followed
         feel watched
-        feel|feeling|sense like|that|as if|though? someone|something|somebody be \
-            watch|follow|stare
+        feel|feeling|sense like|that|as if|though? someone|something|somebody be watch|follow|\
+            stare
         feel _*2 eyes|gaze on|upon|boring|burning @object|into
         know|realise|feel|feeling|sense like|that? [ @personal be not alone ] $
         bad|sinking|uneasy|gut|nagging|funny feeling
@@ -31,6 +31,7 @@ pub(super) static RULE: Rule = Rule {
         alarm|warning bell|light _*2 in @possessive head|mind
         feel|sense a|its @adjective? presence
         evil|malevolent|malicious|unseen|demonic presence|force|entity
+        ^ but|and? [ @personal be not alone ] @period
     ",
     select_matches: select_all,
     reasons: &[

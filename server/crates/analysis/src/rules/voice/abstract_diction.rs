@@ -11,21 +11,20 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        term:@jargon_verb with? \
-            {@abstract|@jargon_noun|challenge|sense|feeling|unknown|world|role|situation}
+        term:@jargon_verb with? {@abstract|@jargon_noun|challenge|sense|feeling|unknown|world|\
+            role|situation} ( / of {@noun} )
         struggle to term:reconcile|comprehend|process|articulate|maintain|balance|connect
-        term:@jargon_noun of|between {@noun!@concrete!@name!@person}
+        term:@jargon_noun of {@noun!@concrete!@name!@person!language}
         term:@softener ( / @comma? @adjective ) noun:@abstract|intensity|sense|presence|shift|\
-            power|energy|appreciation|truce|moment!time!life!thought!lie!secret!dream
+            power|energy|appreciation|truce!routine!time!life!thought!lie!secret!dream
         term:newfound noun:@noun
-        term:inner|emotional noun:turmoil|peace|demon|strength|struggle|conflict|world|\
-            landscape|baggage|toll|distance|weight
+        term:inner|emotional noun:turmoil|peace|demon|strength|struggle|conflict|world|landscape|\
+            baggage|toll|distance|weight
         term:human noun:connection|experience|condition|spirit
         term:carefully|meticulously constructed|crafted|curated|cultivated
         @abstract|simmer|bubble|lurk|brew|lie|hide _*2 [ beneath|below the term:surface ] $
-        term:shared noun:history|experience|memory|pain|grief|humanity|struggle|past|moment|\
-            loss|solitude|silence
-        ~ term:subtle|gentle|profound|silent noun:@abstract|shift|sense!time!life!thought
+        term:shared noun:history|experience|memory|pain|grief|humanity|struggle|past|moment|loss|\
+            solitude
         @abstract @comma @abstract @comma? and @adjective? @abstract
         torn|caught|trapped|suspended|oscillate between {@abstract} and {@noun}
         daunting|overwhelming task|prospect|challenge
@@ -33,6 +32,21 @@ pub(super) static RULE: Rule = Rule {
             weakness|intimacy|understanding|recognition|peace
         ~ of|with|by [ @abstract!time!life!thought and @abstract!time!life!thought ] $
         in the face of {@abstract|unknown|challenge|death}
+        version|piece|part of @reflexive
+        driven by {@abstract|need|sense}
+        acutely|painfully|keenly aware
+        sense of self|identity|belonging|community
+        semblance of {@abstract|control|order!life}
+        @possessive|a @adjective? need for @abstract|control|approval
+        @abstract!time!life!thought of @adjective? @abstract!time!thought and @adjective? \
+            @abstract!time!thought !of
+        hopes and dreams
+        the simple act of @gerund
+        ~ into|of|face|embrace [ the unknown ] $
+        ~ term:subtle|gentle|profound|silent noun:@abstract|sense!time!life!thought!change
+        term:renewed|deeper|profound noun:purpose|appreciation|resolve|determination|\
+            understanding|connection
+        term:conflicting|mixed|complex|raw noun:emotions|feelings
     ",
     select_matches: select_in_narrative,
     reasons: &[
@@ -40,8 +54,8 @@ pub(super) static RULE: Rule = Rule {
          Generalities cannot hurt anyone. Give the instance that you had in mind.",
         "“{quote}” is how a reviewer would summarise the scene. Nobody lives through anything in \
          those words. Come down to what was said, touched or done.",
-        "“{term}” makes “{noun}” sound closely observed, but there is still nothing to see. Two \
-         abstractions do not make a detail. Show the behaviour that you are summarising.",
+        "“{term}” makes “{noun}” sound closely observed, but there is still nothing to see. Show \
+         the behaviour that you are summarising.",
         "“{quote}” is the language of a report. Abstract diction puts a desk between the reader \
          and the scene. Say what actually happens.",
         "With “{quote}” the voice stops telling a story and starts discussing one. Replace the \
@@ -80,5 +94,14 @@ mod tests {
     #[test]
     fn accepts_literal_navigation() {
         assert_no_finding(&RULE, "She had to navigate the estuary.");
+    }
+
+    #[test]
+    fn flags_chain_of_abstractions() {
+        assert_quotes(
+            &RULE,
+            "She learned the meaning of loyalty and forgiveness.",
+            &["meaning of loyalty and forgiveness"],
+        );
     }
 }

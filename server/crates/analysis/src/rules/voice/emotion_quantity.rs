@@ -11,8 +11,8 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Major,
     patterns: "
-        @mixture of @adjective? first:@emotion @comma? and|@abstract @comma? and? \
-            @adjective|a|something*2 second:@noun
+        @mixture of @adjective? first:@emotion @comma? and|@abstract @comma? and? @adjective|a|\
+            something*2 second:@noun
         unit:@mixture of {@emotion|feeling}
         @mixture of @adjective? first:@noun and @adjective? second:@emotion
         equal unit:parts first:@word and second:@word
@@ -21,15 +21,15 @@ pub(super) static RULE: Rule = Rule {
             disconnection|resolve|tension|trust|reassurance
         @stock_degree unit:sense of feeling:@abstract
         a [ unit:pang|twinge|flicker|surge|glimmer of something|@abstract ]
-        feel|with|by [ a @stock_degree? unit:sense|feeling of @stock_degree? \
-            feeling:@abstract ]
+        feel|with|by [ a @stock_degree? unit:sense|feeling of @stock_degree? feeling:@abstract ]
         ~ unit:sense|feeling|note|touch|trace|thrill|flush|gleam|edge|flash of @stock_degree? \
             feeling:@emotion|calm|peace|urgency|purpose|belonging|connection
         unit:sense|feeling of @stock_degree? feeling:dread|unease|foreboding|panic|doom
+        unit:sense|feeling of both first:@abstract and second:@noun
     ",
     select_matches: select_all,
     reasons: &[
-        "You list “{first}” and “{second}” as if feelings came labelled. Nobody in their grip \
+        "You list “{first}” and “{second}” as if feelings came labelled. Nobody who felt them \
          could draw up the list. Let one show in the words and the other in the hands.",
         "“{first}” and “{second}” are ingredients, and you have printed the recipe. Mixed \
          feeling shows as contradiction in what someone does. Write the contradiction.",
@@ -37,7 +37,7 @@ pub(super) static RULE: Rule = Rule {
          “{feeling}” any less of a label. Show what the feeling makes this person notice or do.",
         "“{quote}” files the emotion under its heading. Filing is not feeling. Replace the \
          heading with the thought behind it.",
-        "“{unit}” is a stock container, and what you have put in it is an abstraction. A voice \
+        "In “{quote}”, “{unit}” is a stock container with an abstraction inside it. A voice \
          convinces by what it lets slip. Cut the phrase and let the feeling show elsewhere.",
         "With “{quote}” the narrator diagnoses what the reader ought to catch. Withhold the \
          diagnosis and show the behaviour.",

@@ -14,16 +14,22 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Minor,
     patterns: "
         member:@hedge|seem
-        <!@determiner|@demonstrative|@adjective|what|@possessive|@number \
-            sort|kind!kinds!sorts of @past|@adjective|@gerund|like!@noun !@noun!@function
+        <!@determiner|@demonstrative|@adjective|what|@possessive|@number sort|kind!kinds!sorts \
+            of @past|@adjective|@gerund|like!@noun !@noun!@function
         almost seem|seemed
-        seem almost|somehow|somewhat
+        ~ seem almost|somehow|somewhat
         ~ almost as if|though
         almost like
         seemingly endless|innocuous|ordinary|mundane|insignificant|random|impossible|innocent|\
             simple|trivial
-        pretty much
+        ~ pretty much
         kinda|sorta @word
+        <!someone|somebody or something|whatever ( $ / like that )
+        and stuff|shit $
+        and things|stuff like that
+        or some shit
+        ~ feel|seem|be [ somehow more|less? @adjective ]
+        ~ feel|seem [ @adjective somehow ] $
     ",
     select_matches,
     reasons: &[
@@ -73,5 +79,14 @@ mod tests {
     #[test]
     fn accepts_single_hedge() {
         assert_no_finding(&RULE, "It seemed to move.");
+    }
+
+    #[test]
+    fn flags_trailing_hedge() {
+        assert_quotes(
+            &RULE,
+            "She was playing a game or something.",
+            &["or something"],
+        );
     }
 }

@@ -15,19 +15,19 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         intensifier:@strong_intensifier word:@absolute_adjective
         ~ intensifier:literally word:@verb!@auxiliary
-        ~ intensifier:extremely|incredibly|insanely|super|unbelievably|ridiculously \
-            word:@adjective
-        <!the|this|that|@possessive [ member:@intensifier ] \
-            @adjective|@adverb|@past_participle|@verb
+        ~ intensifier:completely|totally|absolutely word:@adjective!@function!different!sure
+        <!the|this|that|@possessive [ member:@intensifier ] @adjective|@adverb|@past_participle|\
+            @verb
         intensifier:insanely|super|unbelievably|ridiculously word:@adjective
         completely|totally and utterly|totally|completely @adjective|@past_participle
         really @comma? really @adjective|@verb
         ~ intensifier:really word:@adjective!@function!@noun!sure !@noun!@function
+        ~ intensifier:extremely|incredibly word:@adjective
     ",
     select_matches,
     reasons: &[
-        "You insist with {list} almost in one breath. Each intensifier admits that the word \
-         after it was not enough. Find the words that are, and lower your voice.",
+        "You insist with {list} within a few lines. Each intensifier admits that the word after \
+         it was not enough. Find the words that are, and lower your voice.",
         "“{intensifier}” adds volume to “{word}” and no information. Insistence makes a reader \
          doubt the witness. Use the bare word, or a more exact one.",
         "“{quote}” leans on the reader. The frightening narrators are the ones who understate. \

@@ -2,6 +2,7 @@ mod abstract_diction;
 mod emotion_quantity;
 mod hedge_cluster;
 mod intensifier_cluster;
+mod manner_adverb_cluster;
 mod named_emotion;
 mod narrative_tense_inconsistency;
 mod narrator_aside;
@@ -29,5 +30,6 @@ pub(super) static RULES: &[&Rule] = &[
     &intensifier_cluster::RULE,
     &hedge_cluster::RULE,
     &redundant_action::RULE,
+    &manner_adverb_cluster::RULE,
     &narrative_tense_inconsistency::RULE,
 ];

@@ -11,34 +11,43 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        <!when|because|if|what|that @personal|@name have? be|get|become \
-            @adverb|pretty|a|little|bit|kind|of|beyond*3 feeling:@acute_emotion \
-            !of|to|that|at|by|with|about|for|@determiner|@possessive|@subject !@noun!@function
+        <!when|because|if|what|that|until|suppose @personal|@name have? be|get|become @adverb|\
+            pretty|a|little|bit|kind|of|beyond*3 feeling:@acute_emotion !of|to|that|at|by|with|\
+            about|for|enough|@determiner|@possessive|@subject !@noun!@function
         <!to|@modal feel @adverb|pretty|a|little|bit|more|both*3 feeling:@emotion_adjective \
             !@noun!@function
         @personal|@name|@object|@comma [ feel ( / a little|bit ) @adverb|pretty|more|both*2 \
             feeling:@felt_state ] !@noun!@function
-        feel a|the? @stock_degree*2 \
-            feeling:@emotion|kinship|connection|peace|lightness|calm|ache|pull|urge|warmth !of
+        <!from feel a|the? @stock_degree*2 feeling:@emotion|kinship|connection|peace|lightness|\
+            calm|ache|pull|urge|warmth !of
         ^ feeling:@emotion_adjective ( / and @emotion_adjective|@past_participle ) ] @comma \
             @personal|@name
-        feeling:scared|frightened|terrified|bored|worried ( to death / out of @possessive \
-            mind|wits / shitless|stiff|sick )
+        feeling:scared|frightened|terrified|bored|worried ( to death / out of @possessive mind|\
+            wits / shitless|stiff|sick )
         scare|freak|creep ( the _ out of @object / @object out )
         freak out
         ^ it|this|that @adverb? terrify|scare|unnerve|unsettle|horrify me|her|him
-        made|makes @object|@name feel? @adverb? \
-            feeling:uneasy|nervous|uncomfortable|anxious|sad|angry
+        made|makes @object|@name feel? @adverb? feeling:uneasy|nervous|uncomfortable|anxious|sad|\
+            angry
         ~ <!to|@modal ( grow / leave @object|@name ) @adverb? feeling:@emotion_adjective \
             !@noun!@function
         @possessive|a [ growing|mounting|rising|creeping|lingering feeling:@emotion ]
-        <!when|because|if|what @personal|@name be|get \
-            so|really|pretty|extremely|incredibly|super|kinda|beyond feeling:@emotion_adjective \
-            !of|to|that|as|at|by|with|@subject
+        <!when|because|if|what|that|until @personal|@name be|get so|really|pretty|extremely|\
+            incredibly|super|kinda|beyond feeling:@emotion_adjective !of|to|that|as|at|by|with|\
+            @subject
         @personal|@name be in feeling:shock|disbelief|awe $
         @personal|@name ( start|begin to feeling:panic / feeling:panicked ) $
         be @adverb|more|so*2 feeling:@emotion_adjective in @possessive entire|whole? life
         creeped|weirded|grossed out
+        ^ @personal|@name be @intensifier? feeling:afraid|angry|sad|anxious|uneasy|upset ] @period
+        a strange|odd|peculiar|profound|overwhelming|inexplicable feeling:@emotion|calm|comfort|\
+            peace !of|to
+        begin|start to grow|get|become @adverb|pretty|a|little|bit*3 feeling:@fear|worried!@noun \
+            !@noun!@function
+        never be|feel so|more|this|that feeling:@emotion_adjective ( $ / in @possessive entire|\
+            whole? life )
+        @personal|@name be @adverb|pretty|a|little*3 feeling:shaken|rattled up? $
+        feel sick|numb|weak with feeling:@emotion
     ",
     select_matches: select_all,
     reasons: &[
@@ -83,5 +92,24 @@ mod tests {
     #[test]
     fn accepts_fear_of_a_particular() {
         assert_no_finding(&RULE, "She was frightened of the mangle.");
+    }
+
+    #[test]
+    fn flags_sentence_that_only_names_a_feeling() {
+        assert_quotes(&RULE, "Tom was afraid.", &["Tom was afraid"]);
+    }
+
+    #[test]
+    fn accepts_feeling_in_a_reported_opinion() {
+        assert_no_finding(&RULE, "It seemed to me that they were so confused.");
+    }
+
+    #[test]
+    fn flags_superlative_of_a_feeling() {
+        assert_quotes(
+            &RULE,
+            "I have never been so scared in my life.",
+            &["never been so scared in my life"],
+        );
     }
 }

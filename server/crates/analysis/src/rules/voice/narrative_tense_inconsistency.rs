@@ -14,15 +14,20 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Major,
     patterns: "
-        <!@auxiliary he|she|@name @adverb? [ \
-            first:@past!@base_form!@auxiliary!@reporting_verb \
+        <!@auxiliary he|she|@name @adverb? [ first:@past!@base_form!@auxiliary!@reporting_verb \
             @word!@verb!@subordinator!@subject!@conjunction*4 and then? \
             second:@third_person!@noun!@auxiliary ]
         he|she|@name @adverb? [ first:@third_person!@auxiliary!@copula!@reporting_verb \
             @word!@verb!@subordinator!@subject!@conjunction!@adjective*4 and then? \
             second:@past!@base_form!@auxiliary!@adjective!@noun ] @determiner|@possessive|@object
-        ^ then|so|and|but|suddenly? @comma? [ i|he|she|we|they \
-            @adverb!always!never!often!usually!sometimes!still? act:@action_verb!@gerund ]
+        ( ^ / @comma|then|so|and|but|as ) [ i|he|she|we|they \
+            @adverb!always!never!often!usually!sometimes!still!now!once!just? \
+            act:@action_verb!@gerund ]
+        <!@auxiliary i|we|they @adverb? [ \
+            first:@past!@base_form!@auxiliary!@reporting_verb!make!let!watch!help \
+            @word!@verb!@subordinator!@subject!@conjunction*4 @comma? and then? \
+            second:@action_verb!@past!@past_participle!@gerund!@third_person ] @determiner|\
+            @possessive|@object|back|up|down|out|around
     ",
     select_matches,
     reasons: &[
@@ -40,7 +45,7 @@ pub(super) static RULE: Rule = Rule {
 };
 
 /// The most sentences from the first to the last of three acts that are compared.
-const MAX_SENTENCE_DISTANCE: usize = 10;
+const MAX_SENTENCE_DISTANCE: usize = 6;
 
 fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
     let (acts, mut selected): (Vec<Match>, Vec<Match>) = matches
@@ -99,6 +104,15 @@ mod tests {
         assert_no_finding(
             &RULE,
             "I opened the gate. I walk to the door. I knock twice.",
+        );
+    }
+
+    #[test]
+    fn flags_tense_change_in_first_person() {
+        assert_quotes(
+            &RULE,
+            "I crossed the yard and open the gate.",
+            &["crossed the yard and open"],
         );
     }
 }

@@ -15,8 +15,8 @@ pub(super) static RULE: Rule = Rule {
         i know what you be thinking
         i know how? this|it|that ( all? sounds / may|might|will|must all? sound / be going to \
             sound )
-        you ( will|would not / will|would never / may|might|probably will? not / be not going \
-            to ) believe me|this
+        you ( will|would not / will|would never / may|might|probably will? not / be not going to \
+            ) believe me|this
         you @modal|@adverb*2 think i be crazy|insane|lying|nuts
         i be not crazy|insane
         believe it or not
@@ -25,11 +25,10 @@ pub(super) static RULE: Rule = Rule {
         get off topic|track
         long story short
         needless to say
-        to be honest|fair|exact $
+        <!@verb|@adjective to be honest|fair|exact $
         ^ truth be told
         i ( guess|suppose i / ) should probably? mention|clarify|explain|note|add
-        ( like i said|mentioned before|earlier? / as i said|mentioned before|earlier ) ] \
-            @comma
+        ( like i said|mentioned before|earlier? / as i said|mentioned before|earlier ) ] @comma
         do not get me wrong
         you may|might be wondering|asking|thinking
         a little|bit of? background|backstory|context
@@ -37,11 +36,11 @@ pub(super) static RULE: Rule = Rule {
         ^ now|but|and? @comma? [ keep|bear in mind ]
         ~ ^ you see ] @comma
         i do not @adverb? know where to start|begin
-        here be the thing
+        ~ here be the thing
         to say the least
         i swear to god
-        i guess!guessed!guessing $
-        ^ i mean ] @comma
+        ~ i guess!guessed!guessing $
+        ~ ^ i mean ] @comma
         ~ ^ at this|that point
         ~ at this point $
         ^ okay|alright @comma? so
@@ -52,6 +51,21 @@ pub(super) static RULE: Rule = Rule {
         to sum it? up
         call me crazy
         now that i think about|of it
+        what i be about to tell you about?
+        ( as you can|may|might probably? / you can probably ) imagine|guess $
+        i know it|this|that sound crazy|insane|stupid|ridiculous|silly|weird|strange
+        i kid you not
+        ~ mind you $
+        ~ by the way $
+        ~ ^ honestly|basically|seriously|obviously ] @comma
+        keep this short|brief
+        sorry for the? rambling|dragging|length on?
+        here be what happen
+        back to the story
+        bear with me
+        i be getting ahead of myself
+        ~ ^ the thing be ] @comma
+        let us just say
     ",
     select_matches: select_all,
     reasons: &[
@@ -82,5 +96,10 @@ mod tests {
     #[test]
     fn accepts_aside_in_dialogue() {
         assert_no_finding(&RULE, "“Needless to say, we left.”");
+    }
+
+    #[test]
+    fn accepts_single_turn_of_speech() {
+        assert_no_finding(&RULE, "I mean, who believes in ghosts?");
     }
 }

@@ -13,10 +13,10 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Minor,
     patterns: "
-        @personal|@name can|could @adverb? verb:hear the @adjective? sound|noise ] of
-        [ @personal can|could? filter:@perception_verb ] \
-            @determiner|@possessive|something|someone!no
-        @personal|@name verb:watch as
+        @personal|@name can|could? @adverb? verb:hear the sound|noise ] of
+        [ @personal can|could? filter:@perception_verb ] @determiner|@possessive|something|\
+            someone!no
+        ~ ( @personal verb:watch / @name verb:watched|watches ) as
     ",
     select_matches,
     reasons: &[
@@ -72,5 +72,10 @@ mod tests {
             &RULE,
             "She saw no gate. She heard no bell. She noticed no mud.",
         );
+    }
+
+    #[test]
+    fn accepts_watch_as_a_noun() {
+        assert_no_finding(&RULE, "It ticked like a Swiss watch as she slept.");
     }
 }

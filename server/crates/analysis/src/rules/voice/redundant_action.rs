@@ -15,8 +15,8 @@ pub(super) static RULE: Rule = Rule {
         ~ verb:shrug @possessive extra:shoulders
         verb:blink|squint @possessive extra:eyes
         verb:think|wonder to extra:@reflexive
-        extra:quickly|swiftly|hurriedly|rapidly verb:run|rush|dart|dash|sprint|hurry|race|\
-            bolt|snatch|scramble|jump|grab|glance|flee
+        extra:quickly|swiftly|hurriedly|rapidly verb:run|rush|dart|dash|sprint|hurry|race|bolt|\
+            snatch|scramble|jump|grab|glance|flee
         verb:run|rush|dart|dash|sprint|hurry|race|bolt|glance extra:quickly|swiftly|hurriedly
         extra:slowly verb:creep|crawl|inch|trudge|amble|shuffle|stroll|drift
         verb:creep|crawl|inch|trudge|amble|stroll extra:slowly
@@ -36,6 +36,10 @@ pub(super) static RULE: Rule = Rule {
         verb:descend|kneel|crouch extra:downward
         verb:descend extra:down
         verb:enter extra:inside
+        verb:mutter|whisper|mumble _*2 under @possessive extra:breath
+        verb:slam|smash|yank|shove|thrash|hurl _*2 extra:violently|forcefully
+        extra:violently|forcefully verb:slam|smash|yank|shove|thrash|hurl
+        extra:suddenly|abruptly verb:jerk|jolt|burst|snap|lunge
     ",
     select_matches: select_all,
     reasons: &[

@@ -11,20 +11,19 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        gesture:@shaking_verb|stare|watch|gaze|cry|shout|yell|nod|frown|furrow|clench \
-            @adverb|out|down|up|on|back? in|with @stock_degree? feeling:@fear|shock|disbelief|\
-            disgust|rage|anger|fury|frustration|relief|excitement|confusion|surprise|awe|pride|\
-            glee|pain|agreement|understanding|concentration!@adjective
-        gesture:@facial_feature @link|@adverb*2 fill|full|wide|heavy|thick|tight|bright|\
-            alight|shine|sparkle|gleam|glint|burn|blaze|flash|brim|twinkle|drip|cloud|tremble|\
-            crack|dance|light|soft|dark|glisten|crease up? with|of|in feeling:{@abstract}
+        gesture:@shaking_verb|stare|watch|gaze|cry|shout|yell|nod|frown|furrow|clench @adverb|\
+            out|down|up|on|back? in|with @stock_degree? feeling:@fear|shock|disbelief|disgust|\
+            rage|anger|fury|frustration|relief|excitement|confusion|surprise|awe|pride|glee|pain|\
+            agreement|understanding|concentration!@adjective
+        @facial_feature @link|@adverb*2 fill|full|wide|heavy|thick|tight|bright|alight|shine|\
+            sparkle|gleam|glint|burn|blaze|flash|brim|twinkle|drip|cloud|tremble|crack|dance|\
+            light|soft|dark|glisten|crease up? with|of|in feeling:{@abstract}
         ~ gesture:look|expression|sigh|tear|scream|cry|gasp|smile of @stock_degree? \
             feeling:@emotion|pain
-        ~ feeling:@emotion|pain @link|@adverb*2 \
-            evident|written|etched|clear|visible|apparent|plain? in|on|across @possessive \
-            gesture:eyes|voice|face|tone|features
-        ~ feeling:@emotion_adjective|concerned \
-            gesture:look|expression|glance|sigh|smile|laugh|frown|chuckle|grin|tone
+        ~ feeling:@emotion|pain @link|@adverb*2 evident|written|etched|clear|visible|apparent|\
+            plain? in|on|across @possessive eyes|voice|face|tone|features
+        ~ feeling:@emotion_adjective|concerned gesture:look|expression|glance|sigh|smile|laugh|\
+            frown|chuckle|grin|tone
         much? to @possessive @stock_degree? feeling:horror|dismay|relief|shock|disgust|delight
         gesture:smile|grin|laugh|stare|look|glance|gaze|nod|sigh|dart|pace|tap|fidget|squeal|\
             chuckle|giggle|wait|watch|shift|chatter|search|wave @object|around|up|down|back? \
@@ -32,8 +31,11 @@ pub(super) static RULE: Rule = Rule {
         feeling:@emotion_adverb gesture:smile|grin|laugh|stare|look|glance|gaze|nod|sigh|pace|\
             tap|fidget|chuckle|wait|watch|search|wave|check
         gesture:sigh of feeling:relief
-        gesture:look of pure|sheer|utter|absolute? \
-            feeling:horror|terror|fear|shock|disbelief|concern|confusion
+        gesture:look of pure|sheer|utter|absolute? feeling:horror|terror|fear|shock|disbelief|\
+            concern|confusion
+        eyes|gaze|voice|smile|face|expression @adverb? hold|carry|reflect|reveal|convey \
+            feeling:{@abstract}
+        ~ sick|numb|pale|white|weak|rigid|stiff|dizzy with feeling:@fear|worry!@adjective
     ",
     select_matches: select_all,
     reasons: &[
@@ -43,8 +45,8 @@ pub(super) static RULE: Rule = Rule {
          Keep the reaction and lose “{feeling}”.",
         "With “{feeling}” you tell the reader how to read the moment. A feeling that is \
          certified in advance cannot disturb anyone. Leave only what could be seen or heard.",
-        "“{quote}” labels the emotion instead of letting it be caught. If the scene does not \
-         already imply “{feeling}”, mend the scene.",
+        "“{quote}” gives the reaction and then its label. If the scene is doing its work, the \
+         reader does not need “{feeling}”. Cut the word.",
     ],
 };
 

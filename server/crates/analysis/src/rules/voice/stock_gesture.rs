@@ -14,12 +14,12 @@ pub(super) static RULE: Rule = Rule {
         ~ take|draw a ( / long|slow @comma? ) deep|shaky|steadying|ragged|shuddering breath
         let out a @adjective|@comma*3 sigh|breath
         swallow hard
-        brow|forehead @link|@adverb*2 furrow|crease
-        furrow @possessive? brow
+        ~ brow|forehead @link|@adverb*2 furrow|crease
+        ~ furrow @possessive? brow
         raise|arch|cock|quirk a|one eyebrow
         run a|@possessive hand|fingers through @possessive @adjective? hair
-        smile|smirk|grin @link|@adverb*2 play|tug|spread|creep|curl|ghost|dance \
-            at|on|across|onto {@body|corner|feature}
+        smile|smirk|grin @link|@adverb*2 play|tug|spread|creep|curl|ghost|dance at|on|across|\
+            onto {@body|corner|feature}
         smile _*1 @link*2 not|never quite? reach @possessive eyes
         barely ( above / more than ) a whisper
         with practised ease|precision|efficiency
@@ -36,6 +36,9 @@ pub(super) static RULE: Rule = Rule {
         ~ lock eyes
         ~ force|offer|manage|flash|plaster on? a @adjective? smile|grin
         ~ finger @link|@adverb*2 drum
+        stare blankly
+        far away? look in @possessive eye
+        distant look in @possessive eye
     ",
     select_matches: select_all,
     reasons: &[

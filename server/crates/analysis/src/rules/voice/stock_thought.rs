@@ -11,16 +11,15 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        @mind|head @link|@adverb*3 race|reel|spin|swirl|whirl|churn|spiral|buzz
+        @mind @link|@adverb*3 race|reel|spin|swirl|whirl|churn|spiral|buzz
         ~ mind|thought @link|@adverb*3 wander|drift
         mind go blank
         mind a @adjective? jumble|whirlwind|blur|maze|tangle|whirlpool|storm|mess
-        memory|image|emotion|thought|question|it ( / of {@noun} ) @link|@adverb|all|come*3 \
-            flood|rush back|in
-        memory|image|thought|question|word|possibility|doubt|idea|scenario|voice \
-            @link|@adverb*3 \
-            flood|swirl|race|flash|run|echo|linger|replay|ring|dance|spin|tumble|play \
-            through|in|into|around? @possessive mind|head|brain|ears
+        memory|image|emotion|thought|question|it ( / of {@noun} ) @link|@adverb|all|come*3 flood|\
+            rush back|in
+        memory|image|thought|question|word|possibility|doubt|idea|scenario|voice @link|@adverb*3 \
+            flood|swirl|race|flash|run|echo|linger|replay|ring|dance|spin|tumble|play through|in|\
+            into|around? @possessive mind|head|brain|ears
         memory @link|@adverb*3 surface|resurface|linger|haunt|stir|wash
         lost in ( thought / @possessive own? thought|world|memory )
         the back|recesses|corners of @possessive mind
@@ -30,6 +29,11 @@ pub(super) static RULE: Rule = Rule {
         burn|sear|etch|engrave _*2 in|into @possessive mind|memory|brain|retina
         transport @object|@name? back
         ~ a? small? part of me|her|him @adverb? want|wish|know|wonder|hope|feel|long|fear
+        push|shove|brush the|that|those|these|@possessive @adjective? thought|feeling|doubt|fear|\
+            memory away|aside|down
+        head @link|@adverb*2 spin|swirl|buzz|reel ] with
+        flood|rush|torrent of memories
+        ~ bring|trigger|stir back|up? @adjective? memories !of
     ",
     select_matches: select_all,
     reasons: &[
@@ -60,5 +64,10 @@ mod tests {
     #[test]
     fn accepts_literal_race() {
         assert_no_finding(&RULE, "Her horse raced ahead.");
+    }
+
+    #[test]
+    fn accepts_dizziness() {
+        assert_no_finding(&RULE, "My head reeled in the heat.");
     }
 }

@@ -1,0 +1,63 @@
+//! Action after action is propped up by an adverb of manner.
+
+use crate::document::Document;
+use crate::finding::{Dimension, EssayId};
+use crate::pattern::Match;
+use crate::rules::selection::{Window, cluster_distinct_by_capture};
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "manner_adverb_cluster",
+    dimension: Dimension::Voice,
+    title: "Verbs on crutches",
+    essay_id: EssayId::House,
+    severity: Severity::Minor,
+    patterns: "
+        <!be|have|more|most|so|very member:@manner_adverb|@emotion_adverb @verb!@auxiliary
+    ",
+    select_matches,
+    reasons: &[
+        "{list} come close together, and in each an adverb announces the verb. The reader is \
+         told how before they are shown what. Find verbs that need no help.",
+        "You put an adverb in front of an action {count} times in a short stretch: {list}. They \
+         read as stage directions, and the acts lose their force. Cut every one that the scene \
+         already implies.",
+        "In {list} the adverbs have become a habit of the voice. A bare verb is quicker and \
+         colder. Keep an adverb only where it contradicts what the reader expects.",
+    ],
+};
+
+fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
+    cluster_distinct_by_capture(document, matches, "member", 3, Window::Words(200))
+}
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_cluster_of_adverbs() {
+        assert_quotes(
+            &RULE,
+            "I quickly dressed, quietly opened the door and carefully climbed down.",
+            &["quickly dressed"],
+        );
+    }
+
+    #[test]
+    fn accepts_single_adverb() {
+        assert_no_finding(
+            &RULE,
+            "I dressed, quietly opened the door and climbed down.",
+        );
+    }
+
+    #[test]
+    fn accepts_adverbs_in_descriptions() {
+        assert_no_finding(
+            &RULE,
+            "It was tightly bound, was carefully sealed and was firmly nailed.",
+        );
+    }
+}
