@@ -31,6 +31,8 @@ export interface ContentState {
   refreshPack(): Promise<void>;
   /** Discards premium bodies if the install is no longer premium. Needs no connection. */
   enforceTier(): Promise<void>;
+  /** Deletes what an interrupted update left in the cache, which may include premium bodies. */
+  deleteUnlistedChunks(): Promise<void>;
 }
 
 export function createContentStore(
@@ -50,19 +52,20 @@ export function createContentStore(
     return source;
   }
 
-  /** A damaged cache gives way to the bundled pack, whose version makes the next refresh replace it. */
-  async function readFromSource<Value>(
-    readValue: (source: PackSource) => Promise<Value>,
-  ): Promise<Value> {
-    try {
-      return await readValue(await getSource());
-    } catch {
-      source = createMemorySource(loadBundledPack());
-      return readValue(source);
-    }
-  }
-
   return createStore((set, get) => {
+    /** If the cache is damaged, uses the bundled pack and requests a replacement. */
+    async function readFromSource<Value>(
+      readValue: (source: PackSource) => Promise<Value>,
+    ): Promise<Value> {
+      try {
+        return await readValue(await getSource());
+      } catch {
+        source = createMemorySource(loadBundledPack());
+        void get().refreshPack();
+        return readValue(source);
+      }
+    }
+
     async function installPack(receivedPack: ContentPack): Promise<void> {
       const pack =
         getTier() === 'free'
@@ -111,6 +114,8 @@ export function createContentStore(
           // If the free pack cannot be stored, the premium one still must not remain.
           await installPack(premiumPack).catch(() => cache.deletePack());
         }).catch(() => undefined),
+
+      deleteUnlistedChunks: () => enqueueCacheTask(() => cache.deleteUnlistedChunks()),
     };
   });
 }

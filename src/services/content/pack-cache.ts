@@ -86,6 +86,15 @@ export class PackCache {
     await this.deleteUnlistedChunks();
   }
 
+  /** Never rejects: a failure leaves the chunks for the next call. */
+  async deleteUnlistedChunks(): Promise<void> {
+    const manifest = await this.readManifest();
+    const listedIds = new Set(Object.values(manifest?.chunkIdsBySection ?? {}).flat());
+    const storedIds = await this.records.listIds(CHUNK_RECORD).catch(() => []);
+    const unlistedIds = storedIds.filter((id) => !listedIds.has(id));
+    await this.records.deleteRecords(CHUNK_RECORD, unlistedIds).catch(() => undefined);
+  }
+
   private async readSection<Value>(
     manifest: PackManifest,
     section: string,
@@ -109,20 +118,5 @@ export class PackCache {
       chunkIds.push(chunkId);
     }
     return chunkIds;
-  }
-
-  /** A failure leaves unused chunks, which the next update deletes. */
-  private async deleteUnlistedChunks(): Promise<void> {
-    const manifest = await this.readManifest();
-    const listedIds = new Set(Object.values(manifest?.chunkIdsBySection ?? {}).flat());
-    await this.records
-      .listIds(CHUNK_RECORD)
-      .then((ids) =>
-        this.records.deleteRecords(
-          CHUNK_RECORD,
-          ids.filter((id) => !listedIds.has(id)),
-        ),
-      )
-      .catch(() => undefined);
   }
 }

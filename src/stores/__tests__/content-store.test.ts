@@ -96,7 +96,8 @@ test('shows a new pack even when it cannot be cached', async () => {
 test('falls back to the bundled pack when the cache is damaged', async () => {
   const { storage } = await launchWithCachedPack();
   storage.listKeys('cache:pack-chunk:').forEach((key) => storage.entries.set(key, '{'));
-  expect((await launchStore({ storage })).getLibrary().version).toBe(0);
+  const { getLibrary } = await launchStore({ storage, scenario: { isOnline: false } });
+  expect(getLibrary().version).toBe(0);
 });
 
 test.each([false, true])(

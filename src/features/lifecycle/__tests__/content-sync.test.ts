@@ -1,7 +1,15 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { PREMIUM_SCENARIO } from '@test/create-environment';
-import { advanceTime, renderApp, setAppState, updateScenario } from '@test/render-app';
+import { expireSubscription } from '@test/library';
+import {
+  advanceTime,
+  pressTab,
+  renderApp,
+  restartApp,
+  setAppState,
+  updateScenario,
+} from '@test/render-app';
 
 test('fetches the pack at launch', async () => {
   const { server } = await renderApp();
@@ -31,4 +39,19 @@ test('caches a pack that is published while the app is open', async () => {
 test('caches the premium pack once a subscription is verified', async () => {
   const { storage } = await renderApp({ scenario: PREMIUM_SCENARIO });
   expect(storage.listKeys('cache:pack-chunk:1-premium')).not.toHaveLength(0);
+});
+
+test('deletes the premium chunks that an interrupted downgrade left', async () => {
+  const environment = await renderApp({ scenario: PREMIUM_SCENARIO });
+  jest.spyOn(environment.storage, 'multiRemove').mockReturnValue(new Promise(() => {}));
+  await expireSubscription(environment);
+  const { storage } = await restartApp(environment);
+  expect(storage.listKeys('cache:pack-chunk:1-premium')).toEqual([]);
+});
+
+test('fetches the pack again when the cached library is damaged', async () => {
+  const { storage } = await restartApp(await renderApp({ scenario: PREMIUM_SCENARIO }));
+  storage.listKeys('cache:pack-chunk:').forEach((key) => storage.entries.set(key, '{'));
+  await pressTab('Archive');
+  expect(screen.getByText('30 of 30 open')).toBeOnTheScreen();
 });

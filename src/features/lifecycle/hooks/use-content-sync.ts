@@ -8,9 +8,13 @@ import { useDeviceStore, useEntitlementStore, useStores } from '@/stores/stores-
 export function useContentSync(): void {
   const { api } = useAdapters();
   const { content, device } = useStores();
-  const { enforceTier, loadCalendar, refreshPack } = content.getState();
+  const { deleteUnlistedChunks, enforceTier, loadCalendar, refreshPack } = content.getState();
   const tier = useEntitlementStore((state) => state.tier);
   const canSync = useDeviceStore((state) => state.isOnline && state.isForeground);
+
+  useEffect(() => {
+    void deleteUnlistedChunks();
+  }, [deleteUnlistedChunks]);
 
   useEffect(() => {
     void enforceTier();
