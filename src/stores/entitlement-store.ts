@@ -60,8 +60,14 @@ export function createEntitlementStore({
     async function saveSnapshot(snapshot: EntitlementSnapshot): Promise<void> {
       const tier = getTier(snapshot);
       set({ snapshot, tier, isApprovalPending: get().isApprovalPending && tier === 'free' });
-      // On a full device the snapshot still holds until the app closes.
-      await records.writeRecord(ENTITLEMENT_RECORD, SINGLETON_ID, snapshot).catch(() => undefined);
+      try {
+        await records.writeRecord(ENTITLEMENT_RECORD, SINGLETON_ID, snapshot);
+      } catch {
+        // The snapshot holds until the app closes. An older premium one must not return after that.
+        if (tier === 'free') {
+          await records.deleteRecords(ENTITLEMENT_RECORD, [SINGLETON_ID]).catch(() => undefined);
+        }
+      }
     }
 
     function applyResponse(entitlement: Entitlement): Promise<void> {
@@ -100,7 +106,7 @@ export function createEntitlementStore({
       for (const transaction of transactions) {
         const result = await submitTransaction(transaction);
         hasResponse ||= result === 'active' || result === 'inactive';
-        // Such as a subscription that the store reports after a reinstall.
+        // After a reinstall, the store reports a subscription that the server has not linked yet.
         const isNewToServer = result === 'unrecorded' && !get().snapshot?.entitlement.premium;
         if (isNewToServer) await outbox.addTransaction(transaction);
       }

@@ -89,6 +89,14 @@ describe('a launch without a connection', () => {
     expect((await launchStore({ storage })).getState().tier).toBe(expectedTier);
   });
 
+  test('stays free after a refund that a full device could not store', async () => {
+    const { scenario, storage, getState } = await launchPremiumStore();
+    storage.isFull = true;
+    scenario.setState({ subscription: { id: 'test', plan: 'monthly', state: 'refunded' } });
+    await getState().refreshEntitlement();
+    expect((await launchStore({ storage })).getState().tier).toBe('free');
+  });
+
   test('stays free when the clock is set back after the allowance ended', async () => {
     const { storage } = await launchPremiumStore();
     jest.advanceTimersByTime(8 * DAY_MS);
