@@ -27,17 +27,25 @@ export function useContentAccess(): ContentAccess {
     return item.premium && libraryTier === 'free';
   }
 
-  /** A subscriber whose premium pack has not arrived is never sent to the Paywall. */
-  async function downloadAndOpen(openItem: () => void): Promise<void> {
+  /**
+   * For a subscriber without the premium pack. The entitlement is checked first, because the
+   * server may have lost its link to this install, or the subscription may have ended.
+   */
+  async function downloadAndOpen(trigger: PaywallTrigger, openItem: () => void): Promise<void> {
     showToast('Fetching the full library.', 'info');
+    await entitlement.getState().refreshEntitlement();
     await content.getState().refreshPack();
+    if (!navigation.isFocused()) return;
     if (content.getState().library.tier === 'premium') openItem();
+    else if (entitlement.getState().tier === 'free') navigation.navigate('Paywall', trigger);
     else showToast('The full library has not arrived yet. It needs a connection.', 'failure');
   }
 
   function openIfUnlocked(item: Lockable, trigger: PaywallTrigger, openItem: () => void): void {
+    // The second tap of a double tap arrives after the first has opened a screen.
+    if (!navigation.isFocused()) return;
     if (!isLocked(item)) openItem();
-    else if (entitlement.getState().tier === 'premium') void downloadAndOpen(openItem);
+    else if (entitlement.getState().tier === 'premium') void downloadAndOpen(trigger, openItem);
     else navigation.navigate('Paywall', trigger);
   }
 
