@@ -57,7 +57,9 @@ export function createClubNotesStore(records: RecordStorage): StoreApi<ClubNotes
         }
         const note = { ...input, id, updatedAt: new Date().toISOString() };
         await records.writeRecord(CLUB_NOTE_RECORD, id, note);
-        set({ notes: [...otherNotes, note] });
+        // A section has a second note if the first was unreadable when it was written. The saved
+        // note stays first, so that `findNote` never directs the next save at the other.
+        set({ notes: [note, ...otherNotes] });
       }),
 
     setSectionRead: ({ clubId, sectionIndex }, isRead) =>

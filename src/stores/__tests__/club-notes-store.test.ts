@@ -32,6 +32,20 @@ test('deletes a note that is saved blank', async () => {
   expect(await saveAndReload(['First.', ' \n'])).toEqual([]);
 });
 
+test('leaves a second note of the same section unchanged', async () => {
+  const records = new RecordStorage(new MemoryStorage(), () => {});
+  for (const body of ['First.', 'Second.']) {
+    await createClubNotesStore(records)
+      .getState()
+      .saveNote({ ...SECTION, body });
+  }
+  const { getState } = createClubNotesStore(records);
+  await getState().loadNotes();
+  await getState().saveNote({ ...SECTION, body: 'First, edited.' });
+  await getState().saveNote({ ...SECTION, body: 'First, edited again.' });
+  expect(getState().notes.map(({ body }) => body)).toEqual(['First, edited again.', 'Second.']);
+});
+
 test.each([
   ['notes', storedNotes],
   ['progress', storedProgress],

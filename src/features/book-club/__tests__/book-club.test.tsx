@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { AUTOSAVE_INTERVAL_MS } from '@/hooks/use-autosave';
 import { MAX_RECORD_LENGTH } from '@/services/storage/record-type';
@@ -104,6 +104,15 @@ describe('a note', () => {
     expect(screen.getByLabelText('Your notes')).toHaveDisplayValue(NOTE);
   });
 
+  test('belongs to the second of two sections tapped in quick succession', async () => {
+    await writeSavedNote();
+    await pressButton('Back');
+    const firstSection = screen.getByRole('button', { name: 'Chapter 1' });
+    await pressButton('Chapter 2');
+    await fireEvent.press(firstSection);
+    expect(screen.getByLabelText('Your notes')).toHaveDisplayValue(NOTE);
+  });
+
   test('is kept through a failed write, and saved once there is space', async () => {
     const environment = await openFirstSection();
     environment.storage.isFull = true;
@@ -180,4 +189,11 @@ test('a failed read of the notes is not shown as having none', async () => {
   await openBookClub();
   await pressButton('Your notes');
   expect(getHeading('Your notes would not open')).toBeOnTheScreen();
+});
+
+test('a corrupt note is reported in the list of notes', async () => {
+  await renderApp({ storage: new MemoryStorage(new Map([['user:club-note:corrupt', '{']])) });
+  await openBookClub();
+  await pressButton('Your notes');
+  expect(screen.getByText('1 note would not open')).toBeOnTheScreen();
 });

@@ -6,11 +6,14 @@ import { ScreenList } from '@/components/screen/screen-list';
 import type { ClubNote } from '@/services/storage/records/club-note';
 import { useClubNotesStore } from '@/stores/stores-context';
 
+import { useUnreadableNoteCount } from '../hooks/use-unreadable-note-count';
 import { NoteCard } from './note-card';
+import { UnreadableNotesNotice } from './unreadable-notes-notice';
 
 export function NoteList(): ReactElement {
   const navigation = useNavigation();
   const notes = useClubNotesStore((state) => state.notes);
+  const unreadableCount = useUnreadableNoteCount();
   const sortedNotes = [...notes].sort((left, right) =>
     right.updatedAt.localeCompare(left.updatedAt),
   );
@@ -19,7 +22,7 @@ export function NoteList(): ReactElement {
     navigation.navigate('ClubSection', { clubId, sectionIndex });
   }
 
-  if (notes.length === 0) {
+  if (notes.length + unreadableCount === 0) {
     return (
       <EmptyStateView
         icon="notebook-pen"
@@ -33,6 +36,7 @@ export function NoteList(): ReactElement {
     <ScreenList
       data={sortedNotes}
       keyExtractor={({ id }) => id}
+      ListHeaderComponent={<UnreadableNotesNotice count={unreadableCount} />}
       renderItem={({ item }) => <NoteCard note={item} onOpen={openNote} />}
     />
   );
