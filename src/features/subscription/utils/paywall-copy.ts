@@ -18,10 +18,14 @@ interface ReasonCopy extends Omit<PaywallCopy, 'benefits'> {
 
 const COPY_BY_REASON: Record<PaywallTrigger['reason'], ReasonCopy> = {
   analysis: { title: 'Read the whole diagnosis', scene: 'sea', firstBenefit: 'analysis' },
-  profile: { title: 'Open every room', scene: 'house', firstBenefit: 'analysis' },
+  profile: {
+    title: 'Full analysis and the whole library',
+    scene: 'house',
+    firstBenefit: 'analysis',
+  },
   quota: {
     title: 'Analyse without a limit',
-    subtitle: 'Today’s free analyses are used.',
+    subtitle: 'Today’s free analyses are used. You have three more tomorrow.',
     scene: 'sea',
     firstBenefit: 'analysis',
   },
@@ -72,10 +76,10 @@ const COPY_BY_REASON: Record<PaywallTrigger['reason'], ReasonCopy> = {
 function describeBenefits({ folklore, locations, books }: Library): Record<BenefitKind, string> {
   const entryCount = formatCount(folklore.length, 'folklore entry', 'folklore entries');
   return {
-    analysis: 'Voice, tension and rhythm, with no daily limit',
+    analysis: 'Unlimited analyses, with voice, tension and rhythm',
     folklore: `All ${entryCount} and ${formatCount(locations.length, 'place')}`,
-    archive: `${formatCount(books.length, 'book')}, every essay and every line`,
-    club: 'The book club, and all that is added this year',
+    archive: `Notes on ${formatCount(books.length, 'book')}, every essay and every line`,
+    club: 'The book club, and new content as it is added',
   };
 }
 
