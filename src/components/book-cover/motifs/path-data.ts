@@ -1,8 +1,8 @@
 import type { Point } from '@/components/engraving/line-canvas';
 
 /** Motifs are SVG path data in a square of this size. */
-export const MOTIF_SIZE = 100;
-export const CENTER = MOTIF_SIZE / 2;
+const MOTIF_SIZE = 100;
+const CENTER = MOTIF_SIZE / 2;
 
 const HATCH_SPACING = 4;
 
