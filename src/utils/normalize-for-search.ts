@@ -12,8 +12,11 @@ const BASE_LETTERS: Record<string, string> = {
   ɔ: 'o',
   ɛ: 'e',
 };
+/** Includes the modifier letters that are typed as apostrophes. */
+export const QUOTATION_MARKS = `'‘’ʻʼ"“”`;
+
 const MAPPED_LETTER_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
-const IGNORED_PATTERN = /[\p{M}\p{Cf}'‘’ʼ"“”]/gu;
+const IGNORED_PATTERN = new RegExp(String.raw`[\p{M}\p{Cf}${QUOTATION_MARKS}]`, 'gu');
 const SEPARATOR_PATTERN = /[\s\p{Pd}]+/gu;
 
 /** Folds case, accents, ligatures, quotation marks, hyphens and spacing for substring search. */

@@ -1,4 +1,4 @@
-import { normalizeForSearch } from '@/utils/normalize-for-search';
+import { normalizeForSearch, QUOTATION_MARKS } from '@/utils/normalize-for-search';
 
 /** Inclusive code point ranges of the Latin letters other than a to z. */
 const LETTER_RANGES = [
@@ -8,7 +8,7 @@ const LETTER_RANGES = [
 ] as const;
 const WORD_CHARACTERS = String.raw`A-Za-z0-9\u00c0-\u025b\u0300-\u036f\u1e00-\u1eff`;
 /** Combining marks, apostrophes and hyphens, which a query may leave out of a word. */
-const OPTIONAL_CHARACTERS = String.raw`[\u0300-\u036f'’-]*`;
+const OPTIONAL_CHARACTERS = String.raw`[\u0300-\u036f${QUOTATION_MARKS}-]*`;
 /** One letter, or a pair that the text may write as æ, œ, ß or þ. */
 const LETTER_GROUP_PATTERN = /ae|oe|ss|th|./gu;
 

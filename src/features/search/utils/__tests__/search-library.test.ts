@@ -35,6 +35,8 @@ test.each([
   ["fisher's ghost", 'Fisher’s Ghost'],
   ['fishers ghost', 'Fisher’s Ghost'],
   ['  “Dr.\u00A0Jekyll” ', 'Dr Jekyll'],
+  ['huakai', 'Huakaʻi Pō'],
+  ["huaka'i", 'Huaka‘i Pō'],
   ['nighe bean', 'Bean Nighe'],
   ['bans', 'Banshee'],
 ])('the query %j matches %j in a name and in a body', (query, text) => {
