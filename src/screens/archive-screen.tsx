@@ -4,7 +4,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { Screen } from '@/components/screen/screen';
 import { TabHeader } from '@/components/screen/tab-header';
 import { SegmentedControl, type Segment } from '@/components/ui/segmented-control';
-import { BookGrid } from '@/features/archive/components/book-grid';
+import { CoverGrid } from '@/features/archive/components/cover-grid';
 import { EssayList } from '@/features/archive/components/essay-list';
 import { FolkloreList } from '@/features/archive/components/folklore-list';
 import { SearchButton } from '@/features/search/components/search-button';
@@ -17,7 +17,7 @@ const SEGMENTS: Segment<ArchiveSection>[] = [
 ];
 
 const SECTION_LISTS: Record<ArchiveSection, ComponentType> = {
-  books: BookGrid,
+  books: CoverGrid,
   essays: EssayList,
   folklore: FolkloreList,
 };

@@ -1,4 +1,4 @@
-import { createGridLayout } from '../book-grid';
+import { createGridLayout } from '../grid-layout';
 
 const ITEMS = [1, 2, 3, 4, 5, 6, 7];
 

@@ -9,10 +9,10 @@ import { useOpenLibraryItem } from '@/hooks/use-open-library-item';
 import { useContentStore } from '@/stores/stores-context';
 import { formatOpenCount } from '@/utils/library-labels';
 
-import { COLUMN_GAP, createGridLayout } from '../utils/book-grid';
-import { BookTile } from './book-tile';
+import { COLUMN_GAP, createGridLayout } from '../utils/grid-layout';
+import { CoverButton } from './cover-button';
 
-export function BookGrid(): ReactElement {
+export function CoverGrid(): ReactElement {
   const books = useContentStore((state) => state.library.books);
   const { isLocked } = useContentAccess();
   const { openBook } = useOpenLibraryItem();
@@ -25,7 +25,7 @@ export function BookGrid(): ReactElement {
       renderItem={({ item: row }) => (
         <View className="flex-row pb-2" style={{ gap: COLUMN_GAP }}>
           {row.map((book, columnIndex) => (
-            <BookTile
+            <CoverButton
               key={columnIndex}
               book={book}
               width={coverWidth}

@@ -6,14 +6,14 @@ import { Text } from '@/components/ui/text';
 import type { Book } from '@/services/api/types';
 import { formatByline, formatItemLabel } from '@/utils/library-labels';
 
-interface BookTileProps {
+interface CoverButtonProps {
   book: Book;
   width: number;
   isLocked: boolean;
   onOpen: (book: Book) => void;
 }
 
-export function BookTile({ book, width, isLocked, onOpen }: BookTileProps): ReactElement {
+export function CoverButton({ book, width, isLocked, onOpen }: CoverButtonProps): ReactElement {
   return (
     <Pressable
       aria-label={formatItemLabel(book.title, isLocked)}
