@@ -7,6 +7,7 @@ import { ToastProvider } from '@/components/ui/toast';
 import { useContentSync } from '@/features/lifecycle/hooks/use-content-sync';
 import { useDeviceObservers } from '@/features/lifecycle/hooks/use-device-observers';
 import { useNavigationTheme } from '@/features/lifecycle/hooks/use-navigation-theme';
+import { useReminderSync } from '@/features/profile/hooks/use-reminder-sync';
 import { useEntitlementSync } from '@/features/subscription/hooks/use-entitlement-sync';
 import { useAdapters } from '@/hooks/use-adapters';
 
@@ -18,6 +19,7 @@ function BackgroundSync(): null {
   useDeviceObservers();
   useEntitlementSync();
   useContentSync();
+  useReminderSync();
   return null;
 }
 

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { NotificationPermission } from '@/services/notifier/notifier';
 import { getLocalDate } from '@/utils/format-date';
 
 export interface DeviceState {
@@ -7,6 +8,8 @@ export interface DeviceState {
   isForeground: boolean;
   /** The device's calendar date, as YYYY-MM-DD. */
   localDate: string;
+  /** Absent until it has been read. */
+  notificationPermission?: NotificationPermission;
   /** The keys of stored records that could not be read. They remain in storage. */
   unreadableKeys: string[];
 }

@@ -92,6 +92,14 @@ test('permission granted in Settings starts the reminder on foreground', async (
   expect(environment.notifier.schedule).toHaveBeenCalledWith('08:00');
 });
 
+test('permission granted while the app is closed starts the reminder at launch', async () => {
+  const environment = await openProfile({ scenario: { permissionResponse: 'denied' } });
+  await pressButton('Open Settings');
+  await updateScenario(environment, { permissionResponse: 'granted' });
+  const { notifier } = await restartApp(environment);
+  expect(notifier.schedule).toHaveBeenCalledWith('08:00');
+});
+
 test('the hint remains after a denial that Android reports as undetermined', async () => {
   const { notifier } = await openProfile();
   notifier.requestPermission.mockResolvedValue('denied');
