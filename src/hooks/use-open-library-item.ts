@@ -59,10 +59,9 @@ export function useOpenLibraryItem(): LibraryItemOpeners {
     openClub: (club) =>
       openItem(club, 'club', club.bookTitle, { name: 'ClubDetail', params: { clubId: club.id } }),
     openRecommendation: (recommendation) =>
-      openIfUnlocked(
-        recommendation,
-        { reason: 'recommendation', itemTitle: recommendation.title },
-        () => navigation.navigate('Recommends', { recommendationId: recommendation.id }),
-      ),
+      openItem(recommendation, 'recommendation', recommendation.title, {
+        name: 'Recommends',
+        params: { recommendationId: recommendation.id },
+      }),
   };
 }

@@ -22,6 +22,7 @@ type ItemParamList = {
   FolkloreDetail: { folkloreId: string };
   LocationDetail: { locationId: string };
   ClubDetail: { clubId: string };
+  Recommends: { recommendationId: string } | undefined;
 };
 
 export type ItemRoute = {
@@ -61,6 +62,8 @@ export interface ShareCardContent {
   attribution?: string;
   artworkSeed: string;
   scene?: Scene;
+  /** Whether `text` belongs to a premium library item. */
+  premium?: boolean;
 }
 
 export type RootStackParamList = ItemParamList & {
@@ -75,7 +78,6 @@ export type RootStackParamList = ItemParamList & {
   LineLibrary: undefined;
   LibrarySearch: undefined;
   Map: { locationId: string } | undefined;
-  Recommends: { recommendationId: string } | undefined;
   News: undefined;
   BookClub: undefined;
   ClubSection: { clubId: string; sectionIndex: number };

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { EmptyStateView } from '@/components/empty-state-view';
+import { UnavailableItemView } from '@/components/library/unavailable-item-view';
 import { Screen } from '@/components/screen/screen';
 import { StackHeader } from '@/components/screen/stack-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { CardPreview } from '@/features/share-card/components/card-preview';
 import { SentencePicker } from '@/features/share-card/components/sentence-picker';
 import { useComposer } from '@/features/share-card/hooks/use-composer';
+import { useContentAccess } from '@/hooks/use-content-access';
 import type { RootScreenProps } from '@/navigation/routes';
 
 const TABS = [
@@ -16,6 +18,10 @@ const TABS = [
 
 export function ShareCardScreen({ route, navigation }: RootScreenProps<'ShareCard'>): ReactElement {
   const composer = useComposer(route.params);
+  const { isLocked } = useContentAccess();
+  if (isLocked({ premium: route.params.premium ?? false })) {
+    return <UnavailableItemView title="Share card" status="locked" reason="profile" />;
+  }
   return (
     <Screen>
       <StackHeader title="Share card" isModal>

@@ -9,6 +9,7 @@ export function createBookShareContent(book: Book): ShareCardContent {
     // The note is about the book, so the attribution must not read as a quotation from it.
     attribution: `On ${book.title} by ${book.author}`,
     artworkSeed: book.id,
+    premium: book.premium,
   };
 }
 
@@ -19,6 +20,7 @@ export function createEssayShareContent(essay: Essay): ShareCardContent {
     attribution: essay.title,
     artworkSeed: essay.id,
     scene: essay.scene,
+    premium: essay.premium,
   };
 }
 
@@ -29,6 +31,7 @@ export function createFolkloreShareContent(entry: FolkloreEntry): ShareCardConte
     attribution: entry.name,
     artworkSeed: entry.id,
     scene: entry.scene,
+    premium: entry.premium,
   };
 }
 
@@ -39,5 +42,6 @@ export function createLocationShareContent(location: Location): ShareCardContent
     attribution: location.name,
     artworkSeed: location.id,
     scene: location.scene,
+    premium: location.premium,
   };
 }

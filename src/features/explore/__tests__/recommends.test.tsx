@@ -8,6 +8,7 @@ const FILM = { kind: 'film', creator: 'Carl Theodor Dreyer' } as const;
 const RECOMMENDATIONS: Recommendation[] = [
   { ...FILM, id: 'ordet', title: 'Ordet', year: 1955, premium: true },
   { ...FILM, id: 'vampyr', title: 'Vampyr', year: 1932, premium: false, reason: 'The *mill*.' },
+  { ...FILM, id: 'gertrud', title: 'Gertrud', year: 1964, premium: true },
 ];
 
 beforeEach(async () => {
@@ -28,4 +29,12 @@ test('opens the Paywall from a locked recommendation', async () => {
   await pressButton('Recommends');
   await pressButton('Ordet, locked');
   expect(getPaywallHeading()).toBeOnTheScreen();
+});
+
+test('lists the tapped recommendation first after a purchase', async () => {
+  await pressButton('Recommends');
+  await pressButton('Gertrud, locked');
+  await pressButton('Subscribe yearly');
+  const [, firstCardTitle] = screen.getAllByRole('heading');
+  expect(firstCardTitle).toHaveTextContent('Gertrud');
 });

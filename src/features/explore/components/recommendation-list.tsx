@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ListCaption } from '@/components/library/list-caption';
 import { ScreenList } from '@/components/screen/screen-list';
 import { useContentAccess } from '@/hooks/use-content-access';
+import { useOpenLibraryItem } from '@/hooks/use-open-library-item';
 import { useContentStore } from '@/stores/stores-context';
 import { formatOpenCount } from '@/utils/library-labels';
 import { sortUnlockedFirst } from '@/utils/sort-unlocked-first';
@@ -16,7 +17,8 @@ interface RecommendationListProps {
 
 export function RecommendationList({ firstItemId }: RecommendationListProps): ReactElement {
   const recommendations = useContentStore((state) => state.library.recommendations);
-  const { isLocked, requestUnlock } = useContentAccess();
+  const { isLocked } = useContentAccess();
+  const { openRecommendation } = useOpenLibraryItem();
   const items = sortUnlockedFirst(recommendations, isLocked).sort(
     (left, right) => Number(right.id === firstItemId) - Number(left.id === firstItemId),
   );
@@ -30,7 +32,7 @@ export function RecommendationList({ firstItemId }: RecommendationListProps): Re
         <RecommendationCard
           recommendation={item}
           isLocked={isLocked(item)}
-          onUnlock={() => requestUnlock({ reason: 'recommendation', itemTitle: item.title })}
+          onUnlock={() => openRecommendation(item)}
         />
       )}
     />

@@ -27,6 +27,7 @@ export function useLineDetail(line: Line): LineDetailModel {
         label: LINE_KIND_LABELS[line.kind],
         attribution: `${line.author}, ${line.work}`,
         artworkSeed: line.id,
+        premium: line.premium,
       }),
   };
 }

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { PREMIUM_SCENARIO } from '@test/create-environment';
 import { pressMenuItem, renderNewDraft } from '@test/editor';
-import { enterText, pressButton, pressControl, pressTab } from '@test/render-app';
+import { expireSubscription, getHeading, openFromSearch } from '@test/library';
+import { enterText, pressButton, pressControl, pressTab, renderApp } from '@test/render-app';
 
 const createSentence = (index: number) => `The bell rang for night ${index} and nobody came home.`;
 const LONG_DRAFT = Array.from({ length: 2000 }, (_, index) => createSentence(index)).join(' ');
@@ -65,4 +67,14 @@ test('a failed share says so and can be tried again', async () => {
 
   await pressButton('Share image');
   expect(sharing.shareViewAsPng).toHaveBeenCalledTimes(2);
+});
+
+test('a card of a premium item is locked when the subscription ends', async () => {
+  const environment = await renderApp({ scenario: PREMIUM_SCENARIO });
+  await openFromSearch('Rebecca');
+  await pressButton('Share card');
+
+  await expireSubscription(environment);
+
+  expect(getHeading('This page is locked')).toBeOnTheScreen();
 });
