@@ -5,6 +5,8 @@ export const MAX_FONT_SIZE = 30;
 /** Below this size, line breaks are dropped to make room. */
 export const MIN_READABLE_FONT_SIZE = 13;
 const FONT_SIZE_STEP = 0.5;
+/** A line that ends no sentence and is too short to be hard-wrapped prose. */
+const VERSE_LINE_PATTERN = /^(.{0,54}[^.!?…"”\n])\n+/gm;
 
 const NEWSREADER_ITALIC: FontMetrics = {
   widthClasses: [
@@ -56,12 +58,13 @@ function findFontSize(text: string, box: TextBox): number {
 /**
  * Finds the largest font size at which `text` fits `box`, without measuring on the device. Blank
  * lines, and then line breaks, are dropped only if keeping them would make the text too small.
+ * Lines of verse are then separated by slashes.
  */
 export function fitText(text: string, box: TextBox): FittedText {
   for (const candidate of [text, text.replace(/\n+/g, '\n')]) {
     const fontSize = findFontSize(candidate, box);
     if (fontSize >= MIN_READABLE_FONT_SIZE) return { text: candidate, fontSize };
   }
-  const singleParagraph = text.replace(/\n+/g, ' ');
+  const singleParagraph = text.replace(VERSE_LINE_PATTERN, '$1 / ').replace(/\n+/g, ' ');
   return { text: singleParagraph, fontSize: findFontSize(singleParagraph, box) };
 }

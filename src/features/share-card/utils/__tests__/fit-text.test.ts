@@ -43,3 +43,9 @@ test.each([
 
   expect(fitText(lines.join('\n\n'), textBox).text).toBe(lines.join(expectedSeparator));
 });
+
+test('verse with too many lines is separated by slashes', () => {
+  const lines = Array(20).fill('a coat, wet');
+
+  expect(fitText(lines.join('\n'), textBox).text).toBe(lines.join(' / '));
+});
