@@ -5,8 +5,18 @@ import type { ReactElement } from 'react';
 import { PressableCard } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import type { NewsItem } from '@/services/api/types';
+import { formatRecentDate } from '@/utils/format-date';
 
 dayjs.extend(relativeTime);
+
+/** "2 hours ago" for earlier today, and otherwise a date. */
+function formatPublicationTime(timestamp: string): string {
+  const time = dayjs(timestamp);
+  const now = dayjs();
+  return time.isSame(now, 'day') && time.isBefore(now)
+    ? time.from(now)
+    : formatRecentDate(timestamp);
+}
 
 interface NewsCardProps {
   item: NewsItem;
@@ -15,7 +25,7 @@ interface NewsCardProps {
 }
 
 export function NewsCard({ item, onOpenUrl, maxLineCount }: NewsCardProps): ReactElement {
-  const details = `${item.source} · ${dayjs(item.publishedAt).fromNow()}`;
+  const details = `${item.source} · ${formatPublicationTime(item.publishedAt)}`;
   return (
     <PressableCard
       role="link"

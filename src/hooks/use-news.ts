@@ -8,7 +8,8 @@ import { useAdapters } from './use-adapters';
 const STALE_TIME_MS = 15 * 60_000;
 
 export type NewsState =
-  { status: 'offline' | 'loading' | 'failed' } | { status: 'loaded'; items: NewsItem[] };
+  | { status: 'offline' | 'loading' | 'failed' | 'empty' }
+  | { status: 'loaded'; items: [NewsItem, ...NewsItem[]] };
 
 export interface News {
   state: NewsState;
@@ -39,9 +40,10 @@ export function useNews(): News {
 
   function getState(): NewsState {
     if (!isOnline) return { status: 'offline' };
-    if (query.data) return { status: 'loaded', items: query.data.news };
-    if (!query.isError) return { status: 'loading' };
-    return snapshot.length > 0 ? { status: 'loaded', items: snapshot } : { status: 'failed' };
+    if (query.isPending) return { status: 'loading' };
+    const [latestItem, ...olderItems] = query.data?.news ?? snapshot;
+    if (latestItem) return { status: 'loaded', items: [latestItem, ...olderItems] };
+    return { status: query.data ? 'empty' : 'failed' };
   }
 
   return { state: getState(), refreshNews: async () => (await query.refetch()).isSuccess };

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
 
 import { FakeServer } from '@test/fakes/server';
 import { getHeading } from '@test/library';
@@ -78,4 +79,14 @@ test('recovers from a failed first load', async () => {
 test('says when there are no articles', async () => {
   await openNews(createServer([]));
   expect(getHeading('No headlines yet')).toBeOnTheScreen();
+});
+
+test.each([
+  ['2 hours ago', -2],
+  ['16 January', -72],
+  ['Today', 3],
+])('shows %j for an article published %i hours from now', async (expectedText, hourOffset) => {
+  const publishedAt = dayjs().add(hourOffset, 'hour').toISOString();
+  await renderApp({ server: createServer([{ ...ARTICLE, publishedAt }]) });
+  expect(screen.getByText(`Literary Hub · ${expectedText}`)).toBeOnTheScreen();
 });

@@ -38,7 +38,7 @@ export function ExploreCard({
       {artwork}
       <View className="grow gap-1.5 p-4">
         <View className="flex-row items-center justify-between gap-1">
-          <Text variant="label" tone="primary">
+          <Text variant="label" tone="primary" className="shrink">
             {label}
           </Text>
           <Icon name="arrow-right" color="primary" />

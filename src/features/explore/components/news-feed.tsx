@@ -5,43 +5,25 @@ import { EmptyStateView } from '@/components/empty-state-view';
 import { LoadingView } from '@/components/loading-view';
 import { NewsCard } from '@/components/news-card';
 import { ScreenList } from '@/components/screen/screen-list';
+import { NEWS_NOTICES } from '@/constants/news-notices';
 import { useOpenUrl } from '@/hooks/use-open-url';
 import { useThemeColor } from '@/hooks/use-theme-color';
 
 import type { NewsFeedModel } from '../hooks/use-news-feed';
 
-const EMPTY_STATES = {
-  offline: {
-    icon: 'wifi-off',
-    title: 'Needs a connection',
-    message: 'The library and the map work without one.',
-  },
-  failed: {
-    icon: 'triangle-alert',
-    title: 'The news would not load',
-    message: 'Try again in a moment.',
-  },
-  loaded: {
-    icon: 'newspaper',
-    title: 'No headlines yet',
-    message: 'New articles arrive through the day.',
-  },
-} as const;
-
 export function NewsFeed({ state, isRefreshing, refreshFeed }: NewsFeedModel): ReactElement {
   const openUrl = useOpenUrl();
   const spinnerColor = useThemeColor('primary');
   const spinnerBackgroundColor = useThemeColor('popover');
-  const items = state.status === 'loaded' ? state.items : [];
 
-  if (state.status === 'loading' || (isRefreshing && items.length === 0)) return <LoadingView />;
-  if (items.length === 0) {
+  if (state.status !== 'loaded') {
+    if (state.status === 'loading' || isRefreshing) return <LoadingView />;
     const action = { label: 'Try again', onPress: refreshFeed };
-    return <EmptyStateView {...EMPTY_STATES[state.status]} action={action} />;
+    return <EmptyStateView {...NEWS_NOTICES[state.status]} action={action} />;
   }
   return (
     <ScreenList
-      data={items}
+      data={state.items}
       keyExtractor={({ id }) => id}
       refreshControl={
         <RefreshControl
