@@ -39,9 +39,9 @@ where you are.
 
 ## Deleting your data
 
-*Delete all local data*, in Profile, removes everything that you wrote, your analyses, and any card
-or export file left in the app. It keeps the identifier, the day’s count, your settings, your
-subscription and the library.
+*Delete all local data*, in Profile, removes everything that you wrote, your analyses, your book
+club progress, and any card or export file left in the app. It keeps the identifier, the day’s
+count, your settings, your subscription and the library.
 
 ## Questions
 

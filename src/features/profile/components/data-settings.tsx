@@ -51,7 +51,7 @@ export function DataSettings(): ReactElement {
       <ConfirmationSheet
         isOpen={isConfirming}
         title="Delete all local data?"
-        message="Every draft, earlier version, note and analysis on this phone is deleted. This cannot be undone. Your subscription and the library stay."
+        message="Every draft, earlier version, analysis and note is deleted, with your book club progress. This cannot be undone, so export first if you want a copy. Your subscription and the library stay."
         confirmLabel="Delete everything"
         onConfirm={confirmDeletion}
         onClose={() => setIsConfirming(false)}
