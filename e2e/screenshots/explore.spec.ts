@@ -1,3 +1,8 @@
+import type { Page } from '@playwright/test';
+
+import { serializeRecord } from '@/services/storage/record-type';
+import { CLUB_NOTE_RECORD } from '@/services/storage/records/club-note';
+
 import {
   createPremiumScenario,
   expect,
@@ -6,11 +11,24 @@ import {
   pressTab,
   setScenarioOption,
   test,
+  type LaunchOptions,
 } from '../support/app';
-import { openBookClub, openPremiumArchive, scrollBy } from '../support/library';
+import { getHeading, openBookClub, openPremiumArchive, scrollBy } from '../support/library';
 import { captureState, launchForScreenshots } from '../support/screenshots';
 
 const NOTE = 'Harker records every meal and every train. The habit outlasts his nerve.';
+
+async function openNews(page: Page, options?: LaunchOptions) {
+  await launchForScreenshots(page, options);
+  await pressTab(page, 'Explore');
+  await pressButton(page, 'News');
+}
+
+async function openNotes(page: Page, options?: LaunchOptions) {
+  await launchForScreenshots(page, options);
+  await openBookClub(page);
+  await pressButton(page, 'Your notes');
+}
 
 test('Explore for a free install', async ({ page }) => {
   await launchForScreenshots(page);
@@ -31,15 +49,31 @@ test('Explore for a free install', async ({ page }) => {
 
 test('News', async ({ page }) => {
   await page.route('**/daily?*', (route) => route.abort());
-  await launchForScreenshots(page, { scenario: { contentMode: 'fixed' } });
-  await pressTab(page, 'Explore');
-  await pressButton(page, 'News');
+  await openNews(page, { scenario: { contentMode: 'fixed' } });
   await captureState(page, 'news-failed');
   await page.unrouteAll();
   await pressButton(page, 'Try again');
   await captureState(page, 'news');
   await setScenarioOption(page, 'Connection', 'offline');
   await captureState(page, 'news-offline');
+});
+
+test('News while loading', async ({ page }) => {
+  // The request's timeout would end the state before every variant is captured.
+  await page.addInitScript(() => {
+    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set: () => {} });
+  });
+  await page.route('**/daily?*', () => {});
+  await openNews(page);
+  await captureState(page, 'news-loading');
+  await expect(page.getByLabel('Loading')).toBeVisible();
+});
+
+test('News with no headlines', async ({ page }) => {
+  await page.route('**/daily?*', (route) => route.fulfill({ json: { events: [], news: [] } }));
+  await openNews(page);
+  await expect(getHeading(page, 'No headlines yet')).toBeVisible();
+  await captureState(page, 'news-empty');
 });
 
 test('the Book Club', async ({ page }) => {
@@ -85,4 +119,33 @@ test('a club note when storage is full', async ({ page }) => {
   await captureState(page, 'club-note-failed');
   await pressButton(page, 'Back');
   await captureState(page, 'club-note-failed-exit');
+});
+
+test('a corrupt note, and a note on a withdrawn club', async ({ page }) => {
+  const note = serializeRecord(CLUB_NOTE_RECORD, {
+    id: 'withdrawn',
+    clubId: 'withdrawn',
+    sectionIndex: 0,
+    bookTitle: 'Dracula',
+    sectionTitle: 'Chapters 1–4: The castle',
+    body: NOTE,
+    updatedAt: new Date().toISOString(),
+  });
+  await openNotes(page, {
+    storedEntries: { 'user:club-note:withdrawn': note, 'user:club-note:corrupt': '{' },
+  });
+  await captureState(page, 'club-notes-unreadable');
+  await pressButton(page, /^Dracula, Chapters/);
+  await captureState(page, 'club-section-withdrawn');
+});
+
+test('club notes when storage cannot be listed', async ({ page }) => {
+  await page.addInitScript(() => {
+    Storage.prototype.key = () => {
+      throw new Error('The storage keys are unavailable.');
+    };
+  });
+  await openNotes(page);
+  await expect(getHeading(page, 'Your notes would not open')).toBeVisible();
+  await captureState(page, 'club-notes-failed');
 });

@@ -9,7 +9,7 @@ import {
   setScenarioOption,
   test,
 } from '../support/app';
-import { openPremiumArchive, openSearchResult, scrollBy } from '../support/library';
+import { getHeading, openPremiumArchive, openSearchResult, scrollBy } from '../support/library';
 import { captureState, launchForScreenshots } from '../support/screenshots';
 
 async function captureTopAndEnd(page: Page, name: string) {
@@ -63,6 +63,19 @@ test('the Archive of a premium install', async ({ page }) => {
   await openSearchResult(page, 'Dracula');
   await setScenarioOption(page, 'Subscription', 'expired');
   await captureState(page, 'book-locked');
+});
+
+test('a book that a new pack withdraws', async ({ page }) => {
+  await launchForScreenshots(page, { scenario: { isOnline: false } });
+  await pressTab(page, 'Archive');
+  await pressButton(page, 'Frankenstein');
+  await page.route('**/content/pack?since=0*', async (route) => {
+    const pack = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...pack, books: [] } });
+  });
+  await setScenarioOption(page, 'Connection', 'online');
+  await expect(getHeading(page, 'No longer in the library')).toBeVisible();
+  await captureState(page, 'book-withdrawn');
 });
 
 test('every cover at the width of a small phone', async ({ page }) => {

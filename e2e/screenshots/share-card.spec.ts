@@ -1,4 +1,13 @@
-import { createPremiumScenario, expect, pressButton, pressTab, test } from '../support/app';
+import {
+  createPremiumScenario,
+  expect,
+  pressButton,
+  pressTab,
+  setScenarioOption,
+  test,
+} from '../support/app';
+import { getBodyInput } from '../support/editor';
+import { getHeading } from '../support/library';
 import { captureState, launchForScreenshots } from '../support/screenshots';
 import { openLineCard } from '../support/share-card';
 
@@ -25,6 +34,8 @@ test('share card of the longest line', async ({ page }) => {
   await openLineCard(page, 'Closing line of The Signal-Man');
   await page.getByRole('radio', { name: 'Vellum' }).click();
   await captureState(page, 'share-card-longest');
+  await setScenarioOption(page, 'Subscription', 'expired');
+  await captureState(page, 'share-card-locked');
 });
 
 test('share card of a long text', async ({ page }) => {
@@ -38,4 +49,15 @@ test('share card of a long text', async ({ page }) => {
   await captureState(page, 'share-card-excerpt');
   await pressTab(page, 'Choose text');
   await captureState(page, 'share-card-choose-text');
+});
+
+test('share card of a draft with no visible text', async ({ page }) => {
+  await launchForScreenshots(page);
+  await pressTab(page, 'Write');
+  await pressButton(page, 'Start writing');
+  await getBodyInput(page).fill('\u00AD');
+  await pressButton(page, 'More');
+  await pressButton(page, 'Share card');
+  await expect(getHeading(page, 'Nothing to share yet')).toBeVisible();
+  await captureState(page, 'share-card-empty');
 });
