@@ -6,6 +6,7 @@ import type { DraftSummary } from '@/services/storage/records/draft';
 import { useDeviceStore } from '@/stores/stores-context';
 import { formatCount } from '@/utils/format-count';
 import { formatRecentDate } from '@/utils/format-date';
+import { formatDraftTitle } from '@/utils/format-draft-title';
 
 interface DraftCardProps {
   summary: DraftSummary;
@@ -21,7 +22,7 @@ export function DraftCard({
 }: DraftCardProps): ReactElement {
   // Renders again at midnight, when "Today" becomes "Yesterday".
   useDeviceStore((state) => state.localDate);
-  const title = summary.title.trim() || 'Untitled';
+  const title = formatDraftTitle(summary.title);
   const details = `${formatCount(summary.wordCount, 'word')} · ${formatRecentDate(summary.updatedAt)}`;
   return (
     <PressableCard

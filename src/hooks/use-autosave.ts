@@ -8,7 +8,7 @@ export const AUTOSAVE_INTERVAL_MS = 5000;
 
 export type SaveState = 'saved' | 'unsaved' | 'failed' | 'too_large';
 
-export interface Autosave {
+interface Autosave {
   saveState: SaveState;
   /** Records that there is something to save. Cheap enough to call on every keystroke. */
   markChanged(): void;

@@ -5,8 +5,8 @@ import { StackHeader } from '@/components/screen/stack-header';
 import { VersionList } from '@/features/editor/components/version-list';
 import { VersionPreview } from '@/features/editor/components/version-preview';
 import { useDraftVersions } from '@/features/editor/hooks/use-draft-versions';
-import { formatVersionTime } from '@/features/editor/utils/format-version';
 import type { RootScreenProps } from '@/navigation/routes';
+import { formatRecentTime } from '@/utils/format-date';
 
 export function DraftVersionsScreen({
   navigation,
@@ -18,7 +18,7 @@ export function DraftVersionsScreen({
   if (previewedVersion) {
     return (
       <Screen>
-        <StackHeader title={formatVersionTime(previewedVersion)} />
+        <StackHeader title={formatRecentTime(previewedVersion.updatedAt)} />
         <VersionPreview
           version={previewedVersion}
           isRestoring={isRestoring}

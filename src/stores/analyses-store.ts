@@ -9,16 +9,14 @@ import {
 import { SummarizedCollection } from '@/services/storage/summarized-collection';
 import { createTaskQueue } from '@/utils/create-task-queue';
 
-import type { LoadStatus } from './load-status';
-
 export interface AnalysesState {
   /** Newest first. */
   summaries: AnalysisSummary[];
-  loadStatus: LoadStatus;
   /** The analyses opened or created since launch. */
   analysesById: Record<string, Analysis>;
   /** The analyses whose last write failed, and which therefore last only until the app closes. */
   unsavedIds: string[];
+  /** Never rejects: after a failed read, `summaries` is unchanged. */
   loadSummaries(): Promise<void>;
   /** Resolves to undefined when the record is missing or unreadable. */
   loadAnalysis(id: string): Promise<Analysis | undefined>;
@@ -27,6 +25,7 @@ export interface AnalysesState {
   /** Like `saveAnalysis`. Does nothing if the analysis has been deleted. */
   updateAnalysis(id: string, changes: Partial<Analysis>): Promise<void>;
   deleteAnalysis(id: string): Promise<void>;
+  deleteAllAnalyses(): Promise<void>;
   /** Detaches a deleted draft's analyses, and keeps them. */
   unlinkDraft(draftId: string): Promise<void>;
 }
@@ -36,12 +35,19 @@ function failIfPending<Value extends Pick<Analysis, 'status'>>(value: Value): Va
   return value.status === 'pending' ? { ...value, status: 'failed' } : value;
 }
 
+function compareNewestFirst(left: AnalysisSummary, right: AnalysisSummary): number {
+  return (
+    (right.sequenceNumber ?? 0) - (left.sequenceNumber ?? 0) ||
+    Date.parse(right.createdAt) - Date.parse(left.createdAt)
+  );
+}
+
 function mergeSummaries(summaries: AnalysisSummary[], analyses: Analysis[]): AnalysisSummary[] {
   const replacedIds = new Set(analyses.map(({ id }) => id));
   return [
     ...analyses.map(ANALYSIS_COLLECTION.createSummary),
     ...summaries.filter(({ id }) => !replacedIds.has(id)),
-  ].sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt));
+  ].sort(compareNewestFirst);
 }
 
 export function createAnalysesStore(
@@ -53,18 +59,14 @@ export function createAnalysesStore(
 
   return createStore((set, get) => ({
     summaries: [],
-    loadStatus: 'loading',
     analysesById: {},
     unsavedIds: [],
 
-    loadSummaries: () => {
-      set({ analysesById: {}, unsavedIds: [] });
-      return enqueueTask(async () => {
+    loadSummaries: () =>
+      enqueueTask(async () => {
         const storedSummaries = (await collection.readSummaries()).map(failIfPending);
-        const summaries = mergeSummaries(storedSummaries, Object.values(get().analysesById));
-        set({ summaries, loadStatus: 'loaded' });
-      }).catch(() => set({ loadStatus: 'failed' }));
-    },
+        set({ summaries: mergeSummaries(storedSummaries, Object.values(get().analysesById)) });
+      }).catch(() => undefined),
 
     loadAnalysis: (id) =>
       enqueueTask(async () => {
@@ -80,7 +82,10 @@ export function createAnalysesStore(
         analysesById: { ...get().analysesById, [analysis.id]: analysis },
         summaries: mergeSummaries(get().summaries, [analysis]),
       });
-      const failedIds = await enqueueTask(() => collection.writeValue(analysis)).then(
+      const failedIds = await enqueueTask(async () => {
+        // A deletion may have been ahead in the queue.
+        if (get().analysesById[analysis.id]) await collection.writeValue(analysis);
+      }).then(
         () => [],
         () => [analysis.id],
       );
@@ -96,9 +101,15 @@ export function createAnalysesStore(
     deleteAnalysis: (id) =>
       enqueueTask(async () => {
         await deleteDismissals(id);
-        await collection.deleteValue(id);
+        await collection.deleteValues([id]);
         const { [id]: deletedAnalysis, ...analysesById } = get().analysesById;
         set({ analysesById, summaries: get().summaries.filter((summary) => summary.id !== id) });
+      }),
+
+    deleteAllAnalyses: () =>
+      enqueueTask(async () => {
+        await collection.deleteValues(await records.listIds(ANALYSIS_COLLECTION.record));
+        set({ summaries: [], analysesById: {}, unsavedIds: [] });
       }),
 
     unlinkDraft: async (draftId) => {

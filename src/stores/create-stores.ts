@@ -59,10 +59,9 @@ export async function loadLaunchState({ settings, entitlement, content }: Stores
   await content.getState().loadCalendar();
 }
 
-/** Loads the remaining stores: after launch, and again after the `user` records are deleted. */
+/** Loads the remaining stores. Calling it again retries failed reads and keeps unsaved state. */
 export async function loadUserState(stores: Stores): Promise<void> {
-  const { analyses, clubNotes, dismissals, drafts, pasteBox, quota } = stores;
-  dismissals.getState().clearCache();
+  const { analyses, clubNotes, drafts, pasteBox, quota } = stores;
   await Promise.all([
     drafts.getState().loadSummaries(),
     analyses.getState().loadSummaries(),
@@ -70,4 +69,17 @@ export async function loadUserState(stores: Stores): Promise<void> {
     pasteBox.getState().loadText(),
     quota.getState().loadUsage(),
   ]);
+}
+
+/** Deletes every `user` record from storage and from the stores. Rejects if any remains. */
+export async function deleteUserData(stores: Stores): Promise<void> {
+  try {
+    // Analyses go first, so that a response that arrives meanwhile has no record to update.
+    await stores.analyses.getState().deleteAllAnalyses();
+    await stores.records.deleteUserRecords();
+    stores.dismissals.getState().clearCache();
+    stores.pasteBox.getState().clearCache();
+  } finally {
+    await loadUserState(stores);
+  }
 }

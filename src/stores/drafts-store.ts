@@ -31,7 +31,10 @@ export interface DraftsState {
   deleteDraft(id: string): Promise<void>;
   /** Newest first. */
   readVersions(draftId: string): Promise<DraftVersion[]>;
-  /** Replaces the draft's body, and keeps the replaced body as a version. */
+  /**
+   * Replaces the draft's body, and keeps the replaced body as a version. An unreadable draft is
+   * rebuilt from `version`.
+   */
   restoreVersion(version: DraftVersion): Promise<void>;
 }
 
@@ -81,7 +84,7 @@ export function createDraftsStore(
         enqueueTask(async () => {
           // Versions go first, so that an interrupted deletion leaves no unreachable text.
           await history.deleteVersions(id);
-          await collection.deleteValue(id);
+          await collection.deleteValues([id]);
           set({ summaries: get().summaries.filter((summary) => summary.id !== id) });
           // The draft is deleted even if this fails; the editor reports a stale link as missing.
           await onDraftDeleted(id).catch(() => undefined);
@@ -89,12 +92,13 @@ export function createDraftsStore(
 
       readVersions: (draftId) => enqueueTask(() => history.readVersions(draftId)),
 
-      restoreVersion: ({ draftId, body }) =>
+      restoreVersion: ({ draftId, title, body, updatedAt }) =>
         enqueueTask(async () => {
           const { status, value: draft } = await collection.readValue(draftId);
-          if (!draft) throw new Error(`Cannot restore a version: draft ${draftId} is ${status}.`);
-          if (draft.body !== body) await history.addVersion(draft, 'restore');
-          await writeDraft(createDraftRecord({ ...draft, body }));
+          if (status === 'missing') throw new Error(`Cannot restore missing draft ${draftId}.`);
+          if (draft && draft.body !== body) await history.addVersion(draft, 'restore');
+          const fields = draft ?? { id: draftId, title, createdAt: updatedAt };
+          await writeDraft(createDraftRecord({ ...fields, body }));
           const { restoreCounts } = get();
           set({
             restoreCounts: { ...restoreCounts, [draftId]: (restoreCounts[draftId] ?? 0) + 1 },

@@ -14,6 +14,11 @@ export function formatRecentDate(timestamp: string): string {
   return date.isSame(now, 'year') ? date.format('D MMMM') : formatDate(timestamp);
 }
 
+/** Formats an ISO timestamp as "Yesterday, 23:40". */
+export function formatRecentTime(timestamp: string): string {
+  return `${formatRecentDate(timestamp)}, ${dayjs(timestamp).format('HH:mm')}`;
+}
+
 /** The device's calendar date as YYYY-MM-DD. */
 export function getLocalDate(): string {
   return dayjs().format('YYYY-MM-DD');

@@ -5,7 +5,7 @@ export interface TextRange {
 }
 
 /** One replacement: `start..previousEnd` of the previous text became `start..nextEnd`. */
-export interface TextEdit {
+interface TextEdit {
   start: number;
   previousEnd: number;
   nextEnd: number;
@@ -55,9 +55,34 @@ export function findEdit(previousText: string, nextText: string): TextEdit {
   };
 }
 
-/** Whether the edit removed or replaced 200 code units, or half of a shorter text. */
+/** Each word of `text`, and that word together with the next. */
+function listBigrams(text: string): { word: string; bigram: string }[] {
+  const words = text.match(/\S+\s*/g) ?? [];
+  return words.map((word, index) => ({ word, bigram: word + (words[index + 1] ?? '') }));
+}
+
+/** The total length of the words of `previousText` whose bigram is not in `nextText`. */
+function getRemovedLength(previousText: string, nextText: string): number {
+  const nextBigrams = new Set(listBigrams(nextText).map(({ bigram }) => bigram));
+  return listBigrams(previousText)
+    .filter(({ bigram }) => !nextBigrams.has(bigram))
+    .reduce((length, { word }) => length + word.length, 0);
+}
+
+/**
+ * Whether the change removed or replaced 200 code units, or half of a shorter text. The unchanged
+ * text between two separate edits does not count.
+ */
 export function isLargeDeletion(previousText: string, nextText: string): boolean {
-  const { start, previousEnd } = findEdit(previousText, nextText);
-  const threshold = Math.min(LARGE_DELETION_LENGTH, previousText.length / 2);
-  return previousEnd - start >= Math.max(threshold, MIN_LARGE_DELETION_LENGTH);
+  const threshold = Math.max(
+    MIN_LARGE_DELETION_LENGTH,
+    Math.min(LARGE_DELETION_LENGTH, previousText.length / 2),
+  );
+  if (previousText.length - nextText.length >= threshold) return true;
+  const { start, previousEnd, nextEnd } = findEdit(previousText, nextText);
+  return (
+    previousEnd - start >= threshold &&
+    getRemovedLength(previousText.slice(start, previousEnd), nextText.slice(start, nextEnd)) >=
+      threshold
+  );
 }

@@ -47,6 +47,11 @@ export class RecordStorage {
     return this.readRecords(type, await this.listIds(type));
   }
 
+  /** Whether the last read of this record failed. */
+  isUnreadable(type: RecordType<unknown>, id: string): boolean {
+    return this.unreadableKeys.has(getRecordKey(type, id));
+  }
+
   /** Rejects when the write fails. An unreadable value under the same key is backed up first. */
   writeRecord<Value>(type: RecordType<Value>, id: string, value: Value): Promise<void> {
     const key = getRecordKey(type, id);

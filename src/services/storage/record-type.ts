@@ -5,7 +5,7 @@ import type { z } from 'zod';
  * `app`: the app's own state, which that action keeps.
  * `cache`: reproducible data, which that action also keeps.
  */
-export type RecordScope = 'user' | 'app' | 'cache';
+type RecordScope = 'user' | 'app' | 'cache';
 
 /** Describes one stored format. A record's key is `<scope>:<name>:<id>`. */
 export interface RecordType<Value> {

@@ -18,14 +18,19 @@ export class SummarizedCollection<Value extends Identified, Summary extends Iden
     private readonly type: CollectionType<Value, Summary>,
   ) {}
 
-  /** The records are authoritative: one that has no summary is summarised here. */
+  /** Reads a record itself only if it has no summary, or to retry one that was unreadable. */
   async readSummaries(): Promise<Summary[]> {
-    const ids = await this.records.listIds(this.type.record);
-    const summaries = await this.records.readRecords(this.type.summary, ids);
-    const summarizedIds = new Set(summaries.map(({ id }) => id));
-    const remainingIds = ids.filter((id) => !summarizedIds.has(id));
-    const remainingValues = await this.records.readRecords(this.type.record, remainingIds);
-    return [...summaries, ...remainingValues.map(this.type.createSummary)];
+    const { record, summary, createSummary } = this.type;
+    const ids = await this.records.listIds(record);
+    const summaries = await this.records.readRecords(summary, ids);
+    const summariesById = new Map(summaries.map((value) => [value.id, value]));
+    const remainingIds = ids.filter(
+      (id) => !summariesById.has(id) || this.records.isUnreadable(record, id),
+    );
+    for (const value of await this.records.readRecords(record, remainingIds)) {
+      summariesById.set(value.id, createSummary(value));
+    }
+    return [...summariesById.values()];
   }
 
   readValue(id: string): Promise<ReadResult<Value>> {
@@ -46,8 +51,8 @@ export class SummarizedCollection<Value extends Identified, Summary extends Iden
     return summary;
   }
 
-  async deleteValue(id: string): Promise<void> {
-    await this.records.deleteRecords(this.type.summary, [id]);
-    await this.records.deleteRecords(this.type.record, [id]);
+  async deleteValues(ids: string[]): Promise<void> {
+    await this.records.deleteRecords(this.type.summary, ids);
+    await this.records.deleteRecords(this.type.record, ids);
   }
 }

@@ -1,8 +1,10 @@
 import { createEnvironment } from '@test/create-environment';
 import { createFixtureStorage } from '@test/create-fixture-storage';
+import { MemoryStorage } from '@test/fakes/memory-storage';
+import { createAnalysis } from '@test/fixtures/analysis';
 import fixture from '@test/fixtures/stored-formats/analysis.v1.json';
 
-import { createStores, loadUserState } from '../create-stores';
+import { createStores, deleteUserData, loadUserState } from '../create-stores';
 
 async function loadStores(storage = createFixtureStorage(fixture)) {
   const stores = createStores(createEnvironment({ storage }).adapters);
@@ -50,17 +52,61 @@ test('deleting a draft unlinks its analyses and deletes its dismissals', async (
   expect(storage.listKeys('user:dismissed-findings:')).toEqual([]);
 });
 
-test('deleting all user records keeps only the daily count', async () => {
+test('an update does not bring back an analysis that is being deleted', async () => {
   const storage = createFixtureStorage(fixture);
-  const stores = await loadStores(storage);
-  await stores.analyses.getState().loadAnalysis('revised');
-  await stores.dismissals.getState().loadDismissals('low-water');
+  const { updateAnalysis, deleteAnalysis } = (await loadStores(storage)).analyses.getState();
+  await Promise.all([updateAnalysis('refused', { status: 'done' }), deleteAnalysis('refused')]);
+  expect(storage.listKeys('user:analysis:')).toEqual(['user:analysis:revised']);
+});
 
-  await stores.records.deleteUserRecords();
-  await loadUserState(stores);
+describe('loading again', () => {
+  test('leaves a running analysis pending', async () => {
+    const stores = await loadStores(new MemoryStorage());
+    await stores.analyses
+      .getState()
+      .saveAnalysis(createAnalysis('Salt.', [], { status: 'pending' }));
+    await loadUserState(stores);
+    expect(stores.analyses.getState().summaries).toMatchObject([{ status: 'pending' }]);
+  });
 
-  expect(storage.listKeys('')).toEqual(['app:quota-usage:current']);
-  expect(stores.analyses.getState().summaries).toEqual([]);
-  expect(await stores.dismissals.getState().loadDismissals('low-water')).toEqual([]);
-  expect(stores.pasteBox.getState().text).toBe('');
+  test('keeps an analysis and paste box text that storage could not hold', async () => {
+    const storage = new MemoryStorage();
+    const stores = await loadStores(storage);
+    storage.isFull = true;
+    await Promise.allSettled([
+      stores.analyses.getState().saveAnalysis(createAnalysis('Salt.', [])),
+      stores.pasteBox.getState().saveText('Iron.'),
+    ]);
+    await loadUserState(stores);
+    expect(stores.analyses.getState().summaries).toMatchObject([{ excerpt: 'Salt.' }]);
+    expect(stores.pasteBox.getState().text).toBe('Iron.');
+  });
+});
+
+describe('deleting all user data', () => {
+  test('leaves only the daily count in storage', async () => {
+    const storage = createFixtureStorage(fixture);
+    await deleteUserData(await loadStores(storage));
+    expect(storage.listKeys('')).toEqual(['app:quota-usage:current']);
+  });
+
+  test('leaves nothing in memory', async () => {
+    const stores = await loadStores();
+    await stores.analyses.getState().loadAnalysis('revised');
+    await stores.dismissals.getState().loadDismissals('low-water');
+    await deleteUserData(stores);
+    expect(stores.analyses.getState().summaries).toEqual([]);
+    expect(await stores.dismissals.getState().loadDismissals('low-water')).toEqual([]);
+    expect(stores.pasteBox.getState().text).toBe('');
+  });
+
+  test('discards a response that arrives meanwhile', async () => {
+    const storage = createFixtureStorage(fixture);
+    const stores = await loadStores(storage);
+    await Promise.all([
+      deleteUserData(stores),
+      stores.analyses.getState().updateAnalysis('refused', { status: 'done' }),
+    ]);
+    expect(storage.listKeys('user:')).toEqual([]);
+  });
 });

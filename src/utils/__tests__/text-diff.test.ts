@@ -1,3 +1,5 @@
+import { STORY } from '@test/fixtures/story';
+
 import { findEdit, isLargeDeletion } from '../text-diff';
 
 test.each([
@@ -12,6 +14,7 @@ test.each([
 test.each([
   ['200 code units of a long text', 'a'.repeat(5000), 'a'.repeat(4800)],
   ['a paste over a long text', 'a'.repeat(500), 'b'.repeat(900)],
+  ['a rewrite that reuses the same words', STORY, STORY.split(' ').reverse().join(' ')],
   ['most of a short text', 'The latch lifted.', 'k'],
 ])('treats %s as a large deletion', (_name, previousText, nextText) => {
   expect(isLargeDeletion(previousText, nextText)).toBe(true);
@@ -20,6 +23,7 @@ test.each([
 test.each([
   ['a deleted word', 'The latch slowly lifted.', 'The latch lifted.'],
   ['a corrected first word', 'Teh', 'The'],
+  ['two small edits far apart', `Teh ${STORY} edn`, `The ${STORY} end`],
   ['a long insertion', 'Salt.', `Salt. ${'a'.repeat(900)}`],
 ])('does not treat %s as a large deletion', (_name, previousText, nextText) => {
   expect(isLargeDeletion(previousText, nextText)).toBe(false);

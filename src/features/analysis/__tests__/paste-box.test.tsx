@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
 import { openAnalyse } from '@test/analysis';
+import { doubleTapButton } from '@test/double-tap';
 import { STORY, takeWords } from '@test/fixtures/story';
 import {
   advanceTime,
@@ -90,16 +91,27 @@ test('a keystroke causes no storage write', async () => {
   expect(setItem).not.toHaveBeenCalled();
 });
 
-test('reports a failed save and keeps the text until the app closes', async () => {
-  const { storage } = await renderPasteBox();
-  storage.isFull = true;
+describe('when storage is full', () => {
+  async function renderFailedSave() {
+    const environment = await renderPasteBox();
+    environment.storage.isFull = true;
+    await advanceTime(5000);
+    return environment;
+  }
 
-  await advanceTime(5000);
-  expect(screen.getByText(/The passage could not be saved/)).toBeOnTheScreen();
+  test('reports the failed save', async () => {
+    await renderFailedSave();
+    expect(screen.getByText(/The passage could not be saved/)).toBeOnTheScreen();
+  });
 
-  await pressButton('Back');
-  await pressButton('Analyse');
-  expect(getPassage()).toBe(TYPED_TEXT);
+  test('keeps the text after leaving, and saves it on a later visit', async () => {
+    const { storage } = await renderFailedSave();
+    await pressButton('Back');
+    storage.isFull = false;
+    await pressButton('Analyse');
+    await advanceTime(5000);
+    expect(storage.entries.get('user:paste-box:current')).toContain(TYPED_TEXT);
+  });
 });
 
 test('text carried from the editor leaves the saved text alone', async () => {
@@ -165,4 +177,10 @@ test('opens an overlong passage as a draft', async () => {
   await pressButton('Open as a draft');
 
   expect(screen.getByLabelText('Draft text')).toHaveDisplayValue(takeWords(1600));
+});
+
+test('a double tap on "Open as a draft" creates one draft', async () => {
+  const { storage } = await renderPasteBox(takeWords(1600));
+  await doubleTapButton('Open as a draft', storage);
+  expect(storage.listKeys('user:draft:')).toHaveLength(1);
 });

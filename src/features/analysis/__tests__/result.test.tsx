@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import type { Finding } from '@/services/api/types';
 import { loadBundledPack } from '@/services/content/bundled-pack';
 import { createFakeAnalysis } from '@dev/fakes/analysis';
 import { analyzeStory, listHighlights, openAnalysisHistory } from '@test/analysis';
@@ -14,7 +15,6 @@ import {
   restartApp,
   updateScenario,
 } from '@test/render-app';
-import type { Finding } from '@/services/api/types';
 
 async function renderFreeResult(findings: Finding[]) {
   const { server } = await renderApp();
@@ -84,7 +84,7 @@ test('a finding opens the essay that teaches it', async () => {
 test('a finding whose essay is locked opens a free line instead', async () => {
   await renderFreeResult([createFinding(STORY, 'eerie silence', { essayId: 'silence' })]);
 
-  await pressButton('Line: Silence');
+  await pressButton(/^See how it’s done: /);
 
   expect(screen.getByRole('button', { name: 'Share card' })).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { analyzeStory, listHighlights, openAnalysisHistory } from '@test/analysis';
+import { doubleTapButton } from '@test/double-tap';
 import { STORY } from '@test/fixtures/story';
 import { enterText, pressButton, renderApp, restartApp } from '@test/render-app';
 
@@ -56,14 +57,37 @@ test('a dismissal does not apply to an unrelated analysis', async () => {
   expect(listHighlights()).toContain('Behind the chapel,');
 });
 
-test('a dismissal survives a restart', async () => {
-  const environment = await renderApp();
+test('a double tap on "I meant this" is undone by one Undo', async () => {
+  const { storage } = await renderApp();
   await analyzeStory();
-  await pressButton('I meant this: Behind the chapel,');
+  await doubleTapButton('I meant this: Behind the chapel,', storage);
+  await pressButton('Undo: Behind the chapel,');
+  expect(listHighlights()).toContain('Behind the chapel,');
+});
 
-  await restartApp(environment);
-  await openAnalysisHistory();
-  await pressButton(/, 2 findings, /);
+describe('after a restart, a dismissed finding', () => {
+  beforeEach(async () => {
+    const environment = await renderApp();
+    await analyzeStory();
+    await pressButton('I meant this: Behind the chapel,');
+    await restartApp(environment);
+    await openAnalysisHistory();
+  });
 
-  expect(listHighlights()).toEqual(['By Friday the']);
+  test('is not counted in the list of analyses', () => {
+    expect(screen.getByText('1 finding, 3 more locked')).toBeOnTheScreen();
+  });
+
+  test('is not highlighted', async () => {
+    await pressButton(/^Passage without a draft/);
+    expect(listHighlights()).toEqual(['By Friday the']);
+  });
+});
+
+test('a revision is compared with the earlier analysis after the clock is set back', async () => {
+  await renderApp();
+  await analyzeStory();
+  jest.setSystemTime(new Date(2026, 5, 1));
+  await reviseAndAnalyze();
+  expect(screen.getByLabelText('1 gone')).toBeVisible();
 });

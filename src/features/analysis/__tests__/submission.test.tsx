@@ -9,9 +9,17 @@ import {
   openAnalyse,
   openAnalysisHistory,
 } from '@test/analysis';
+import { doubleTapButton } from '@test/double-tap';
 import { createFinding } from '@test/fixtures/analysis';
 import { STORY } from '@test/fixtures/story';
-import { advanceTime, enterText, pressButton, renderApp, restartApp } from '@test/render-app';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  renderApp,
+  restartApp,
+  setAppState,
+} from '@test/render-app';
 
 const RESPONSE_DELAY_MS = 10_000;
 
@@ -173,4 +181,26 @@ test('shows a result that storage cannot hold, and saves it once there is room',
   await pressButton('Save again');
   expect(storage.listKeys('user:analysis:')).toHaveLength(1);
   expect(screen.queryByText('This analysis is not saved')).toBeNull();
+});
+
+test('fails at 60 s even if the client ignores the abort, as while it registers', async () => {
+  const { server } = await renderApp();
+  server.analyzePassage.mockReturnValue(new Promise(() => {}));
+  await analyzeStory();
+  await advanceTime(60_000);
+  expect(screen.getByText(/^No answer came in time/)).toBeVisible();
+});
+
+test('a double tap on Submit after a failure sends one request', async () => {
+  const environment = await renderApp();
+  const { server } = environment;
+  server.analyzePassage.mockRejectedValueOnce(new ApiError('not_prose'));
+  await analyzeStory();
+  server.analyzePassage.mockClear();
+  await enterText('Passage', `${STORY} Nobody came.`);
+  await setAppState('background');
+  const restarted = await restartApp(environment);
+  await openAnalyse();
+  await doubleTapButton('Submit', restarted.storage);
+  expect(server.analyzePassage).toHaveBeenCalledTimes(1);
 });

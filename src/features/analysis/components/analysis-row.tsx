@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,10 +7,12 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import type { AnalysisSummary } from '@/services/storage/records/analysis';
+import { useDeviceStore } from '@/stores/stores-context';
 import { formatCount } from '@/utils/format-count';
-import { formatRecentDate } from '@/utils/format-date';
+import { formatRecentTime } from '@/utils/format-date';
 
 import { useDraftTitle } from '../hooks/use-draft-title';
+import { useFindingCount } from '../hooks/use-finding-count';
 
 interface AnalysisRowProps {
   summary: AnalysisSummary;
@@ -26,9 +27,12 @@ function formatStatus({ status, findingCount, lockedFindingCount }: AnalysisSumm
 
 export function AnalysisRow({ summary, onDelete }: AnalysisRowProps): ReactElement {
   const navigation = useNavigation();
+  // Renders again at midnight, when "Today" becomes "Yesterday".
+  useDeviceStore((state) => state.localDate);
   const title = useDraftTitle(summary.draftId) ?? 'Passage without a draft';
-  const status = formatStatus(summary);
-  const date = `${formatRecentDate(summary.createdAt)}, ${dayjs(summary.createdAt).format('HH:mm')}`;
+  const findingCount = useFindingCount(summary);
+  const status = formatStatus({ ...summary, findingCount });
+  const date = formatRecentTime(summary.createdAt);
   return (
     <View>
       <PressableCard

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useShowToast } from '@/components/ui/toast';
 import { useAnalysesStore } from '@/stores/stores-context';
 
-export interface AnalysisDeletion {
+interface AnalysisDeletion {
   isConfirming: boolean;
   requestDeletion(id: string): void;
   confirmDeletion(): void;

@@ -2,11 +2,15 @@ import { useContentAccess } from '@/hooks/use-content-access';
 import { useOpenLibraryItem } from '@/hooks/use-open-library-item';
 import type { Finding } from '@/services/api/types';
 import { useContentStore } from '@/stores/stores-context';
+import { formatLineName } from '@/utils/library-labels';
 
 import { findLesson } from '../utils/find-lesson';
 
+const LINE_LABEL = 'See how it’s done';
+
 interface LessonLink {
   label: string;
+  'aria-label'?: string;
   onPress(): void;
 }
 
@@ -18,7 +22,10 @@ export function useLessonLink(finding: Finding): LessonLink | undefined {
   if (!lesson) return undefined;
 
   const { essay, line } = lesson;
-  return line
-    ? { label: `Line: ${essay.topic}`, onPress: () => openLine(line) }
-    : { label: `Essay: ${essay.topic}`, onPress: () => openEssay(essay) };
+  if (!line) return { label: `Essay: ${essay.topic}`, onPress: () => openEssay(essay) };
+  return {
+    label: LINE_LABEL,
+    'aria-label': `${LINE_LABEL}: ${formatLineName(line)}`,
+    onPress: () => openLine(line),
+  };
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useShowToast } from '@/components/ui/toast';
-import type { PhraseAnchor } from '@/navigation/routes';
+import type { PhraseAnchor, RootNavigation } from '@/navigation/routes';
 import type { Finding } from '@/services/api/types';
 import type { Analysis } from '@/services/storage/records/analysis';
 import { useStores } from '@/stores/stores-context';
@@ -12,7 +12,7 @@ import { useCreateDraft } from './use-create-draft';
 import { useDraftTitle } from './use-draft-title';
 
 /** Each action first makes a draft of the passage if the analysis has none. */
-export interface LinkedDraft {
+interface LinkedDraft {
   title: string | undefined;
   saveAsDraft(): void;
   openDraft(): void;
@@ -20,18 +20,28 @@ export interface LinkedDraft {
 }
 
 export function useLinkedDraft({ id, draftId, passage }: Analysis): LinkedDraft {
-  const navigation = useNavigation();
+  const navigation = useNavigation<RootNavigation>();
   const showToast = useShowToast();
   const createDraft = useCreateDraft();
   const { analyses, dismissals, drafts } = useStores();
   // A second tap waits for the first, and so finds the draft that the first created.
   const [enqueueTask] = useState(createTaskQueue);
 
+  /** Whether the nearest editor beneath this screen holds the draft. */
+  function isOpenInEditor(linkedId: string): boolean {
+    const params = navigation.getState().routes.findLast(({ name }) => name === 'Editor')?.params;
+    return params !== undefined && 'draftId' in params && params.draftId === linkedId;
+  }
+
+  /** A new draft whose first save failed exists only in its editor. */
+  async function hasDraft(linkedId: string): Promise<boolean> {
+    if (isOpenInEditor(linkedId)) return true;
+    return (await drafts.getState().readDraft(linkedId)).status !== 'missing';
+  }
+
   async function findOrCreateDraft(): Promise<string | undefined> {
     const linkedId = analyses.getState().analysesById[id]?.draftId;
-    if (linkedId && (await drafts.getState().readDraft(linkedId)).status !== 'missing') {
-      return linkedId;
-    }
+    if (linkedId && (await hasDraft(linkedId))) return linkedId;
     const createdId = await createDraft(passage);
     if (!createdId) return undefined;
     const { loadDismissals, updateDismissals } = dismissals.getState();
@@ -46,7 +56,9 @@ export function useLinkedDraft({ id, draftId, passage }: Analysis): LinkedDraft 
   async function openEditor(selectedPhrase?: PhraseAnchor): Promise<void> {
     const linkedId = await enqueueTask(findOrCreateDraft);
     if (!linkedId) return;
-    navigation.navigate('Editor', { draftId: linkedId, selectedPhrase }, { pop: true });
+    // Popping to the editor of another draft would replace its text without its exit check.
+    const pop = isOpenInEditor(linkedId);
+    navigation.navigate('Editor', { draftId: linkedId, selectedPhrase }, { pop });
   }
 
   return {

@@ -2,7 +2,10 @@ import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, ScrollViewInstance, TextLayoutEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { getVerticalRatio, splitParagraphs, type TextRange } from '../utils/passage-layout';
+import { splitParagraphs } from '@/utils/split-paragraphs';
+import type { TextRange } from '@/utils/text-diff';
+
+import { getVerticalRatio } from '../utils/passage-layout';
 import { useRowOffsets } from './use-row-offsets';
 
 /** How far down the viewport a highlight starts, which leaves room for the rest of its quote. */

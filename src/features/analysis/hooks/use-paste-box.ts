@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { useShowToast } from '@/components/ui/toast';
 import { useAutosave } from '@/hooks/use-autosave';
+import { useExclusiveTask } from '@/hooks/use-exclusive-task';
 import type { RootNavigation } from '@/navigation/routes';
 import { usePasteBoxStore } from '@/stores/stores-context';
 
@@ -23,7 +24,7 @@ export function usePasteBox(initialText: string): PasteBox {
   const createDraft = useCreateDraft();
   const saveText = usePasteBoxStore((state) => state.saveText);
   const input = usePassageInput(initialText);
-  const isChanged = usePasteBoxStore((state) => state.text !== input.text);
+  const isChanged = usePasteBoxStore((state) => state.isUnsaved || state.text !== input.text);
   const { saveState, markChanged, flushChanges } = useAutosave(() => saveText(input.text));
   const submission = useSubmission({ passage: input.text });
 
@@ -45,5 +46,9 @@ export function usePasteBox(initialText: string): PasteBox {
     if (draftId) navigation.replace('Editor', { draftId });
   }
 
-  return { input, submission: { ...submission, submitPassage }, openAsDraft };
+  return {
+    input,
+    submission: { ...submission, submitPassage },
+    openAsDraft: useExclusiveTask(openAsDraft),
+  };
 }

@@ -4,7 +4,7 @@ import { useShowToast } from '@/components/ui/toast';
 import type { Analysis } from '@/services/storage/records/analysis';
 import { useDismissalsStore } from '@/stores/stores-context';
 
-import { createAnchor } from '../utils/finding-anchors';
+import { addAnchor, createAnchor } from '../utils/finding-anchors';
 import { createSections, type ResultFinding, type ResultSection } from '../utils/result-sections';
 
 interface ResultSections {
@@ -26,7 +26,7 @@ export function useResultSections(analysis: Analysis): ResultSections {
     updateDismissals(ownerId, (current) =>
       finding.dismissal
         ? current.filter((dismissal) => dismissal !== finding.dismissal)
-        : [...current, createAnchor(analysis.passage, finding)],
+        : addAnchor(current, createAnchor(analysis.passage, finding)),
     ).catch(() => showToast('That could not be saved. Free some space on this phone.', 'failure'));
   }
 

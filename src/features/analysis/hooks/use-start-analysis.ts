@@ -5,8 +5,8 @@ import { useAdapters } from '@/hooks/use-adapters';
 import type { Analysis } from '@/services/storage/records/analysis';
 import { useStores } from '@/stores/stores-context';
 
+import { runAnalysis } from '../run-analysis';
 import { describeFailure } from '../utils/describe-failure';
-import { runAnalysis } from '../utils/run-analysis';
 import { useRemainingCount } from './use-remaining-count';
 
 /** Returns a function that runs an analysis, or opens the Paywall when the day's quota is used. */

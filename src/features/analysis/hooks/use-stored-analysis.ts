@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Analysis } from '@/services/storage/records/analysis';
 import { useAnalysesStore, useStores } from '@/stores/stores-context';
 
-export type StoredAnalysis =
+type StoredAnalysis =
   | { status: 'loading' | 'missing'; analysis?: undefined }
   | { status: Analysis['status']; analysis: Analysis };
 

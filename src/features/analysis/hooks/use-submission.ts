@@ -2,11 +2,12 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useExclusiveTask } from '@/hooks/use-exclusive-task';
 import type { RootNavigation } from '@/navigation/routes';
 import { useAnalysesStore, useDeviceStore, useStores } from '@/stores/stores-context';
 
+import { findOrCreateAnalysis, type AnalysisInput } from '../run-analysis';
 import { getSubmissionState, type SubmissionState } from '../utils/get-submission-state';
-import { findOrCreateAnalysis, type AnalysisInput } from '../utils/run-analysis';
 import { useStartAnalysis } from './use-start-analysis';
 
 export interface Submission {
@@ -47,6 +48,6 @@ export function useSubmission(input: AnalysisInput): Submission {
   return {
     state: getSubmissionState(input.passage, attempt, isOnline),
     submittedPassage: attempt?.passage,
-    submitPassage,
+    submitPassage: useExclusiveTask(submitPassage),
   };
 }

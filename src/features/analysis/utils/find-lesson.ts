@@ -2,7 +2,7 @@ import type { Essay, Finding, Line } from '@/services/api/types';
 import type { Library } from '@/services/content/library';
 import { createRandom } from '@/utils/create-random';
 
-export interface Lesson {
+interface Lesson {
   essay: Essay;
   /** A readable line on the same topic, present only when `essay` is locked. */
   line?: Line;

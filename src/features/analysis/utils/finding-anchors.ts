@@ -1,6 +1,8 @@
+import { shallow } from 'zustand/shallow';
+
 import type { Finding } from '@/services/api/types';
 import type { FindingAnchor } from '@/services/storage/records/analysis';
-import { normalizeForSearch } from '@/utils/normalize-for-search';
+import { splitWords } from '@/utils/split-words';
 
 const CONTEXT_LENGTH = 60;
 
@@ -14,9 +16,9 @@ export function createAnchor(passage: string, finding: Finding): FindingAnchor {
   };
 }
 
-/** The words of `text`, without case, accents or punctuation. */
-export function splitWords(text: string): string[] {
-  return normalizeForSearch(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+/** Appends `anchor`, unless `anchors` already has an identical one. */
+export function addAnchor(anchors: FindingAnchor[], anchor: FindingAnchor): FindingAnchor[] {
+  return anchors.some((other) => shallow(other, anchor)) ? anchors : [...anchors, anchor];
 }
 
 function getFaultKey({ ruleId, quote }: FindingAnchor): string {

@@ -25,17 +25,23 @@ export type ResultRow = { key: string; section: ResultSection } & (
   | { kind: 'finding'; finding: ResultFinding }
 );
 
-/** The four sections of a result, readable ones first. Findings keep the server's ranking. */
-export function createSections(analysis: Analysis, dismissals: FindingAnchor[]): ResultSection[] {
-  const { passage, comparison } = analysis;
-  const anchors = analysis.findings.map((finding) => createAnchor(passage, finding));
+export function createResultFindings(
+  { passage, findings, comparison }: Analysis,
+  dismissals: FindingAnchor[],
+): ResultFinding[] {
+  const anchors = findings.map((finding) => createAnchor(passage, finding));
   const matchedDismissals = matchAnchors(anchors, dismissals);
-  const allFindings = analysis.findings.map((finding, index) => ({
+  return findings.map((finding, index) => ({
     ...finding,
     key: `${finding.ruleId}:${finding.start}`,
     change: comparison?.changes[index],
     dismissal: matchedDismissals[index],
   }));
+}
+
+/** The four sections of a result, readable ones first. Findings keep the server's ranking. */
+export function createSections(analysis: Analysis, dismissals: FindingAnchor[]): ResultSection[] {
+  const allFindings = createResultFindings(analysis, dismissals);
 
   return DIMENSIONS.map((dimension) => {
     const isInDimension = (finding: Finding): boolean => finding.dimension === dimension;
@@ -46,7 +52,7 @@ export function createSections(analysis: Analysis, dismissals: FindingAnchor[]):
       isLocked: lockedCount !== undefined,
       findingCount: lockedCount ?? excludeDismissed(findings).length,
       findings,
-      goneFindings: comparison?.goneFindings.filter(isInDimension) ?? [],
+      goneFindings: analysis.comparison?.goneFindings.filter(isInDimension) ?? [],
     };
   }).sort((left, right) => Number(left.isLocked) - Number(right.isLocked));
 }
@@ -60,8 +66,9 @@ export function createRows(section: ResultSection): ResultRow[] {
   const { dimension, findings, goneFindings } = section;
   if (section.isLocked) return [{ kind: 'locked', key: dimension, section }];
   const rows: ResultRow[] = [{ kind: 'heading', key: dimension, section }];
-  for (const finding of findings)
+  for (const finding of findings) {
     rows.push({ kind: 'finding', key: finding.key, section, finding });
+  }
   if (goneFindings.length > 0) rows.push({ kind: 'gone', key: `${dimension}:gone`, section });
   return [...rows, { kind: 'chart', key: `${dimension}:chart`, section }];
 }

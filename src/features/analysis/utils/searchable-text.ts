@@ -1,6 +1,5 @@
 import type { FindingAnchor } from '@/services/storage/records/analysis';
-
-import { splitWords } from './finding-anchors';
+import { splitWords } from '@/utils/split-words';
 
 /** A run of this many words rarely recurs by chance, so it marks the same part of a draft. */
 const SHINGLE_WORD_COUNT = 5;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ConfirmationSheet } from '@/components/confirmation-sheet';
 import { Text } from '@/components/ui/text';
 import { TextInput } from '@/components/ui/text-input';
+import { UnsavedTextSheet } from '@/components/unsaved-text-sheet';
 
 import type { NoteSubject } from '../hooks/use-club-section';
 import { useNoteEditor } from '../hooks/use-note-editor';
@@ -41,14 +42,11 @@ export function NoteEditor({ subject }: { subject: NoteSubject }): ReactElement 
         onClose={cancelExit}
         alternative={{ label: 'Keep the last saved text', onPress: confirmExit }}
       />
-      <ConfirmationSheet
+      <UnsavedTextSheet
         isOpen={blockReason === 'save_failed'}
         title="This note is not saved"
-        message="If you leave now, the latest changes will be lost."
-        confirmLabel="Leave without saving"
-        onConfirm={confirmExit}
+        onCopyAndExit={() => void copyTextAndExit(body)}
         onClose={cancelExit}
-        alternative={{ label: 'Copy text and leave', onPress: () => void copyTextAndExit(body) }}
       />
     </View>
   );

@@ -69,7 +69,7 @@ describe('search', () => {
   );
 
   test('matches words from the title and the body in any order', async () => {
-    await enterText('Search drafts', 'crab water');
+    await enterText('Search drafts', 'crab, water');
     expect(listTitles()).toEqual(['Low Water']);
   });
 
@@ -131,6 +131,16 @@ describe('a failed read', () => {
     await advanceTime(6000);
     await pressButton('Back');
     expect(storage.entries.get('user:draft:low-water')).toBe('{');
+  });
+
+  test('that does not recur is no longer reported after "Check again"', async () => {
+    const storage = createStorage();
+    await renderWriteTab(storage);
+    jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('The database is locked.'));
+    await openDraft();
+    await pressButton('Back');
+    await pressButton('Check again');
+    expect(screen.queryByText('1 saved item would not open')).toBeNull();
   });
 
   test('in the editor can be retried', async () => {

@@ -4,12 +4,12 @@ import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import type { DraftSummary } from '@/services/storage/records/draft';
 import type { LoadStatus } from '@/stores/load-status';
 import { useDraftsStore } from '@/stores/stores-context';
+import { splitWords } from '@/utils/split-words';
 
 import {
   createSearchIndex,
   filterDrafts,
   findMatchExcerpt,
-  parseSearchTerms,
   type SearchIndex,
 } from '../utils/draft-search';
 
@@ -34,7 +34,7 @@ export function useDraftSearch(summaries: DraftSummary[], query: string): DraftS
     index: EMPTY_INDEX,
   });
   const deferredQuery = useDeferredValue(query);
-  const terms = useMemo(() => parseSearchTerms(deferredQuery), [deferredQuery]);
+  const terms = useMemo(() => splitWords(deferredQuery), [deferredQuery]);
   const matches = useMemo(() => filterDrafts(summaries, index, terms), [summaries, index, terms]);
   const isIndexNeeded = useIsFocused() && terms.length > 0;
 

@@ -16,10 +16,6 @@ export function createSearchIndex(drafts: Draft[]): SearchIndex {
   );
 }
 
-export function parseSearchTerms(query: string): string[] {
-  return normalizeForSearch(query).split(' ').filter(Boolean);
-}
-
 /** The drafts whose title and body together contain every term. */
 export function filterDrafts(
   summaries: DraftSummary[],

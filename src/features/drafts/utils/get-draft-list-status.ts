@@ -4,7 +4,7 @@ import type { LoadStatus } from '@/stores/load-status';
 
 export type DraftListStatus = 'loading' | 'failed' | 'empty' | 'no_match' | 'loaded';
 
-export interface DraftListFlags {
+interface DraftListFlags {
   loadStatus: LoadStatus;
   searchStatus: LoadStatus;
   draftCount: number;

@@ -9,7 +9,7 @@ import {
   renderStoredDraft,
   selectBodyRange,
 } from '@test/editor';
-import { enterText, pressButton } from '@test/render-app';
+import { advanceTime, enterText, pressButton } from '@test/render-app';
 
 /** The fake analyser flags the first words of the third sentence. */
 const QUOTE = 'The priest rang';
@@ -91,4 +91,17 @@ describe('an analysed draft', () => {
     expect(analysis.passage).toBe(DRAFT_BODY);
     expect(analysis.draftId).toBeUndefined();
   });
+});
+
+test('"Fix in draft" returns to a new draft that storage could not hold', async () => {
+  const { storage } = await renderNewDraft();
+  storage.isFull = true;
+  await enterText('Title', 'Dry Stones');
+  await enterText('Draft text', DRAFT_BODY);
+  await pressButton('Analyse');
+  await pressButton('Submit');
+  storage.isFull = false;
+  await pressButton(`Fix in draft: ${QUOTE}`);
+  await advanceTime(5000);
+  expect(readStoredDrafts(storage)).toMatchObject([{ title: 'Dry Stones', body: DRAFT_BODY }]);
 });

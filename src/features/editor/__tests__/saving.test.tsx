@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { MAX_RECORD_LENGTH } from '@/services/storage/record-type';
+import { addDelay } from '@test/add-delay';
 import { PREMIUM_SCENARIO } from '@test/create-environment';
 import { createLongBody, DRAFT_BODY } from '@test/drafts';
 import {
@@ -23,16 +24,6 @@ import {
   setAppState,
   updateScenario,
 } from '@test/render-app';
-
-function addDelay<Arguments extends unknown[], Result>(
-  callback: (...values: Arguments) => Promise<Result>,
-  delayMs: number,
-) {
-  return jest.fn(async (...values: Arguments) => {
-    await new Promise((resolve) => setTimeout(resolve, delayMs));
-    return callback(...values);
-  });
-}
 
 test('saves the title and body within five seconds', async () => {
   const { storage } = await renderNewDraft();

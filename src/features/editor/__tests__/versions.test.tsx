@@ -47,6 +47,18 @@ test('restores text that was overwritten before its first save', async () => {
   expect(readStoredDrafts(storage)).toMatchObject([{ body: DRAFT_BODY }]);
 });
 
+test('rebuilds a corrupt draft from an earlier version', async () => {
+  const { storage } = await renderStoredDraft();
+  await enterText('Draft text', 'k');
+  await pressButton('Back');
+  storage.entries.set('user:draft:low-water', '{');
+  await openDraft();
+  await pressButton('Earlier versions');
+  await pressButton(/^Before a large cut/);
+  await pressButton('Restore');
+  expect(getBodyInput().props.value).toBe(DRAFT_BODY);
+});
+
 describe('a preview', () => {
   async function renderPreview() {
     const { storage } = await renderStoredDraft();

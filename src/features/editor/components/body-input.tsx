@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { TextInput, type TextInputRef } from '@/components/ui/text-input';
 import type { TextRange } from '@/utils/text-diff';
 
-import type { EditorStore } from '../utils/create-editor-store';
+import type { EditorStore } from '../editor-store';
 
 interface BodyInputProps {
   ref: Ref<TextInputRef>;

@@ -11,8 +11,8 @@ import type { TextInputRef } from '@/components/ui/text-input';
 import type { PhraseAnchor } from '@/navigation/routes';
 import type { DraftInput } from '@/stores/drafts-store';
 
+import type { EditorStore } from '../editor-store';
 import { usePhraseSelection } from '../hooks/use-phrase-selection';
-import type { EditorStore } from '../utils/create-editor-store';
 import { BodyInput } from './body-input';
 import { SetupHeader } from './setup-header';
 import { TextHeightProbe } from './text-height-probe';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmationSheet } from '@/components/confirmation-sheet';
+import { UnsavedTextSheet } from '@/components/unsaved-text-sheet';
 
 import type { ExitGuard } from '../hooks/use-exit-guard';
 
 /** The question that the editor asks when closing it would lose text. */
 export function ExitSheet({ guard }: { guard: ExitGuard }): ReactElement {
-  const keepWriting = { label: 'Keep writing', onPress: guard.cancelExit };
   return (
     <>
       <ConfirmationSheet
@@ -24,16 +24,13 @@ export function ExitSheet({ guard }: { guard: ExitGuard }): ReactElement {
         message="Write a line beneath it to keep this draft."
         confirmLabel="Discard title"
         onConfirm={guard.confirmExit}
-        alternative={keepWriting}
+        alternative={{ label: 'Keep writing', onPress: guard.cancelExit }}
         onClose={guard.cancelExit}
       />
-      <ConfirmationSheet
+      <UnsavedTextSheet
         isOpen={guard.blockReason === 'save_failed'}
         title="This draft is not saved"
-        message="Saving is tried again every few seconds while you stay. If you leave, paste the copied text somewhere safe."
-        confirmLabel="Copy text and leave"
-        onConfirm={guard.copyDraftAndExit}
-        alternative={keepWriting}
+        onCopyAndExit={guard.copyDraftAndExit}
         onClose={guard.cancelExit}
       />
     </>

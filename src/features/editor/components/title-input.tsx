@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { TextInput } from '@/components/ui/text-input';
 
-import type { EditorStore } from '../utils/create-editor-store';
+import type { EditorStore } from '../editor-store';
 
 const MAX_TITLE_LENGTH = 200;
 

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { EmptyStateView } from '@/components/empty-state-view';
+import { ScreenFooter } from '@/components/screen/screen-footer';
 import { StackHeader } from '@/components/screen/stack-header';
 import { IconButton } from '@/components/ui/icon-button';
+import { SecondaryButton } from '@/components/ui/secondary-button';
 import { useDraftsStore } from '@/stores/stores-context';
 
 import { useDraftDeletion } from '../hooks/use-draft-deletion';
@@ -30,6 +32,12 @@ export function UnreadableDraft({ draftId, onRetry }: UnreadableDraftProps): Rea
         message="It is still on this phone, and nothing has been written over it."
         action={{ label: 'Try again', onPress: onRetry }}
       />
+      <ScreenFooter>
+        <SecondaryButton
+          label="Earlier versions"
+          onPress={() => navigation.navigate('DraftVersions', { draftId })}
+        />
+      </ScreenFooter>
       <DeleteDraftSheet
         isOpen={isSheetOpen}
         onConfirm={deleteDraftAndExit}

@@ -4,9 +4,10 @@ import { EmptyStateView } from '@/components/empty-state-view';
 import { LoadingView } from '@/components/loading-view';
 import { ScreenList } from '@/components/screen/screen-list';
 import type { DraftVersion } from '@/services/storage/records/draft';
+import { formatRecentTime } from '@/utils/format-date';
 
 import type { VersionsState } from '../hooks/use-draft-versions';
-import { formatVersionTime, VERSION_REASON_LABELS } from '../utils/format-version';
+import { VERSION_REASON_LABELS } from '../utils/editor-messages';
 import { ExcerptCard } from './excerpt-card';
 
 interface VersionListProps {
@@ -45,7 +46,7 @@ export function VersionList({ state, onSelect, onRetry, onClose }: VersionListPr
       renderItem={({ item }) => (
         <ExcerptCard
           label={VERSION_REASON_LABELS[item.reason]}
-          title={formatVersionTime(item)}
+          title={formatRecentTime(item.updatedAt)}
           text={item.body}
           wordCount={item.wordCount}
           onPress={() => onSelect(item)}

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import type { DraftVersion } from '@/services/storage/records/draft';
 import { formatCount } from '@/utils/format-count';
 
-import { VERSION_REASON_LABELS } from '../utils/format-version';
+import { VERSION_REASON_LABELS } from '../utils/editor-messages';
 
 interface VersionPreviewProps {
   version: DraftVersion;

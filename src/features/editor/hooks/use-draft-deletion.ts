@@ -1,4 +1,5 @@
 import { useShowToast } from '@/components/ui/toast';
+import { useExclusiveTask } from '@/hooks/use-exclusive-task';
 
 /** Returns a function that runs `deleteDraft`, reports the outcome and then calls `onDeleted`. */
 export function useDraftDeletion(
@@ -6,12 +7,13 @@ export function useDraftDeletion(
   onDeleted: () => void,
 ): () => void {
   const showToast = useShowToast();
-  return () =>
-    void deleteDraft().then(
+  return useExclusiveTask(() =>
+    deleteDraft().then(
       () => {
         showToast('Draft deleted.', 'success');
         onDeleted();
       },
       () => showToast('The draft could not be deleted.', 'failure'),
-    );
+    ),
+  );
 }

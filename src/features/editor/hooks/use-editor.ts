@@ -6,7 +6,7 @@ import { useAutosave } from '@/hooks/use-autosave';
 import type { DraftInput } from '@/stores/drafts-store';
 import { useStores } from '@/stores/stores-context';
 
-import { createEditorStore, type EditorStore } from '../utils/create-editor-store';
+import { createEditorStore, type EditorStore } from '../editor-store';
 import { SAVE_FAILURE_MESSAGES } from '../utils/editor-messages';
 import {
   getContentStatus,

@@ -4,7 +4,7 @@ import type { DraftSetup } from '@/services/storage/records/draft';
 import type { DraftInput } from '@/stores/drafts-store';
 import { useStores } from '@/stores/stores-context';
 
-export type InitialDraftState =
+type InitialDraftState =
   { status: 'loading' | 'missing' | 'unreadable' } | { status: 'found'; value: DraftInput };
 
 interface InitialDraft {

@@ -6,7 +6,7 @@ import { useShowToast } from '@/components/ui/toast';
 import type { PhraseAnchor, RootScreenProps } from '@/navigation/routes';
 import type { TextRange } from '@/utils/text-diff';
 
-import type { EditorStore } from '../utils/create-editor-store';
+import type { EditorStore } from '../editor-store';
 import { locatePhrase } from '../utils/locate-phrase';
 
 interface PhraseSelection {

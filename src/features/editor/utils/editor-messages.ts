@@ -1,3 +1,5 @@
+import type { DraftVersion } from '@/services/storage/records/draft';
+
 import type { EditorStatus } from './editor-status';
 
 export const STATUS_LABELS: Record<EditorStatus, string> = {
@@ -14,4 +16,10 @@ export const SAVE_FAILURE_MESSAGES = {
   failed: 'The draft could not be saved. Your text is still here. Free some space on this phone.',
   too_large:
     'The draft is too long to save. Your text is still here. Move part of it to a new draft.',
+};
+
+export const VERSION_REASON_LABELS: Record<DraftVersion['reason'], string> = {
+  periodic: 'While writing',
+  deletion: 'Before a large cut',
+  restore: 'Before a restore',
 };

@@ -1,7 +1,7 @@
 import type { SaveState } from '@/hooks/use-autosave';
 
 /** `cleared` is a stored draft whose body is now blank; `title_only` was never stored. */
-export type ContentStatus = 'written' | 'blank' | 'cleared' | 'title_only';
+type ContentStatus = 'written' | 'blank' | 'cleared' | 'title_only';
 export type EditorStatus = SaveState | Exclude<ContentStatus, 'written'>;
 
 interface EditorContent {

@@ -1,4 +1,5 @@
 import type { PhraseAnchor } from '@/navigation/routes';
+import { splitWords } from '@/utils/split-words';
 import { getCommonPrefixLength, getCommonSuffixLength, type TextRange } from '@/utils/text-diff';
 
 /** Lengths are in UTF-16 code units, on each side of the phrase. */
@@ -21,10 +22,6 @@ function listOccurrences(text: string, quote: string): PhraseAnchor[] {
 
 function truncateContext({ prefix, quote, suffix }: PhraseAnchor, length: number): PhraseAnchor {
   return { prefix: prefix.slice(-length), quote, suffix: suffix.slice(0, length) };
-}
-
-function splitWords(text: string): string[] {
-  return text.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 
 function getSharedWordLength(expectedText: string, actualText: string): number {

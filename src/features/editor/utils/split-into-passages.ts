@@ -1,5 +1,6 @@
 import { MAX_WORD_COUNT, MIN_WORD_COUNT } from '@/constants/analysis';
 import { countWords } from '@/utils/count-words';
+import { splitParagraphs } from '@/utils/split-paragraphs';
 
 export interface DraftPassage {
   text: string;
@@ -19,22 +20,21 @@ interface Boundary {
 
 const START_BOUNDARY: Boundary = { kind: 'paragraph', offset: 0, wordCount: 0, paragraphCount: 0 };
 /** A run of non-space characters, continued across a hyphenated line end, and the space after it. */
-const TOKEN_PATTERN = /((?:[-\u2010\u00AD]\r?\n(?=\S)|\S)+)(\s*)/g;
+const TOKEN_PATTERN = /((?:[-\u2010\u00AD]\r?\n(?=\S)|\S)+)\s*/g;
 const SENTENCE_END_PATTERN = /[.!?…]["'”’)]*$/;
 
-/** A single line break in mid-sentence is a hard wrap, not the end of a paragraph. */
-function getBoundaryKind(token: string, whitespace: string): Boundary['kind'] {
-  if (whitespace === '' || /\n\s*\n/.test(whitespace)) return 'paragraph';
-  if (!SENTENCE_END_PATTERN.test(token)) return 'word';
-  return whitespace.includes('\n') ? 'paragraph' : 'sentence';
+function getBoundaryKind(token: string, isParagraphEnd: boolean): Boundary['kind'] {
+  if (isParagraphEnd) return 'paragraph';
+  return SENTENCE_END_PATTERN.test(token) ? 'sentence' : 'word';
 }
 
 function listBoundaries(text: string): Boundary[] {
+  const paragraphEnds = new Set(splitParagraphs(text).map(({ end }) => end));
   let wordCount = 0;
   let paragraphCount = 0;
   return [...text.matchAll(TOKEN_PATTERN)].map((match) => {
-    const [matchedText, token = '', whitespace = ''] = match;
-    const kind = getBoundaryKind(token, whitespace);
+    const [matchedText, token = ''] = match;
+    const kind = getBoundaryKind(token, paragraphEnds.has(match.index + token.length));
     wordCount += countWords(token);
     if (kind === 'paragraph') paragraphCount += 1;
     return { kind, offset: match.index + matchedText.length, wordCount, paragraphCount };

@@ -1,6 +1,6 @@
 import { useShowToast } from '@/components/ui/toast';
 import { useAdapters } from '@/hooks/use-adapters';
-import { loadUserState } from '@/stores/create-stores';
+import { deleteUserData } from '@/stores/create-stores';
 import { useStores } from '@/stores/stores-context';
 
 /** Returns a function that deletes every `user` record and every file left by a share. */
@@ -10,11 +10,7 @@ export function useDeleteLocalData(): () => Promise<void> {
   const showToast = useShowToast();
 
   return async () => {
-    const results = await Promise.allSettled([
-      stores.records.deleteUserRecords(),
-      sharing.deleteSharedFiles(),
-    ]);
-    await loadUserState(stores);
+    const results = await Promise.allSettled([deleteUserData(stores), sharing.deleteSharedFiles()]);
     if (results.every(({ status }) => status === 'fulfilled')) {
       showToast('Your local data is deleted.', 'success');
     } else {

@@ -2,6 +2,7 @@ import type { ClubNote } from '@/services/storage/records/club-note';
 import type { Draft } from '@/services/storage/records/draft';
 import { formatCount } from '@/utils/format-count';
 import { formatDate } from '@/utils/format-date';
+import { formatDraftTitle } from '@/utils/format-draft-title';
 
 const SEPARATOR = `\n\n${'='.repeat(40)}\n\n`;
 
@@ -38,7 +39,7 @@ function formatDraft(draft: Draft): string {
     Form: draft.form,
     Constraint: draft.constraint,
   };
-  return formatEntry(draft.title.trim() || 'Untitled', fields, draft.body);
+  return formatEntry(formatDraftTitle(draft.title), fields, draft.body);
 }
 
 function formatNote({ bookTitle, sectionTitle, updatedAt, body }: ClubNote): string {

@@ -22,6 +22,8 @@ const analysisSchema = z.object({
   draftId: z.string().optional(),
   passage: z.string(),
   createdAt: z.iso.datetime(),
+  /** The order of creation, which `createdAt` does not give once the clock has been set back. */
+  sequenceNumber: z.int().optional(),
   status: z.enum(['pending', 'done', 'failed']),
   findings: z.array(findingSchema),
   metrics: analysisResponseSchema.shape.metrics.optional(),
@@ -35,7 +37,7 @@ const analysisSchema = z.object({
 });
 
 const summarySchema = analysisSchema
-  .pick({ id: true, draftId: true, createdAt: true, status: true })
+  .pick({ id: true, draftId: true, createdAt: true, sequenceNumber: true, status: true })
   .extend({
     excerpt: z.string(),
     wordCount: z.int(),
@@ -73,15 +75,16 @@ export const ANALYSIS_COLLECTION: CollectionType<Analysis, AnalysisSummary> = {
     schema: summarySchema,
     isDerived: true,
   },
-  createSummary: ({ id, draftId, passage, createdAt, status, findings, lockedFindingCounts }) => ({
-    id,
-    draftId,
-    createdAt,
-    status,
-    excerpt: createExcerpt(passage),
-    wordCount: countWords(passage),
-    findingCount: findings.length,
-    lockedFindingCount: sumLockedCounts(lockedFindingCounts),
+  createSummary: (analysis) => ({
+    id: analysis.id,
+    draftId: analysis.draftId,
+    createdAt: analysis.createdAt,
+    sequenceNumber: analysis.sequenceNumber,
+    status: analysis.status,
+    excerpt: createExcerpt(analysis.passage),
+    wordCount: countWords(analysis.passage),
+    findingCount: analysis.findings.length,
+    lockedFindingCount: sumLockedCounts(analysis.lockedFindingCounts),
   }),
 };
 

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { useThemeColor } from '@/hooks/use-theme-color';
+import type { TextRange } from '@/utils/text-diff';
 
 import { describeRhythm, type RhythmMetrics } from '../../utils/describe-metrics';
-import type { TextRange } from '../../utils/passage-layout';
 import { ChartCard } from './chart-card';
 import { RangeGauge } from './range-gauge';
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ConfirmationSheet } from '@/components/confirmation-sheet';
 import { Text } from '@/components/ui/text';
 import { useExitCheck } from '@/hooks/use-exit-check';
+import { formatDraftTitle } from '@/utils/format-draft-title';
 
 import { useDraftTitle } from '../../hooks/use-draft-title';
 import { usePassageInput } from '../../hooks/use-passage-input';
@@ -16,7 +17,7 @@ interface DraftPassageFormProps {
 
 /** Text carried from the editor. It never touches the saved paste box. */
 export function DraftPassageForm({ draftId, passage }: DraftPassageFormProps): ReactElement {
-  const title = useDraftTitle(draftId) ?? 'Untitled';
+  const title = formatDraftTitle(useDraftTitle(draftId));
   const input = usePassageInput(passage);
   const submission = useSubmission({ draftId, passage: input.text });
   const isEdited = input.text !== passage;

@@ -1,27 +1,6 @@
-import { getVerticalRatio, splitParagraphs, splitSegments } from '../passage-layout';
+import { splitParagraphs } from '@/utils/split-paragraphs';
 
-describe('splitParagraphs', () => {
-  test.each([
-    ['blank lines with CRLF', 'He knocked.\r\n\r\nHe waited.', ['He knocked.', 'He waited.']],
-    [
-      'single line breaks',
-      'She barred it.\n“Who?”\nNobody.',
-      ['She barred it.', '“Who?”', 'Nobody.'],
-    ],
-    ['the end of a title', 'Low Water\nThe tide went out.', ['Low Water', 'The tide went out.']],
-  ])('splits at %s', (_name, passage, expected) => {
-    expect(splitParagraphs(passage).map(({ start, end }) => passage.slice(start, end))).toEqual(
-      expected,
-    );
-  });
-
-  test('joins hard-wrapped lines', () => {
-    const passage =
-      'Along the whole length of the ward an eerie\nsilence followed the matron as far as old\nOrme.';
-
-    expect(splitParagraphs(passage)).toEqual([{ start: 0, end: passage.length }]);
-  });
-});
+import { getVerticalRatio, splitSegments } from '../passage-layout';
 
 describe('splitSegments', () => {
   test('orders highlights by position, whatever their rank', () => {

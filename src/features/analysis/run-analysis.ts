@@ -7,7 +7,7 @@ import type { Analysis } from '@/services/storage/records/analysis';
 import type { Stores } from '@/stores/create-stores';
 import { getLocalDate } from '@/utils/format-date';
 
-import { areComparable, compareAnalyses } from './compare-analyses';
+import { areComparable, compareAnalyses } from './utils/compare-analyses';
 
 /** How many of a draft's earlier analyses are searched for one that covers the same text. */
 const MAX_BASELINE_CANDIDATE_COUNT = 20;
@@ -21,8 +21,12 @@ function isValidFinding(passage: string, { start, end, quote }: Finding): boolea
 async function requestAnalysis(api: ApiClient, passage: string): Promise<AnalysisResponse> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), ANALYSIS_TIMEOUT_MS);
+  // The signal cancels only the analysis request, not a registration that it is waiting for.
+  const timeout = new Promise<never>((_resolve, reject) =>
+    controller.signal.addEventListener('abort', () => reject(new ApiError('timeout'))),
+  );
   try {
-    const response = await api.analyzePassage(passage, controller.signal);
+    const response = await Promise.race([api.analyzePassage(passage, controller.signal), timeout]);
     const findings = response.findings.filter((finding) => isValidFinding(passage, finding));
     return { ...response, findings };
   } finally {
@@ -39,13 +43,13 @@ async function compareWithBaseline(
   if (!draft) return {};
   const omittedText = draft.body.replace(analysis.passage.trim(), '\n');
   const isDraftExcerpt = analysis.isDraftExcerpt ?? omittedText.trim() !== '';
-  const candidates = analyses
-    .getState()
-    .summaries.filter(({ draftId, status }) => draftId === draft.id && status === 'done')
-    .filter(({ createdAt }) => createdAt < analysis.createdAt);
+  const { summaries, loadAnalysis } = analyses.getState();
+  const candidates = summaries
+    .slice(summaries.findIndex(({ id }) => id === analysis.id) + 1)
+    .filter(({ draftId, status }) => draftId === draft.id && status === 'done');
 
   for (const { id } of candidates.slice(0, MAX_BASELINE_CANDIDATE_COUNT)) {
-    const baseline = await analyses.getState().loadAnalysis(id);
+    const baseline = await loadAnalysis(id);
     if (baseline && areComparable(baseline, { ...analysis, isDraftExcerpt })) {
       return { isDraftExcerpt, comparison: compareAnalyses(baseline, analysis, omittedText) };
     }
@@ -62,8 +66,14 @@ export async function findOrCreateAnalysis(
   const latest = summaries.find(({ draftId }) => draftId === input.draftId);
   const unfinished = latest && latest.status !== 'done' ? await loadAnalysis(latest.id) : undefined;
   if (unfinished?.passage === input.passage) return unfinished;
-  const createdAt = new Date().toISOString();
-  return { ...input, id: randomUUID(), createdAt, status: 'pending', findings: [] };
+  return {
+    ...input,
+    id: randomUUID(),
+    createdAt: new Date().toISOString(),
+    sequenceNumber: (summaries[0]?.sequenceNumber ?? 0) + 1,
+    status: 'pending',
+    findings: [],
+  };
 }
 
 /**

@@ -3,12 +3,13 @@ import { createStore, type StoreApi } from 'zustand';
 import { RecordTooLargeError } from '@/services/storage/record-type';
 import type { DraftInput, DraftsState } from '@/stores/drafts-store';
 import { countWords } from '@/utils/count-words';
+import { createTaskQueue } from '@/utils/create-task-queue';
 import { isLargeDeletion, type TextRange } from '@/utils/text-diff';
 
-import { isBlank } from './editor-status';
-import { getWordCountDelta } from './get-word-count-delta';
+import { isBlank } from './utils/editor-status';
+import { getWordCountDelta } from './utils/get-word-count-delta';
 
-export interface EditorState {
+interface EditorState {
   title: string;
   body: string;
   wordCount: number;
@@ -34,6 +35,8 @@ export function createEditorStore(
   let savedDraft = initialDraft;
   /** The body before each unsaved large deletion. Saving these in order makes each a version. */
   const pendingBodies: string[] = [];
+  // A save waits for a deletion, and is skipped only if the deletion succeeded.
+  const enqueueTask = createTaskQueue();
 
   return createStore((set, get) => {
     async function saveBody(body: string): Promise<void> {
@@ -64,25 +67,24 @@ export function createEditorStore(
 
       setSelection: (selection) => set({ selection }),
 
-      saveChanges: async () => {
-        const { body } = get();
-        for (const pendingBody of [...pendingBodies]) {
-          await saveBody(pendingBody).catch((error: unknown) => {
-            // Deleting text is the remedy for an oversized draft, so that body is skipped.
-            if (!(error instanceof RecordTooLargeError)) throw error;
-          });
-          pendingBodies.shift();
-        }
-        await saveBody(body);
-      },
+      saveChanges: () =>
+        enqueueTask(async () => {
+          const { body } = get();
+          for (const pendingBody of [...pendingBodies]) {
+            await saveBody(pendingBody).catch((error: unknown) => {
+              // Deleting text is the remedy for an oversized draft, so that body is skipped.
+              if (!(error instanceof RecordTooLargeError)) throw error;
+            });
+            pendingBodies.shift();
+          }
+          await saveBody(body);
+        }),
 
-      deleteDraft: async () => {
-        set({ isDeleted: true });
-        await drafts.deleteDraft(initialDraft.id).catch((error: unknown) => {
-          set({ isDeleted: false });
-          throw error;
-        });
-      },
+      deleteDraft: () =>
+        enqueueTask(async () => {
+          await drafts.deleteDraft(initialDraft.id);
+          set({ isDeleted: true });
+        }),
     };
   });
 }

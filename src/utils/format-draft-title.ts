@@ -1,0 +1,3 @@
+export function formatDraftTitle(title: string | undefined): string {
+  return title?.trim() || 'Untitled';
+}
