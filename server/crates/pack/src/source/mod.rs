@@ -17,6 +17,8 @@ use syntax::{parse_yaml, read_text, split_at_line, split_front_matter};
 
 const NEWS_KEYWORDS_FILE: &str = "news.yaml";
 const HISTORY_HEADING: &str = "## History";
+const ID_HINT: &str = "the file name is the id";
+const BODY_HINT: &str = "write this text below the front matter";
 const WINDOWS_METADATA_FILES: [&str; 2] = ["Thumbs.db", "desktop.ini"];
 const ORDERED_COLLECTIONS: [Collection; 4] = [
     Collection::Lines,
@@ -126,21 +128,43 @@ impl Loader<'_> {
                     .add_list(collection, path, parse_yaml(path, &text)?);
             }
             Format::YamlItem => Record::from_value(path, parse_yaml(path, &text)?)?,
-            Format::Markdown { body_field } => parse_markdown(collection, path, &text, body_field)?,
+            Format::Markdown { body_field } => {
+                self.parse_markdown(collection, path, &text, body_field)?
+            }
         };
-        if record
-            .fields
-            .insert("id".into(), get_file_stem(path).into())
-            .is_some()
-        {
-            self.records.problems.push(Problem::with_field(
-                path,
-                "id",
-                "unknown field; the file name is the id",
-            ));
-        }
+        self.insert_implicit_field(&mut record, "id", get_file_stem(path), ID_HINT);
         self.records.add_record(collection, record);
         Ok(())
+    }
+
+    fn parse_markdown(
+        &mut self,
+        collection: Collection,
+        path: &str,
+        text: &str,
+        body_field: &str,
+    ) -> Result<Record, Problem> {
+        let (front_matter, mut body) = split_front_matter(text).ok_or_else(|| {
+            Problem::new(path, "expected front matter between two lines of `---`")
+        })?;
+        let mut record = Record::from_value(path, parse_yaml(path, front_matter)?)?;
+        if collection == Collection::Folklore
+            && let Some((entry, history)) = split_at_line(body, HISTORY_HEADING)
+        {
+            body = entry;
+            self.insert_implicit_field(&mut record, "history", history, BODY_HINT);
+        }
+        self.insert_implicit_field(&mut record, body_field, body, BODY_HINT);
+        Ok(record)
+    }
+
+    /// Sets a field that comes from outside the YAML. Reports `hint` if the YAML has it too.
+    fn insert_implicit_field(&mut self, record: &mut Record, field: &str, value: &str, hint: &str) {
+        if record.fields.insert(field.into(), value.into()).is_some() {
+            let problem =
+                Problem::with_field(&record.origin, field, format!("unknown field; {hint}"));
+            self.records.problems.push(problem);
+        }
     }
 
     fn load_news_keywords(&mut self) {
@@ -149,25 +173,6 @@ impl Loader<'_> {
             .and_then(|value| self.records.set_news_keywords(NEWS_KEYWORDS_FILE, value));
         self.records.problems.extend(result.err());
     }
-}
-
-fn parse_markdown(
-    collection: Collection,
-    path: &str,
-    text: &str,
-    body_field: &str,
-) -> Result<Record, Problem> {
-    let (front_matter, mut body) = split_front_matter(text)
-        .ok_or_else(|| Problem::new(path, "expected front matter between two lines of `---`"))?;
-    let mut record = Record::from_value(path, parse_yaml(path, front_matter)?)?;
-    if collection == Collection::Folklore
-        && let Some((entry, history)) = split_at_line(body, HISTORY_HEADING)
-    {
-        body = entry;
-        record.fields.insert("history".into(), history.into());
-    }
-    record.fields.insert(body_field.into(), body.into());
-    Ok(record)
 }
 
 /// Lists a directory in order of file stem, without hidden files.

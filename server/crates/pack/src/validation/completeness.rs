@@ -1,4 +1,4 @@
-//! Checks that the library as a whole keeps the promises that the app makes.
+//! Checks the rules that apply to a whole collection: day coverage, free counts and rule essays.
 
 use std::collections::{BTreeMap, HashSet};
 

@@ -136,11 +136,11 @@ fn is_valid_id(id: &str) -> bool {
         .all(|word| !word.is_empty() && word.bytes().all(is_word_byte))
 }
 
-/// Parses YYYY-MM-DD. Requires the leading zeros, because the app compares dates as strings.
+/// Parses YYYY-MM-DD, with leading zeros and no sign, because the app compares dates as strings.
 fn parse_date(text: &str) -> Option<NaiveDate> {
     text.parse()
         .ok()
-        .filter(|date: &NaiveDate| date.to_string() == text)
+        .filter(|date: &NaiveDate| date.to_string() == text && text.len() == "YYYY-MM-DD".len())
 }
 
 fn describe_rule(rule: &Rule) -> String {

@@ -56,7 +56,7 @@ fn rejects_two_prompts_on_one_date() {
 #[test]
 fn rejects_impossible_or_ambiguous_date() {
     let fixture = ContentFixture::create();
-    for date in ["2029-02-29", "01/02/2029", "2029-1-2"] {
+    for date in ["2029-02-29", "01/02/2029", "2029-1-2", "-2029-01-02"] {
         fixture.write_file(
             "prompts/extra.yaml",
             format!("- {{date: {date}, scene: sea, text: Text.}}"),
@@ -142,6 +142,14 @@ fn rejects_empty_body() {
     assert_eq!(
         list_problems_after_edit("books/book-1.md", "Free note.", ""),
         ["books/book-1.md: note: is empty"]
+    );
+}
+
+#[test]
+fn rejects_front_matter_field_that_the_body_would_overwrite() {
+    assert_eq!(
+        list_problems_after_edit("books/book-1.md", "year:", "note: Another note.\nyear:"),
+        ["books/book-1.md: note: unknown field; write this text below the front matter"]
     );
 }
 
