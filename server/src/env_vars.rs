@@ -68,6 +68,12 @@ impl EnvVars {
     }
 }
 
+/// Lists the process's variables. `std::env::vars` would panic on any that is not UTF-8.
+pub fn list_process_vars() -> impl Iterator<Item = (String, String)> {
+    std::env::vars_os()
+        .map(|(name, value)| (name.display().to_string(), value.display().to_string()))
+}
+
 fn parse_value<T: FromStr<Err: Display>>(name: &str, value: &str) -> Result<T> {
     value
         .parse()

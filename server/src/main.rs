@@ -2,7 +2,7 @@ use std::process::ExitCode;
 
 use irongall_server::config::Config;
 use irongall_server::entitlements::StoreVerifiers;
-use irongall_server::env_vars::EnvVars;
+use irongall_server::env_vars::list_process_vars;
 use irongall_server::news::create_publication_feeds;
 use irongall_server::startup::{Adapters, start_server};
 use irongall_server::telemetry::{init_logging, report_exit};
@@ -14,7 +14,7 @@ async fn main() -> ExitCode {
 }
 
 async fn run_server() -> anyhow::Result<()> {
-    let config = Config::from_env_vars(&EnvVars::from_iter(std::env::vars()))?;
+    let config = Config::from_env_vars(&list_process_vars().collect())?;
     let adapters = Adapters {
         news_feeds: create_publication_feeds()?,
         ..Adapters::new(StoreVerifiers::from_config(&config.stores)?)

@@ -88,6 +88,7 @@ fn parse_proof(proof: &str) -> Option<(&str, SubscriptionState)> {
             expires_at,
             will_renew,
             replaced_external_id: None,
+            needs_acknowledgement: false,
         },
     ))
 }

@@ -6,7 +6,7 @@ use irongall_dev_server::{
     DEFAULT_SETTINGS, create_fake_verifiers, create_sample_feeds, mount_api, publish_content,
 };
 use irongall_server::config::Config;
-use irongall_server::env_vars::EnvVars;
+use irongall_server::env_vars::{EnvVars, list_process_vars};
 use irongall_server::news::create_publication_feeds;
 use irongall_server::startup::{Adapters, start_server};
 use irongall_server::telemetry::{init_logging, report_exit};
@@ -23,7 +23,7 @@ async fn main() -> ExitCode {
 
 async fn run_server() -> anyhow::Result<()> {
     let defaults = DEFAULT_SETTINGS.map(|(name, value)| (name.to_owned(), value.to_owned()));
-    let vars: EnvVars = defaults.into_iter().chain(std::env::vars()).collect();
+    let vars: EnvVars = defaults.into_iter().chain(list_process_vars()).collect();
     let config = Config::from_env_vars(&vars)?;
     create_missing_database(&vars.require::<String>("DATABASE_URL")?)
         .await

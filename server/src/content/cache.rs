@@ -5,7 +5,7 @@ use tokio::sync::{RwLock, watch};
 use tokio::task::spawn_blocking;
 
 use super::prepared_pack::PreparedPack;
-use super::queries::{get_current_version, load_current_pack};
+use super::queries::{load_current_pack, load_current_revision};
 use crate::http::ApiError;
 
 /// This instance's copy of the current pack.
@@ -29,11 +29,11 @@ impl PackCache {
         self.version_sender.subscribe()
     }
 
-    /// Loads the database's current version, unless it is the cached one.
+    /// Loads the database's current revision, unless it is the cached one.
     pub async fn refresh_pack(&self, connection: &mut PgConnection) -> Result<(), ApiError> {
-        let current_version = get_current_version(&mut *connection).await?;
+        let current_revision = load_current_revision(&mut *connection).await?;
         let mut cached_pack = self.pack.write().await;
-        if cached_pack.as_ref().map(|pack| pack.version) == current_version {
+        if cached_pack.as_ref().map(|pack| &pack.revision) == current_revision.as_ref() {
             return Ok(());
         }
         let Some(pack) = load_current_pack(connection).await? else {
@@ -45,10 +45,12 @@ impl PackCache {
             .await
             .map_err(ApiError::from_unexpected)?
             .map_err(ApiError::from_unexpected)?;
-        let version = prepared_pack.version;
+        let version = prepared_pack.revision.version;
         *cached_pack = Some(Arc::new(prepared_pack));
-        self.version_sender.send_replace(version);
-        tracing::info!(version, "serving content pack");
+        if *self.version_sender.borrow() != version {
+            self.version_sender.send_replace(version);
+            tracing::info!(version, "serving content pack");
+        }
         Ok(())
     }
 }

@@ -1,4 +1,4 @@
-//! Keeps the cache in step with publishes on any instance, through LISTEN/NOTIFY.
+//! Keeps the cache synchronized with changes made on any instance, through LISTEN/NOTIFY.
 
 use std::convert::Infallible;
 use std::sync::Arc;
@@ -10,12 +10,12 @@ use sqlx::{Acquire, PgPool};
 use tokio::time::{sleep, timeout};
 
 use super::PackCache;
-use super::queries::PUBLISH_CHANNEL;
+use super::queries::PACK_CHANGE_CHANNEL;
 use crate::database::{DatabaseConfig, create_pool};
 
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
 
-/// After this long without a notification, a query detects a connection that died silently.
+/// After this long without a notification, a query detects a half-open connection.
 const IDLE_TIMEOUT: Duration = Duration::from_secs(30);
 const REFRESH_TIMEOUT: Duration = Duration::from_secs(30);
 
@@ -35,20 +35,20 @@ pub async fn start_pack_listener(
 
 async fn listen_with_reconnection(database: DatabaseConfig, cache: Arc<PackCache>) {
     loop {
-        let Err(error) = listen_for_publishes(&database, &cache).await;
+        let Err(error) = listen_for_changes(&database, &cache).await;
         tracing::warn!("content pack listener is reconnecting: {error:#}");
         sleep(RECONNECT_DELAY).await;
     }
 }
 
 /// The first refresh follows LISTEN, so a version published while disconnected is not missed.
-async fn listen_for_publishes(
+async fn listen_for_changes(
     database: &DatabaseConfig,
     cache: &PackCache,
 ) -> anyhow::Result<Infallible> {
     let mut listener = PgListener::connect_with(&create_pool(database, 1)).await?;
     listener.eager_reconnect(false);
-    listener.listen(PUBLISH_CHANNEL).await?;
+    listener.listen(PACK_CHANGE_CHANNEL).await?;
     loop {
         timeout(
             REFRESH_TIMEOUT,

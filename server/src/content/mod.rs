@@ -11,5 +11,5 @@ mod updates;
 pub(crate) use cache::PackCache;
 pub(crate) use listener::start_pack_listener;
 pub use queries::publish_pack;
-pub(crate) use queries::{list_versions, load_current_pack, restore_version};
+pub(crate) use queries::{list_versions, load_current_pack, notify_pack_change, restore_version};
 pub(crate) use routes::register_routes;

@@ -5,9 +5,11 @@ use flate2::Compression;
 use flate2::write::GzEncoder;
 use irongall_pack::{ContentPack, Event, Prompt, Tier};
 
+use super::queries::PackRevision;
+
 /// One version in the form that requests need, so that none of them serializes or compresses it.
 pub struct PreparedPack {
-    pub version: i32,
+    pub revision: PackRevision,
     pub prompts: Vec<Prompt>,
     pub events: Vec<Event>,
     free_body: EncodedBody,
@@ -25,7 +27,10 @@ impl PreparedPack {
         Ok(Self {
             free_body: encode_body(&pack.filter_for_tier(Tier::Free))?,
             premium_body: encode_body(&pack.filter_for_tier(Tier::Premium))?,
-            version: pack.version,
+            revision: PackRevision {
+                version: pack.version,
+                news: pack.news,
+            },
             prompts: pack.prompts,
             events: pack.events,
         })

@@ -4,8 +4,15 @@ use sqlx::{PgExecutor, PgPool, PgTransaction};
 
 use crate::news::list_visible_news;
 
-/// The channel on which every new version is announced.
-pub const PUBLISH_CHANNEL: &str = "content_pack_published";
+/// The channel on which a change to the current pack is announced.
+pub const PACK_CHANGE_CHANNEL: &str = "content_pack_changed";
+
+/// What determines the served pack: hiding a news item changes `news` without a new `version`.
+#[derive(PartialEq)]
+pub struct PackRevision {
+    pub version: i32,
+    pub news: Vec<NewsItem>,
+}
 
 /// Stores a validated `pack` as the next version, unless it equals the current one.
 pub async fn publish_pack(pool: &PgPool, pack: &CuratedPack) -> sqlx::Result<PublishResponse> {
@@ -13,10 +20,7 @@ pub async fn publish_pack(pool: &PgPool, pack: &CuratedPack) -> sqlx::Result<Pub
         serde_json::to_string(pack).map_err(|error| sqlx::Error::Encode(error.into()))?;
     let mut transaction = begin_publish(pool).await?;
     let unchanged_version = sqlx::query_scalar!(
-        "
-        SELECT version FROM content_packs
-        WHERE version = (SELECT max(version) FROM content_packs) AND document = $1
-        ",
+        r#"SELECT version AS "version!" FROM current_pack WHERE document = $1"#,
         document,
     )
     .fetch_optional(&mut *transaction)
@@ -75,14 +79,20 @@ async fn commit_version(
     )
     .fetch_one(&mut *transaction)
     .await?;
-    sqlx::query!("SELECT FROM pg_notify($1, '')", PUBLISH_CHANNEL)
-        .execute(&mut *transaction)
-        .await?;
+    notify_pack_change(&mut *transaction).await?;
     transaction.commit().await?;
     Ok(PublishResponse {
         version,
         created: true,
     })
+}
+
+/// Makes every instance compare its cached pack with the database's.
+pub async fn notify_pack_change(executor: impl PgExecutor<'_>) -> sqlx::Result<()> {
+    sqlx::query!("SELECT FROM pg_notify($1, '')", PACK_CHANGE_CHANNEL)
+        .execute(executor)
+        .await?;
+    Ok(())
 }
 
 pub async fn list_versions(pool: &PgPool) -> sqlx::Result<Vec<PackVersion>> {
@@ -94,20 +104,26 @@ pub async fn list_versions(pool: &PgPool) -> sqlx::Result<Vec<PackVersion>> {
     .await
 }
 
-pub async fn get_current_version(executor: impl PgExecutor<'_>) -> sqlx::Result<Option<i32>> {
-    sqlx::query_scalar!("SELECT max(version) FROM content_packs")
-        .fetch_one(executor)
-        .await
+pub async fn load_current_revision(
+    executor: impl PgExecutor<'_>,
+) -> sqlx::Result<Option<PackRevision>> {
+    sqlx::query!(
+        r#"SELECT version AS "version!", news AS "news!: Json<Vec<NewsItem>>" FROM current_pack"#
+    )
+    .map(|row| PackRevision {
+        version: row.version,
+        news: row.news.0,
+    })
+    .fetch_optional(executor)
+    .await
 }
 
 /// Loads the current pack with its version and its news. Returns `None` before the first publish.
 pub async fn load_current_pack(executor: impl PgExecutor<'_>) -> sqlx::Result<Option<CuratedPack>> {
     let row = sqlx::query!(
         r#"
-        SELECT version, document, news AS "news: Json<Vec<NewsItem>>"
-        FROM content_packs
-        ORDER BY version DESC
-        LIMIT 1
+        SELECT version AS "version!", document AS "document!", news AS "news!: Json<Vec<NewsItem>>"
+        FROM current_pack
         "#
     )
     .fetch_optional(executor)

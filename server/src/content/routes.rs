@@ -51,14 +51,14 @@ async fn get_content_pack(
     let tier = get_tier(&pool, install.id).await?;
     let mut pack = cache.get_pack().await;
     // A caller that is ahead of this instance must not be sent an older pack.
-    if query.since > pack.as_ref().map(|pack| pack.version) {
+    if query.since > pack.as_ref().map(|pack| pack.revision.version) {
         cache.refresh_pack(&mut *pool.acquire().await?).await?;
         pack = cache.get_pack().await;
     }
     let pack = pack
         .ok_or_else(|| ApiError::new(ErrorCode::NotFound, "no content pack has been published"))?;
 
-    if query.since == Some(pack.version) && query.tier.unwrap_or_default() == tier {
+    if query.since == Some(pack.revision.version) && query.tier.unwrap_or_default() == tier {
         return Ok(HttpResponse::NotModified().finish());
     }
     Ok(build_pack_response(&request, pack.get_body(tier)))

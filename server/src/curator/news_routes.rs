@@ -5,6 +5,7 @@ use sqlx::PgPool;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::extractor::Curator;
+use crate::content::{PackCache, notify_pack_change};
 use crate::http::{ApiError, ErrorCode, ErrorResponse};
 use crate::news;
 
@@ -28,7 +29,7 @@ async fn list_news_items(
     Ok(Json(news::list_all_news(&pool).await?))
 }
 
-/// Removes an item from `/daily` and from the packs published afterwards.
+/// Removes an item from `/daily` and from the pack's `news`. The pack's version stays the same.
 #[utoipa::path(
     security(("curator_token" = [])),
     responses(
@@ -40,9 +41,10 @@ async fn list_news_items(
 async fn hide_news_item(
     _curator: Curator,
     pool: Data<PgPool>,
+    cache: Data<PackCache>,
     id: Path<i64>,
 ) -> Result<HttpResponse, ApiError> {
-    update_hidden_flag(&pool, *id, true).await
+    update_hidden_flag(&pool, &cache, *id, true).await
 }
 
 /// Makes a hidden item visible again.
@@ -57,13 +59,15 @@ async fn hide_news_item(
 async fn unhide_news_item(
     _curator: Curator,
     pool: Data<PgPool>,
+    cache: Data<PackCache>,
     id: Path<i64>,
 ) -> Result<HttpResponse, ApiError> {
-    update_hidden_flag(&pool, *id, false).await
+    update_hidden_flag(&pool, &cache, *id, false).await
 }
 
 async fn update_hidden_flag(
     pool: &PgPool,
+    cache: &PackCache,
     id: i64,
     hidden: bool,
 ) -> Result<HttpResponse, ApiError> {
@@ -73,5 +77,7 @@ async fn update_hidden_flag(
             format!("news item {id} does not exist"),
         ));
     }
+    notify_pack_change(pool).await?;
+    cache.refresh_pack(&mut *pool.acquire().await?).await?;
     Ok(HttpResponse::NoContent().finish())
 }

@@ -9,7 +9,7 @@ use crate::env_vars::EnvVars;
 const DEFAULT_TIMEOUT: Duration = Duration::from_secs(5);
 
 pub struct StoresConfig {
-    /// How long one check of a subscription may take before the store counts as unavailable.
+    /// How long one call to a store may take before the store counts as unavailable.
     pub timeout: Duration,
     pub(super) app_store: Option<AppStoreConfig>,
     pub(super) google_play: Option<GooglePlayConfig>,

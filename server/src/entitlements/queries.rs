@@ -107,7 +107,8 @@ async fn replace_subscription(
     Ok(())
 }
 
-/// Links nothing if `install_id` is not registered.
+/// Links nothing if `install_id` is not registered, or if the subscription is replaced: the next
+/// check of its successor would move that link and grant access.
 async fn link_install(
     connection: &mut PgConnection,
     subscription_id: i64,
@@ -116,7 +117,9 @@ async fn link_install(
     sqlx::query!(
         "
         INSERT INTO subscription_installs (install_id, subscription_id, last_used_at)
-        SELECT id, $2, clock_timestamp() FROM installs WHERE id = $1
+        SELECT installs.id, subscriptions.id, clock_timestamp()
+        FROM installs, subscriptions
+        WHERE installs.id = $1 AND subscriptions.id = $2 AND status <> 'replaced'
         ON CONFLICT (install_id, subscription_id) DO UPDATE SET last_used_at = EXCLUDED.last_used_at
         ",
         install_id,

@@ -18,6 +18,8 @@ use crate::http::ApiError;
 const MIN_CHECK_INTERVAL: Duration = Duration::from_millis(50);
 
 /// Asks the store for the subscription's state and records it, linking `install_id` if given.
+///
+/// The acknowledgement comes last, so its failure withholds no access. The next check repeats it.
 pub async fn refresh_subscription(
     pool: &PgPool,
     verifiers: &StoreVerifiers,
@@ -26,7 +28,13 @@ pub async fn refresh_subscription(
 ) -> Result<(), ApiError> {
     let verified_at = Utc::now();
     let state = verifiers.fetch_state(key).await?;
-    Ok(save_subscription(pool, key, &state, verified_at, install_id).await?)
+    save_subscription(pool, key, &state, verified_at, install_id).await?;
+    if state.needs_acknowledgement
+        && let Err(error) = verifiers.acknowledge_purchase(key).await
+    {
+        tracing::warn!(store = ?key.store, "purchase not acknowledged: {error:#}");
+    }
+    Ok(())
 }
 
 /// Refreshes the install's stale subscriptions. A failed check is logged and is not an error.

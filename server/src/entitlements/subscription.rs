@@ -54,6 +54,8 @@ pub struct SubscriptionState {
     pub will_renew: bool,
     /// The `external_id` of the subscription that this one supersedes once it is active.
     pub replaced_external_id: Option<String>,
+    /// Whether the store will refund the purchase unless the server acknowledges it.
+    pub needs_acknowledgement: bool,
 }
 
 impl SubscriptionState {
@@ -64,5 +66,6 @@ impl SubscriptionState {
         expires_at: None,
         will_renew: false,
         replaced_external_id: None,
+        needs_acknowledgement: false,
     };
 }

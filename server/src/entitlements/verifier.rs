@@ -51,6 +51,11 @@ pub trait StoreVerifier: Send + Sync {
         &self,
         key: &SubscriptionKey,
     ) -> Result<SubscriptionState, VerificationError>;
+
+    /// Tells the store that access is granted. Called when a state has `needs_acknowledgement`.
+    async fn acknowledge_purchase(&self, _key: &SubscriptionKey) -> anyhow::Result<()> {
+        Ok(())
+    }
 }
 
 /// The verifier of each store that has one. Any other store is unavailable and grants nothing.
@@ -61,7 +66,7 @@ pub struct StoreVerifiers {
 }
 
 impl StoreVerifiers {
-    /// Creates an empty set. `timeout` limits each check of a subscription.
+    /// Creates an empty set. `timeout` limits each call to a store.
     pub fn new(timeout: Duration) -> Self {
         Self {
             verifiers: BTreeMap::new(),
@@ -102,9 +107,23 @@ impl StoreVerifiers {
         &self,
         key: &SubscriptionKey,
     ) -> Result<SubscriptionState, VerificationError> {
-        tokio::time::timeout(self.timeout, self.get_verifier(key.store)?.fetch_state(key))
+        let call = self.get_verifier(key.store)?.fetch_state(key);
+        self.await_with_timeout(key.store, call).await?
+    }
+
+    pub(super) async fn acknowledge_purchase(&self, key: &SubscriptionKey) -> anyhow::Result<()> {
+        let call = self.get_verifier(key.store)?.acknowledge_purchase(key);
+        self.await_with_timeout(key.store, call).await?
+    }
+
+    async fn await_with_timeout<T>(
+        &self,
+        store: Store,
+        call: impl Future<Output = T>,
+    ) -> anyhow::Result<T> {
+        tokio::time::timeout(self.timeout, call)
             .await
-            .with_context(|| format!("{:?} did not answer within {:?}", key.store, self.timeout))?
+            .with_context(|| format!("{store:?} did not answer within {:?}", self.timeout))
     }
 
     fn get_verifier(&self, store: Store) -> anyhow::Result<&dyn StoreVerifier> {

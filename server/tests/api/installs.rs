@@ -33,16 +33,14 @@ async fn rejects_token_signed_with_another_secret() {
 async fn rejects_token_of_install_missing_from_database() {
     let app = TestApp::spawn().await;
     let token = app.register_install().await;
-    sqlx::query("DELETE FROM installs")
-        .execute(&app.database.pool)
-        .await
-        .unwrap();
+    app.database.execute_sql("DELETE FROM installs").await;
 
     let responses = [
         app.submit_passage(&token, PASSAGE).await,
         app.submit_purchase(&token, "app_store", "dev:1:monthly:active")
             .await,
         app.get("/entitlement").bearer_auth(&token).fetch().await,
+        app.get("/content/pack").bearer_auth(&token).fetch().await,
     ];
 
     for response in responses {

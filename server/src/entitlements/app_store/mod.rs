@@ -83,6 +83,7 @@ impl AppStoreVerifier {
             },
             will_renew: renewal.auto_renew_status == Some(AutoRenewStatus::On),
             replaced_external_id: None,
+            needs_acknowledgement: false,
         })
     }
 }

@@ -12,9 +12,7 @@ use url::Url;
 use self::purchase::{PRODUCT_ID, SubscriptionPurchase};
 use super::VerificationError::{self, InvalidPurchase};
 use super::config::{ApiUrl, GooglePlayConfig};
-use super::{
-    APPLICATION_ID, Store, StoreVerifier, SubscriptionKey, SubscriptionState, SubscriptionStatus,
-};
+use super::{APPLICATION_ID, Store, StoreVerifier, SubscriptionKey, SubscriptionState};
 
 const OAUTH_SCOPE: &str = "https://www.googleapis.com/auth/androidpublisher";
 
@@ -52,15 +50,6 @@ impl GooglePlayVerifier {
             )),
             status => Err(anyhow!("Google Play answered {status}").into()),
         }
-    }
-
-    async fn acknowledge_purchase(&self, token: &str) -> anyhow::Result<()> {
-        let action = format!("{token}:acknowledge");
-        let url = self.build_purchases_url(&["subscriptions", PRODUCT_ID, "tokens", &action]);
-        let request = self.http_client.post(url).json(&json!({}));
-        let status = self.send_request(request).await?.status();
-        ensure!(status.is_success(), "Google Play answered {status}");
-        Ok(())
     }
 
     fn build_purchases_url(&self, segments: &[&str]) -> Url {
@@ -102,23 +91,24 @@ impl StoreVerifier for GooglePlayVerifier {
         })
     }
 
-    /// Also acknowledges the purchase, which Google otherwise refunds after 3 days. A failed
-    /// acknowledgement withholds no access, and is repeated by the next check.
     async fn fetch_state(
         &self,
         key: &SubscriptionKey,
     ) -> Result<SubscriptionState, VerificationError> {
-        let Some(purchase) = self.fetch_purchase(&key.external_id).await? else {
-            return Ok(SubscriptionState::GONE);
-        };
-        let state = purchase.to_state()?;
-        if state.status == SubscriptionStatus::Active
-            && purchase.needs_acknowledgement()
-            && let Err(error) = self.acknowledge_purchase(&key.external_id).await
-        {
-            tracing::warn!("Google Play purchase not acknowledged: {error:#}");
+        match self.fetch_purchase(&key.external_id).await? {
+            Some(purchase) => purchase.to_state(),
+            None => Ok(SubscriptionState::GONE),
         }
-        Ok(state)
+    }
+
+    /// Google refunds a purchase that is not acknowledged within 3 days.
+    async fn acknowledge_purchase(&self, key: &SubscriptionKey) -> anyhow::Result<()> {
+        let action = format!("{}:acknowledge", key.external_id);
+        let url = self.build_purchases_url(&["subscriptions", PRODUCT_ID, "tokens", &action]);
+        let request = self.http_client.post(url).json(&json!({}));
+        let status = self.send_request(request).await?.status();
+        ensure!(status.is_success(), "Google Play answered {status}");
+        Ok(())
     }
 }
 

@@ -41,10 +41,6 @@ struct AutoRenewingPlan {
 }
 
 impl SubscriptionPurchase {
-    pub fn needs_acknowledgement(&self) -> bool {
-        self.acknowledgement_state.as_deref() == Some("ACKNOWLEDGEMENT_STATE_PENDING")
-    }
-
     pub fn to_state(&self) -> Result<SubscriptionState, VerificationError> {
         // A deferred plan change lists both plans; the one not yet in force has no expiry.
         let (item, plan) = self
@@ -73,6 +69,8 @@ impl SubscriptionPurchase {
             expires_at: item.expiry_time,
             will_renew: item.auto_renewing_plan.auto_renew_enabled,
             replaced_external_id: self.linked_purchase_token.clone(),
+            needs_acknowledgement: status == SubscriptionStatus::Active
+                && self.acknowledgement_state.as_deref() == Some("ACKNOWLEDGEMENT_STATE_PENDING"),
         })
     }
 }

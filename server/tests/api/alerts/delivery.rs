@@ -159,10 +159,9 @@ async fn retries_alert_that_mail_server_refused() {
 async fn instance_with_smtp_settings_checks_for_alerts_at_start() {
     let fixture = AlertFixture::create().await;
     fixture.publish_prompts(10).await;
-    let mut settings = fixture.smtp_server.list_settings().to_vec();
-    settings.push(("DATABASE_URL", fixture.app.database.url.as_str()));
+    let settings = fixture.smtp_server.list_settings();
 
-    let _instance = TestApp::spawn_with_settings(&settings).await;
+    let _instance = fixture.app.spawn_instance(&settings).await;
 
     wait_until(async || !fixture.smtp_server.list_messages().is_empty()).await;
     assert!(fixture.smtp_server.list_messages()[0].contains("prompts are running out"));

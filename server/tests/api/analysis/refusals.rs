@@ -20,6 +20,13 @@ async fn accepts_passages_at_both_word_limits() {
 }
 
 #[tokio::test]
+async fn accepts_passage_with_control_characters() {
+    let response = submit_as_new_install(&PASSAGE.replacen(' ', " \0\u{1B}", 1)).await;
+
+    assert_eq!(response.status, 200, "{}", response.body);
+}
+
+#[tokio::test]
 async fn rejects_passage_below_minimum_word_count() {
     let passage = TEN_WORD_SENTENCE.repeat(5).replacen("home ", "", 1);
 

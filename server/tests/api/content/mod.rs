@@ -30,10 +30,6 @@ pub async fn spawn_app_with_pack() -> TestApp {
     app
 }
 
-async fn spawn_second_instance(app: &TestApp) -> TestApp {
-    TestApp::spawn_with_settings(&[("DATABASE_URL", app.database.url.as_str())]).await
-}
-
 impl TestClient {
     /// Builds an upload that has no token yet.
     fn build_upload(&self, json: Vec<u8>) -> RequestBuilder {

@@ -6,7 +6,7 @@ use reqwest::header::{ACCEPT_ENCODING, CACHE_CONTROL, CONTENT_ENCODING};
 use serde_json::json;
 
 use super::content_fixture::LOCKED_MARKER;
-use super::{create_pack, spawn_app_with_pack, spawn_second_instance};
+use super::{create_pack, spawn_app_with_pack};
 use crate::support::{TestApp, TestRequest, TestResponse};
 
 async fn request_pack(app: &TestApp, token: &str, query: &str) -> TestResponse {
@@ -151,7 +151,7 @@ async fn http_caches_may_not_store_pack() {
 async fn new_instance_serves_current_version_at_once() {
     let first = spawn_app_with_pack().await;
 
-    let second = spawn_second_instance(&first).await;
+    let second = first.spawn_instance(&[]).await;
 
     second.assert_served_pack(1, "First").await;
 }

@@ -4,7 +4,7 @@ use irongall_pack::{MAX_UPLOAD_BYTES, PublishResponse};
 use irongall_server::database::DatabaseConfig;
 use serde_json::json;
 
-use super::{ContentFixture, create_pack, spawn_app_with_pack, spawn_second_instance};
+use super::{ContentFixture, create_pack, spawn_app_with_pack};
 use crate::support::{TestApp, TestRequest, TestResponse, list_settings};
 
 /// Uploads a valid pack, padded with spaces to `byte_count`.
@@ -127,7 +127,7 @@ async fn refuses_body_that_is_not_multipart() {
 #[tokio::test]
 async fn concurrent_publishes_on_two_instances_get_distinct_versions() {
     let first = TestApp::spawn().await;
-    let second = spawn_second_instance(&first).await;
+    let second = first.spawn_instance(&[]).await;
     let packs = ["A", "B", "C", "D"].map(create_pack);
 
     let instances = [&first, &second].into_iter().cycle();

@@ -10,7 +10,8 @@ use tokio_tungstenite::tungstenite::protocol::frame::coding::CloseCode;
 use tokio_tungstenite::tungstenite::{Error, Message};
 use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async};
 
-use super::{create_pack, spawn_app_with_pack, spawn_second_instance};
+use super::{create_pack, spawn_app_with_pack};
+use crate::news::{set_item_hidden, spawn_app_with_news};
 use crate::support::{ServerProcess, TestApp, TestClient, TestDatabase, WAIT_TIMEOUT};
 
 type Socket = WebSocketStream<MaybeTlsStream<TcpStream>>;
@@ -56,7 +57,7 @@ async fn assert_announces_version(socket: &mut Socket, expected_version: i32) {
 #[tokio::test]
 async fn publish_on_one_instance_reaches_clients_of_both() {
     let first = spawn_app_with_pack().await;
-    let second = spawn_second_instance(&first).await;
+    let second = first.spawn_instance(&[]).await;
     let mut sockets = [open_socket(&first).await, open_socket(&second).await];
 
     first.publish_pack(&create_pack("Second")).await;
@@ -79,6 +80,17 @@ async fn announces_each_restored_version_once() {
 
         assert_announces_version(&mut socket, expected_version).await;
     }
+}
+
+#[tokio::test]
+async fn hiding_news_announces_no_version() {
+    let (app, id) = spawn_app_with_news().await;
+    let mut socket = open_socket(&app).await;
+
+    set_item_hidden(&app, id, true).await;
+    app.publish_pack(&create_pack("Third")).await;
+
+    assert_announces_version(&mut socket, 3).await;
 }
 
 #[tokio::test]

@@ -188,7 +188,7 @@ async fn rejects_xcode_and_local_testing_environments() {
 }
 
 #[tokio::test]
-async fn status_signed_under_another_root_is_not_believed() {
+async fn status_signed_under_another_root_means_store_unavailable() {
     let mut store = MockAppStore::start().await;
     let genuine_proof = store.sign_transaction();
     store.chain = CertificateChain::generate();

@@ -4,8 +4,8 @@ use serde_json::json;
 use wiremock::ResponseTemplate;
 
 use super::google_play_mock::{MockGooglePlay, PURCHASES_PATH};
-use super::{FUTURE, PAST, submit_as_new_install};
-use crate::support::TestResponse;
+use super::{FUTURE, PAST, spawn_with_store_clients, submit_as_new_install};
+use crate::support::{TestResponse, wait_until};
 
 async fn submit_token(store: &MockGooglePlay, purchase_token: &str) -> TestResponse {
     submit_as_new_install(store.list_settings(), "google_play", purchase_token).await
@@ -91,6 +91,23 @@ async fn acknowledges_new_purchase() {
     submit_in_state(&store, "ACTIVE").await.expect_ok();
 
     assert!(store.has_received_acknowledgement().await);
+}
+
+#[tokio::test]
+async fn stalled_acknowledgement_does_not_withhold_premium() {
+    let mut store = MockGooglePlay::start().await;
+    store.acknowledgement_response =
+        ResponseTemplate::new(204).set_delay(Duration::from_secs(3600));
+    store.report_state("ACTIVE").await;
+    let app = spawn_with_store_clients(store.list_settings()).await;
+    let token = app.register_install().await;
+
+    tokio::select! {
+        _ = app.submit_purchase(&token, "google_play", store.purchase_token) => {}
+        () = wait_until(async || store.has_received_acknowledgement().await) => {}
+    }
+
+    assert_eq!(app.get_entitlement(&token).await["premium"], true);
 }
 
 #[tokio::test]

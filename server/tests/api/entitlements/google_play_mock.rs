@@ -9,7 +9,7 @@ use wiremock::{Mock, MockServer, ResponseTemplate};
 use super::{FUTURE, Settings, write_temporary_file};
 
 pub const PURCHASES_PATH: &str = "/androidpublisher/v3/applications/app.irongall/purchases";
-const ACCESS_TOKEN: &str = "test-access-token";
+pub const ACCESS_TOKEN: &str = "test-access-token";
 
 /// Generated once, because generating an RSA key is slow.
 static PRIVATE_KEY_PEM: LazyLock<String> = LazyLock::new(|| {
@@ -24,7 +24,7 @@ pub struct MockGooglePlay {
     pub server: MockServer,
     pub purchase_token: &'static str,
     pub purchase: Value,
-    pub acknowledgement_status: u16,
+    pub acknowledgement_response: ResponseTemplate,
     service_account_file: NamedTempFile,
 }
 
@@ -48,7 +48,7 @@ impl MockGooglePlay {
                     "offerDetails": { "basePlanId": "monthly" },
                 }],
             }),
-            acknowledgement_status: 204,
+            acknowledgement_response: ResponseTemplate::new(204),
             service_account_file: write_temporary_file(service_account.to_string()),
         }
     }
@@ -91,7 +91,7 @@ impl MockGooglePlay {
             Mock::given(method("POST"))
                 .and(path(self.format_acknowledgement_path()))
                 .and(bearer_token(ACCESS_TOKEN))
-                .respond_with(ResponseTemplate::new(self.acknowledgement_status)),
+                .respond_with(self.acknowledgement_response.clone()),
         ];
         self.server.reset().await;
         for mock in mocks {

@@ -98,6 +98,19 @@ async fn expired_proof_does_not_displace_active_subscription() {
 }
 
 #[tokio::test]
+async fn earlier_check_does_not_overwrite_later_refund() {
+    let app = TestApp::spawn().await;
+    let token = register_with_proof(&app, "dev:shared:monthly:refunded").await;
+    app.database
+        .execute_sql("UPDATE subscriptions SET verified_at = now() + interval '1 hour'")
+        .await;
+
+    let entitlement = submit_proof(&app, &token, ACTIVE_PROOF).await;
+
+    assert_eq!(entitlement["premium"], false);
+}
+
+#[tokio::test]
 async fn eleventh_install_evicts_least_recently_used() {
     let app = TestApp::spawn().await;
     let mut tokens = Vec::new();

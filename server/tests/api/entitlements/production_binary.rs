@@ -1,9 +1,10 @@
+use irongall_dev_server::{CURATOR_TOKEN, INSTALL_TOKEN_SECRET};
 use serde_json::json;
 use wiremock::ResponseTemplate;
 
 use super::app_store_mock::MockAppStore;
 use super::borrow_settings;
-use super::google_play_mock::MockGooglePlay;
+use super::google_play_mock::{ACCESS_TOKEN, MockGooglePlay};
 use crate::support::{ServerProcess, TestDatabase};
 
 const STORES: [&str; 2] = ["app_store", "google_play"];
@@ -66,4 +67,39 @@ async fn logs_store_failure_without_purchase_token() {
     let (_, output) = server.wait_for_exit().await;
     assert!(output.contains("store unavailable"), "{output}");
     assert!(!output.contains(store.purchase_token), "{output}");
+}
+
+#[tokio::test]
+async fn logs_no_credential_even_at_trace_level() {
+    let store = MockGooglePlay::start().await;
+    store.report_state("ACTIVE").await;
+    let mut settings = store.list_settings();
+    settings.push(("RUST_LOG", "trace".into()));
+    let database = TestDatabase::create().await;
+    let server = ServerProcess::spawn(&database, &borrow_settings(&settings)).await;
+    let token = server.register_install().await;
+
+    server
+        .submit_purchase(&token, "google_play", store.purchase_token)
+        .await
+        .expect_ok();
+    server
+        .call_as_curator(|client| client.list_versions())
+        .await
+        .unwrap();
+
+    server.send_sigterm().await;
+    let (_, output) = server.wait_for_exit().await;
+    assert!(output.contains("TRACE"));
+    for credential in [
+        &token,
+        store.purchase_token,
+        ACCESS_TOKEN,
+        "PRIVATE KEY",
+        CURATOR_TOKEN,
+        INSTALL_TOKEN_SECRET,
+    ] {
+        let line = output.lines().find(|line| line.contains(credential));
+        assert_eq!(line, None);
+    }
 }

@@ -174,7 +174,7 @@ async fn daily_job_activates_and_acknowledges_completed_pending_purchase() {
 #[tokio::test]
 async fn failed_acknowledgement_grants_premium_and_is_retried() {
     let mut store = MockGooglePlay::start().await;
-    store.acknowledgement_status = 500;
+    store.acknowledgement_response = ResponseTemplate::new(500);
     let subscriber = Subscriber::create_with_store(store, "ACTIVE").await;
     assert_eq!(subscriber.get_entitlement().await["premium"], true);
     subscriber.store.report_state("ACTIVE").await;
@@ -243,4 +243,29 @@ async fn replaced_token_grants_nothing_even_if_reported_active() {
     let entitlement = subscriber.submit_from_another_install().await;
 
     assert_eq!(entitlement["premium"], false);
+}
+
+#[tokio::test]
+async fn replaced_token_grants_nothing_after_successor_is_checked_again() {
+    let mut subscriber = Subscriber::create("ACTIVE").await;
+    let replaced_token = subscriber.store.purchase_token;
+    change_to_yearly_plan(&mut subscriber).await;
+    let successor_token = subscriber.store.purchase_token;
+    subscriber.store.purchase_token = replaced_token;
+    subscriber.store.report_state("EXPIRED").await;
+    let token = subscriber.app.register_install().await;
+    subscriber
+        .app
+        .submit_purchase(&token, "google_play", replaced_token)
+        .await
+        .expect_ok();
+
+    subscriber.store.purchase_token = successor_token;
+    subscriber.store.report_state("ACTIVE").await;
+    subscriber.run_daily_job().await.unwrap();
+
+    assert_eq!(
+        subscriber.app.get_entitlement(&token).await["premium"],
+        false
+    );
 }

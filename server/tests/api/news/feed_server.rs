@@ -6,7 +6,7 @@ use irongall_server::news::{Feed, Feeds, HttpFeed, refresh_news};
 use reqwest::Client;
 use reqwest::header::HeaderMap;
 use wiremock::matchers::path;
-use wiremock::{Mock, MockServer, ResponseTemplate};
+use wiremock::{Mock, MockServer, Request, ResponseTemplate};
 
 use crate::support::{TestApp, WAIT_TIMEOUT};
 
@@ -19,7 +19,8 @@ pub struct FeedServer {
 impl FeedServer {
     pub async fn start() -> Self {
         Self {
-            server: MockServer::start().await,
+            // Not from wiremock's pool, where another test's late request could arrive.
+            server: MockServer::builder().start().await,
             fetch_timeout: WAIT_TIMEOUT,
         }
     }
@@ -44,17 +45,17 @@ impl FeedServer {
             .unwrap();
     }
 
-    /// Returns the headers of the first request of the last run.
-    pub async fn get_request_headers(&self) -> HeaderMap {
-        self.server
-            .received_requests()
-            .await
-            .unwrap()
-            .remove(0)
-            .headers
+    /// Lists the requests received since the last run began.
+    pub async fn list_requests(&self) -> Vec<Request> {
+        self.server.received_requests().await.unwrap()
     }
 
-    fn create_feed(&self, number: usize) -> Arc<dyn Feed> {
+    /// Returns the headers of the first request of the last run.
+    pub async fn get_request_headers(&self) -> HeaderMap {
+        self.list_requests().await.remove(0).headers
+    }
+
+    pub fn create_feed(&self, number: usize) -> Arc<dyn Feed> {
         Arc::new(HttpFeed {
             source: format!("Source {number}"),
             url: format!("{}/{number}", self.server.uri()),

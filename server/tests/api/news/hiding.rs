@@ -2,9 +2,9 @@ use irongall_dev_server::CURATOR_TOKEN;
 use reqwest::Method;
 
 use super::feed_server::{FeedServer, build_article_response};
-use super::{list_headlines, list_news};
-use crate::content::spawn_app_with_pack;
-use crate::support::{TestApp, TestRequest};
+use super::{list_headlines, list_news, list_pack_headlines};
+use crate::content::{create_pack, spawn_app_with_pack};
+use crate::support::{TestApp, TestRequest, wait_until};
 
 async fn refresh_feeds(app: &TestApp) {
     FeedServer::start()
@@ -13,18 +13,28 @@ async fn refresh_feeds(app: &TestApp) {
         .await;
 }
 
-/// Returns the server and the id of its hidden item.
-async fn spawn_app_with_hidden_item() -> (TestApp, u64) {
+pub async fn set_item_hidden(app: &TestApp, id: u64, is_hidden: bool) {
+    app.call_as_curator(move |client| client.set_news_hidden(id, is_hidden))
+        .await
+        .unwrap();
+}
+
+/// Returns a server whose pack, version 2, holds both items, and the id of the item "Hidden".
+pub async fn spawn_app_with_news() -> (TestApp, u64) {
     let app = spawn_app_with_pack().await;
     refresh_feeds(&app).await;
+    app.publish_pack(&create_pack("Second")).await;
     let id = list_news(&app).await[0]["id"]
         .as_str()
         .unwrap()
         .parse()
         .unwrap();
-    app.call_as_curator(move |client| client.set_news_hidden(id, true))
-        .await
-        .unwrap();
+    (app, id)
+}
+
+async fn spawn_app_with_hidden_item() -> (TestApp, u64) {
+    let (app, id) = spawn_app_with_news().await;
+    set_item_hidden(&app, id, true).await;
     (app, id)
 }
 
@@ -38,12 +48,35 @@ async fn hidden_item_stays_hidden_after_refresh() {
 }
 
 #[tokio::test]
+async fn hidden_item_is_removed_from_served_pack() {
+    let (app, _) = spawn_app_with_hidden_item().await;
+
+    assert_eq!(list_pack_headlines(&app).await, ["Visible"]);
+}
+
+#[tokio::test]
+async fn hidden_item_is_removed_from_pack_of_another_instance() {
+    let (first, id) = spawn_app_with_news().await;
+    let second = first.spawn_instance(&[]).await;
+    assert_eq!(list_pack_headlines(&second).await, ["Hidden", "Visible"]);
+
+    set_item_hidden(&first, id, true).await;
+
+    wait_until(async || list_pack_headlines(&second).await == ["Visible"]).await;
+}
+
+#[tokio::test]
+async fn hiding_does_not_change_pack_version() {
+    let (app, _) = spawn_app_with_hidden_item().await;
+
+    assert_eq!(app.get_as_free_install("/content/pack").await["version"], 2);
+}
+
+#[tokio::test]
 async fn unhidden_item_is_served_again() {
     let (app, id) = spawn_app_with_hidden_item().await;
 
-    app.call_as_curator(move |client| client.set_news_hidden(id, false))
-        .await
-        .unwrap();
+    set_item_hidden(&app, id, false).await;
 
     assert_eq!(list_headlines(&app).await, ["Hidden", "Visible"]);
 }

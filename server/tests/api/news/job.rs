@@ -1,28 +1,43 @@
-use irongall_dev_server::{create_fake_verifiers, create_sample_feeds};
+use irongall_dev_server::create_sample_feeds;
+use irongall_server::news::Feeds;
 use irongall_server::startup::Adapters;
 use serde_json::json;
 
 use super::feed_server::{FeedServer, build_article_response};
 use super::{list_headlines, list_news};
 use crate::content::{create_pack, spawn_app_with_pack};
-use crate::support::{TestApp, TestRequest, wait_until};
+use crate::support::{TestApp, TestRequest, create_fake_adapters, wait_until};
+
+async fn spawn_instance_with_feeds(app: &TestApp, is_enabled: bool, news_feeds: Feeds) -> TestApp {
+    let value = is_enabled.to_string();
+    let settings = [("NEWS_REFRESH_ENABLED", value.as_str())];
+    TestApp::spawn_on_database(app.database.clone(), &settings, |config| Adapters {
+        news_feeds,
+        ..create_fake_adapters(config)
+    })
+    .await
+}
 
 #[tokio::test]
 async fn instance_reads_its_feeds_at_start() {
-    let first = spawn_app_with_pack().await;
-    let settings = [
-        ("DATABASE_URL", first.database.url.as_str()),
-        ("NEWS_REFRESH_ENABLED", "true"),
-    ];
+    let app = spawn_app_with_pack().await;
 
-    let _second = TestApp::spawn_with_adapters(&settings, |config| Adapters {
-        news_feeds: create_sample_feeds(),
-        ..Adapters::new(create_fake_verifiers(&config.stores))
-    })
-    .await;
+    let _instance = spawn_instance_with_feeds(&app, true, create_sample_feeds()).await;
 
-    wait_until(async || !list_news(&first).await.is_empty()).await;
-    assert!(list_headlines(&first).await[0].starts_with("Sample: "));
+    wait_until(async || !list_news(&app).await.is_empty()).await;
+    assert!(list_headlines(&app).await[0].starts_with("Sample: "));
+}
+
+#[tokio::test]
+async fn instance_with_refresh_disabled_requests_no_feed() {
+    let (app, feeds) = (spawn_app_with_pack().await, FeedServer::start().await);
+
+    let _disabled = spawn_instance_with_feeds(&app, false, vec![feeds.create_feed(1)]).await;
+
+    // A job on the first instance would have run before that of one started after it.
+    let _enabled = spawn_instance_with_feeds(&app, true, create_sample_feeds()).await;
+    wait_until(async || !list_news(&app).await.is_empty()).await;
+    assert_eq!(feeds.list_requests().await.len(), 0);
 }
 
 #[tokio::test]

@@ -33,6 +33,19 @@ async fn merges_feeds_newest_first() {
 }
 
 #[tokio::test]
+async fn serves_latest_fifty_items() {
+    let links: Vec<_> = (0..51)
+        .map(|index| format!("https://example.com/{index}"))
+        .collect();
+    let articles: Vec<_> = (1..)
+        .zip(&links)
+        .map(|(age_in_days, link)| (link.as_str(), link.as_str(), age_in_days))
+        .collect();
+
+    assert_eq!(collect_headlines(&[&articles]).await, links[..50]);
+}
+
+#[tokio::test]
 async fn keeps_http_and_https_links_only() {
     let headlines = collect_headlines(&[&[
         ("Secure", "https://example.com/a", 1),

@@ -22,16 +22,26 @@ async fn call_endpoints(app: &TestApp, token: &str) -> [TestResponse; 5] {
 }
 
 #[tokio::test]
-async fn answers_503_during_outage_and_recovers_without_restart() {
+async fn answers_503_during_outage() {
     let app = TestApp::spawn().await;
     let token = app.register_install().await;
 
     start_outage(&app.database).await;
+
     for response in call_endpoints(&app, &token).await {
         response.assert_error(503, "service_unavailable");
     }
+}
+
+#[tokio::test]
+async fn recovers_without_restart() {
+    let app = TestApp::spawn().await;
+    let token = app.register_install().await;
+    start_outage(&app.database).await;
+    call_endpoints(&app, &token).await;
 
     app.database.set_connections_allowed(true).await;
+
     for response in call_endpoints(&app, &token).await {
         assert_eq!(response.status, 200, "{}", response.body);
     }

@@ -1,7 +1,7 @@
-use irongall_dev_server::{CURATOR_TOKEN, create_fake_verifiers, mount_api};
+use irongall_dev_server::{CURATOR_TOKEN, mount_api};
 use irongall_server::startup::Adapters;
 
-use crate::support::{TestApp, TestRequest};
+use crate::support::{TestApp, TestRequest, create_fake_adapters};
 
 const PREVIEW_ORIGIN: &str = "http://localhost:8081";
 const ALLOW_ORIGIN_HEADER: &str = "access-control-allow-origin";
@@ -9,7 +9,7 @@ const ALLOW_ORIGIN_HEADER: &str = "access-control-allow-origin";
 async fn spawn_development_app() -> TestApp {
     TestApp::spawn_with_adapters(&[], |config| Adapters {
         mount_api,
-        ..Adapters::new(create_fake_verifiers(&config.stores))
+        ..create_fake_adapters(config)
     })
     .await
 }

@@ -53,10 +53,10 @@ impl Operation {
         }
     }
 
-    async fn send_head(&self, app: &TestApp, content_length: usize) -> PartialRequest {
-        let (path, token) = (self.format_path("1"), self.create_valid_token(app).await);
+    async fn send_head(&self, app: &TestApp, token: &str, content_length: usize) -> PartialRequest {
+        let path = self.format_path("1");
         let content_type = if self.accepts_json() { JSON } else { MULTIPART };
-        PartialRequest::send_head(app.address, &path, &token, content_type, content_length).await
+        PartialRequest::send_head(app.address, &path, token, content_type, content_length).await
     }
 }
 
@@ -124,7 +124,7 @@ async fn missing_or_wrong_token_is_401() {
 async fn malformed_body_is_400() {
     let app = TestApp::spawn().await;
     let deeply_nested = "[".repeat(10_000);
-    let cases: [(&str, &[u8]); 10] = [
+    let cases: [(&str, &[u8]); 12] = [
         (JSON, b""),
         (JSON, b"{"),
         (JSON, b"{}"),
@@ -134,6 +134,8 @@ async fn malformed_body_is_400() {
             JSON,
             br#"{"passage":1,"installToken":2,"store":"other","purchaseToken":3}"#,
         ),
+        (JSON, br#"{"passage":"\ud83d"}"#),
+        (JSON, br#"{"passage":1e999}"#),
         (JSON, deeply_nested.as_bytes()),
         ("text/plain", b"text"),
         ("multipart/form-data", b"no boundary"),
@@ -192,7 +194,10 @@ async fn oversized_json_body_is_413_before_it_is_sent() {
     let app = TestApp::spawn().await;
 
     for operation in list_operations().filter(Operation::accepts_json) {
-        let request = operation.send_head(&app, MAX_JSON_BODY_BYTES + 1).await;
+        let token = operation.create_valid_token(&app).await;
+        let request = operation
+            .send_head(&app, &token, MAX_JSON_BODY_BYTES + 1)
+            .await;
 
         let (status, body) = request.read_response().await;
         assert_eq!(
@@ -204,10 +209,19 @@ async fn oversized_json_body_is_413_before_it_is_sent() {
 
 #[tokio::test]
 async fn stalled_body_is_408() {
-    let app = TestApp::spawn_with_settings(&[("REQUEST_TIMEOUT_SECONDS", "5")]).await;
+    let app = TestApp::spawn().await;
+    // A second instance, so that the short timeout does not apply to registration.
+    let instance = app
+        .spawn_instance(&[("REQUEST_TIMEOUT_SECONDS", "1")])
+        .await;
     let mut requests = Vec::new();
     for operation in list_operations().filter(Operation::has_body) {
-        requests.push(operation.send_head(&app, MAX_JSON_BODY_BYTES).await);
+        let token = operation.create_valid_token(&app).await;
+        requests.push(
+            operation
+                .send_head(&instance, &token, MAX_JSON_BODY_BYTES)
+                .await,
+        );
     }
 
     for request in requests {

@@ -1,10 +1,8 @@
-use std::time::Duration;
-
 use anyhow::bail;
 use irongall_server::jobs::{JobRunner, run_exclusively};
 use tokio::sync::mpsc;
 
-use crate::support::TestDatabase;
+use crate::support::{TestDatabase, WAIT_TIMEOUT};
 
 /// Returns whether the job `inner_name` runs while the job `outer_name` is running.
 async fn runs_concurrently(outer_name: &str, inner_name: &str) -> bool {
@@ -49,7 +47,7 @@ async fn runs_job_again_after_failure() {
         .unwrap();
 
     for _ in 0..2 {
-        let run = tokio::time::timeout(Duration::from_secs(60), run_receiver.recv()).await;
+        let run = tokio::time::timeout(WAIT_TIMEOUT, run_receiver.recv()).await;
         assert_eq!(run, Ok(Some(())));
     }
     job_runner.stop().await.unwrap();

@@ -1,4 +1,4 @@
-//! The server as an operator meets it: start-up, shutdown, outages and invalid requests.
+//! Start-up, shutdown, outages and invalid requests.
 
 mod database_outage;
 mod development_middleware;

@@ -1,12 +1,11 @@
 //! Start-up and shutdown of the production binary.
 
-use std::time::Duration;
-
 use serde_json::json;
 use tokio::net::{TcpListener, TcpSocket, TcpStream};
 
 use crate::support::{
     PASSAGE, PartialRequest, ServerProcess, TestDatabase, build_server_command, list_settings,
+    wait_until,
 };
 
 /// Asserts that the server exits with one line that starts with `expected_message`.
@@ -39,6 +38,23 @@ async fn names_invalid_setting() {
     for name in ["DATABASE_URL", "BIND_ADDRESS", "TRUSTED_PROXIES"] {
         assert_startup_fails(name, "nonsense", &format!("{name} is invalid")).await;
     }
+}
+
+#[cfg(unix)]
+#[tokio::test]
+async fn ignores_unrelated_variable_that_is_not_utf8() {
+    use std::os::unix::ffi::OsStrExt;
+
+    let output = build_server_command(&[])
+        .env("OLDPWD", std::ffi::OsStr::from_bytes(b"/home/zo\xEB"))
+        .output()
+        .await
+        .unwrap();
+
+    assert_eq!(
+        String::from_utf8_lossy(&output.stderr),
+        "error: DATABASE_URL is not set\n"
+    );
 }
 
 #[tokio::test]
@@ -105,9 +121,7 @@ async fn sigterm_lets_request_in_flight_finish() {
     .await;
 
     server.send_sigterm().await;
-    while TcpStream::connect(server.address).await.is_ok() {
-        tokio::time::sleep(Duration::from_millis(10)).await;
-    }
+    wait_until(async || TcpStream::connect(server.address).await.is_err()).await;
     request.send_body(&body).await;
 
     let (status, _) = request.read_response().await;

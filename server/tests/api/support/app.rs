@@ -1,4 +1,5 @@
 use std::ops::Deref;
+use std::sync::Arc;
 
 use irongall_dev_server::{DEFAULT_SETTINGS, create_fake_verifiers};
 use irongall_server::config::Config;
@@ -12,7 +13,7 @@ use super::database::TestDatabase;
 pub struct TestApp {
     client: TestClient,
     server_thread: Option<(oneshot::Sender<()>, std::thread::JoinHandle<()>)>,
-    pub database: TestDatabase,
+    pub database: Arc<TestDatabase>,
 }
 
 impl TestApp {
@@ -23,17 +24,27 @@ impl TestApp {
 
     /// `settings` are environment variables, which override the tests' defaults.
     pub async fn spawn_with_settings(settings: &[(&str, &str)]) -> Self {
-        Self::spawn_with_adapters(settings, |config| {
-            Adapters::new(create_fake_verifiers(&config.stores))
-        })
-        .await
+        Self::spawn_with_adapters(settings, create_fake_adapters).await
     }
 
     pub async fn spawn_with_adapters(
         settings: &[(&str, &str)],
         create_adapters: impl FnOnce(&Config) -> Adapters,
     ) -> Self {
-        let database = TestDatabase::create().await;
+        let database = Arc::new(TestDatabase::create().await);
+        Self::spawn_on_database(database, settings, create_adapters).await
+    }
+
+    /// Starts another instance on the same database.
+    pub async fn spawn_instance(&self, settings: &[(&str, &str)]) -> Self {
+        Self::spawn_on_database(self.database.clone(), settings, create_fake_adapters).await
+    }
+
+    pub async fn spawn_on_database(
+        database: Arc<TestDatabase>,
+        settings: &[(&str, &str)],
+        create_adapters: impl FnOnce(&Config) -> Adapters,
+    ) -> Self {
         let vars = list_settings(&database, settings).into_iter().collect();
         let config = Config::from_env_vars(&vars).unwrap();
         let adapters = create_adapters(&config);
@@ -71,9 +82,18 @@ impl Drop for TestApp {
     fn drop(&mut self) {
         if let Some((stop_sender, thread)) = self.server_thread.take() {
             drop(stop_sender);
-            thread.join().expect("the server did not stop cleanly");
+            // A second panic would abort the test run and leave its databases behind.
+            assert!(
+                thread.join().is_ok() || std::thread::panicking(),
+                "the server did not stop cleanly"
+            );
         }
     }
+}
+
+/// Creates adapters with the fake store verifiers and no news feed.
+pub fn create_fake_adapters(config: &Config) -> Adapters {
+    Adapters::new(create_fake_verifiers(&config.stores))
 }
 
 /// Lists the environment variables of a server under test. A later pair overrides an earlier one.

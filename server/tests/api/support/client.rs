@@ -1,4 +1,5 @@
 use std::net::SocketAddr;
+use std::time::Duration;
 
 use reqwest::header::HeaderMap;
 use reqwest::{Client, Method, RequestBuilder};
@@ -6,6 +7,9 @@ use serde_json::{Value, json};
 use uuid::Uuid;
 
 use super::contract::assert_matches_openapi;
+
+/// Well under Actix's keep-alive of 5 s, so that no request is sent on a closing connection.
+const POOL_IDLE_TIMEOUT: Duration = Duration::from_secs(1);
 
 pub struct TestClient {
     pub address: SocketAddr,
@@ -17,6 +21,7 @@ impl TestClient {
         // Plain HTTP needs no root certificates, and loading the system's is slow.
         let http_client = Client::builder()
             .no_proxy()
+            .pool_idle_timeout(POOL_IDLE_TIMEOUT)
             .tls_certs_only([])
             .build()
             .unwrap();

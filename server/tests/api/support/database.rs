@@ -2,18 +2,25 @@ use irongall_dev_server::DEFAULT_DATABASE_URL;
 use sqlx::migrate::MigrateDatabase;
 use sqlx::postgres::PgPoolOptions;
 use sqlx::{AssertSqlSafe, Connection, PgConnection, PgPool, Postgres};
+use tokio::sync::{Semaphore, SemaphorePermit};
 use url::Url;
 use uuid::Uuid;
+
+/// Limits how many tests have a database at once. With one test for each CPU, a large machine
+/// would exceed PostgreSQL's default of 100 connections.
+static DATABASE_PERMITS: Semaphore = Semaphore::const_new(4);
 
 /// An empty database on the server at `DATABASE_URL`, dropped with this value.
 pub struct TestDatabase {
     pub name: String,
     pub url: Url,
     pub pool: PgPool,
+    _permit: SemaphorePermit<'static>,
 }
 
 impl TestDatabase {
     pub async fn create() -> Self {
+        let permit = DATABASE_PERMITS.acquire().await.unwrap();
         let name = format!("irongall_test_{}", Uuid::new_v4().simple());
         let server_url = std::env::var("DATABASE_URL").unwrap_or(DEFAULT_DATABASE_URL.to_owned());
         let mut url = Url::parse(&server_url).expect("DATABASE_URL is not a URL");
@@ -25,7 +32,12 @@ impl TestDatabase {
             .max_connections(2)
             .connect_lazy(url.as_str())
             .unwrap();
-        Self { name, url, pool }
+        Self {
+            name,
+            url,
+            pool,
+            _permit: permit,
+        }
     }
 
     pub async fn execute_sql(&self, statement: &'static str) {

@@ -6,7 +6,7 @@ mod partial_request;
 mod process;
 mod wait;
 
-pub use app::{TestApp, list_settings};
+pub use app::{TestApp, create_fake_adapters, list_settings};
 pub use client::{TestClient, TestRequest, TestResponse};
 pub use contract::{Operation, list_operations};
 pub use database::TestDatabase;
