@@ -64,7 +64,6 @@ export function LocationSummary({
         </View>
       )}
       <PrimaryButton
-        size="compact"
         label={isLocked(location) ? 'Unlock the story' : 'Read the story'}
         onPress={() => onOpenLocation(location)}
       />

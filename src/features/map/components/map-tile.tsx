@@ -30,8 +30,8 @@ export const MapTile = memo(function MapTile({
 }: MapTileProps): ReactElement {
   const { landPath, borderPath, graticulePath, bounds } = getTileGeometry(address);
   const seaColor = useThemeColor('background');
-  const landColor = useThemeColor('muted');
   const lineColor = useThemeColor('foreground');
+  const landColor = mixColors(seaColor, lineColor, 0.115);
   const unitsPerPoint = bounds.size / TILE_SIZE;
   const overlap = OVERLAP * unitsPerPoint;
   const viewBoxSize = bounds.size + 2 * overlap;

@@ -12,7 +12,7 @@ const CLUSTER_PADDING = { x: 48, y: 110 };
 const PREVIEW_PADDING = { x: 32, y: 32 };
 const MAX_PREVIEW_ZOOM = 4;
 /** The height of a location's sheet at the default text size. */
-const SHEET_HEIGHT = 330;
+const SHEET_HEIGHT = 342;
 const MIN_SELECTION_Y = 72;
 
 export function createDefaultCamera(viewport: Size): Camera {

@@ -58,13 +58,13 @@ export function canSplitCluster(cluster: Cluster, zoom: number): boolean {
   return zoom < MAX_ZOOM && createClusters(cluster.locations, MAX_ZOOM).length > 1;
 }
 
-/** The first zoom from `minZoom` at which `location` has a pin of its own, or else MAX_ZOOM. */
+/** The first zoom from `minZoom` at which the marker of `location` can be split no further. */
 export function findPinZoom(location: Location, locations: Location[], minZoom: number): number {
   for (let zoom = minZoom; zoom < MAX_ZOOM; zoom = Math.floor(zoom) + 1) {
-    const hasPin = createClusters(locations, zoom).some(
-      (cluster) => cluster.locations.length === 1 && cluster.locations[0].id === location.id,
+    const canSplit = createClusters(locations, zoom).some(
+      (cluster) => cluster.locations.includes(location) && canSplitCluster(cluster, zoom),
     );
-    if (hasPin) return zoom;
+    if (!canSplit) return zoom;
   }
   return MAX_ZOOM;
 }

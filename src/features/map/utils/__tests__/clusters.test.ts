@@ -76,6 +76,12 @@ test('finds the first zoom at which a location leaves its cluster', () => {
   expect(findPinZoom(location, [location, createLocation('b', 0, 2)], 1.5)).toBe(5);
 });
 
+test('keeps the zoom for a location that no zoom separates from its neighbour', () => {
+  const location = createLocation('a', 0, 0);
+
+  expect(findPinZoom(location, [location, createLocation('b', 0, 0.01)], 3)).toBe(3);
+});
+
 test.each([1, 4, 102])('a preview frames all of %d locations', (count) => {
   const viewport = { width: 310, height: 174 };
   const framedLocations = locations.slice(0, count);
