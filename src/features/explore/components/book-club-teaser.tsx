@@ -35,11 +35,10 @@ export function BookClubTeaser({ onPress }: { onPress: () => void }): ReactEleme
       title="Read slowly, with questions"
       caption={`${formatCount(clubs.length, 'novel')}, section by section`}
       onPress={onPress}
-      artwork={
-        <View className="flex-row px-4 pt-4" style={{ gap: COVER_GAP }}>
-          {covers}
-        </View>
-      }
-    />
+    >
+      <View className="mt-2 flex-row" style={{ gap: COVER_GAP }}>
+        {covers}
+      </View>
+    </ExploreCard>
   );
 }

@@ -14,6 +14,8 @@ interface ExploreCardProps {
   onPress: () => void;
   /** Drawn from edge to edge, above the text. */
   artwork?: ReactNode;
+  /** Drawn beneath the text. */
+  children?: ReactNode;
   /** For a card that shares a row with another. */
   isCompact?: boolean;
 }
@@ -24,6 +26,7 @@ export function ExploreCard({
   caption,
   onPress,
   artwork,
+  children,
   isCompact,
 }: ExploreCardProps): ReactElement {
   const { fontScale } = useWindowDimensions();
@@ -47,6 +50,7 @@ export function ExploreCard({
         <Text variant={isCompact ? 'footnote' : 'caption'} tone="muted" className="mt-auto">
           {caption}
         </Text>
+        {children}
       </View>
     </PressableCard>
   );
