@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { getRecordKey, serializeRecord, SINGLETON_ID } from '@/services/storage/record-type';
+import { QUOTA_USAGE_RECORD } from '@/services/storage/records/analysis';
+import { getLocalDate } from '@/utils/format-date';
 import { STORY } from '@test/fixtures/story';
 
-import { analyzePassage } from '../support/analysis';
+import { analyzePassage, openAnalyse, pastePassage } from '../support/analysis';
 import {
   expect,
   getButton,
@@ -13,6 +16,8 @@ import {
   test,
   type LaunchOptions,
 } from '../support/app';
+import { openBookClub } from '../support/library';
+import { openMap } from '../support/map';
 import { captureState, launchForScreenshots } from '../support/screenshots';
 
 async function openPaywall(page: Page, options?: LaunchOptions) {
@@ -47,6 +52,30 @@ test('the Paywall for what was tapped', async ({ page }) => {
   await analyzePassage(page, STORY);
   await pressButton(page, /^Read the other/);
   await captureWhenVisible(page, 'Billed monthly', 'analysis');
+});
+
+test('the Paywall for a club and for a place', async ({ page }) => {
+  await launchForScreenshots(page);
+  await openBookClub(page);
+  await pressButton(page, 'Dracula, locked');
+  await captureWhenVisible(page, 'Billed monthly', 'club');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+
+  await openMap(page);
+  await pressButton(page, 'San Andrés de Teixido, locked');
+  await captureWhenVisible(page, 'Billed monthly', 'location');
+});
+
+test('the Paywall at the daily limit', async ({ page }) => {
+  const usage = serializeRecord(QUOTA_USAGE_RECORD, { date: getLocalDate(), usedCount: 3 });
+  await launchForScreenshots(page, {
+    storedEntries: { [getRecordKey(QUOTA_USAGE_RECORD, SINGLETON_ID)]: usage },
+  });
+  await openAnalyse(page);
+  await pastePassage(page, STORY);
+  await pressButton(page, 'Submit');
+  await captureWhenVisible(page, 'Billed monthly', 'quota');
 });
 
 test('the Paywall with a long title', async ({ page }) => {

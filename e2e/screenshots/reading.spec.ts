@@ -9,7 +9,13 @@ import {
   setScenarioOption,
   test,
 } from '../support/app';
-import { getHeading, openPremiumArchive, openSearchResult, scrollBy } from '../support/library';
+import {
+  getHeading,
+  openPremiumArchive,
+  openSearchResult,
+  overridePack,
+  scrollBy,
+} from '../support/library';
 import { captureState, launchForScreenshots } from '../support/screenshots';
 
 async function captureTopAndEnd(page: Page, name: string) {
@@ -69,10 +75,7 @@ test('a book that a new pack withdraws', async ({ page }) => {
   await launchForScreenshots(page, { scenario: { isOnline: false } });
   await pressTab(page, 'Archive');
   await pressButton(page, 'Frankenstein');
-  await page.route('**/content/pack?since=0*', async (route) => {
-    const pack = await (await route.fetch()).json();
-    await route.fulfill({ json: { ...pack, books: [] } });
-  });
+  await overridePack(page, { books: [] });
   await setScenarioOption(page, 'Connection', 'online');
   await expect(getHeading(page, 'No longer in the library')).toBeVisible();
   await captureState(page, 'book-withdrawn');

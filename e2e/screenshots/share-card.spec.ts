@@ -6,8 +6,7 @@ import {
   setScenarioOption,
   test,
 } from '../support/app';
-import { getBodyInput } from '../support/editor';
-import { getHeading } from '../support/library';
+import { fetchPremiumPack, getHeading, overridePack } from '../support/library';
 import { captureState, launchForScreenshots } from '../support/screenshots';
 import { openLineCard } from '../support/share-card';
 
@@ -51,13 +50,13 @@ test('share card of a long text', async ({ page }) => {
   await captureState(page, 'share-card-choose-text');
 });
 
-test('share card of a draft with no visible text', async ({ page }) => {
+test('share card of a line without text', async ({ page, request }) => {
+  const { lines } = await fetchPremiumPack(request);
+  await overridePack(page, { lines: lines.map((line) => ({ ...line, text: '' })) });
+  const packResponse = page.waitForResponse('**/content/pack?*');
   await launchForScreenshots(page);
-  await pressTab(page, 'Write');
-  await pressButton(page, 'Start writing');
-  await getBodyInput(page).fill('\u00AD');
-  await pressButton(page, 'More');
-  await pressButton(page, 'Share card');
+  await packResponse;
+  await openLineCard(page, 'Closing line of Frankenstein');
   await expect(getHeading(page, 'Nothing to share yet')).toBeVisible();
   await captureState(page, 'share-card-empty');
 });

@@ -17,6 +17,14 @@ export async function fetchPremiumPack(request: APIRequestContext): Promise<Cont
   return (await request.get(`${serverUrl}/content/pack`, options)).json();
 }
 
+/** Applies `changes` to the first pack that the server sends. */
+export async function overridePack(page: Page, changes: Partial<ContentPack>) {
+  await page.route('**/content/pack?since=0*', async (route) => {
+    const pack = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...pack, ...changes } });
+  });
+}
+
 /** Opens the Archive, and waits until the premium pack has arrived. */
 export async function openPremiumArchive(page: Page) {
   await pressTab(page, 'Archive');

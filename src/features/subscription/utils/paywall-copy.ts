@@ -19,7 +19,8 @@ interface ReasonCopy extends Omit<PaywallCopy, 'benefits'> {
 const COPY_BY_REASON: Record<PaywallTrigger['reason'], ReasonCopy> = {
   analysis: { title: 'Read the whole diagnosis', scene: 'sea', firstBenefit: 'analysis' },
   profile: {
-    title: 'Full analysis and the whole library',
+    title: 'Unlock everything',
+    subtitle: 'The full analysis and the whole library.',
     scene: 'house',
     firstBenefit: 'analysis',
   },
@@ -76,10 +77,10 @@ const COPY_BY_REASON: Record<PaywallTrigger['reason'], ReasonCopy> = {
 function describeBenefits({ folklore, locations, books }: Library): Record<BenefitKind, string> {
   const entryCount = formatCount(folklore.length, 'folklore entry', 'folklore entries');
   return {
-    analysis: 'Unlimited analyses, with voice, tension and rhythm',
+    analysis: 'Analysis of voice, tension and rhythm as well as atmosphere, with no daily limit',
     folklore: `All ${entryCount} and ${formatCount(locations.length, 'place')}`,
-    archive: `Notes on ${formatCount(books.length, 'book')}, every essay and every line`,
-    club: 'The book club, and new content as it is added',
+    archive: `Every essay and line, notes on ${formatCount(books.length, 'book')}`,
+    club: 'The book club and all new content',
   };
 }
 
