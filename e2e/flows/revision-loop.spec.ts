@@ -1,12 +1,14 @@
+import { createDraft, createDraftEntries } from '@test/drafts';
 import { STORY } from '@test/fixtures/story';
 
 import { analyzePassage, getHighlights, submitPassage } from '../support/analysis';
 import { expect, getButton, launchApp, pressButton, pressTab, test } from '../support/app';
+import { getBodyInput, openDraft } from '../support/editor';
 
 test('a pasted story becomes a draft, is revised, analysed again and deleted', async ({ page }) => {
   await launchApp(page);
   const { findings } = await analyzePassage(page, STORY);
-  const editor = page.getByRole('textbox', { name: 'Draft text' });
+  const editor = getBodyInput(page);
 
   await test.step('Fix in draft selects the phrase', async () => {
     await pressButton(page, 'I meant this: strange smell');
@@ -47,4 +49,19 @@ test('a pasted story becomes a draft, is revised, analysed again and deleted', a
     await pressTab(page, 'Analyses');
     await expect(getButton(page, /^Passage without a draft/)).toHaveCount(2);
   });
+});
+
+test('the findings reopen on the one after the phrase that was revised', async ({ page }) => {
+  await launchApp(page, { storedEntries: createDraftEntries([createDraft({ body: STORY })]) });
+  await openDraft(page, 'Low Water');
+  await pressButton(page, 'Analyse');
+  const [, revisedFinding, nextFinding] = (await submitPassage(page)).findings;
+  await pressButton(page, `Fix in draft: ${revisedFinding!.quote}`);
+  await getBodyInput(page).fill(STORY.replace(revisedFinding!.quote, 'salt'));
+
+  await pressButton(page, 'Findings');
+
+  const card = getButton(page, new RegExp(`^“${nextFinding!.quote}”`));
+  await expect(card).toHaveAttribute('aria-selected', 'true');
+  await expect(card).toBeInViewport();
 });

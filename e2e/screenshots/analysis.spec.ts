@@ -52,6 +52,10 @@ test('Analyse', async ({ page }) => {
   await page.reload();
   await pressTab(page, 'Write');
   await pressTab(page, 'Analyses');
+  await captureState(page, 'analysis-history-failed');
+  await pressButton(page, /^Delete analysis/);
+  await captureState(page, 'analysis-delete');
+  await pressButton(page, 'Cancel');
   await pressButton(page, /, Failed, /);
   await captureState(page, 'analysis-failed');
 });
@@ -87,6 +91,11 @@ test('a full result, revised', async ({ page }) => {
     .fill(
       STORY.replace('An eerie silence hung over', 'The gulls had left').replace(' angrily', ''),
     );
+  await pressButton(page, 'Findings');
+  await captureState(page, 'analysis-next-finding');
+  await pressTab(page, /^Voice/);
+  await captureState(page, 'analysis-finding-revised');
+  await pressButton(page, 'Open draft');
   await pressButton(page, 'Analyse');
   await page.getByRole('alert').waitFor({ state: 'hidden' });
   await captureState(page, 'analyse-draft');

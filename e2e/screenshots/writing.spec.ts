@@ -52,6 +52,10 @@ test('from the prompt to a draft', async ({ page }) => {
   await pressButton(page, /^Guilt/);
   await pressButton(page, 'More');
   await captureState(page, 'editor-menu');
+  await pressButton(page, 'Delete');
+  await captureState(page, 'editor-delete');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'More');
   await pressButton(page, 'Earlier versions');
   await captureState(page, 'versions-empty');
 });

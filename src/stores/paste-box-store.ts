@@ -9,10 +9,14 @@ export interface PasteBoxState {
   text: string | undefined;
   /** True if the last write failed, so that `text` is only in memory. */
   isUnsaved: boolean;
+  /** Increases when `discardText` empties the box, so that an open form starts again. */
+  discardCount: number;
   /** Keeps unsaved text. */
   loadText(): Promise<void>;
   /** Rejects when the write fails; `text` is then still kept until the app closes. */
   saveText(text: string): Promise<void>;
+  /** Empties the box if it holds `text`. Never rejects. */
+  discardText(text: string): Promise<void>;
   clearCache(): void;
 }
 
@@ -20,6 +24,7 @@ export function createPasteBoxStore(records: RecordStorage): StoreApi<PasteBoxSt
   return createStore((set, get) => ({
     text: undefined,
     isUnsaved: false,
+    discardCount: 0,
 
     loadText: async () => {
       const { value = '' } = await records.readRecord(PASTE_BOX_RECORD, SINGLETON_ID);
@@ -32,6 +37,12 @@ export function createPasteBoxStore(records: RecordStorage): StoreApi<PasteBoxSt
         set({ isUnsaved: true });
         throw error;
       });
+    },
+
+    discardText: async (text) => {
+      if (get().text !== text) return;
+      set({ text: '', isUnsaved: false, discardCount: get().discardCount + 1 });
+      await records.deleteRecords(PASTE_BOX_RECORD, [SINGLETON_ID]).catch(() => undefined);
     },
 
     clearCache: () => set({ text: undefined, isUnsaved: false }),

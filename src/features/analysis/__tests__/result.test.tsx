@@ -57,6 +57,14 @@ test('says that a dimension has no findings, and still charts it', async () => {
   expect(screen.getByText('Words for each sense')).toBeVisible();
 });
 
+test('says that a locked dimension has no findings', async () => {
+  const { server } = await renderApp();
+  const lockedFindingCounts = { voice: 1, tension: 0, rhythm: 1 };
+  server.analyzePassage.mockResolvedValue({ ...createFakeAnalysis(STORY, 'free', 2), lockedFindingCounts });
+  await analyzeStory();
+  expect(screen.getByText(/^No fault of/)).toHaveTextContent('No fault of tension was found. Its chart is locked.');
+});
+
 test('gives each chart a text alternative', async () => {
   await renderApp({ scenario: PREMIUM_SCENARIO });
 
@@ -64,7 +72,7 @@ test('gives each chart a text alternative', async () => {
 
   for (const name of [
     /^Narration: 300 words/,
-    /1 word of sound, or 3 in a thousand\. The classics use 2 to 20/,
+    /1 word of sound, or 3 in a thousand\. Most classic passages have 2 to 20/,
     /^From start to end/,
     /^Words in each sentence, in order: 17, 7, /,
   ]) {
@@ -84,7 +92,7 @@ test('a finding opens the essay that teaches it', async () => {
 test('a finding whose essay is locked opens a free line instead', async () => {
   await renderFreeResult([createFinding(STORY, 'eerie silence', { essayId: 'silence' })]);
 
-  await pressButton(/^See how it’s done: /);
+  await pressButton(/^Study a line: /);
 
   expect(screen.getByRole('button', { name: 'Share card' })).toBeVisible();
 });

@@ -91,3 +91,20 @@ test('a revision is compared with the earlier analysis after the clock is set ba
   await reviseAndAnalyze();
   expect(screen.getByLabelText('1 gone')).toBeVisible();
 });
+
+test('a finding whose phrase was rewritten in the draft is marked as revised', async () => {
+  await renderApp();
+  await analyzeStory();
+  await pressButton('Fix in draft: By Friday the');
+  await enterText('Draft text', STORY.replace('By Friday', 'On Sunday'));
+  await pressButton('Findings');
+  expect(screen.getAllByText(/^Revised · /)).toHaveLength(1);
+});
+
+test('the paste box is emptied once its passage has become a draft', async () => {
+  await renderApp();
+  await analyzeStory();
+  await pressButton('Save as a draft');
+  await pressButton('Back');
+  expect(screen.getByLabelText('Passage')).toHaveDisplayValue('');
+});

@@ -29,7 +29,8 @@ export function AnalysisRow({ summary, onDelete }: AnalysisRowProps): ReactEleme
   const navigation = useNavigation();
   // Renders again at midnight, when "Today" becomes "Yesterday".
   useDeviceStore((state) => state.localDate);
-  const title = useDraftTitle(summary.draftId) ?? 'Passage without a draft';
+  const draftTitle = useDraftTitle(summary.draftId);
+  const title = draftTitle ?? 'Passage without a draft';
   const findingCount = useFindingCount(summary);
   const status = formatStatus({ ...summary, findingCount });
   const date = formatRecentTime(summary.createdAt);
@@ -49,11 +50,9 @@ export function AnalysisRow({ summary, onDelete }: AnalysisRowProps): ReactEleme
           {status}
         </Text>
         <Text variant="subheading" numberOfLines={2} className="pr-8">
-          {title}
+          {draftTitle ?? summary.excerpt}
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={2}>
-          {summary.excerpt}
-        </Text>
+        {draftTitle !== undefined && (<Text variant="caption" tone="muted" numberOfLines={2}>{summary.excerpt}</Text>)}
         <Text variant="footnote" tone="muted">
           {formatCount(summary.wordCount, 'word')} · {date}
         </Text>

@@ -6,7 +6,7 @@ import { formatLineName } from '@/utils/library-labels';
 
 import { findLesson } from '../utils/find-lesson';
 
-const LINE_LABEL = 'See how it’s done';
+const LINE_LABEL = 'Study a line';
 
 interface LessonLink {
   label: string;

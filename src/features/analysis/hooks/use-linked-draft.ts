@@ -7,6 +7,7 @@ import type { Finding } from '@/services/api/types';
 import type { Analysis } from '@/services/storage/records/analysis';
 import { useStores } from '@/stores/stores-context';
 import { createTaskQueue } from '@/utils/create-task-queue';
+import { createPhraseAnchor } from '@/utils/locate-phrase';
 
 import { useCreateDraft } from './use-create-draft';
 import { useDraftTitle } from './use-draft-title';
@@ -65,8 +66,6 @@ export function useLinkedDraft({ id, draftId, passage }: Analysis): LinkedDraft 
     title: useDraftTitle(draftId),
     saveAsDraft: () => void enqueueTask(findOrCreateDraft),
     openDraft: () => void openEditor(),
-    // The whole passage is the context, so that the editor can tell repeated phrases apart.
-    fixInDraft: ({ start, end, quote }) =>
-      void openEditor({ prefix: passage.slice(0, start), quote, suffix: passage.slice(end) }),
+    fixInDraft: (finding) => void openEditor(createPhraseAnchor(passage, finding)),
   };
 }

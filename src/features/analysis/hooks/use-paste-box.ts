@@ -42,6 +42,7 @@ export function usePasteBox(initialText: string): PasteBox {
   }
 
   async function openAsDraft(): Promise<void> {
+    await flushChanges();
     const draftId = await createDraft(input.text);
     if (draftId) navigation.replace('Editor', { draftId });
   }

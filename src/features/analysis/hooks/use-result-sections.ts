@@ -6,6 +6,7 @@ import { useDismissalsStore } from '@/stores/stores-context';
 
 import { addAnchor, createAnchor } from '../utils/finding-anchors';
 import { createSections, type ResultFinding, type ResultSection } from '../utils/result-sections';
+import { useRevisedBody } from './use-revised-body';
 
 interface ResultSections {
   sections: ResultSection[];
@@ -17,9 +18,10 @@ export function useResultSections(analysis: Analysis): ResultSections {
   const ownerId = analysis.draftId ?? analysis.id;
   const dismissals = useDismissalsStore((state) => state.dismissalsByOwnerId[ownerId]);
   const updateDismissals = useDismissalsStore((state) => state.updateDismissals);
+  const draftBody = useRevisedBody(analysis);
   const sections = useMemo(
-    () => createSections(analysis, dismissals ?? []),
-    [analysis, dismissals],
+    () => createSections(analysis, dismissals ?? [], draftBody),
+    [analysis, dismissals, draftBody],
   );
 
   function toggleDismissal(finding: ResultFinding): void {

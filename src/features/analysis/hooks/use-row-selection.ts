@@ -1,9 +1,10 @@
-import { useCallback, useMemo, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, ScrollEvent, ScrollViewInstance } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import {
   createRows,
+  findNextFinding,
   type ResultFinding,
   type ResultRow,
   type ResultSection,
@@ -42,6 +43,7 @@ export function useRowSelection(
   const [selectedKey, setSelectedKey] = useState<string>();
   const [pressCount, setPressCount] = useState(0);
   const animationEndTimeRef = useRef(0);
+  const nextFindingKey = findNextFinding(sections)?.key;
 
   const selectRow = useCallback((key: string): void => {
     animationEndTimeRef.current = performance.now() + SCROLL_ANIMATION_MS;
@@ -54,8 +56,17 @@ export function useRowSelection(
     listRef.current?.scrollTo({ y: getOffset(keys.indexOf(key)), animated });
   }
 
-  /** Opens on the first section with findings, unless that would hide the list's header. */
-  function scrollToFirstFindings(): void {
+  const scrollIfMeasured = useEffectEvent((key: string): void => {
+    if (isMeasured()) scrollToRow(key, false);
+  });
+
+  useEffect(() => {
+    if (nextFindingKey) scrollIfMeasured(nextFindingKey);
+  }, [nextFindingKey]);
+
+  function scrollToInitialRow(): void {
+    if (nextFindingKey) return scrollToRow(nextFindingKey, false);
+    // Skips sections without findings, unless that would hide the list's header.
     const hasHeader = getOffset(1) > 0;
     const section = sections.find(({ findings }) => findings.length > 0);
     if (section && section !== sections[0] && !hasHeader) scrollToRow(section.dimension, false);
@@ -65,7 +76,7 @@ export function useRowSelection(
     const wasMeasured = isMeasured();
     const isResized = wasMeasured && getWidth(key) !== event.nativeEvent.layout.width;
     recordLayout(key, event);
-    if (!wasMeasured && isMeasured()) scrollToFirstFindings();
+    if (!wasMeasured && isMeasured()) scrollToInitialRow();
     // A new width rewraps every row, which would move the selected one out of view.
     if (isResized && selectedKey) scrollToRow(selectedKey, false);
   }

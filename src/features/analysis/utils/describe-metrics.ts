@@ -29,7 +29,7 @@ function formatFrequency(count: number): string {
 
 export function describeSense(usage: AtmosphereMetrics['senses'][number]): string {
   const { sense, count, perThousandWords, canonRange } = usage;
-  return `${formatCount(count, 'word')} of ${sense}, or ${Math.round(perThousandWords)} in a thousand. The classics use ${formatRange(canonRange)}.`;
+  return `${formatCount(count, 'word')} of ${sense}, or ${Math.round(perThousandWords)} in a thousand. Most classic passages have ${formatRange(canonRange)}.`;
 }
 
 export function describeAtmosphere({ senses }: AtmosphereMetrics): string {

@@ -1,5 +1,6 @@
 import type { Dimension, Finding } from '@/services/api/types';
 import type { Analysis, FindingAnchor, FindingChange } from '@/services/storage/records/analysis';
+import { createPhraseAnchor, locatePhrase } from '@/utils/locate-phrase';
 
 import { DIMENSIONS, getLockedCount } from './dimensions';
 import { createAnchor, matchAnchors } from './finding-anchors';
@@ -9,6 +10,8 @@ export interface ResultFinding extends Finding {
   change: FindingChange | undefined;
   /** The stored dismissal that applies to this finding. */
   dismissal: FindingAnchor | undefined;
+  /** Whether the phrase has gone from the linked draft. */
+  isRevised: boolean;
 }
 
 export interface ResultSection {
@@ -28,7 +31,9 @@ export type ResultRow = { key: string; section: ResultSection } & (
 export function createResultFindings(
   { passage, findings, comparison }: Analysis,
   dismissals: FindingAnchor[],
+  draftBody: string = passage,
 ): ResultFinding[] {
+  const isPassageEdited = !draftBody.includes(passage);
   const anchors = findings.map((finding) => createAnchor(passage, finding));
   const matchedDismissals = matchAnchors(anchors, dismissals);
   return findings.map((finding, index) => ({
@@ -36,12 +41,13 @@ export function createResultFindings(
     key: `${finding.ruleId}:${finding.start}`,
     change: comparison?.changes[index],
     dismissal: matchedDismissals[index],
+    isRevised: isPassageEdited && !locatePhrase(draftBody, createPhraseAnchor(passage, finding)),
   }));
 }
 
 /** The four sections of a result, readable ones first. Findings keep the server's ranking. */
-export function createSections(analysis: Analysis, dismissals: FindingAnchor[]): ResultSection[] {
-  const allFindings = createResultFindings(analysis, dismissals);
+export function createSections(analysis: Analysis, dismissals: FindingAnchor[], draftBody: string | undefined): ResultSection[] {
+  const allFindings = createResultFindings(analysis, dismissals, draftBody);
 
   return DIMENSIONS.map((dimension) => {
     const isInDimension = (finding: Finding): boolean => finding.dimension === dimension;
@@ -59,6 +65,14 @@ export function createSections(analysis: Analysis, dismissals: FindingAnchor[]):
 
 export function excludeDismissed(findings: ResultFinding[]): ResultFinding[] {
   return findings.filter(({ dismissal }) => !dismissal);
+}
+
+/** Where revision continues: the finding after the last revised one. Undefined if none is revised. */
+export function findNextFinding(sections: ResultSection[]): ResultFinding | undefined {
+  const findings = excludeDismissed(sections.flatMap((section) => section.findings));
+  const index = findings.findLastIndex(({ isRevised }) => isRevised);
+  if (index === -1) return undefined;
+  return findings[index + 1] ?? findings.find(({ isRevised }) => !isRevised);
 }
 
 /** The rows that draw `section`. The first row's key is the section's dimension. */

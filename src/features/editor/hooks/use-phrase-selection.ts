@@ -4,10 +4,10 @@ import { useEffect, useMemo, useRef, type RefObject } from 'react';
 import type { TextInputRef } from '@/components/ui/text-input';
 import { useShowToast } from '@/components/ui/toast';
 import type { PhraseAnchor, RootScreenProps } from '@/navigation/routes';
+import { locatePhrase } from '@/utils/locate-phrase';
 import type { TextRange } from '@/utils/text-diff';
 
 import type { EditorStore } from '../editor-store';
-import { locatePhrase } from '../utils/locate-phrase';
 
 interface PhraseSelection {
   /** The range that the input must select, until `releaseSelection` is called. */

@@ -54,7 +54,7 @@ export function TensionChart({ metrics }: { metrics: TensionMetrics }): ReactEle
         </ChartRow>
       </View>
       <RangeGauge
-        label="Fear named in a thousand words"
+        label="Fear words per 1,000 words"
         value={fearPerThousandWords}
         canonRange={canonRange}
       />

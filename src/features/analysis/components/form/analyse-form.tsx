@@ -9,6 +9,8 @@ import { PasteBoxForm } from './paste-box-form';
 
 export function AnalyseForm({ source }: { source: RootStackParamList['Analyse'] }): ReactElement {
   const savedText = usePasteBoxStore((state) => state.text);
+  const discardCount = usePasteBoxStore((state) => state.discardCount);
   if (source) return <DraftPassageForm {...source} />;
-  return savedText === undefined ? <LoadingView /> : <PasteBoxForm initialText={savedText} />;
+  if (savedText === undefined) return <LoadingView />;
+  return <PasteBoxForm key={discardCount} initialText={savedText} />;
 }

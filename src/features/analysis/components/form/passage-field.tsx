@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
@@ -19,9 +19,10 @@ const HINT_TONES = {
 interface PassageFieldProps {
   label: string;
   input: PassageInput;
+  isKeyboardVisible: boolean;
 }
 
-export function PassageField({ label, input }: PassageFieldProps): ReactElement {
+export function PassageField({ label, input, isKeyboardVisible }: PassageFieldProps): ReactElement {
   return (
     <View className="grow border border-border bg-card">
       <View className="flex-row items-center gap-4 border-b border-border px-4">
@@ -29,8 +30,9 @@ export function PassageField({ label, input }: PassageFieldProps): ReactElement 
           {label}
         </Text>
         {input.canUndo && <TextButton label="Undo" tone="muted" onPress={input.undoReplacement} />}
-        {input.text !== '' && <TextButton label="Clear" tone="muted" onPress={input.clearText} />}
+        {!isKeyboardVisible && input.text !== '' && <TextButton label="Clear" tone="muted" onPress={input.clearText} />}
         <TextButton label="Paste" onPress={input.pasteText} />
+        {isKeyboardVisible && <TextButton label="Done" tone="primary" onPress={Keyboard.dismiss} />}
       </View>
       <TextInput
         multiline

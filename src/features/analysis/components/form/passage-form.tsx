@@ -6,6 +6,7 @@ import { Notice } from '@/components/notice';
 import { ScreenFooter } from '@/components/screen/screen-footer';
 import { ScreenScrollView } from '@/components/screen/screen-scroll-view';
 import { SCROLL_EDGE_HEIGHT } from '@/components/screen/scroll-edge-gradient';
+import { useBottomInset } from '@/components/screen/use-bottom-inset';
 import { Icon } from '@/components/ui/icon';
 import { PrimaryButton } from '@/components/ui/primary-button';
 import { Text } from '@/components/ui/text';
@@ -17,6 +18,7 @@ import { AnalysisProgress } from '../analysis-progress';
 import { RemainingCount } from '../remaining-count';
 import { PassageField } from './passage-field';
 
+const KEYBOARD_MARGIN = 16;
 const CONTENT_STYLE = {
   ...CONTENT_COLUMN_STYLE,
   flexGrow: 1,
@@ -40,16 +42,18 @@ export function PassageForm({
   children,
 }: PassageFormProps): ReactElement {
   const isKeyboardHidden = useKeyboardState((keyboard) => !keyboard.isVisible);
+  // The keyboard covers the safe area, so the footer needs only a margin above it.
+  const keyboardOffset = Math.min(0, KEYBOARD_MARGIN - useBottomInset());
   const { kind, failure } = submission.state;
   if (kind === 'pending') return <AnalysisProgress passage={input.text} />;
 
   const canSubmit = input.length.status === 'valid' && kind !== 'offline';
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={{ flex: 1 }}>
       <ScreenScrollView contentContainerStyle={CONTENT_STYLE}>
         {isKeyboardHidden && children}
         {isKeyboardHidden && failure && <Notice {...failure} />}
-        <PassageField label={label} input={input} />
+        <PassageField label={label} input={input} isKeyboardVisible={!isKeyboardHidden} />
         {isKeyboardHidden && (
           <View className="flex-row items-center gap-3">
             <Icon name="shield" color="muted-foreground" size={16} />

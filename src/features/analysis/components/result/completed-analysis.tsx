@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { ScreenFooter } from '@/components/screen/screen-footer';
 import { IconButton } from '@/components/ui/icon-button';
@@ -37,24 +36,14 @@ export function CompletedAnalysis({ analysis }: { analysis: Analysis }): ReactEl
       {comparison && <ComparisonSummary comparison={comparison} sections={sections} />}
     </>
   );
-  const listFooter = (
+  const subscribeAction = offer?.kind === 'subscribe' && (
     <>
-      {offer?.kind === 'subscribe' && (
-        <View className="gap-2 py-2">
-          <PrimaryButton label={offer.label} onPress={unlockResult} />
-          <RemainingCount />
-        </View>
-      )}
-      {draft.title !== undefined && (
-        <ListRow
-          icon="bookmark-check"
-          label={`Saved to “${draft.title}”`}
-          description="Revise the draft, then analyse it again."
-          trailingIcon="chevron-right"
-          onPress={draft.openDraft}
-        />
-      )}
+      <PrimaryButton label={offer.label} onPress={unlockResult} />
+      <RemainingCount />
     </>
+  );
+  const listFooter = draft.title !== undefined && (
+    <ListRow icon="bookmark-check" label={`Saved to “${draft.title}”`} description="Revise the draft, then analyse it again." trailingIcon="chevron-right" onPress={draft.openDraft} />
   );
 
   return (
@@ -68,6 +57,7 @@ export function CompletedAnalysis({ analysis }: { analysis: Analysis }): ReactEl
         headerAction={headerAction}
         listHeader={listHeader}
         listFooter={listFooter}
+        subscribeAction={subscribeAction}
         onFix={draft.fixInDraft}
         onToggleDismissal={toggleDismissal}
         onUnlock={unlockResult}

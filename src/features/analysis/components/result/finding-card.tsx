@@ -34,11 +34,12 @@ export function FindingCard({
 }: FindingCardProps): ReactElement {
   const lessonLink = useLessonLink(finding);
   const quote = collapseWhitespace(finding.quote);
-  const title = CHANGE_PREFIXES[finding.change ?? 'uncompared'] + finding.title;
+  const { isRevised, change = 'uncompared' } = finding;
+  const title = (isRevised ? 'Revised · ' : CHANGE_PREFIXES[change]) + finding.title;
   return (
     <View className={getClassName({ isSelected })}>
       <View className="flex-row items-center gap-3 px-4">
-        <Text variant="label" tone="primary" className="flex-1 py-2">
+        <Text variant="label" tone={isRevised ? 'muted' : 'primary'} className="flex-1 py-2">
           {title}
         </Text>
         <Pressable
@@ -59,7 +60,7 @@ export function FindingCard({
         onPress={onSelect}
         className="gap-2 px-4 pb-4"
       >
-        <Text variant="quotation">“{quote}”</Text>
+        <Text variant="quotation" className={isRevised ? 'line-through' : undefined}>“{quote}”</Text>
         <Text variant="caption" className="leading-[22px]">
           {finding.reason}
         </Text>

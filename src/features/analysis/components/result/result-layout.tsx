@@ -1,6 +1,7 @@
 import { useRef, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { View, type ScrollViewInstance } from 'react-native';
 
+import { ScreenFooter } from '@/components/screen/screen-footer';
 import { ScreenScrollView } from '@/components/screen/screen-scroll-view';
 import { StackHeader } from '@/components/screen/stack-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -21,6 +22,8 @@ interface ResultLayoutProps extends SharedRowProps {
   headerAction: ReactNode;
   listHeader: ReactNode;
   listFooter: ReactNode;
+  /** Pinned while a locked section is selected; otherwise it follows the last section. */
+  subscribeAction: ReactNode;
 }
 
 /** The dimension control, the passage and the list of sections, which share one selection. */
@@ -30,10 +33,12 @@ export function ResultLayout({
   headerAction,
   listHeader,
   listFooter,
+  subscribeAction,
   ...rowProps
 }: ResultLayoutProps): ReactElement {
   const listRef = useRef<ScrollViewInstance>(null);
   const { rows, selectedSection, selectedFinding, ...list } = useRowSelection(sections, listRef);
+  const isActionPinned = selectedSection?.isLocked;
   const segments = sections.map(({ dimension, findingCount }) => ({
     value: dimension,
     label: `${DIMENSION_LABELS[dimension]} ${findingCount}`,
@@ -77,8 +82,10 @@ export function ResultLayout({
               />
             </View>
           ))}
+          {subscribeAction && !isActionPinned && <View className="gap-2 py-2">{subscribeAction}</View>}
           {listFooter}
         </ScreenScrollView>
+        {subscribeAction && isActionPinned && <ScreenFooter>{subscribeAction}</ScreenFooter>}
       </View>
     </>
   );

@@ -10,7 +10,7 @@ import type { ResultSection } from '../../utils/result-sections';
 
 export function SectionHeading({ section }: { section: ResultSection }): ReactElement {
   const { dimension, findingCount, findings, isLocked } = section;
-  const isEmpty = !isLocked && findings.length === 0;
+  const isEmpty = findingCount === 0 && findings.length === 0;
   return (
     <View className="-mb-1 gap-1">
       <View className="flex-row flex-wrap items-center gap-x-2">
@@ -24,7 +24,7 @@ export function SectionHeading({ section }: { section: ResultSection }): ReactEl
       </View>
       {isEmpty && (
         <Text variant="caption" tone="muted" className="pb-2">
-          No fault of {dimension} was found.
+          No fault of {dimension} was found.{isLocked && ' Its chart is locked.'}
         </Text>
       )}
     </View>

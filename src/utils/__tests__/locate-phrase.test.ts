@@ -1,17 +1,12 @@
 import { DRAFT_BODY } from '@test/drafts';
 
-import { locatePhrase } from '../locate-phrase';
+import { createPhraseAnchor, locatePhrase } from '../locate-phrase';
 
 const QUOTE = 'eerie silence';
 const OTHER_OCCURRENCE = 'The miller barred his door at dusk. An eerie silence hung over the weir.';
 
 function createAnchor(text: string, start = text.indexOf(QUOTE)) {
-  const end = start + QUOTE.length;
-  return {
-    prefix: text.slice(0, start),
-    quote: QUOTE,
-    suffix: text.slice(end),
-  };
+  return createPhraseAnchor(text, getRange(start));
 }
 
 const getRange = (start: number) => ({ start, end: start + QUOTE.length });

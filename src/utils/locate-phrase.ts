@@ -1,6 +1,7 @@
 import type { PhraseAnchor } from '@/navigation/routes';
-import { splitWords } from '@/utils/split-words';
-import { getCommonPrefixLength, getCommonSuffixLength, type TextRange } from '@/utils/text-diff';
+
+import { splitWords } from './split-words';
+import { getCommonPrefixLength, getCommonSuffixLength, type TextRange } from './text-diff';
 
 /** Lengths are in UTF-16 code units, on each side of the phrase. */
 const CONTEXT_LENGTH = 60;
@@ -8,14 +9,15 @@ const SHIFTED_CONTEXT_LENGTH = 90;
 const MIN_DISTINCTIVE_LENGTH = 20;
 const MIN_WORD_OVERLAP = 0.6;
 
+/** The whole of `text` is the context, so that repetitions of the phrase can be told apart. */
+export function createPhraseAnchor(text: string, { start, end }: TextRange): PhraseAnchor {
+  return { prefix: text.slice(0, start), quote: text.slice(start, end), suffix: text.slice(end) };
+}
+
 function listOccurrences(text: string, quote: string): PhraseAnchor[] {
   const occurrences: PhraseAnchor[] = [];
   for (let start = text.indexOf(quote); start !== -1; start = text.indexOf(quote, start + 1)) {
-    occurrences.push({
-      prefix: text.slice(0, start),
-      quote,
-      suffix: text.slice(start + quote.length),
-    });
+    occurrences.push(createPhraseAnchor(text, { start, end: start + quote.length }));
   }
   return occurrences;
 }
@@ -67,7 +69,6 @@ function isPlausibleMatch(anchor: PhraseAnchor, candidate: PhraseAnchor): boolea
 /**
  * Finds the anchored phrase in an edited `text`. The same words in another context do not match,
  * nor does an occurrence that is closer to a repetition within the anchor's own prefix or suffix.
- * An anchor that spans the whole analysed passage therefore tells a refrain's repetitions apart.
  */
 export function locatePhrase(text: string, anchor: PhraseAnchor): TextRange | undefined {
   const { prefix, quote, suffix } = anchor;
