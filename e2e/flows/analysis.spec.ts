@@ -107,6 +107,17 @@ test('pressing the selected finding returns the passage to its highlight', async
   await expect(getHighlights(page).first()).toBeInViewport();
 });
 
+test('a locked dimension comes into view with the way to unlock it', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await launchApp(page);
+  await analyzePassage(page, STORY);
+
+  await pressTab(page, /^Voice/);
+
+  await expect(getButton(page, 'Unlock voice')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, /^Read the other/)).toBeInViewport({ ratio: 1 });
+});
+
 test('a result opens on the first dimension that has findings', async ({ page }) => {
   await launchAsSubscriber(page);
 

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { createDraft, createDraftEntries } from '@test/drafts';
 import { STORY } from '@test/fixtures/story';
 
@@ -51,17 +53,26 @@ test('a pasted story becomes a draft, is revised, analysed again and deleted', a
   });
 });
 
-test('the findings reopen on the one after the phrase that was revised', async ({ page }) => {
-  await launchApp(page, { storedEntries: createDraftEntries([createDraft({ body: STORY })]) });
+async function analyzeStoredDraft(page: Page) {
   await openDraft(page, 'Low Water');
   await pressButton(page, 'Analyse');
-  const [, revisedFinding, nextFinding] = (await submitPassage(page)).findings;
-  await pressButton(page, `Fix in draft: ${revisedFinding!.quote}`);
-  await getBodyInput(page).fill(STORY.replace(revisedFinding!.quote, 'salt'));
+  return submitPassage(page);
+}
 
-  await pressButton(page, 'Findings');
+for (const [source, analyzeStory] of [
+  ['a draft', analyzeStoredDraft],
+  ['a pasted passage', (page: Page) => analyzePassage(page, STORY)],
+] as const) {
+  test(`the findings of ${source} reopen on the one after the revised phrase`, async ({ page }) => {
+    await launchApp(page, { storedEntries: createDraftEntries([createDraft({ body: STORY })]) });
+    const [, revisedFinding, nextFinding] = (await analyzeStory(page)).findings;
+    await pressButton(page, `Fix in draft: ${revisedFinding!.quote}`);
+    await getBodyInput(page).fill(STORY.replace(revisedFinding!.quote, 'salt'));
 
-  const card = getButton(page, new RegExp(`^“${nextFinding!.quote}”`));
-  await expect(card).toHaveAttribute('aria-selected', 'true');
-  await expect(card).toBeInViewport();
-});
+    await pressButton(page, 'Findings');
+
+    const card = getButton(page, new RegExp(`^“${nextFinding!.quote}”`));
+    await expect(card).toHaveAttribute('aria-selected', 'true');
+    await expect(card).toBeInViewport();
+  });
+}

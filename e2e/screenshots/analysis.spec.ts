@@ -91,13 +91,13 @@ test('a full result, revised', async ({ page }) => {
     .fill(
       STORY.replace('An eerie silence hung over', 'The gulls had left').replace(' angrily', ''),
     );
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await pressButton(page, 'Findings');
   await captureState(page, 'analysis-next-finding');
-  await pressTab(page, /^Voice/);
+  await pressTab(page, /^Atmosphere/);
   await captureState(page, 'analysis-finding-revised');
   await pressButton(page, 'Open draft');
   await pressButton(page, 'Analyse');
-  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await captureState(page, 'analyse-draft');
   await submitPassage(page);
   await captureState(page, 'analysis-revised');
@@ -126,4 +126,6 @@ test('a result without findings', async ({ page }) => {
   await launchForScreenshots(page);
   await analyzePassage(page, STORY.split('\n\n')[1]!);
   await captureState(page, 'analysis-no-findings');
+  await pressTab(page, /^Tension/);
+  await captureState(page, 'analysis-locked-no-findings');
 });

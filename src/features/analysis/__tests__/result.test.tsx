@@ -60,9 +60,14 @@ test('says that a dimension has no findings, and still charts it', async () => {
 test('says that a locked dimension has no findings', async () => {
   const { server } = await renderApp();
   const lockedFindingCounts = { voice: 1, tension: 0, rhythm: 1 };
-  server.analyzePassage.mockResolvedValue({ ...createFakeAnalysis(STORY, 'free', 2), lockedFindingCounts });
+  server.analyzePassage.mockResolvedValue({
+    ...createFakeAnalysis(STORY, 'free', 2),
+    lockedFindingCounts,
+  });
   await analyzeStory();
-  expect(screen.getByText(/^No fault of/)).toHaveTextContent('No fault of tension was found. Its chart is locked.');
+  expect(screen.getByText(/^No fault of/)).toHaveTextContent(
+    'No fault of tension was found. Its chart is locked.',
+  );
 });
 
 test('gives each chart a text alternative', async () => {

@@ -52,7 +52,11 @@ export function AnalysisRow({ summary, onDelete }: AnalysisRowProps): ReactEleme
         <Text variant="subheading" numberOfLines={2} className="pr-8">
           {draftTitle ?? summary.excerpt}
         </Text>
-        {draftTitle !== undefined && (<Text variant="caption" tone="muted" numberOfLines={2}>{summary.excerpt}</Text>)}
+        {draftTitle !== undefined && (
+          <Text variant="caption" tone="muted" numberOfLines={2}>
+            {summary.excerpt}
+          </Text>
+        )}
         <Text variant="footnote" tone="muted">
           {formatCount(summary.wordCount, 'word')} · {date}
         </Text>

@@ -1,4 +1,12 @@
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import type { LayoutChangeEvent, ScrollEvent, ScrollViewInstance } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -42,6 +50,7 @@ export function useRowSelection(
   const { recordLayout, isMeasured, getWidth, getOffset } = useRowOffsets(keys);
   const [selectedKey, setSelectedKey] = useState<string>();
   const [pressCount, setPressCount] = useState(0);
+  const [resizeCount, setResizeCount] = useState(0);
   const animationEndTimeRef = useRef(0);
   const nextFindingKey = findNextFinding(sections)?.key;
 
@@ -61,8 +70,20 @@ export function useRowSelection(
   });
 
   useEffect(() => {
-    if (nextFindingKey) scrollIfMeasured(nextFindingKey);
+    if (!nextFindingKey) return;
+    // A row that has just been marked as revised may change height in this frame.
+    const frame = requestAnimationFrame(() => scrollIfMeasured(nextFindingKey));
+    return () => cancelAnimationFrame(frame);
   }, [nextFindingKey]);
+
+  const realignSelectedRow = useEffectEvent((): void => {
+    if (!selectedKey) return;
+    animationEndTimeRef.current = performance.now() + SCROLL_ANIMATION_MS;
+    listRef.current?.scrollTo({ y: getOffset(keys.indexOf(selectedKey)), animated: false });
+  });
+
+  // A new width rewraps every row, which would move the selected one out of view.
+  useEffect(() => realignSelectedRow(), [resizeCount]);
 
   function scrollToInitialRow(): void {
     if (nextFindingKey) return scrollToRow(nextFindingKey, false);
@@ -77,8 +98,7 @@ export function useRowSelection(
     const isResized = wasMeasured && getWidth(key) !== event.nativeEvent.layout.width;
     recordLayout(key, event);
     if (!wasMeasured && isMeasured()) scrollToInitialRow();
-    // A new width rewraps every row, which would move the selected one out of view.
-    if (isResized && selectedKey) scrollToRow(selectedKey, false);
+    if (isResized) setResizeCount((count) => count + 1);
   }
 
   const selectedIndex = Math.max(

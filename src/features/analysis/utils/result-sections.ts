@@ -46,7 +46,11 @@ export function createResultFindings(
 }
 
 /** The four sections of a result, readable ones first. Findings keep the server's ranking. */
-export function createSections(analysis: Analysis, dismissals: FindingAnchor[], draftBody: string | undefined): ResultSection[] {
+export function createSections(
+  analysis: Analysis,
+  dismissals: FindingAnchor[],
+  draftBody: string | undefined,
+): ResultSection[] {
   const allFindings = createResultFindings(analysis, dismissals, draftBody);
 
   return DIMENSIONS.map((dimension) => {

@@ -30,7 +30,9 @@ export function PassageField({ label, input, isKeyboardVisible }: PassageFieldPr
           {label}
         </Text>
         {input.canUndo && <TextButton label="Undo" tone="muted" onPress={input.undoReplacement} />}
-        {!isKeyboardVisible && input.text !== '' && <TextButton label="Clear" tone="muted" onPress={input.clearText} />}
+        {!isKeyboardVisible && input.text !== '' && (
+          <TextButton label="Clear" tone="muted" onPress={input.clearText} />
+        )}
         <TextButton label="Paste" onPress={input.pasteText} />
         {isKeyboardVisible && <TextButton label="Done" tone="primary" onPress={Keyboard.dismiss} />}
       </View>

@@ -49,7 +49,11 @@ export function PassageForm({
 
   const canSubmit = input.length.status === 'valid' && kind !== 'offline';
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
+      style={{ flex: 1 }}
+    >
       <ScreenScrollView contentContainerStyle={CONTENT_STYLE}>
         {isKeyboardHidden && children}
         {isKeyboardHidden && failure && <Notice {...failure} />}

@@ -43,7 +43,13 @@ export function CompletedAnalysis({ analysis }: { analysis: Analysis }): ReactEl
     </>
   );
   const listFooter = draft.title !== undefined && (
-    <ListRow icon="bookmark-check" label={`Saved to “${draft.title}”`} description="Revise the draft, then analyse it again." trailingIcon="chevron-right" onPress={draft.openDraft} />
+    <ListRow
+      icon="bookmark-check"
+      label={`Saved to “${draft.title}”`}
+      description="Revise the draft, then analyse it again."
+      trailingIcon="chevron-right"
+      onPress={draft.openDraft}
+    />
   );
 
   return (

@@ -60,7 +60,9 @@ export function FindingCard({
         onPress={onSelect}
         className="gap-2 px-4 pb-4"
       >
-        <Text variant="quotation" className={isRevised ? 'line-through' : undefined}>“{quote}”</Text>
+        <Text variant="quotation" className={isRevised ? 'line-through' : undefined}>
+          “{quote}”
+        </Text>
         <Text variant="caption" className="leading-[22px]">
           {finding.reason}
         </Text>

@@ -82,7 +82,9 @@ export function ResultLayout({
               />
             </View>
           ))}
-          {subscribeAction && !isActionPinned && <View className="gap-2 py-2">{subscribeAction}</View>}
+          {subscribeAction && !isActionPinned && (
+            <View className="gap-2 py-2">{subscribeAction}</View>
+          )}
           {listFooter}
         </ScreenScrollView>
         {subscribeAction && isActionPinned && <ScreenFooter>{subscribeAction}</ScreenFooter>}
