@@ -142,7 +142,7 @@ describe('a note', () => {
 
   test.each([
     ['Delete note', 'No notes yet'],
-    ['Keep the last saved text', NOTE],
+    ['Keep last saved text', NOTE],
   ])('that was cleared follows the answer %j', async (answer, expectedText) => {
     const environment = await writeSavedNote();
     await enterText('Your notes', '');
@@ -152,6 +152,19 @@ describe('a note', () => {
     expect(getHeading('Book Club')).toBeOnTheScreen();
     await restartOnNotes(environment);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('closes only its own screen when its deletion is tapped twice', async () => {
+    const { storage } = await writeSavedNote();
+    jest
+      .spyOn(storage, 'multiRemove')
+      .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+    await enterText('Your notes', '');
+    await pressButton('Back');
+    await pressButton('Delete note');
+    await pressButton('Delete note');
+    await advanceTime(2000);
+    expect(screen.getByRole('button', { name: 'Start reading' })).toBeOnTheScreen();
   });
 
   test('stays on screen when its section becomes locked', async () => {

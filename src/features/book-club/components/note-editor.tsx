@@ -40,7 +40,7 @@ export function NoteEditor({ subject }: { subject: NoteSubject }): ReactElement 
         confirmLabel="Delete note"
         onConfirm={deleteNoteAndExit}
         onClose={cancelExit}
-        alternative={{ label: 'Keep the last saved text', onPress: confirmExit }}
+        alternative={{ label: 'Keep last saved text', onPress: confirmExit }}
       />
       <UnsavedTextSheet
         isOpen={blockReason === 'save_failed'}

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 
 import { useShowToast } from '@/components/ui/toast';
 import { useAutosave } from '@/hooks/use-autosave';
+import { useExclusiveTask } from '@/hooks/use-exclusive-task';
 import { useExitCheck, type ExitCheck } from '@/hooks/use-exit-check';
 import { findNote } from '@/stores/club-notes-store';
 import { useClubNotesStore } from '@/stores/stores-context';
@@ -44,11 +45,11 @@ export function useNoteEditor(subject: NoteSubject): NoteEditorModel {
     markChanged();
   }
 
-  function deleteNoteAndExit(): void {
+  const deleteNoteAndExit = useExclusiveTask(() =>
     saveNote({ ...subject, body: '' }).then(exitCheck.confirmExit, () =>
       showToast('The note could not be deleted.', 'failure'),
-    );
-  }
+    ),
+  );
 
   return { body, status, exitCheck, changeBody, deleteNoteAndExit };
 }
