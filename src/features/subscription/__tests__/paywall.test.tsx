@@ -75,6 +75,23 @@ test('a pending purchase unlocks when the store reports its approval', async () 
   expect(screen.getByText(ENTRY_BODY)).toBeOnTheScreen();
 });
 
+test('a pending purchase offers another request in place of a purchase', async () => {
+  await openPaywall({ scenario: { purchaseOutcome: 'pending' } });
+  await pressButton('Subscribe yearly');
+  expect(querySubscribeButton()).toBeNull();
+  expect(screen.getByRole('button', { name: 'Ask again' })).toBeEnabled();
+});
+
+test('an unrecorded purchase is not shown with the price of another plan', async () => {
+  const { server } = await openPaywall();
+  server.submitPurchase.mockRejectedValue(new ApiError('network_error'));
+  await pressControl('radio', /^Monthly/);
+  await pressButton('Subscribe monthly');
+  await pressButton('Close');
+  await pressButton('Abhartach, locked');
+  expect(screen.getByText(/^Renews each month or year/)).toBeOnTheScreen();
+});
+
 test('an unrecorded purchase cannot be paid for twice', async () => {
   const { server } = await openPaywall();
   server.submitPurchase.mockRejectedValue(new ApiError('network_error'));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { PrimaryButton } from '@/components/ui/primary-button';
+import { SecondaryButton } from '@/components/ui/secondary-button';
 
 import type { Paywall } from '../hooks/use-paywall';
 
@@ -8,7 +9,7 @@ const PROGRESS_LABELS = { loading: 'Fetching prices', subscribed: 'Opening Premi
 
 /** The Paywall's main button in each state. */
 export function PaywallAction({ paywall }: { paywall: Paywall }): ReactElement {
-  const { status, selectedOffer, actions, reloadOffers } = paywall;
+  const { status, selectedOffer, isApprovalPending, actions, reloadOffers } = paywall;
   const isBusy = actions.runningAction !== null;
 
   if (status === 'loading' || status === 'subscribed') {
@@ -22,11 +23,16 @@ export function PaywallAction({ paywall }: { paywall: Paywall }): ReactElement {
   if (status === 'offline')
     return <PrimaryButton disabled label="Subscribe" onPress={reloadOffers} />;
   if (!selectedOffer) return <PrimaryButton label="Try again" onPress={reloadOffers} />;
+
+  const purchaseOffer = (): void => actions.purchasePlan(selectedOffer.plan);
+  // Neither store reports a declined approval, so another request must stay possible.
+  if (isApprovalPending && !isBusy)
+    return <SecondaryButton label="Ask again" onPress={purchaseOffer} />;
   return (
     <PrimaryButton
       isBusy={isBusy}
       label={isBusy ? 'Waiting for the store' : `Subscribe ${selectedOffer.plan}`}
-      onPress={() => actions.purchasePlan(selectedOffer.plan)}
+      onPress={purchaseOffer}
     />
   );
 }

@@ -45,19 +45,21 @@ export function usePaywall(trigger: PaywallTrigger): Paywall {
 
   const offers = offersQuery.data ?? [];
   const selectedOffer = offers.find(({ plan }) => plan === selectedPlan) ?? offers[0];
+  const status = getPaywallStatus({
+    tier,
+    isBusy: actions.runningAction === 'purchase' || actions.runningAction === 'restore',
+    hasUnrecordedPurchase,
+    isOnline,
+    isLoadingOffers: offersQuery.isFetching,
+    offerCount: offers.length,
+  });
   return {
-    status: getPaywallStatus({
-      tier,
-      isBusy: actions.runningAction === 'purchase' || actions.runningAction === 'restore',
-      hasUnrecordedPurchase,
-      isOnline,
-      isLoadingOffers: offersQuery.isFetching,
-      offerCount: offers.length,
-    }),
+    status,
     copy: getPaywallCopy(trigger, library),
     offers,
     selectedOffer,
-    renewalTerms: describeRenewal(selectedOffer),
+    // In any other state, `selectedOffer` may not be the plan that was bought.
+    renewalTerms: describeRenewal(status === 'ready' ? selectedOffer : undefined),
     isApprovalPending,
     actions,
     selectPlan,
