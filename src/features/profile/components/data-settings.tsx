@@ -38,6 +38,11 @@ export function DataSettings(): ReactElement {
           disabled={isExporting}
           onPress={exportWriting}
         />
+      </SettingsGroup>
+      {omissionMessage !== undefined && (
+        <Notice icon="triangle-alert" title="The export is incomplete" message={omissionMessage} />
+      )}
+      <SettingsGroup>
         <ListRow
           isDestructive
           icon="trash"
@@ -45,9 +50,6 @@ export function DataSettings(): ReactElement {
           onPress={() => setIsConfirming(true)}
         />
       </SettingsGroup>
-      {omissionMessage !== undefined && (
-        <Notice icon="triangle-alert" title="The export is incomplete" message={omissionMessage} />
-      )}
       <ConfirmationSheet
         isOpen={isConfirming}
         title="Delete all local data?"
