@@ -1,4 +1,5 @@
 import { normalizeForSearch, QUOTATION_MARKS } from '@/utils/normalize-for-search';
+import { splitWords } from '@/utils/split-words';
 
 /** Inclusive code point ranges of the Latin letters other than a to z. */
 const LETTER_RANGES = [
@@ -63,8 +64,8 @@ function createWordStartPattern(source: string): RegExp {
  */
 export function compileQuery(query: string): CompiledQuery | undefined {
   // Terms hold only letters and digits, so they need no escaping.
-  const terms = normalizeForSearch(query).match(/[\p{L}\p{N}]+/gu);
-  if (!terms) return undefined;
+  const terms = splitWords(query);
+  if (terms.length === 0) return undefined;
   const sources = terms.map(createTermSource);
   return {
     termPatterns: sources.map(createWordStartPattern),
