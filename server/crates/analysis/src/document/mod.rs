@@ -27,6 +27,7 @@ pub(crate) struct Sentence {
     pub word_count: usize,
     pub has_speech: bool,
     pub is_narrative: bool,
+    pub is_whole_paragraph: bool,
 }
 
 pub(crate) struct Document<'a> {
@@ -53,7 +54,7 @@ impl<'a> Document<'a> {
                 for token in &mut tokens[span.clone()] {
                     token.sentence_index = sentences.len();
                 }
-                sentences.push(build_sentence(&tokens, span));
+                sentences.push(build_sentence(&tokens, span, paragraph));
             }
         }
         tagger::tag_tokens(&mut tokens, &sentences);
@@ -106,13 +107,14 @@ impl<'a> Document<'a> {
     }
 }
 
-fn build_sentence(tokens: &[Token], span: Span) -> Sentence {
+fn build_sentence(tokens: &[Token], span: Span, paragraph: &Span) -> Sentence {
     let tokens = &tokens[span.clone()];
     let is_mark = |token: &&Token| token.is(Category::Punctuation);
     let leading_mark_count = tokens.iter().take_while(is_mark).count();
     let trailing_mark_count = tokens.iter().rev().take_while(is_mark).count();
     Sentence {
         words: span.start + leading_mark_count..span.end - trailing_mark_count,
+        is_whole_paragraph: span == *paragraph,
         tokens: span,
         word_count: token::count_written_words(tokens),
         has_speech: tokens.iter().any(|token| token.is_speech),

@@ -6,7 +6,7 @@ use std::ops::RangeInclusive;
 
 use super::matcher::match_pattern;
 use super::parser::parse_patterns;
-use super::{Element, Match, Pattern, WordSet};
+use super::{Element, Evidence, Match, Pattern, WordSet};
 use crate::document::{Document, MAX_NOUN_PHRASE_LENGTH, Token};
 use crate::lexicon::{Category, CategorySet, Entry, LEXICON};
 
@@ -146,15 +146,14 @@ impl PatternIndex {
 /// each remaining match that requires recurrence and has no neighbour.
 fn resolve_matches(document: &Document, mut matches: Vec<(Match, &Pattern)>) -> Vec<Match> {
     matches.sort_by_key(|(found, pattern)| {
-        (
-            found.span.start,
-            pattern.requires_recurrence,
-            Reverse(found.span.end),
-        )
+        (found.span.start, pattern.evidence, Reverse(found.span.end))
     });
     matches.dedup_by(|next, kept| {
         let overlaps = next.0.span.start < kept.0.span.end;
-        if overlaps && kept.1.requires_recurrence && !next.1.requires_recurrence {
+        if overlaps
+            && next.1.evidence == Evidence::Sufficient
+            && kept.1.evidence != Evidence::Sufficient
+        {
             std::mem::swap(next, kept);
         }
         overlaps
@@ -164,9 +163,12 @@ fn resolve_matches(document: &Document, mut matches: Vec<(Match, &Pattern)>) -> 
         .chunk_by(|(found, _), (next, _)| {
             get_word_number(next) - get_word_number(found) <= MAX_RECURRENCE_WORD_DISTANCE
         })
-        .filter(|group| !matches!(group, [(_, pattern)] if pattern.requires_recurrence))
+        .filter(|group| !matches!(group, [(_, pattern)] if pattern.evidence == Evidence::Recurrent))
         .flatten()
-        .map(|(found, _)| found.clone())
+        .map(|(found, pattern)| Match {
+            evidence: pattern.evidence,
+            ..found.clone()
+        })
         .collect()
 }
 

@@ -19,9 +19,13 @@
 //! | `$` | The end of a clause: punctuation, a conjunction or the end of the sentence is next. |
 //! | `!term`, `<!term` | Nothing, provided that the next, or the previous, token is not the term. |
 //!
-//! A pattern that starts with `~` describes a phrase that a good writer may use once: it counts
-//! only if the same rule has another match nearby. One that starts with `SPEECH` applies to speech
-//! instead of narration.
+//! A pattern may start with one directive. `~` and `+` mark a phrase that a good writer may use.
+//!
+//! | Directive | The pattern counts |
+//! |---|---|
+//! | `~` | Only if the same rule has another match nearby. |
+//! | `+` | Only among other faults, of any rule, that count unconditionally. |
+//! | `SPEECH` | In speech instead of narration. |
 
 mod index;
 mod matcher;
@@ -32,6 +36,17 @@ pub(crate) use index::PatternIndex;
 use crate::document::{Span, Token};
 use crate::lexicon::{CategorySet, WordId};
 
+/// How strongly a match indicates a fault, strongest first.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
+pub(crate) enum Evidence {
+    /// The match is a fault in any context.
+    Sufficient,
+    /// The match is a fault because the same rule has another match nearby.
+    Recurrent,
+    /// The match is a fault only near matches, of any rule, whose evidence is sufficient.
+    Contextual,
+}
+
 /// A candidate finding.
 #[derive(Debug, Clone)]
 pub(crate) struct Match {
@@ -39,6 +54,7 @@ pub(crate) struct Match {
     pub span: Span,
     /// Values for the placeholders in the rule's reasons.
     pub captures: Vec<(&'static str, Capture)>,
+    pub evidence: Evidence,
 }
 
 #[derive(Debug, Clone)]
@@ -53,6 +69,7 @@ impl Match {
         Self {
             span,
             captures: Vec::new(),
+            evidence: Evidence::Sufficient,
         }
     }
 
@@ -76,7 +93,7 @@ impl Match {
 struct Pattern {
     elements: Vec<Element>,
     applies_to_speech: bool,
-    requires_recurrence: bool,
+    evidence: Evidence,
 }
 
 enum Element {

@@ -1,13 +1,18 @@
 //! Compiles pattern source. Patterns are constants, so an invalid one is a bug and panics.
 
-use super::{Element, Pattern, Term, WordSet};
+use super::{Element, Evidence, Pattern, Term, WordSet};
 use crate::lexicon::{Category, CategorySet, LEXICON, read_lines};
 
 /// Compiles each line of `source` into one pattern for each combination of its groups.
 pub(super) fn parse_patterns(source: &'static str) -> impl Iterator<Item = Pattern> {
     read_lines(source).flat_map(expand_groups).map(|items| {
-        let (applies_to_speech, requires_recurrence) = (items[0] == "SPEECH", items[0] == "~");
-        let directive_count = usize::from(applies_to_speech || requires_recurrence);
+        let applies_to_speech = items[0] == "SPEECH";
+        let evidence = match items[0] {
+            "~" => Evidence::Recurrent,
+            "+" => Evidence::Contextual,
+            _ => Evidence::Sufficient,
+        };
+        let directive_count = usize::from(applies_to_speech || evidence != Evidence::Sufficient);
         Pattern {
             elements: items
                 .into_iter()
@@ -15,7 +20,7 @@ pub(super) fn parse_patterns(source: &'static str) -> impl Iterator<Item = Patte
                 .map(parse_element)
                 .collect(),
             applies_to_speech,
-            requires_recurrence,
+            evidence,
         }
     })
 }

@@ -1,5 +1,6 @@
 //! Runs the rules, ranks their matches, resolves overlaps and words the findings.
 
+mod evidence;
 mod phrase;
 mod reason;
 
@@ -10,7 +11,7 @@ use std::sync::LazyLock;
 use crate::document::Document;
 use crate::finding::{Dimension, Finding};
 use crate::offsets::Utf16Offsets;
-use crate::pattern::PatternIndex;
+use crate::pattern::{Match, PatternIndex};
 use crate::rules::{Rule, list_rules};
 use reason::ReasonWriter;
 
@@ -34,8 +35,7 @@ impl RuleSet {
 
     pub fn collect_findings(&self, document: &Document, offsets: &Utf16Offsets) -> Vec<Finding> {
         let mut findings: Vec<Finding> = Vec::new();
-        for (rule, matches) in self.rules.iter().zip(self.patterns.find_matches(document)) {
-            let matches = (rule.select_matches)(document, matches);
+        for (rule, matches) in self.rules.iter().zip(self.find_faults(document)) {
             let unreported_total = (matches.len() > MAX_FINDINGS_PER_RULE).then_some(matches.len());
             let mut reason_writer = ReasonWriter::new(rule.reasons, unreported_total);
             let finding_limit = findings.len() + MAX_FINDINGS_PER_RULE;
@@ -67,6 +67,18 @@ impl RuleSet {
             }
         }
         findings
+    }
+
+    /// Returns the faults of each of `self.rules`, strongest evidence first.
+    fn find_faults(&self, document: &Document) -> Vec<Vec<Match>> {
+        let mut matches_by_rule: Vec<Vec<Match>> = self
+            .rules
+            .iter()
+            .zip(self.patterns.find_matches(document))
+            .map(|(rule, matches)| (rule.select_matches)(document, matches))
+            .collect();
+        evidence::rank_by_evidence(document, &mut matches_by_rule);
+        matches_by_rule
     }
 }
 

@@ -71,3 +71,11 @@ fn weak_prose_in_each_style_has_atmosphere_and_tension_findings() {
         );
     }
 }
+
+#[test]
+fn rule_reports_its_strongest_matches_first() {
+    let findings = get_findings(
+        "She bit her lip. He rolled his eyes. She squared her shoulders. He swallowed hard.",
+    );
+    assert_eq!(findings[0].quote, "swallowed hard");
+}

@@ -24,7 +24,7 @@ pub(super) static RULE: Rule = Rule {
         vehicle:void|hole|hollow|emptiness ( left by / in|inside|within @possessive heart|soul|\
             chest|life )
         fill the @adjective? vehicle:void
-        ~ vehicle:@faded_vehicle of tenor:{@abstract|silence|unknown|mind|soul|self}
+        + vehicle:@faded_vehicle of tenor:{@abstract|silence|unknown|mind|soul|self}
         drown|drowning|adrift|trapped|suspended|lost in a @adjective? vehicle:sea|ocean|web|\
             cycle|fog|haze|bubble|world|maze|quicksand of {@noun!@concrete}
         be|become|@comma|@dash [ a @adjective? vehicle:lifeline|balm|battleground|minefield|void|\

@@ -1,7 +1,9 @@
 //! A comparison whose vehicle is an abstraction, or that glosses a feeling with a figure.
 
+use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::lexicon::Category;
+use crate::pattern::Match;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -12,15 +14,15 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Major,
     patterns: "
         <!@subject|@modal|@negator|do|to|something|anything|nothing|@dash|@comma|so like \
-            !@adverb|@demonstrative vehicle:{@abstract|prayer|mantra|lullaby|benediction|\
-            afterthought|omen|invitation|challenge|question|admission|gift|reminder|warning|\
-            residue|weight|relic|echo|melody|symphony|dance|talisman|curse|presence|entity|\
+            !@adverb|@demonstrative vehicle:{@abstract|prayer|mantra|benediction|afterthought|\
+            omen|invitation|challenge|question|admission|reminder|warning|residue|weight|echo|\
+            melody|symphony|dance|curse|presence|entity|\
             force!time!life!thought!eternity!shock!dream} ( / of {@noun} )
         <!@subject|@modal|@negator|do|to|something like a @adjective? @noun of vehicle:{@abstract}
         like a living|physical @adjective? barrier|blow|thing|weight|presence|force|entity|\
             creature|being
         feel @adverb|less|more*2 like a \
-            feeling:{@noun!@concrete!@time_unit!eternity!@craving!bit!idea!kind!form!place!sort} \
+            feeling:{@noun!@concrete!@person!@name!feeling!@time_unit!eternity!@craving!bit!idea!kind!form!place!sort} \
             ( / of {@noun} )
         tenor:@abstract|silence|word|question|mind|presence|conversation|days|years|\
             feeling!time!life!lie!thought!calm!pain @adverb? @verb \
@@ -43,9 +45,23 @@ pub(super) static RULE: Rule = Rule {
             verb:@seizing_verb|@pervading_verb|spill|drift|unravel|fade|echo|slip|dissolve|\
             tumble @word!@subordinator!@conjunction!@subject*6 @comma? [ like a|the? \
             {@noun!@name!@time_unit!@person!lot!way} ( / of {@noun} ) ]
+        + feel @adverb? ( like / as if|though ) experiencer:i|he|she|we|they be|have|'d @word \
+            @word*7 $
+        + @comma much|almost? [ afterthought:like a|some @adjective|@gerund|@past_participle*2 \
+            @noun!@name!@time_unit!@function!lot!way!rest!time @word*5 ] $
+        + tenor:@abstract|silence|word!time!life!lie!pain \
+            @word!@concrete!@subordinator!@conjunction!@personal!@name*8 <!@subject|@modal|\
+            @negator|do|to|something [ like a|some {@noun!@name!@time_unit!@person!lot} ( / of \
+            {@noun} ) ]
     ",
-    select_matches: select_all,
+    select_matches,
     reasons: &[
+        "“{quote}” is tacked on after the comma to illustrate a statement that had nothing in it \
+         to see. The picture belongs to the comparison and the scene stays empty. Put something \
+         in the scene.",
+        "“{quote}” reports a feeling, and everything from “{experiencer}” onward is supposition. \
+         The reader is told what the feeling resembles and never meets its cause. Give the \
+         cause.",
         "“{figure}” already has a figure of speech in “{verb}”, and “{quote}” piles a second on \
          top of it. Neither shows anything that is happening in the room. Cut the simile and \
          give one fact.",
@@ -72,10 +88,37 @@ pub(super) static RULE: Rule = Rule {
     ],
 };
 
+/// How many tokens before a trailing simile are searched for the thing that it describes.
+const MAX_TENOR_TOKEN_DISTANCE: usize = 20;
+
+fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
+    matches.retain(|found| {
+        !found.has_capture("afterthought") || !has_perceptible_tenor(document, found)
+    });
+    matches
+}
+
+/// Whether the sentence names an object or a sensation before `simile`.
+fn has_perceptible_tenor(document: &Document, simile: &Match) -> bool {
+    let perceptible = [
+        Category::Concrete,
+        Category::Sight,
+        Category::Sound,
+        Category::Touch,
+        Category::Smell,
+        Category::Taste,
+    ];
+    document.tokens[document.get_sentence(&simile.span).tokens.start..simile.span.start]
+        .iter()
+        .rev()
+        .take(MAX_TENOR_TOKEN_DISTANCE)
+        .any(|token| token.is_any(&perceptible))
+}
+
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_abstract_vehicle() {
@@ -123,5 +166,33 @@ mod tests {
             "Doubt crept in like a cold draught.",
             &["like a cold draught"],
         );
+    }
+
+    #[test]
+    fn flags_trailing_simile_for_an_imperceptible_statement() {
+        assert_quotes_among_faults(
+            &RULE,
+            "It was inevitable, like a splinter.",
+            &["like a splinter"],
+        );
+    }
+
+    #[test]
+    fn accepts_trailing_simile_for_an_object() {
+        assert_quotes_among_faults(&RULE, "The mattress sagged, like a drunk.", &[]);
+    }
+
+    #[test]
+    fn flags_supposition_that_explains_a_feeling() {
+        assert_quotes_among_faults(
+            &RULE,
+            "She felt as if she had been erased.",
+            &["felt as if she had been erased"],
+        );
+    }
+
+    #[test]
+    fn accepts_social_role_after_feel_like() {
+        assert_no_finding(&RULE, "She felt like an outsider.");
     }
 }

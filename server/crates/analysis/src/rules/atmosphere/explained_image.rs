@@ -15,7 +15,7 @@ pub(super) static RULE: Rule = Rule {
         a @adjective|@gerund|@comma!new!old*3 gloss:testament ] to
         @comma|@dash|as|become|@noun|each|one|also|but [ a gloss:reminder ( of {@noun} ] / ] of|\
             that )
-        ~ be [ a gloss:reminder ( of {@noun} ] / ] of|that )
+        + be [ a gloss:reminder ( of {@noun} ] / ] of|that )
         a @adjective|@gerund @adjective|@gerund|@comma*2 gloss:reminder ( of {@noun} / ] of|that )
         @comma|@dash|be|as|become [ a @adjective|@gerund|@comma*3 \
             gloss:@gloss_noun!reminder!metaphor of|to|for {@noun!@name} ]
@@ -27,7 +27,8 @@ pub(super) static RULE: Rule = Rule {
             signal|sign|ritual|connection|language|accusation|challenge|recognition|approval ]
         that|which|@concrete|@comma|@abstract [ speak|whisper of \
             {@abstract!time!life!love!thought!experience}
-        that|which|@comma|@noun!@name!@person [ hinting|hinted|hints at {@noun} ( / of {@noun} ) ]
+        that|which|@comma|@noun!@name!@person [ hinting|hinted|hints at {@noun!@concrete} ( / of \
+            {@noun} ) ]
         speak volumes
         @noun|that|which|and!@name!@person @adverb? [ @gloss_verb|betray !no {@abstract|\
             @jargon_noun|sense|weight|depth|hint|flicker} ( / of {@noun} )
@@ -35,12 +36,12 @@ pub(super) static RULE: Rule = Rule {
             ] of
         silent|mute witness|testament|sentinel
         @comma [ each @noun|one a @adjective|@past_participle*2 meaning:@noun!@concrete ]
-        ~ @comma [ reminding @object|@name ] of|that
+        + @comma [ reminding @object|@name ] of|that
         small|quiet|simple|tiny|silent act of meaning:@abstract
         @comma|@dash [ a @adjective|@past_participle|@gerund*2 meaning:@abstract|gesture|ritual|\
             feeling|sense|sensation!decision!time!life!thought!dream!secret!lie ( that|born|made|\
             too @word*6 ] @period / ] that )
-        ~ @comma [ as if|though trying|searching|seeking|afraid|waiting|hoping @word*7 ] $
+        + @comma [ as if|though trying|searching|seeking|afraid|waiting|hoping @word*7 ] $
         as if|though sensing|willing|daring|mocking|welcoming|acknowledging|holding|whispering \
             @word*7 $
         @comma|@dash [ a @adjective? meaning:@abstract|moment|ritual|gesture|world|language of \
@@ -50,9 +51,21 @@ pub(super) static RULE: Rule = Rule {
         a @adjective? physical|tangible|visible|living gloss:@gloss_noun|proof|link ] of|to
         that|which|@concrete|@comma [ say|speak more than words ( / ever? can|could ) ]
         contrast sharply|starkly ] with
+        + @comma|@dash [ a @adjective|@gerund|@past_participle @adjective|@gerund|\
+            @past_participle|@comma*2 \
+            meaning:@abstract!time!life!thought!lie!dream!decision!choice!change ] @period|\
+            @preposition|@gerund
+        + @comma|@dash [ a @adjective|@gerund|@past_participle|@comma*3 \
+            @noun!@concrete!@person!@name!@time_unit!@sound!@mixture!@emotion_unit!lot!couple!kind!sort!look \
+            of {@abstract!time} ( / and @abstract ) ] @period|@preposition|@subject|that
+        + @comma [ as if|though @word!@concrete!@conjunction*6 \
+            subject:@abstract!time!thought!lie!life!@verb @word*5 ] $
     ",
     select_matches: select_in_narrative,
     reasons: &[
+        "“{quote}” guesses at the meaning of what was just shown, and arrives at an abstraction, \
+         “{subject}”. The supposition closes a question that the reader had only begun to ask. \
+         Stop before it.",
         "In “{quote}” the narration interprets where it should only show. Nothing is left for \
          the reader to find out. Give the detail and move on.",
         "“{meaning}” is your reading of the moment, supplied before the reader could make their \
@@ -71,7 +84,7 @@ pub(super) static RULE: Rule = Rule {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_appositive_caption() {
@@ -95,5 +108,33 @@ mod tests {
     #[test]
     fn accepts_literal_betrayal() {
         assert_no_finding(&RULE, "He was hanged for betraying the secret.");
+    }
+
+    #[test]
+    fn flags_abstract_appositive_among_other_faults() {
+        assert_quotes_among_faults(
+            &RULE,
+            "He wore her ring, a crop of regrets.",
+            &["a crop of regrets"],
+        );
+    }
+
+    #[test]
+    fn accepts_abstract_appositive_in_clean_prose() {
+        assert_no_finding(&RULE, "He wore her ring, a crop of regrets.");
+    }
+
+    #[test]
+    fn accepts_subject_after_a_fronted_clause() {
+        assert_quotes_among_faults(&RULE, "As he knelt, a distant memory surfaced.", &[]);
+    }
+
+    #[test]
+    fn flags_supposed_meaning_among_other_faults() {
+        assert_quotes_among_faults(
+            &RULE,
+            "He nodded, as if he knew her sorrow.",
+            &["as if he knew her sorrow"],
+        );
     }
 }

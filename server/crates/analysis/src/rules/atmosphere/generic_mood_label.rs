@@ -19,9 +19,9 @@ pub(super) static RULE: Rule = Rule {
             noun:@noun!@function!@name!@adjective
         label:@mood_adverb @adjective|@past_participle!@function
         @verb!@auxiliary!@copula label:eerily|ominously|creepily|menacingly|spookily
-        @copula|something @adverb|pretty|a|little|bit|kind|of*3 label:creepy|eerie|spooky|\
-            scary|unsettling|unnerving|terrifying|horrifying|disturbing|nightmarish \
-            !@determiner|@possessive|@object|@noun
+        @copula|something @adverb|pretty|a|little|bit|kind|of*3 label:creepy|eerie|spooky|scary|\
+            unsettling|unnerving|terrifying|horrifying|disturbing|nightmarish !@determiner|\
+            @possessive|@object|@noun
         give @object the label:creeps|chills|willies
         the label:scariest|creepiest|eeriest|spookiest noun:@noun
         the most label:@mood_label noun:thing|part|sight|sound|moment|experience
@@ -38,8 +38,8 @@ pub(super) static RULE: Rule = Rule {
          that would make them think it unprompted.",
         "“{label}” tells the reader how to take “{noun}” and gives them nothing to take. Unease \
          comes from one particular that is wrong. Find it and cut the label.",
-        "You write “{label}” where the evidence should be. Nobody was ever frightened by being \
-         told that a thing is frightening. Report what was seen or heard.",
+        "You write “{label}” where the evidence should be. Nobody ever felt an effect by being \
+         told its name. Report what was seen or heard.",
         "“{quote}” names an effect without producing it. Strike out “{label}”, see how little is \
          left, and supply what is missing.",
     ],

@@ -5,7 +5,6 @@ mod explained_image;
 mod explicit_weather_emotion_link;
 mod generic_evaluative_description;
 mod generic_mood_label;
-mod gothic_noun_density;
 mod inflated_diction;
 mod redundant_setting_modifier;
 mod stock_apparition;
@@ -21,7 +20,6 @@ mod stock_simile;
 mod stock_smell;
 mod stock_sound;
 mod surplus_simile;
-mod synonymous_modifier_stack;
 mod unsupported_ineffability;
 mod vague_referent_cluster;
 
@@ -51,7 +49,5 @@ pub(super) static RULES: &[&Rule] = &[
     &vague_referent_cluster::RULE,
     &generic_evaluative_description::RULE,
     &redundant_setting_modifier::RULE,
-    &synonymous_modifier_stack::RULE,
-    &gothic_noun_density::RULE,
     &surplus_simile::RULE,
 ];

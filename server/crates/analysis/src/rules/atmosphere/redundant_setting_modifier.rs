@@ -1,13 +1,14 @@
-//! The modifier repeats what the noun entails.
+//! The modifier repeats what the noun entails, or what the modifier before it said.
 
+use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::pattern::Match;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
     id: "redundant_setting_modifier",
     dimension: Dimension::Atmosphere,
-    title: "Already in the noun",
+    title: "An adjective too many",
     essay_id: EssayId::House,
     severity: Severity::Minor,
     patterns: "
@@ -30,8 +31,23 @@ pub(super) static RULE: Rule = Rule {
         modifier:hidden noun:secret
         modifier:unexpected noun:surprise
         modifier:foul|bad|nasty noun:stink
+        first:@dark_synonym @comma|and and? second:@dark_synonym ( / @comma|and and? \
+            @dark_synonym )
+        first:@old_synonym @comma|and and? second:@old_synonym
+        first:@big_synonym @comma|and? second:@big_synonym
+        first:@small_synonym @comma|and second:@small_synonym
+        first:tiny second:little
+        first:@cold_synonym @comma|and second:@cold_synonym
+        first:@empty_synonym @comma|and second:@empty_synonym
+        first:@quiet_synonym @comma|and second:@quiet_synonym
+        first:@gentle_synonym @comma|and second:@gentle_synonym
+        first:@thin_synonym @comma|and second:@thin_synonym
+        first:@dirty_synonym @comma|and second:@dirty_synonym
+        first:@slow_synonym @comma|and second:@slow_synonym
+        first:@mood_label|@bad_label @comma|and second:@mood_label|@bad_label
+        first:complete|total|pure and second:utter|total|absolute
     ",
-    select_matches: select_all,
+    select_matches,
     reasons: &[
         "“{noun}” already contains “{modifier}”. The adjective takes the place of one that might \
          have surprised. Cut it, or say what the reader would not assume.",
@@ -39,8 +55,22 @@ pub(super) static RULE: Rule = Rule {
          “{modifier}” does not. Let the noun stand alone.",
         "Given “{noun}”, the reader has already assumed “{modifier}”. Padding teaches the reader \
          to skim where you need them to listen. Remove it.",
+        "“{first}” and “{second}” strike the same note. The second adds length and no darkness. \
+         Keep one, or make the other appeal to a different sense.",
+        "“{quote}” circles one quality without landing on it. Near-synonyms weaken each other. \
+         Choose the more exact.",
+        "After “{first}”, “{second}” tells the reader nothing new. Spend the word on something \
+         that they could not have guessed.",
     ],
 };
+
+/// The same word twice is deliberate emphasis.
+fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
+    matches.retain(|found| {
+        document.tokens[found.span.start].form != document.tokens[found.span.end - 1].form
+    });
+    matches
+}
 
 #[cfg(test)]
 mod tests {
@@ -64,5 +94,24 @@ mod tests {
     #[test]
     fn accepts_comparative() {
         assert_no_finding(&RULE, "One darker shadow stayed where it was.");
+    }
+
+    #[test]
+    fn flags_stack_of_synonyms() {
+        assert_quotes(
+            &RULE,
+            "It was a dark, gloomy, shadowy hall.",
+            &["dark, gloomy, shadowy"],
+        );
+    }
+
+    #[test]
+    fn accepts_adjectives_that_cross_senses() {
+        assert_no_finding(&RULE, "It was a dull, dark, and soundless day.");
+    }
+
+    #[test]
+    fn accepts_deliberate_repetition() {
+        assert_no_finding(&RULE, "It was a dark, dark wood.");
     }
 }

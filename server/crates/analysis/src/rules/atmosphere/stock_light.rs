@@ -28,7 +28,7 @@ pub(super) static RULE: Rule = Rule {
         pale|silvery|silver moonlight
         ~ flickering @adjective? light|candlelight|candle|bulb|streetlight|flame|lamp
         harsh|flickering fluorescent @noun?
-        lights @link|@adverb*3 flicker !on
+        ~ lights @link|@adverb*3 flicker !on
         dust? motes _*2 dance|float|swirl|drift
         fading|dying|waning light|sunlight|daylight
         star @link|@adverb*2 twinkle
@@ -39,7 +39,7 @@ pub(super) static RULE: Rule = Rule {
         blinding ( / white|bright ) light|flash
         bright white? flash of light
         ~ dim light
-        flashlight|torch|bulb|streetlight|screen @link|@adverb*3 flicker
+        flashlight|torch|bulb|streetlight @link|@adverb*3 flicker
         moonlight @link|@adverb*2 shine|come|creep|seep|leak in? through the window|curtain|\
             blind|tree
         full moon @link|@adverb*2 shine|hang|illuminate|cast|glow

@@ -1,8 +1,9 @@
-//! Scenery is described with the verb or adjective that always comes with it.
+//! Scenery is described with the verb or adjective that always comes with it, or is a list of props.
 
 use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
 use crate::pattern::{Capture, Match};
+use crate::rules::selection::{Window, cluster_distinct_by_capture};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -82,6 +83,7 @@ pub(super) static RULE: Rule = Rule {
         ravaged by time
         the ravages of time
         ~ rusty|rusted|wrought iron gate
+        <!the|@possessive|@demonstrative|@number prop:@gothic_prop
     ",
     select_matches,
     reasons: &[
@@ -95,9 +97,18 @@ pub(super) static RULE: Rule = Rule {
          find what other writers missed.",
         "The reader already owns “{quote}”, and gets nothing by being given it again. Atmosphere \
          starts where their expectation fails. Go and look at the place.",
+        "{list} arrive within a few lines of each other. That is the inventory of a costume \
+         shop, and the reader knows that nothing in it is real. Keep one prop and have somebody \
+         use it.",
+        "You furnish this stretch with {count} of the genre’s stock props, among them {list}. \
+         Each makes the others less alarming. Replace them with one object that should not be \
+         there.",
+        "{list} are there to certify that the place is gothic. A house frightens by being lived \
+         in. Show what its occupant has left lying about.",
     ],
 };
 
+const MIN_PROP_COUNT: usize = 5;
 /// A noun used this often within `THEME_TOKEN_DISTANCE` of a match is a theme, not scenery.
 const MIN_THEME_COUNT: usize = 5;
 const THEME_TOKEN_DISTANCE: usize = 60;
@@ -115,7 +126,7 @@ fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
             .count()
             < MIN_THEME_COUNT
     });
-    matches
+    cluster_distinct_by_capture(document, matches, "prop", MIN_PROP_COUNT, Window::Words(60))
 }
 
 #[cfg(test)]
@@ -151,6 +162,27 @@ mod tests {
     fn accepts_noun_that_is_repeated_as_a_theme() {
         let text = "Fog on the quay. Fog in the nets. Fog creeping into the loft. Fog in the \
                     bread. Fog in the bed.";
+        assert_no_finding(&RULE, text);
+    }
+
+    #[test]
+    fn flags_inventory_of_props() {
+        assert_quotes(
+            &RULE,
+            "Cobwebs, skulls, candles, a raven, a coffin.",
+            &["Cobwebs"],
+        );
+    }
+
+    #[test]
+    fn accepts_single_prop() {
+        assert_no_finding(&RULE, "A coffin stood on the trestles.");
+    }
+
+    #[test]
+    fn accepts_props_that_are_handled() {
+        let text = "He set the candle on the coffin, brushed the cobwebs from the skull and \
+                    locked the tomb.";
         assert_no_finding(&RULE, text);
     }
 }

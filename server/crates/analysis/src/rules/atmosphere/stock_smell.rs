@@ -64,16 +64,16 @@ mod tests {
     }
 
     #[test]
+    fn accepts_smell_of_a_decaying_thing() {
+        assert_no_finding(&RULE, "There was a smell of decaying timber.");
+    }
+
+    #[test]
     fn flags_wafting_smell() {
         assert_quotes(
             &RULE,
             "The scent of lilies wafted in. It filled her nostrils.",
-            &["scent of lilies wafted", "filled her nostrils"],
+            &["filled her nostrils", "scent of lilies wafted"],
         );
-    }
-
-    #[test]
-    fn accepts_smell_of_a_decaying_thing() {
-        assert_no_finding(&RULE, "There was a smell of decaying timber.");
     }
 }

@@ -1,9 +1,12 @@
+mod comma_splice;
+mod connective_chain;
 mod fragment_run;
-mod participial_opener_density;
 mod pause_punctuation_density;
 mod proximate_word_repetition;
 mod repeated_sentence_opener;
+mod repeated_sentence_shape;
 mod repeated_sentence_template;
+mod short_paragraph_density;
 mod trailing_commentary;
 mod uniform_sentence_length;
 
@@ -12,8 +15,11 @@ use super::Rule;
 pub(super) static RULES: &[&Rule] = &[
     &uniform_sentence_length::RULE,
     &repeated_sentence_opener::RULE,
+    &connective_chain::RULE,
     &fragment_run::RULE,
-    &participial_opener_density::RULE,
+    &comma_splice::RULE,
+    &short_paragraph_density::RULE,
+    &repeated_sentence_shape::RULE,
     &trailing_commentary::RULE,
     &repeated_sentence_template::RULE,
     &pause_punctuation_density::RULE,

@@ -1,4 +1,4 @@
-//! A modifier recurs three times within a few lines, not in a deliberate figure.
+//! A modifier or the name of an object recurs within a few lines, not in a deliberate figure.
 
 use crate::document::{Document, Token};
 use crate::finding::{Dimension, EssayId};
@@ -29,13 +29,16 @@ const MIN_USE_COUNT: usize = 3;
 const MODIFIER_WINDOW: Window = Window::Words(25);
 /// A filler adverb is heard across a longer stretch than a word that describes something.
 const FILLER_WINDOW: Window = Window::Words(120);
+/// A passage has to name its topic, so a noun may recur more often than a modifier.
+const MIN_NOUN_USE_COUNT: usize = 4;
+const NOUN_WINDOW: Window = Window::Words(60);
 /// Uses this close together, as in "down, down, down", are a deliberate figure.
 const MAX_FIGURE_DISTANCE: usize = 4;
 
 fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
     let tokens = &document.tokens;
     let mut indexes: Vec<usize> = (0..tokens.len())
-        .filter(|&index| is_modifier(&tokens[index]))
+        .filter(|&index| is_modifier(&tokens[index]) || is_definite_object(tokens, index))
         .collect();
     indexes.sort_by_key(|&index| tokens[index].lemma.to_index());
     let mut clusters = Vec::new();
@@ -46,18 +49,27 @@ fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
             .map(|&index| Match::new(index..index + 1))
             .collect();
         uses.dedup_by(|next, kept| is_figure(tokens, kept.span.start, next.span.start));
-        let window = if tokens[group[0]].is(Category::FillerAdverb) {
-            FILLER_WINDOW
-        } else {
-            MODIFIER_WINDOW
+        let (min_count, window) = match &tokens[group[0]] {
+            token if token.is(Category::FillerAdverb) => (MIN_USE_COUNT, FILLER_WINDOW),
+            token if token.is(Category::Concrete) => (MIN_NOUN_USE_COUNT, NOUN_WINDOW),
+            _ => (MIN_USE_COUNT, MODIFIER_WINDOW),
         };
-        clusters.extend(select_clusters(document, &uses, MIN_USE_COUNT, window));
+        clusters.extend(select_clusters(document, &uses, min_count, window));
     }
     clusters.sort_by_key(|cluster| cluster.span.start);
     clusters
 }
 
-/// Nouns and verbs are exempt because a passage has to name its topic, and colours with them.
+/// Whether the token at `index` is a narrated concrete noun after a determiner or a possessive.
+fn is_definite_object(tokens: &[Token], index: usize) -> bool {
+    tokens[index].is(Category::Concrete)
+        && !tokens[index].is_speech
+        && tokens[..index]
+            .last()
+            .is_some_and(|previous| previous.is_any(&[Category::Determiner, Category::Possessive]))
+}
+
+/// Colours are exempt, since a description may have to repeat one.
 fn is_modifier(token: &Token) -> bool {
     let is_exempt = token.is_any(&[Category::Noun, Category::Function, Category::Sight]);
     let has_adjective_lemma = || {
@@ -101,5 +113,23 @@ mod tests {
         let text = "We buried him in frost, and we buried him at the thaw, and we buried him at \
                     harvest.";
         assert_no_finding(&RULE, text);
+    }
+
+    #[test]
+    fn accepts_noun_repeated_as_a_theme() {
+        assert_no_finding(
+            &RULE,
+            "Fog on the quay. Fog in the nets. Fog under the bed. Fog over everything.",
+        );
+    }
+
+    #[test]
+    fn flags_repeated_noun() {
+        assert_quotes(
+            &RULE,
+            "I ran to the door and then I shook the door. It was no use, for the door held, so I \
+             kicked the door twice.",
+            &["door"],
+        );
     }
 }

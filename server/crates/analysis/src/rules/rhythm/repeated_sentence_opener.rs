@@ -1,11 +1,10 @@
-//! Consecutive sentences open with one pronoun and are not anaphora, or nearby sentences open with
-//! "then" or "so".
+//! Consecutive sentences open with one pronoun and are not anaphora.
 
 use crate::document::{Document, Sentence, Span};
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
 use crate::pattern::{Capture, Match};
-use crate::rules::selection::{Window, capture_group, select_clusters};
+use crate::rules::selection::capture_group;
 use crate::rules::sentence_runs::is_anaphora;
 use crate::rules::{Rule, Severity};
 
@@ -15,10 +14,7 @@ pub(super) static RULE: Rule = Rule {
     title: "The same foot first",
     essay_id: EssayId::House,
     severity: Severity::Moderate,
-    patterns: "
-        ^ [ and? link:then @comma? @personal|@name ]
-        ^ [ link:so @personal ]
-    ",
+    patterns: "",
     select_matches,
     reasons: &[
         "You open on “{opener}” {count} times running: {list}. The prose turns into a list, and \
@@ -27,9 +23,6 @@ pub(super) static RULE: Rule = Rule {
          one with what is seen, and join two others.",
         "From “{quote}”, {count} sentences set off on “{opener}”. Repetition that does not build \
          is only a plod. Vary where the sentences begin.",
-        "From “{quote}” onward, {count} nearby sentences are hooked on with a word such as \
-         “{link}”. One thing after another is a sequence, and a story is one thing because of \
-         another. Drop the hooks.",
     ],
 };
 
@@ -38,18 +31,7 @@ const MIN_SENTENCE_COUNT: usize = 5;
 const MAX_MEAN_WORD_COUNT: usize = 18;
 const OPENING_WORD_COUNT: usize = 2;
 
-fn select_matches(document: &Document, connectives: Vec<Match>) -> Vec<Match> {
-    let mut matches = find_pronoun_runs(document);
-    matches.extend(select_clusters(
-        document,
-        &connectives,
-        3,
-        Window::Sentences(6),
-    ));
-    matches
-}
-
-fn find_pronoun_runs(document: &Document) -> Vec<Match> {
+fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
     let get_opener = |sentence: &Sentence| &document.tokens[sentence.words.start];
     document
         .iter_narration_runs()
@@ -105,14 +87,5 @@ mod tests {
         let text = "I heard the sea. I heard the bell. I heard the oars. I heard the keel. I \
                     heard him land.";
         assert_no_finding(&RULE, text);
-    }
-
-    #[test]
-    fn flags_chain_of_connectives() {
-        assert_quotes(
-            &RULE,
-            "Then I knelt. Then I dug. The ground was soft. So I stopped.",
-            &["Then I"],
-        );
     }
 }

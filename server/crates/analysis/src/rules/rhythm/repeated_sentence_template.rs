@@ -23,12 +23,13 @@ pub(super) static RULE: Rule = Rule {
         more than just|mere {@noun}
         less about|like|a @word @word*5 ] and more about|like|a
         both a @adjective? @noun and a @adjective? @noun
-        ~ both @adjective|@gerund and @adjective|@gerund $
-        ~ not with|from|as|for|out|through @word @word*7 ] @comma|@dash but with|from|as|for|out|\
+        + both @adjective|@gerund and @adjective|@gerund $
+        + not with|from|as|for|out|through @word @word*7 ] @comma|@dash but with|from|as|for|out|\
             through|rather
-        ~ @comma [ contrast:once @word @word*6 @comma now ]
+        + @comma [ contrast:once @word @word*6 @comma now ]
         ^ denial:it|this be not @word @word*5 ] @period
-        ~ at once @adjective|@gerund and @adverb? @adjective|@gerund
+        + at once @adjective|@gerund and @adverb? @adjective|@gerund
+        + @adjective!@noun yet @adverb? @adjective!@noun!@verb
     ",
     select_matches,
     reasons: &[
@@ -67,7 +68,7 @@ fn is_corrected(document: &Document, denial: &Match) -> bool {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn accepts_direct_statement() {
@@ -105,6 +106,15 @@ mod tests {
         assert_no_finding(
             &RULE,
             "The damp was not just in the cellar but in the attic.",
+        );
+    }
+
+    #[test]
+    fn flags_balanced_adjectives_among_other_faults() {
+        assert_quotes_among_faults(
+            &RULE,
+            "Her manner was gentle yet stern.",
+            &["gentle yet stern"],
         );
     }
 }

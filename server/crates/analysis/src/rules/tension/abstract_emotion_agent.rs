@@ -30,7 +30,7 @@ pub(super) static RULE: Rule = Rule {
         ~ verb:fill @object|@name with a? @stock_degree? ( / @emotion_unit of ) feeling:@emotion
         feeling:curiosity @link|@adverb*2 get the best|better of @object
         verb:gnaw|nag at @object|@name
-        verb:wash over @object|@name
+        verb:wash over @object|@name!you
         verb:paralyse|frozen|consumed|gripped|wracked with|by @stock_degree? feeling:@emotion
         @possessive @adjective? feeling:@emotion @link|@adverb*2 ( verb:melt|dissolve|evaporate|\
             peak|spike|dissipate|morph|boil|crumble / give way ] to )

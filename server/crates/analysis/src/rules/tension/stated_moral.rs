@@ -14,7 +14,7 @@ pub(super) static RULE: Rule = Rule {
         for the first time in ( a long? while|time / years|months|weeks|days|ages|decades )
         maybe|perhaps @comma? just maybe|perhaps
         and|but|now|somehow|maybe|perhaps|@comma [ that|it would? be enough ] @period
-        ~ ^ and|but|yet? @comma? [ in the cue:end ] @comma
+        + ^ and|but|yet? @comma? [ in the cue:end ] @comma it|@personal|@name|@gerund
         ~ ^ and|but|yet? @comma? [ in that|those|these @adjective? cue:moment ]
         if only for a @adjective? moment|while|second|instant|night
         realise|learn|know|understand|reminder|remind|@object that [ sometimes @comma? @word \
@@ -42,7 +42,7 @@ pub(super) static RULE: Rule = Rule {
         would|will never truly|fully|quite|really @base_form
         no going|turning back
         life|world go on
-        ~ the power|beauty|importance|value|fragility of {@abstract!time}
+        + the power|beauty|importance|value|fragility of {@abstract!time}
         that be @adverb? what make _*3 so @adjective
         @abstract have a way of @gerund
         lost|broken|shattered|forgotten|deferred|faded dreams|promises|innocence
@@ -84,6 +84,8 @@ pub(super) static RULE: Rule = Rule {
         would stay|linger|remain with @object ( forever / ] long after )
         the fleeting|fragile|transient nature of {@abstract}
         ~ the passage of time
+        @personal have|'d not feel|experience|know in ( years|months|ages|decades / a long time|\
+            while )
     ",
     select_matches: select_in_narrative,
     reasons: &[

@@ -43,10 +43,11 @@ pub(super) static RULE: Rule = Rule {
         hopes and dreams
         the simple act of @gerund
         ~ into|of|face|embrace [ the unknown ] $
-        ~ term:subtle|gentle|profound|silent noun:@abstract|sense!time!life!thought!change
+        + term:subtle|gentle|profound|silent noun:@abstract|sense!time!life!thought!change
         term:renewed|deeper|profound noun:purpose|appreciation|resolve|determination|\
             understanding|connection
         term:conflicting|mixed|complex|raw noun:emotions|feelings
+        the @adjective? @abstract|@jargon_noun|absurdity|irony|strangeness of it all
     ",
     select_matches: select_in_narrative,
     reasons: &[

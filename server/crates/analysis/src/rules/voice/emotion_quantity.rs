@@ -26,6 +26,8 @@ pub(super) static RULE: Rule = Rule {
             feeling:@emotion|calm|peace|urgency|purpose|belonging|connection
         unit:sense|feeling of @stock_degree? feeling:dread|unease|foreboding|panic|doom
         unit:sense|feeling of both first:@abstract and second:@noun
+        + feel [ a @stock_degree? pang|twinge|spark|flicker|surge|rush|stirring|thrill|flutter|\
+            tug ] !of|on|at
     ",
     select_matches: select_all,
     reasons: &[

@@ -48,6 +48,8 @@ pub(super) static RULE: Rule = Rule {
             whole? life )
         @personal|@name be @adverb|pretty|a|little*3 feeling:shaken|rattled up? $
         feel sick|numb|weak with feeling:@emotion
+        + @personal|@name @adverb? [ feel @adverb? \
+            feeling:@past_participle!@base_form!@noun!@auxiliary ] $
     ",
     select_matches: select_all,
     reasons: &[

@@ -14,20 +14,24 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Minor,
     patterns: "
         @personal|@name can|could? @adverb? verb:hear the sound|noise ] of
-        [ @personal can|could? filter:@perception_verb ] @determiner|@possessive|something|\
+        [ @personal can|could? filter:@perception_verb!feel ] @determiner|@possessive|something|\
             someone!no
         ~ ( @personal verb:watch / @name verb:watched|watches ) as
+        + <!to|@modal relay:feel a|the @adjective|@gerund? \
+            @noun!@concrete!@person!@name!@function!@adjective!bit!need!way!lot
     ",
     select_matches,
     reasons: &[
+        "“{quote}” passes the sensation through “{relay}”, and it arrives as a report. The \
+         reader already knows whose skin this is. Let the thing act on it directly.",
         "{list} come close together, each putting an observer between the reader and the event. \
          The reader ends up watching someone watch. State what happens.",
         "You relay the scene {count} times in a few lines: {list}. The point of view is already \
          established. Remove the relays and the thing will be in the room.",
         "“{quote}” reports the perceiving before the thing perceived. That keeps the reader one \
          step from it, where it is safe. Let the event be the subject of the sentence.",
-        "“{verb}” is needless here, since whatever is narrated has been perceived. Cut “{quote}” \
-         and give the thing directly.",
+        "“{quote}” spends its words on the act of hearing before the noise has arrived. Whatever \
+         is narrated has been perceived, so “{verb}” can go. Start with what makes the noise.",
     ],
 };
 
@@ -41,7 +45,7 @@ fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_cluster_of_filters() {
@@ -77,5 +81,14 @@ mod tests {
     #[test]
     fn accepts_watch_as_a_noun() {
         assert_no_finding(&RULE, "It ticked like a Swiss watch as she slept.");
+    }
+
+    #[test]
+    fn flags_relayed_sensation_among_other_faults() {
+        assert_quotes_among_faults(
+            &RULE,
+            "She felt the warmth of the stove.",
+            &["felt the warmth"],
+        );
     }
 }

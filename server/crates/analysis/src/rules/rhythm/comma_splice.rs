@@ -1,0 +1,149 @@
+//! Two main clauses are joined by nothing but a comma, in prose that has other faults.
+
+use std::ops::Range;
+
+use crate::document::{Document, Span, Token, find_noun_phrase_head};
+use crate::finding::{Dimension, EssayId};
+use crate::lexicon::Category;
+use crate::pattern::Match;
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "comma_splice",
+    dimension: Dimension::Rhythm,
+    title: "Sentences run together",
+    essay_id: EssayId::Silence,
+    severity: Severity::Moderate,
+    patterns: "
+        + @comma subject:i|he|she|we|they|it|you @adverb? @past|@third_person|@base_form|\
+            @modal!@reporting_verb!@speech_verb @function*3 \
+            @word!@function!@reporting_verb!sure!certain
+    ",
+    select_matches,
+    reasons: &[
+        "At “{quote}” one sentence runs into the next with only a comma before “{subject}”. \
+         Neither gets the weight of a full stop. Decide where the thought ends.",
+        "“{quote}” joins two sentences with a comma and hurries on into “{subject}”. The pause \
+         in which dread would settle is lost. Stop, or show how one thing bears on the other.",
+        "In “{quote}” a new sentence starts at “{subject}” before the last has been closed. The \
+         voice begins to gabble. Save that for the one moment of panic.",
+    ],
+};
+
+/// Shorter clauses in a row, as in "I came, I saw", are a deliberate figure.
+const CLAUSE_TOKEN_COUNTS: Range<usize> = 4..25;
+
+fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
+    matches.retain(|found| {
+        find_clause_before(document, &found.span).is_some_and(|clause| {
+            is_main_clause(clause) && !is_parallel(clause, &document.get_tokens(&found.span)[1..])
+        })
+    });
+    for found in &mut matches {
+        found.span.start = find_quote_start(document, found.span.start);
+    }
+    matches
+}
+
+/// Returns the tokens of the sentence before `span`, without an opening conjunction, or `None` if
+/// their number is outside `CLAUSE_TOKEN_COUNTS`.
+fn find_clause_before<'a>(document: &'a Document, span: &Span) -> Option<&'a [Token]> {
+    let sentence_start = document.get_sentence(span).words.start;
+    let clause = match document.tokens.get(sentence_start..span.start)? {
+        [first, rest @ ..] if first.is(Category::Conjunction) => rest,
+        tokens => tokens,
+    };
+    CLAUSE_TOKEN_COUNTS
+        .contains(&clause.len())
+        .then_some(clause)
+}
+
+/// Whether `tokens` start with a subject and a finite verb, and do not open a further clause.
+fn is_main_clause(tokens: &[Token]) -> bool {
+    let subject_index = if tokens[0].is(Category::Subject) {
+        Some(0)
+    } else {
+        find_noun_phrase_head(tokens)
+            .filter(|_| !tokens[0].is_any(&[Category::Verb, Category::Adverb]))
+    };
+    let verb = subject_index.and_then(|index| {
+        tokens[index + 1..]
+            .iter()
+            .find(|token| !token.is(Category::Adverb))
+    });
+    let has_boundary = tokens.iter().any(|token| {
+        token.is(Category::Punctuation)
+            || token.is(Category::Subordinator) && !token.is(Category::Demonstrative)
+    });
+    let has_fronted_phrase = tokens.array_windows().any(|[token, next]| {
+        token.is_any(&[Category::Conjunction, Category::Subordinator])
+            && !next.is_any(&[Category::Subject, Category::Noun, Category::Past])
+    });
+    verb.is_some_and(Token::can_be_finite_verb) && !has_boundary && !has_fronted_phrase
+}
+
+/// Whether both clauses open with the same two words, which makes the splice a deliberate figure.
+fn is_parallel(clause: &[Token], next_clause: &[Token]) -> bool {
+    clause
+        .iter()
+        .zip(next_clause)
+        .take(2)
+        .all(|(token, other)| token.form == other.form)
+}
+
+/// Returns the index of the first token of the last two written words before `comma_index`.
+fn find_quote_start(document: &Document, comma_index: usize) -> usize {
+    let word_number = document.tokens[comma_index].word_number;
+    document
+        .tokens
+        .partition_point(|token| token.word_number + 1 < word_number)
+}
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes_among_faults};
+
+    #[test]
+    fn flags_splice_among_other_faults() {
+        assert_quotes_among_faults(
+            &RULE,
+            "The door was open, I crossed the hall.",
+            &["was open, I crossed the hall"],
+        );
+    }
+
+    #[test]
+    fn accepts_splice_in_clean_prose() {
+        assert_no_finding(&RULE, "The door was open, I crossed the hall.");
+    }
+
+    #[test]
+    fn accepts_opening_subordinate_clause() {
+        assert_quotes_among_faults(&RULE, "When the door opened, I crossed the hall.", &[]);
+    }
+
+    #[test]
+    fn accepts_fronted_phrase_of_a_second_clause() {
+        assert_quotes_among_faults(&RULE, "I ate and after supper, I crossed the hall.", &[]);
+    }
+
+    #[test]
+    fn accepts_parenthetical_clause() {
+        assert_quotes_among_faults(&RULE, "It was a large rat, he was sure of it.", &[]);
+    }
+
+    #[test]
+    fn accepts_series_of_short_clauses() {
+        assert_quotes_among_faults(&RULE, "I foamed, I swung the chair.", &[]);
+    }
+
+    #[test]
+    fn accepts_parallel_clauses() {
+        assert_quotes_among_faults(
+            &RULE,
+            "He will never see daylight, he will never walk.",
+            &[],
+        );
+    }
+}

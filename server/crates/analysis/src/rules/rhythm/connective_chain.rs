@@ -1,0 +1,74 @@
+//! Event after event is attached with "then" or "so".
+
+use crate::document::Document;
+use crate::finding::{Dimension, EssayId};
+use crate::pattern::Match;
+use crate::rules::selection::{Window, select_clusters};
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "connective_chain",
+    dimension: Dimension::Rhythm,
+    title: "And then, and then",
+    essay_id: EssayId::Dread,
+    severity: Severity::Moderate,
+    patterns: "
+        <!now and link:then @personal|@name|it|@past
+        ^ but? link:then @comma? @personal|@name|it
+        @personal link:then @verb
+        ^ link:so|next @comma? @personal
+        @comma [ link:so @personal ] !@modal
+        ^ link:after that @comma? @personal
+    ",
+    select_matches,
+    reasons: &[
+        "{list} hook {count} events together in a short stretch. Each gets the same small shove, \
+         so none stands out. Drop the hooks, since the order is already plain.",
+        "From “{quote}” onward, {count} clauses are hooked on with a word such as “{link}”. The \
+         story takes on the plod of a statement to the police. Let each event start its own \
+         sentence.",
+        "“{quote}” is the first of {count} links in a chain of one thing after another. A reader \
+         who can hear the next link coming is never startled. Cut the links and keep the events.",
+    ],
+};
+
+fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
+    select_clusters(document, &matches, 3, Window::Words(120))
+}
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn flags_chain_of_sentences() {
+        assert_quotes(
+            &RULE,
+            "Then I knelt. Then I dug. The ground was soft. So I stopped.",
+            &["Then I"],
+        );
+    }
+
+    #[test]
+    fn flags_chain_within_a_sentence() {
+        assert_quotes(
+            &RULE,
+            "I knelt and then I dug and then I rested and then I dug again.",
+            &["and then I"],
+        );
+    }
+
+    #[test]
+    fn accepts_single_connective() {
+        assert_no_finding(&RULE, "I knelt, and then I dug.");
+    }
+
+    #[test]
+    fn accepts_now_and_then() {
+        assert_no_finding(
+            &RULE,
+            "Now and then I dug. Now and then I rested. Now and then I listened.",
+        );
+    }
+}

@@ -1,0 +1,139 @@
+//! Short sentences of narration are repeatedly set as paragraphs of their own.
+
+use crate::document::{Document, Sentence};
+use crate::finding::{Dimension, EssayId};
+use crate::lexicon::Category;
+use crate::pattern::Match;
+use crate::rules::selection::{Window, select_clusters};
+use crate::rules::{Rule, Severity};
+
+pub(super) static RULE: Rule = Rule {
+    id: "short_paragraph_density",
+    dimension: Dimension::Rhythm,
+    title: "Every line a drumroll",
+    essay_id: EssayId::Dread,
+    severity: Severity::Moderate,
+    patterns: "",
+    select_matches,
+    reasons: &[
+        "“{quote}” is the first of {count} short lines that each get a paragraph to themselves. \
+         White space is a drumroll, and it works once. Fold all but the worst news back into the \
+         prose.",
+        "From “{quote}” onward you set {count} short sentences apart for emphasis. The reader \
+         learns to expect a blow at every gap, and none lands. Keep one at most.",
+        "“{quote}” stands alone on its line, as {count} sentences do in this stretch. The layout \
+         is asking for a gasp that the words should earn. Let the fact arrive in mid-paragraph.",
+    ],
+};
+
+const MIN_PARAGRAPH_COUNT: usize = 3;
+const MAX_WORD_COUNT: usize = 8;
+
+fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
+    if has_habitual_breaks(document) {
+        return Vec::new();
+    }
+    let paragraphs: Vec<Match> = document
+        .sentences
+        .iter()
+        .enumerate()
+        .filter(|&(index, sentence)| {
+            is_short_paragraph(document, sentence) && !is_near_speech(document, index)
+        })
+        .map(|(_, sentence)| Match::new(sentence.words.clone()))
+        .collect();
+    select_clusters(
+        document,
+        &paragraphs,
+        MIN_PARAGRAPH_COUNT,
+        Window::Words(500),
+    )
+}
+
+/// Whether half of the longer narrated sentences stand alone too, so that a break is no emphasis.
+fn has_habitual_breaks(document: &Document) -> bool {
+    let long_sentences = document
+        .sentences
+        .iter()
+        .filter(|sentence| !sentence.has_speech && sentence.word_count > MAX_WORD_COUNT);
+    let paragraph_count = long_sentences
+        .clone()
+        .filter(|sentence| sentence.is_whole_paragraph)
+        .count();
+    2 * paragraph_count >= long_sentences.count()
+}
+
+/// Excludes a cited text, a signature or a log entry, which is set apart by convention.
+fn is_short_paragraph(document: &Document, sentence: &Sentence) -> bool {
+    let tokens = document.get_tokens(&sentence.tokens);
+    let previous = document.tokens[..sentence.tokens.start].last();
+    sentence.is_whole_paragraph
+        && !previous.is_some_and(|mark| mark.is(Category::Colon))
+        && sentence.word_count <= MAX_WORD_COUNT
+        && tokens
+            .last()
+            .is_some_and(|mark| mark.is_terminator() || mark.is(Category::Ellipsis))
+        && !document.has_category(&sentence.words, Category::Number)
+        && (!document.has_category(&sentence.words, Category::Name)
+            || document.has_category(&sentence.words, Category::Verb))
+}
+
+/// Whether the sentence at `sentence_index`, or one next to it, has speech. A beat between two
+/// speeches needs its own paragraph.
+fn is_near_speech(document: &Document, sentence_index: usize) -> bool {
+    let end = (sentence_index + 2).min(document.sentences.len());
+    document.sentences[sentence_index.saturating_sub(1)..end]
+        .iter()
+        .any(|sentence| sentence.has_speech)
+}
+
+#[cfg(test)]
+mod tests {
+    use super::RULE;
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
+
+    #[test]
+    fn accepts_diary_that_sets_every_sentence_apart() {
+        assert_no_finding(
+            &RULE,
+            "I am tired.\n\nJohn says that I must not think about the paper.\n\nI will \
+             rest.\n\nHe is kind.",
+        );
+    }
+
+    #[test]
+    fn flags_recurring_short_paragraphs() {
+        assert_quotes(
+            &RULE,
+            "The bed had been made and the lamp was still lit. I waited.\n\nI opened the \
+             door.\n\nShe was gone.\n\nGone.",
+            &["I opened the door"],
+        );
+    }
+
+    #[test]
+    fn accepts_single_short_paragraph() {
+        assert_no_finding(
+            &RULE,
+            "The bed had been made and the lamp was still lit. I waited.\n\nShe was gone.",
+        );
+    }
+
+    #[test]
+    fn accepts_beats_between_speeches() {
+        assert_no_finding(
+            &RULE,
+            "The bed had been made and the lamp was still lit. I waited.\n\nShe \
+             sat.\n\n“Well?”\n\nHe coughed.\n\n“Nothing.”\n\nShe rose.",
+        );
+    }
+
+    #[test]
+    fn accepts_dated_log_entries() {
+        assert_no_finding(
+            &RULE,
+            "We cleared the harbour at noon with a fair wind. Rain.\n\nWind rose at 4.\n\nTwo \
+             men sick.\n\nOne man missing.",
+        );
+    }
+}
