@@ -73,6 +73,10 @@ pub(super) static RULE: Rule = Rule {
             @object / ahead )
         cast a long? vehicle:shadow over {@abstract|day|evening|conversation|family}
         heavy|laden|weighed down? with|by the vehicle:weight of {@noun!@concrete}
+        tenor:sanity|mind|reason @link|@adverb*2 slip|unravel|splinter|snap away? $
+        vehicle:descent|spiral|plunge into tenor:madness|insanity|despair
+        vehicle:brink|edge|verge of tenor:madness|insanity|sanity
+        vehicle:jaws|clutches|claws of tenor:death|madness|despair|evil
     ",
     select_matches: select_all,
     reasons: &[

@@ -18,7 +18,8 @@ pub(super) static RULE: Rule = Rule {
             omen|invitation|challenge|question|admission|reminder|warning|residue|weight|echo|\
             melody|symphony|dance|curse|presence|entity|\
             force!time!life!thought!eternity!shock!dream} ( / of {@noun} )
-        <!@subject|@modal|@negator|do|to|something like a @adjective? @noun of vehicle:{@abstract}
+        + <!@subject|@modal|@negator|do|to|something like a @adjective? @noun of \
+            vehicle:{@abstract}
         like a living|physical @adjective? barrier|blow|thing|weight|presence|force|entity|\
             creature|being
         feel @adverb|less|more*2 like a \
@@ -169,15 +170,6 @@ mod tests {
     }
 
     #[test]
-    fn flags_trailing_simile_for_an_imperceptible_statement() {
-        assert_quotes_among_faults(
-            &RULE,
-            "It was inevitable, like a splinter.",
-            &["like a splinter"],
-        );
-    }
-
-    #[test]
     fn accepts_trailing_simile_for_an_object() {
         assert_quotes_among_faults(&RULE, "The mattress sagged, like a drunk.", &[]);
     }
@@ -194,5 +186,10 @@ mod tests {
     #[test]
     fn accepts_social_role_after_feel_like() {
         assert_no_finding(&RULE, "She felt like an outsider.");
+    }
+
+    #[test]
+    fn flags_trailing_simile_for_an_imperceptible_statement() {
+        assert_quotes_among_faults(&RULE, "It was inevitable, like a thorn.", &["like a thorn"]);
     }
 }

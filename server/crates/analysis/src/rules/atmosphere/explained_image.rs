@@ -38,14 +38,16 @@ pub(super) static RULE: Rule = Rule {
         @comma [ each @noun|one a @adjective|@past_participle*2 meaning:@noun!@concrete ]
         + @comma [ reminding @object|@name ] of|that
         small|quiet|simple|tiny|silent act of meaning:@abstract
-        @comma|@dash [ a @adjective|@past_participle|@gerund*2 meaning:@abstract|gesture|ritual|\
-            feeling|sense|sensation!decision!time!life!thought!dream!secret!lie ( that|born|made|\
-            too @word*6 ] @period / ] that )
+        @comma|@dash [ a @adjective|@past_participle|@gerund*2 \
+            meaning:@abstract!decision!time!life!thought!dream!secret!lie ( that|born|made|too \
+            @word*6 ] @period / ] that )
+        @comma|@dash [ a @adjective|@past_participle|@gerund*2 gesture|ritual|feeling|sense|\
+            sensation that|born|made|too @word*12 ] $
         + @comma [ as if|though trying|searching|seeking|afraid|waiting|hoping @word*7 ] $
         as if|though sensing|willing|daring|mocking|welcoming|acknowledging|holding|whispering \
             @word*7 $
-        @comma|@dash [ a @adjective? meaning:@abstract|moment|ritual|gesture|world|language of \
-            @adjective? @abstract ]
+        @comma|@dash [ a @adjective? @abstract|moment|ritual|gesture|world|language of \
+            @adjective? meaning:@abstract ]
         a @adjective? gloss:metaphor for @possessive {@noun}
         serve|stand as a @adjective|@gerund*2 gloss:@gloss_noun ] of|to|for|that
         a @adjective? physical|tangible|visible|living gloss:@gloss_noun|proof|link ] of|to

@@ -19,7 +19,7 @@ pub(super) static RULE: Rule = Rule {
         the most label:@praise_label|@bad_label|@mood_label|@odd_label @noun|thing ( @personal \
             have|'d ever @past_participle? / imaginable )
         the label:strangest|weirdest|weird noun:thing|part|look|feeling|sound|noise
-        ~ something label:weird|strange|odd|horrible|terrible|awful|bizarre|unusual !about|in
+        + something label:weird|strange|odd|horrible|terrible|awful|bizarre|unusual !about|in
         label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|little|@gerund ) \
             noun:noise|sound|smell|odour|stench|sensation|shape|symbol|marking|scream|whisper|\
             substance|liquid|energy|occurrence|happening|nightmare|grin !of|like|as
@@ -27,11 +27,11 @@ pub(super) static RULE: Rule = Rule {
             old / looking ) noun:@generic_noun|man|guy|monster|beast|object|picture|stuff|dream|\
             death
         label:mysterious|strange noun:figure|stranger|force|entity
-        ~ label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|little|old / looking ) \
+        + label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|little|old / looking ) \
             noun:feeling|creature|figure|face|look|voice|dream|light|object|monster|scene|image|\
             smile|laugh|beast|man|pain!looking !of|like|as|that
         label:strange|weird|odd noun:things|stuff @link*2 happen
-        ~ first:@generic_adjective @comma|and? second:@generic_adjective ( / @comma? \
+        + first:@generic_adjective @comma|and? second:@generic_adjective ( / @comma? \
             @generic_adjective ) setting:@location|place
         about|around|roughly|approximately|maybe|least|over|nearly|almost|easily [ @number ( / \
             and a half / or|to @number ) measure:@measure_unit tall ]
@@ -45,9 +45,19 @@ pub(super) static RULE: Rule = Rule {
             beautiful
         label:comforting|soothing|reassuring|calming noun:presence|hum|rhythm|familiarity|\
             routine|warmth|scent|glow|ritual|embrace
+        + label:horrible|awful|terrible|horrid|hideous|bizarre|grotesque|vile|strange|odd \
+            noun:thing|stuff|way|place|sight|expression|experience|event|behaviour|incident
+        + @copula @adverb|pretty*2 label:horrid|hideous|grotesque|frightening|disconcerting|\
+            chilling|ominous|sinister|surreal $
+        + very|really|pretty|extremely|incredibly quality:dark|cold|old|big|large|tall|loud|\
+            quiet|pale|thin|strange|odd|weird !enough
     ",
     select_matches: select_all,
     reasons: &[
+        "“{quote}” turns up the volume on “{quality}” and leaves it as general as it was. Degree \
+         is not detail. Show one effect that proves it.",
+        "In “{quote}” an intensifier is doing the describing, and “{quality}” still fits \
+         anything. Give the measure that a witness would remember.",
         "“{quote}” is a line from a police statement. A height in “{measure}” makes the reader \
          calculate when they should see. Show the size by what it stoops under or can reach.",
         "“{quote}” describes a type. Neither “{first}” nor “{second}” could help anyone \
@@ -68,7 +78,7 @@ pub(super) static RULE: Rule = Rule {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_rated_sensation() {
@@ -97,5 +107,10 @@ mod tests {
     #[test]
     fn accepts_praise_of_a_compound_noun() {
         assert_no_finding(&RULE, "She bought a beautiful kitchen table.");
+    }
+
+    #[test]
+    fn flags_intensified_generality_among_other_faults() {
+        assert_quotes_among_faults(&RULE, "The man was very large.", &["very large"]);
     }
 }

@@ -46,6 +46,14 @@ pub(super) static RULE: Rule = Rule {
         first:@slow_synonym @comma|and second:@slow_synonym
         first:@mood_label|@bad_label @comma|and second:@mood_label|@bad_label
         first:complete|total|pure and second:utter|total|absolute
+        modifier:black|dark noun:darkness|blackness
+        modifier:misty|foggy|hazy noun:@fog
+        modifier:bright noun:glare|blaze
+        modifier:rotten|rotting noun:decay
+        modifier:smelly|stinking noun:stench|reek
+        modifier:painful noun:agony
+        modifier:scary|frightening|bad noun:nightmare
+        modifier:ruined|crumbled noun:ruins
     ",
     select_matches,
     reasons: &[

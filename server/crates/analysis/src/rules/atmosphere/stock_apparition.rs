@@ -34,15 +34,15 @@ pub(super) static RULE: Rule = Rule {
         shadowy|humanoid|ghostly figure:shape|form|creature|being
         ( long @comma? / ) bony|skeletal|spindly|clawed|gnarled|elongated finger|hand|limb
         ( deathly|ghostly|sickly pale / deathly white )
-        ~ pale|ashen|grey|leathery ( / @comma? white|grey ) skin
+        + pale|ashen|grey|leathery ( / @comma? white|grey ) skin
         ( stringy|greasy / long @comma? matted ) @colour? hair
         face|features @link|@adverb*2 contort|twist in|into|with {@noun}
         twist|bend _*2 at|in a? unnatural|impossible|odd|awkward|weird|strange angle
         crawl|scuttle|scurry|skitter _*2 on all fours
-        ~ wide|huge|big|massive|crooked @adjective? grin
+        + wide|huge|big|massive|crooked @adjective? grin
         unnaturally|impossibly|inhumanly|abnormally|freakishly long|wide|tall|large|thin|fast|\
             pale|big
-        ~ blank|vacant|emotionless|soulless stare|expression
+        + blank|vacant|emotionless|soulless stare|expression
         stare|glare ( right|straight|directly back? / back ) at me ] @period|@exclamation_mark|\
             @ellipsis
         where @possessive|the eyes|face|mouth|nose should|would|once|used have|to? be
@@ -73,7 +73,7 @@ pub(super) static RULE: Rule = Rule {
         chiselled jaw|features
         the raven|golden|flame|silver haired man|woman|girl|boy|beauty
         raven black? hair|locks|tresses
-        ~ hollow|sunken|bloodshot|unblinking|glassy|milky ( / @comma? @adjective ) eyes
+        + hollow|sunken|bloodshot|unblinking|glassy|milky ( / @comma? @adjective ) eyes
         eyes be|like|@comma|two|twin*3 @adjective*2 pits|voids|pools|orbs|coals
         tilt|cock its head
         voice like|of @adjective? velvet|silk|honey|gravel
@@ -82,10 +82,10 @@ pub(super) static RULE: Rule = Rule {
         @grin @link? plastered on|across @possessive face
         horribly|horrifically|sickeningly|grotesquely|disturbingly wide|long|thin @noun?
         arms|limbs|fingers|neck @copula|far|much|way|@comma|just*4 too long $
-        ~ crooked|rotted|black|blackened @comma? yellow|yellowed? teeth
+        + crooked|rotted|black|blackened @comma? yellow|yellowed? teeth
         the|this|a @adjective? figure:monstrosity|abomination $
-        ~ long @comma? black|dark|messy|tangled|wet hair
-        ~ tattered|torn @colour? dress|gown|nightgown|robe|cloak
+        + long @comma? black|dark|messy|tangled|wet hair
+        + tattered|torn @colour? dress|gown|nightgown|robe|cloak
         dark|black figure:shape|form|mass _*2 in the corner
         skin @link|@adverb*2 stretch|pull tight|taut|tightly|thin? over|across its|his|her|the? \
             bones|skull
@@ -93,6 +93,37 @@ pub(super) static RULE: Rule = Rule {
         far|way? too many teeth
         flowing|billowing white gown|dress|robe|nightgown
         ashen|leathery|pallid|papery|waxy skin
+        hulking|looming|towering|skeletal|wraithlike|shrouded|misshapen|monstrous|amorphous ( / \
+            @comma? @adjective ) figure:figure|shape|form|silhouette !@noun!@verb!@function
+        eyes @link|@adverb*2 burn|blaze|glow|gleam|smoulder|glitter ( like @adjective? fire|coal|\
+            ember|flame|lamp / with a? @mood_label|@odd_label|@bad_label|unholy|malevolent|evil|\
+            hungry light|fire|glow|gleam )
+        smouldering|blazing|reptilian|feral|predatory|malevolent|bottomless|lidless|sightless ( \
+            / @comma? @adjective ) eyes
+        piercing|penetrating|steely|icy|predatory|soulless|hypnotic|smouldering|malevolent gaze|\
+            stare|glare
+        evil|wicked|malicious|murderous|predatory|hungry|mischievous|manic glint|gleam
+        lips @link|@adverb*2 peel|pull|curl|draw back ] to|in|revealing|from|over|@comma
+        bare its|their @adjective? fangs
+        cruel|predatory|wolfish|feral|fiendish|ghastly|ghoulish|grotesque|diabolical|unhinged|\
+            rictus|mirthless @grin
+        @grin @link|@adverb*2 split|twist @possessive face|features
+        jaw @link|@adverb*2 unhinge|distend
+        forked|blackened|serpentine tongue
+        saliva|drool|spittle @link|@adverb*2 drip|hang|drool from its @adjective? jaw|mouth|fang|\
+            teeth|maw
+        + ( jerky|spasmodic|twitchy / spider|puppet|insect like ) ( / @comma? @adjective ) \
+            movement|motion|gait
+        limb|arm|leg|neck|head|joint _*3 at|in a? unnatural|impossible|sickening|grotesque angle
+        skin _*2 ( like / the colour of ) @adjective? parchment|porcelain|alabaster|marble|ash|\
+            wax|leather|paper
+        translucent|porcelain|alabaster|milky ( / white ) skin
+        hair|locks|tresses|curls @link|@adverb*2 cascade|tumble|flow|spill down|over|past \
+            @possessive @adjective? back|shoulders
+        + ebony|silken|lustrous|flowing|cascading @colour? hair|locks|tresses|curls
+        old|wizened|withered|toothless crone|hag
+        glide|float silently|soundlessly|effortlessly|noiselessly across|towards|through|down
+        float|hover _*3 inches|feet above|off the ground|floor
     ",
     select_matches: select_all,
     reasons: &[

@@ -40,6 +40,22 @@ pub(super) static RULE: Rule = Rule {
         get the? chills|shivers
         cold|icy|chill|chilly wind|breeze @link*2 blow|sweep ] through
         ice _*2 through|in @possessive veins
+        @chill|ice|cold _*4 along|up|down|across|over @possessive nerves|skin|arms|scalp|flesh
+        hair on @possessive arm|neck|nape @link|@adverb*2 rise|prickle|bristle|lift|stir
+        raise the hair on @possessive arm|neck|nape
+        my|your hackles @link? rise
+        nape|neck @link|@adverb*2 prickle|tingle
+        unnatural|unearthly|deathly|otherworldly|supernatural|ghostly|inexplicable|arctic|\
+            glacial cold|chill|coldness !@noun!@verb!@function
+        bone deep|numbing cold|chill
+        chill|cold|coldness @link|@adverb*2 seep|creep|settle|descend|sweep|wash|fall into|over|\
+            on|upon|through ( the room|air|house / @object $ )
+        breath @link|@adverb*2 fog|mist|plume|cloud ( in? the @adjective? air / before @object / \
+            in front of @object )
+        someone|somebody @link|@adverb*2 walk over|on|across @possessive grave
+        shiver|shudder involuntarily
+        involuntary shiver|shudder
+        shiver|shudder despite the heat|warmth
     ",
     select_matches: select_all,
     reasons: &[

@@ -12,7 +12,7 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Major,
     patterns: "
         pitch black|dark|blackness|darkness
-        ~ inky|impenetrable|suffocating|oppressive|endless|complete|total|absolute|pure|\
+        + inky|impenetrable|suffocating|oppressive|endless|complete|total|absolute|pure|\
             encroaching|consuming|enveloping darkness|blackness
         dark|black|endless|bottomless|inky ( / @comma? @adjective ) abyss|void|nothingness
         dark:@darkness|night @link|@adverb*3 verb:@engulfing_verb!cloaks!blankets!shrouds
@@ -35,22 +35,36 @@ pub(super) static RULE: Rule = Rule {
         nothing but darkness|blackness
         view:vision @link|@adverb*2 ( blur|fade|darken / go black|dark|blurry )
         stare|peer|gaze out|off|down? into the void|abyss|blackness|nothingness
-        ~ stare|peer|gaze out|off|down? into the darkness
+        + stare|peer|gaze out|off|down? into the darkness
         ( darkest / deepest @comma? darkest ) corner|recesses|depths
         blanket|veil|cloak|shroud|sea|wall of darkness|blackness|night|shadow
         see @possessive own? hand in front of @possessive face
         ~ eyes @link|@adverb*3 adjust to the dark|darkness|gloom
-        ~ dark|darkened hallway|alley|alleyway|basement|woods|forest|corridor
+        + dark|darkened hallway|alley|alleyway|basement|woods|forest|corridor
         slip|drift|fade|fall|sink into view:unconsciousness|oblivion|blackness|nothingness
         thing that go bump in the night
         the witching hour:hour
-        ~ moonless night
+        + moonless night
         dark:darkness|blackness @copula @adverb|to|be*3 suffocating|oppressive|alive|absolute|\
             endless|consuming|overwhelming
         dark:shadows seem to verb:move|shift|reach|grow|come|breathe
         inky|suffocating|oppressive|endless|encroaching|consuming|enveloping darkness|blackness
         dark:darkness|blackness @link|@adverb*2 verb:claim|take|overtake @object $
         dark:shadow @link|@adverb*2 verb:dart|flit
+        @light|beam|flashlight|torch|headlight|lantern @link|@adverb*3 ( cut|slice|stab through \
+            / pierce|penetrate ) the @adjective? dark:@darkness
+        dark:shadows @link|@adverb*2 verb:gather|pool|cling|huddle|deepen|leap|twist|coil|caper
+        dark:darkness|blackness @link|@adverb*2 verb:yawn|beckon|loom|reign|breathe
+        dark:darkness|blackness|dark @link|@adverb*2 verb:press|wrap|close down|itself? on|upon|\
+            against|around|over @object|@possessive
+        dark:darkness|blackness|abyss|void @link|@adverb*2 verb:stare|gaze back
+        yawning|gaping|fathomless|unfathomable|stygian|velvety|velvet|unrelenting|unending|\
+            smothering|stifling|cloying darkness|blackness|abyss|void
+        shroud|cloak|veil|swathe|wreathe|steep in @adjective? @darkness
+        swallow|devour|absorb|drink|eat up|in? all? the? light $
+        motion:materialise|melt|dissolve ( from / into / out of ) the darkness|gloom|dark|shadows
+        view:everything|world|vision @link|@adverb*2 go dark
+        black|dark spots _*2 @possessive view:vision
     ",
     select_matches: select_all,
     reasons: &[
@@ -94,5 +108,19 @@ mod tests {
     #[test]
     fn accepts_literal_pitch() {
         assert_no_finding(&RULE, "He sealed the boat with pitch, black and hot.");
+    }
+
+    #[test]
+    fn flags_light_that_cuts_the_dark() {
+        assert_quotes(
+            &RULE,
+            "The beam sliced through the gloom.",
+            &["beam sliced through the gloom"],
+        );
+    }
+
+    #[test]
+    fn accepts_beam_that_breaks_an_object() {
+        assert_no_finding(&RULE, "The beam sliced through the ceiling.");
     }
 }

@@ -35,14 +35,36 @@ pub(super) static RULE: Rule = Rule {
         dripping|oozing|gushing blood
         so much blood
         mutilated|mangled|burned|disfigured|charred beyond recognition
-        ~ rip|tear _*2 to pieces|ribbons ] $
+        + rip|tear _*2 to pieces|ribbons ] $
         spill|ooze|leak|dripping|oozing|gushing ( crimson / black liquid|ooze )
         crimson trail|stain|pool|river|spray|streak
-        ~ severed|decapitated|dismembered head|limbs|body|corpse
+        + severed|decapitated|dismembered head|limbs|body|corpse
         bloody heap|handprint|footprint|knife
         brutally|savagely|gruesomely|viciously murder|kill|stab|slaughter|mutilate|attack
-        ~ dried blood
+        + dried blood
         body|face|head|corpse @comma|@dash|@ellipsis? [ or rather? what be left of it|@object ]
+        blood|gore @link|@adverb*2 paint|coat|decorate|soak|drench|smear|splash|spatter|streak|\
+            cover the|every @adjective? wall|floor|ceiling|room|surface|inch
+        slick|sticky|awash with|in @possessive? @gore
+        ocean|sea|geyser|torrent|gout|rivulet|lake|bucket|gallon of @adjective? @gore
+        throat|heart @link|@adverb*3 ripped|torn out|open
+        rip|tear ( out|open @possessive throat / @possessive throat|heart out )
+        rip|tear|strip|rend|peel the? flesh|skin from @possessive|the? bone
+        flesh|skin @link|@adverb*2 hang|slough|peel|dangle ( off|away? in strips|ribbons|tatters|\
+            shreds / from|off @possessive|the bone|skull )
+        sink @possessive @adjective? teeth|fangs|claws deep? into @possessive|the @adjective? \
+            flesh|neck|throat
+        crawl|writhe|teem|squirm with maggots
+        writhing|squirming|wriggling mass|maggots
+        putrid|putrefying|festering|desiccated|disembowelled|eviscerated|butchered|shredded \
+            @adjective? flesh|corpse|body|remains|carcass
+        face|mouth|features @link|@adverb*3 frozen|locked|twisted|fixed|open|stretched in a \
+            @adjective? scream|mask|rictus
+        silent|soundless scream
+        eyes @link|@adverb*2 stare ( sightlessly|lifelessly|vacantly / blankly? at|into nothing|\
+            nothingness )
+        bone @link|@adverb*2 crunch|snap|crack like @adjective? twig
+        bloodbath
     ",
     select_matches: select_all,
     reasons: &[
@@ -80,5 +102,14 @@ mod tests {
     #[test]
     fn accepts_pool_of_something_else() {
         assert_no_finding(&RULE, "He lay in a pool of lamp oil.");
+    }
+
+    #[test]
+    fn flags_face_fixed_in_a_scream() {
+        assert_quotes(
+            &RULE,
+            "Her face was frozen in a scream.",
+            &["face was frozen in a scream"],
+        );
     }
 }

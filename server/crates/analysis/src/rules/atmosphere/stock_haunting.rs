@@ -51,6 +51,29 @@ pub(super) static RULE: Rule = Rule {
         feel its @adjective? breath on|against @possessive neck|face|cheek|ear
         never find @possessive|the body $
         dog @link|@adverb*2 bark|growl at nothing
+        doorknob|knob|handle @link|@adverb*3 [ slowly @link*2 turn ]
+        doorknob|knob|handle @link|@adverb*2 ( turn slowly / jiggle )
+        music box @link|@adverb*3 play
+        child|girl 's @adjective? laughter|giggle|laugh @link|@adverb*2 echo|drift|float|ring
+        candle|light|flame|lamp|bulb|flashlight|torch @link|@adverb*2 flicker|sputter|gutter \
+            once? @comma? and? then? ( die / go out )
+        @dwelling|town|village|place|wall|family|woods @link|@adverb*2 harbour|hide|hold|have|\
+            keep a|many? dark|terrible|sinister|deadly|troubled secret|past|history
+        deep @comma? dark secret
+        haunt|roam|stalk|wander its|these|those @adjective? halls|corridors|grounds
+        from beyond the grave|veil
+        veil|barrier between the? ( worlds / living and the dead )
+        restless|vengeful|tormented|tortured|malevolent spirit|souls|ghost
+        ancient|dusty|forbidden|arcane tome|grimoire
+        bound in human skin|flesh
+        arcane|occult|cryptic|eldritch|satanic symbol|rune|sigil|glyph
+        unholy|unspeakable|blasphemous|forbidden|dark ritual|rite
+        locals|villagers|townsfolk|townspeople @link|@adverb*2 ( whisper|avoid|shun / refuse to \
+            go|speak|talk )
+        no one dare to? go|enter|venture|speak|approach
+        of its|their own accord|volition ] @period
+        no sign of forced entry
+        clock _*2 read|say|show|flash|blink @number ] @period|@name|be
     ",
     select_matches: select_all,
     reasons: &[
@@ -115,5 +138,14 @@ mod tests {
     #[test]
     fn accepts_departure() {
         assert_no_finding(&RULE, "She would not say why, and she was gone.");
+    }
+
+    #[test]
+    fn flags_house_with_a_secret() {
+        assert_quotes(
+            &RULE,
+            "The manor hid a terrible secret.",
+            &["manor hid a terrible secret"],
+        );
     }
 }

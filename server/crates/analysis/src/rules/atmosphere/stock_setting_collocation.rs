@@ -41,8 +41,7 @@ pub(super) static RULE: Rule = Rule {
         word:crisp ( / morning|autumn|fall|night|evening|winter|mountain ) noun:air
         cool|cold night|evening air
         word:rolling noun:hill
-        noun:house|mansion|castle|building|tower|mountain|trees|manor|forest @link|@adverb*2 \
-            word:loom
+        noun:building|mountain|trees|forest @link|@adverb*2 word:loom
         ~ word:peeling noun:paint|wallpaper
         old ( / @comma ) abandoned @location
         middle of nowhere
@@ -84,6 +83,46 @@ pub(super) static RULE: Rule = Rule {
         the ravages of time
         ~ rusty|rusted|wrought iron gate
         <!the|@possessive|@demonstrative|@number prop:@gothic_prop
+        word:@temper_adjective noun:sky|cloud|wind|sea|wave|storm|rain|thunder|moon
+        noun:@dwelling @link|@adverb*2 word:loom|brood|crouch|squat|glower
+        @dwelling @link? stand @adverb? silent|dark|grim|proud|tall and silent|dark|brooding|\
+            foreboding|imposing|forbidding
+        word:brooding|looming|foreboding|forbidding noun:@dwelling|trees|forest
+        + word:crumbling|decaying|decrepit|dilapidated|ramshackle|derelict|sprawling old? \
+            noun:@dwelling
+        nestle @adverb? in|among|between|amid|within {valley|hill|mountain|woods|forest|tree|\
+            pine|countryside|heart}
+        ( @location|place that? time have? forget / forgotten|untouched|abandoned by time ) $
+        cloud @link|@adverb*2 ( blot out / obscure|swallow|smother / scud|race across ) the moon|\
+            stars
+        moon @link|@adverb*2 peek|peep|peer out? ( from? behind / through / between ) the? \
+            @adjective? cloud|tree|branch
+        blood red moon|sky|sunset
+        noun:lightning @link|@adverb*2 word:tear|rend|rip|fork|slash|pierce|crack open|through|\
+            across? the @adjective|night? sky|darkness|heavens|night
+        jagged fork|bolt|streak of lightning
+        heavens|sky @link|@adverb*2 open up? $
+        noun:wind @link|@adverb*2 word:rattle|batter|buffet the @adjective? shutter|window|pane|\
+            windowpane
+        noun:wind @link|@adverb*2 word:whistle through the @adjective? tree|branch|eaves|crack
+        noun:wind|cold @link|@adverb*2 word:bite|nip|cut|slice at|into|through @possessive \
+            @adjective? skin|face|cheek|flesh|bone|coat
+        noun:branch|bough|tree @link|@adverb*2 word:reach|grasp|clutch|snatch|stretch out|up|\
+            down? ] like|for|at
+        branch @link|@adverb*2 ( scrape|scratch|tap at|against|on the|@possessive window|glass|\
+            pane / whip|lash at? @possessive face )
+        word:grasping|clawing|gnarly noun:branch|bough|tree|root|vine
+        noun:ivy|vine|weed|bramble @link|@adverb*2 word:choke|strangle|smother|snake
+        nature|forest @link|@adverb*3 reclaim
+        word:crooked|crumbling|weathered|mossy|leaning noun:headstone|gravestone|tombstone
+        moss|ivy covered|clad headstone|gravestone|tombstone|walls|stone
+        festoon|drape|thick|shroud with|in cobwebs
+        pea soup fog
+        noun:@fog @word*2 thick as pea? word:soup
+        noun:@fog @copula? so word:thick ] that|@personal
+        stale|musty|dank @comma|and stale|musty|dank|damp air
+        dark|damp|cold @comma|and dank
+        windswept|desolate|bleak|barren moor|heath|wasteland
     ",
     select_matches,
     reasons: &[
@@ -184,5 +223,19 @@ mod tests {
         let text = "He set the candle on the coffin, brushed the cobwebs from the skull and \
                     locked the tomb.";
         assert_no_finding(&RULE, text);
+    }
+
+    #[test]
+    fn flags_weather_with_a_human_temper() {
+        assert_quotes(
+            &RULE,
+            "Angry clouds came over the ridge.",
+            &["Angry clouds"],
+        );
+    }
+
+    #[test]
+    fn accepts_human_temper_in_a_person() {
+        assert_no_finding(&RULE, "An angry farmer came over the ridge.");
     }
 }

@@ -12,19 +12,18 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Major,
     patterns: "
         deafening|oppressive|suffocating|heavy|pregnant|stunned|awkward|uncomfortable|\
-            comfortable|tense|thick|deathly|stony|uneasy|companionable|stifling|strained|crushing \
-            silence|stillness
+            comfortable|tense|thick|deathly|stony|uneasy|companionable|stifling|strained|\
+            crushing silence|stillness
         pregnant|awkward pause
         silence|stillness|quiet _*4 @copula @adverb? deafening|oppressive|suffocating|heavy|\
             thick|palpable|unbearable|louder|heavier|stifling
-        silence|stillness|hush|quiet ( / between|around @object ) @link|@adverb*2 stretch|\
-            hang|settle|descend|envelop|engulf|blanket|thicken|press|swallow|linger|fill|wrap|\
-            scream|speak|weigh
+        silence|stillness|hush|quiet ( / between|around @object ) @link|@adverb*2 stretch|hang|\
+            settle|descend|envelop|engulf|blanket|thicken|press|swallow|linger|fill|wrap|scream|\
+            speak|weigh
         silence|hush fall over|upon|across
-        ~ break|shatter|pierce|puncture|punctuate|fill the @adjective? \
-            silence|stillness|quiet !@noun!@function!@verb
-        cut|slice|rip|tear through the @adjective? silence|stillness|quiet \
+        ~ break|shatter|pierce|puncture|punctuate|fill the @adjective? silence|stillness|quiet \
             !@noun!@function!@verb
+        cut|slice|rip|tear through the @adjective? silence|stillness|quiet !@noun!@function!@verb
         silence|silent|quiet|stillness|hush @word*5 @comma? [ ( broken|punctuated|interrupted \
             only / only broken|punctuated|interrupted ) by ]
         dead|deathly|deadly silent|quiet
@@ -38,9 +37,20 @@ pub(super) static RULE: Rule = Rule {
         nothing but silence
         be almost? too quiet $
         unusually|strangely|oddly|unnaturally|uncomfortably quiet|silent
-        ~ dead silence
+        + dead silence
         met|greeted with|by silence
         silence be broken
+        not even the|a cricket|bird|insect|wind ] @link|@past|@period
+        even the cricket|bird|insect|frog|cicada @link|@adverb*3 ( stop|cease / go|fall|grow? \
+            silent|quiet )
+        deathly|deadly|unnaturally|unearthly|ghostly still|stillness|hush|calm
+        tomb|grave|crypt|death like silence|stillness|quiet|hush
+        leaden|loaded|charged|brooding|palpable|unbearable|agonizing|sepulchral|unearthly|\
+            unnatural|ghostly|expectant|smothering silence|stillness|hush
+        + silence|stillness @link|@adverb*2 reign|roar|deafen
+        + silence|stillness|quiet @copula? so thick|heavy|complete|loud|deep|absolute|profound
+        only silence answer|greet|reply|meet
+        silence be the|@possessive only answer|reply|response|companion
     ",
     select_matches: select_all,
     reasons: &[
@@ -75,5 +85,14 @@ mod tests {
     #[test]
     fn accepts_plain_silence() {
         assert_no_finding(&RULE, "They ate in silence.");
+    }
+
+    #[test]
+    fn flags_wildlife_that_falls_silent() {
+        assert_quotes(
+            &RULE,
+            "Even the crickets had stopped.",
+            &["Even the crickets had stopped"],
+        );
     }
 }

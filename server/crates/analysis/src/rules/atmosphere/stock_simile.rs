@@ -60,6 +60,22 @@ pub(super) static RULE: Rule = Rule {
         big|wide|round|large as dinner plates
         like a fallen|avenging angel
         so thick|heavy that? @personal can|could have|almost? cut it with a knife
+        like a|some sleeping|slumbering|hungry|crouching|great|waiting|lurking beast|giant|\
+            monster|predator
+        like @adjective|@gerund|@comma*2 ( eye sockets / skeletal|bony|gnarled|grasping|crooked|\
+            accusing finger|hand / broken|rotten|rotting|crooked|jagged teeth )
+        like a|the @adjective|@gerund? mouth|maw|jaws of {beast|hell|monster|animal}
+        like a gaping|hungry|open|yawning mouth|maw|wound
+        like a ( trapped|caged|frightened bird / lamb to the? slaughter / rat in a trap|maze|\
+            cage / man|woman possessed / candle in the wind / bolt of|from lightning / dog with \
+            a bone / cat with a mouse / bad dream|penny )
+        like|if|though @personal have|'d just? see a ghost
+        white|pale|smooth|cold as vehicle:marble|porcelain|alabaster|milk|bone|ivory
+        white|pale|cold|still|stiff as a vehicle:corpse
+        black|dark|ugly as vehicle:sin|tar|obsidian|ebony
+        black|dark as a raven 's wing
+        sharp as vehicle:needle|dagger
+        old as time|sin
     ",
     select_matches: select_all,
     reasons: &[

@@ -23,11 +23,19 @@ pub(super) static RULE: Rule = Rule {
         smell|reek|stink like|of source:death|decay!@gerund
         @smell_noun|smell|reek of|like rotting|rotten|decaying|burning|burnt flesh|meat|eggs
         musty smell|odour|scent !of
-        ~ horrible|awful|terrible|horrid|disgusting|vile smell|stench|odour
+        + horrible|awful|terrible|horrid|disgusting|vile smell|stench|odour
         ~ @smell_noun ( / of @word @word*3 ) @link|@adverb*2 waft|assault
         @smell_noun @copula @adverb? unbearable|overpowering|overwhelming|horrible|awful|\
             horrendous|nauseating|sickening
         @smell_noun @link|@adverb*2 ( make @object want? to? gag|retch|vomit / hit @object )
+        @foul_adjective ( / @comma? @foul_adjective ) @smell_noun!perfume!fragrance
+        metallic|coppery|iron stench|odour|reek|stink
+        smell|reek|stink @adverb? like|of source:rot|evil|fear|despair|corruption|neglect!@gerund
+        smell|reek|stink like|as if|though? something have? die
+        @smell_noun|smell|reek of sulphur and brimstone
+        @smell_noun @link|@adverb*2 ( make @possessive eyes water / turn @possessive stomach )
+        assail|attack|reach|meet|permeate @possessive nostrils
+        assault|assail|overwhelm @possessive senses
     ",
     select_matches: select_all,
     reasons: &[
@@ -75,5 +83,10 @@ mod tests {
             "The scent of lilies wafted in. It filled her nostrils.",
             &["filled her nostrils", "scent of lilies wafted"],
         );
+    }
+
+    #[test]
+    fn flags_smell_with_a_stock_modifier() {
+        assert_quotes(&RULE, "A noxious odour met us.", &["noxious odour"]);
     }
 }

@@ -21,9 +21,9 @@ pub(super) static RULE: Rule = Rule {
         footstep|footfall|scream|laughter|laugh|sound|cry|shot|gunshot|step @link|@adverb!be*2 \
             echo|reverberate|resonate ] through|throughout|off|down|in|across|around
         echoing footstep|footfall
-        scream|shriek|cry|sound|siren|wail @link|@adverb*2 pierce|split|fill|rip|tear|cut|slice \
-            through? the @adjective? air|night|room
-        ~ scream|shot|gunshot|voice|laughter ring out
+        @cry|sound|siren @link|@adverb*2 pierce|split|fill|shatter|rend|rip|tear|cut|slice \
+            through? the @adjective|night? air|night|room|darkness
+        + scream|shot|gunshot|voice|laughter ring out
         soft|gentle|quiet|steady|constant|familiar|muted hum|buzz|thrum|drone
         hum|buzz|thrum|drone of {refrigerator|fridge|traffic|city|light|conversation|life|\
             activity|machinery|machine|conditioner}
@@ -38,14 +38,14 @@ pub(super) static RULE: Rule = Rule {
         nail on a chalkboard|blackboard
         raspy|gravelly|demonic|booming|guttural|distorted|disembodied ( / @comma? @adjective ) \
             voice|whisper|laugh|breathing
-        ~ low|deep ( / @comma? @adjective|@gerund ) growl
+        + low|deep ( / @comma? @adjective|@gerund ) growl
         high pitched scream|screech|shriek|squeal|wail
         heavy|ragged|laboured breathing
         scream|cry|shriek of agony
         door @link|@adverb*2 slam shut
         door @link|@adverb*2 creak $
         twig|branch @link? snap $
-        ~ snap|snapping|crack of a twig
+        + snap|snapping|crack of a twig
         creak|creaking of the|a @adjective? floorboard|stair
         rustle|rustling in the bushes|leaves|trees|undergrowth
         scream|cry|shriek|howl|wail|moan out? in agony
@@ -62,6 +62,18 @@ pub(super) static RULE: Rule = Rule {
         scream|shriek|cry of pure|sheer terror|pain|horror
         inhuman|unearthly|ungodly|unholy scream|shriek|screech|howl|wail|roar|growl
         heavy footstep|footfall
+        @cry_adjective ( / @comma? @cry_adjective ) @cry
+        @cry|gasp|sob|whimper @link|@adverb*2 ( escape from? / tear|rip|erupt|burst itself? from \
+            ) @possessive lips|throat|lungs
+        hinge @link|@adverb*2 shriek|scream|squeal|groan|screech|protest|whine
+        @dwelling|floorboard|timber|stair @link|@adverb*2 creak|groan and creak|groan|moan
+        voice|whisper|laugh _*2 like @adjective|@gerund? leaves|gravel|glass|sandpaper|stone|\
+            thunder|ice|parchment
+        voice|words|tone @link? drip|ooze with? venom|malice|sarcasm|menace|contempt|poison
+        tick|ticking of the|a @adjective|grandfather*2 clock ] echo|fill|seem
+        + wet|meaty|nauseating|ominous|hollow thud|thump|crunch|squelch|smack
+        peal|rumble|roll of distant thunder
+        bell @link? toll mournfully|ominously
     ",
     select_matches,
     reasons: &[
@@ -112,5 +124,14 @@ mod tests {
     #[test]
     fn flags_comic_strip_noise() {
         assert_quotes(&RULE, "He lay down. Bang! Bang! The door shook.", &["Bang"]);
+    }
+
+    #[test]
+    fn flags_cry_with_a_stock_modifier() {
+        assert_quotes(
+            &RULE,
+            "An anguished wail came from the loft.",
+            &["anguished wail"],
+        );
     }
 }

@@ -30,9 +30,14 @@ pub(super) static RULE: Rule = Rule {
         ( like nothing / unlike anything ) @personal have|'d ever? see|hear|feel|experience|\
             encounter|know
         for some strange|odd|unknown|inexplicable|weird reason
-        ~ for some reason !or
+        + for some reason !or
         for whatever reason
         nameless dread|horror|terror|fear|evil
+        defy all? description|explanation|comprehension|logic|reason
+        too @bad_label|@mood_label|dreadful ( to describe|name|imagine|contemplate / for words )
+        unspeakable|unthinkable|unutterable|untold things|horror|terror|evil|atrocity
+        words fail me
+        no human|mortal mind|tongue|language can|could
     ",
     select_matches,
     reasons: &[

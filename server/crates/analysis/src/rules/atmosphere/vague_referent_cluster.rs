@@ -28,9 +28,8 @@ pub(super) static RULE: Rule = Rule {
         vague:something deep? in|inside|within of? @object|@name have|@adverb*2 break|snap|stir|\
             click|crack|die
         hear a|some|this? loud|faint|small|slight|soft|little? sound:noise !of|like|as|that|which
-        ~ what look like {@noun}
-        ~ there be just? [ vague:something about {@noun} ]
-        ~ see|hear|notice vague:something move|moving
+        + there be just? [ vague:something about {@noun} ]
+        + see|hear|notice vague:something move|moving
         unknown|unseen|invisible force|entity|substance|liquid
         black|dark|thick|sticky|strange|unknown|viscous ( / @comma? @adjective ) substance
         what i can|could only describe as
@@ -41,7 +40,7 @@ pub(super) static RULE: Rule = Rule {
         vague:something in @possessive @facial_feature|manner|demeanour
         see|hear|wear|carry|with|in|like [ some kind|sort|type of {@noun!@abstract} ]
         vague:something akin|close to @abstract
-        ~ vague:something big|large|huge|dark|bad|different|new|horrible|terrible $
+        + vague:something big|large|huge|dark|bad|different|new|horrible|terrible $
     ",
     select_matches,
     reasons: &[

@@ -16,10 +16,9 @@ pub(super) static RULE: Rule = Rule {
             down? / @adverb? over|through|at|in|into|within|inside|up|on|upon|around|across \
             @object / @adverb? over|through|at|in|into|within|inside|up|on|upon|around|across? \
             @possessive @body|mind|voice|soul|thought|insides )
-        <!@preposition!of feeling:@emotion|adrenaline|reality|realisation @link|@adverb*3 \
-            verb:set|creep|kick|sink|settle|seep in !@determiner|@possessive
-        <!@preposition!of feeling:@emotion|adrenaline|instinct @link|@adverb*3 verb:take over|\
-            hold|root
+        <!@preposition!of feeling:@emotion|adrenaline|reality|realisation @link|@adverb*3 set|\
+            creep|kick|sink|settle|seep in !@determiner|@possessive
+        <!@preposition!of feeling:@emotion|adrenaline|instinct @link|@adverb*3 take over|hold|root
         <!@preposition!of feeling:@emotion|tension @link|@adverb*3 verb:gnaw|claw|bubble|simmer|\
             surge|flare|welled|welling|mount|coil|churn|fester|swirl|bloom|ripple|flicker
         <!@preposition!of feeling:@emotion|adrenaline @link|@adverb*3 verb:grip|seize|flood|\
@@ -36,6 +35,10 @@ pub(super) static RULE: Rule = Rule {
             peak|spike|dissipate|morph|boil|crumble / give way ] to )
         @possessive|the @adjective? [ feeling:@emotion|tension!love @link|@adverb*2 verb:grow|\
             deepen|build|rise|swell|intensify|spread ] ( $ / as|with|until )
+        feeling:@emotion @link|@adverb*2 verb:rear its ugly? head
+        feeling:@emotion @link|@adverb*2 verb:sink|dig its @adjective? claws|teeth|talons|fangs
+        feeling:@emotion @link|@adverb*2 verb:claw|worm|work|force its way
+        feeling:@emotion @link|@adverb*2 verb:root|pin|freeze|glue @object to|in
     ",
     select_matches: select_all,
     reasons: &[

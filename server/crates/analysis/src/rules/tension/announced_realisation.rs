@@ -11,14 +11,14 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Major,
     patterns: "
-        <!more|that|until|before|if|once [ @personal|@name!you @adverb|@link*3 verb:realised|\
+        + <!more|that|until|before|if|once [ @personal|@name!you @adverb|@link*3 verb:realised|\
             realises ] ( that / {@noun} @adverb? @auxiliary|@past|@third_person|of|@period / \
             @comma? @subject|how|what|then|with|just|this|there|something )
         @personal|@name!you ( suddenly|finally|then|quickly|slowly / have? come|begin|start to ) \
             verb:realise
         it be just|only? ( then / in|at that|those|these moment ) that @personal|@name \
             verb:realise|understand|know
-        @comma [ verb:realising ]
+        + @comma [ verb:realising ] !@personal
         ^ verb:realising
         the|a|this @adjective? verb:realisation|epiphany
         it @adverb|@link*3 dawn on|upon @object|@name
@@ -54,16 +54,7 @@ pub(super) static RULE: Rule = Rule {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
-
-    #[test]
-    fn flags_announced_discovery() {
-        assert_quotes(
-            &RULE,
-            "She realised that the house was empty.",
-            &["She realised"],
-        );
-    }
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn accepts_bare_fact() {
@@ -71,20 +62,44 @@ mod tests {
     }
 
     #[test]
+    fn flags_plain_realisation_among_other_faults() {
+        assert_quotes_among_faults(
+            &RULE,
+            "She realised that the house was empty.",
+            &["She realised"],
+        );
+    }
+
+    #[test]
+    fn accepts_plain_realisation_in_clean_prose() {
+        assert_no_finding(&RULE, "She realised that the house was empty.");
+    }
+
+    #[test]
+    fn flags_sudden_realisation() {
+        assert_quotes(
+            &RULE,
+            "She suddenly realised that the house was empty.",
+            &["She suddenly realised"],
+        );
+    }
+
+    #[test]
     fn accepts_failure_to_realise() {
-        assert_no_finding(&RULE, "She did not realise that the house was empty.");
+        assert_quotes_among_faults(&RULE, "She did not realise that the house was empty.", &[]);
     }
 
     #[test]
     fn accepts_concession() {
-        assert_no_finding(&RULE, "I realise that nobody will read this.");
+        assert_quotes_among_faults(&RULE, "I realise that nobody will read this.", &[]);
     }
 
     #[test]
     fn accepts_correlative_clause() {
-        assert_no_finding(
+        assert_quotes_among_faults(
             &RULE,
             "The closer he came, the more I realised how tall he was.",
+            &[],
         );
     }
 }

@@ -69,6 +69,18 @@ pub(super) static RULE: Rule = Rule {
         what @personal see|find|hear next? ] @adverb? chill|shock|terrify|horrify|haunt|freeze
         ^ but|and|then*2 [ it gets|got even? worse ] @period
         that|everything|life be all? about to change
+        fate|doom @link|@adverb*3 sealed
+        nightmare|horror|terror|ordeal @link|@adverb*3 ( just begin / far from over )
+        what @personal do|could not know ] be|@comma|then|yet
+        @personal would soon|later come? to? regret|discover|learn
+        @personal would live|come to regret
+        would|will prove to? be @possessive last|undoing|downfall
+        fate|destiny|universe have other|different plans|ideas
+        blissfully unaware|ignorant|oblivious
+        will|would stay|be|remain|live with me ( forever / until i die / for the rest of my life|\
+            days )
+        take|carry _*2 to my grave
+        that be @possessive first|biggest mistake
     ",
     select_matches: select_all,
     reasons: &[

@@ -77,6 +77,37 @@ pub(super) static RULE: Rule = Rule {
         with tears in @possessive eyes
         ~ shaky arms|legs|voice
         scream|word|voice|cry|sob @link? catch|die|stick in @possessive throat
+        heart @link|try|@adverb|about*4 escape|burst|break|tear|hammer|punch free|out? from|\
+            through|of? @possessive chest|ribs|ribcage
+        icy|cold|invisible hand|fist|finger|claw ( / of @emotion ) @link|@adverb*2 grip|clutch|\
+            squeeze|close|seize|wrap at|around? @possessive heart|throat|stomach|insides|gut
+        blood @link|@adverb*2 ( chill / thunder|sing|throb|drum in @possessive ears|temples )
+        hear|feel @possessive own? heartbeat|pulse in @possessive ears|throat
+        breath|breathing come in @adjective|@comma*3 pant|gulp|huff|rasp|sob|spurt
+        breath|breathing @link|come|grow|become|turn|@adverb*2 shallow|ragged
+        air|breath|wind @link|@adverb*2 knock|rush|drive|leave|suck|whoosh ( out of / from / ) \
+            @possessive lungs
+        knock the wind|breath|air out of @object
+        forget|dare how? to breathe
+        fight|resist|suppress|swallow back|down? the urge to vomit|gag|retch|scream|run|cry
+        taste|swallow back|down? the? bile
+        gorge @link? rise
+        stifle|suppress|swallow|muffle|smother a scream|sob|gasp|shriek
+        bite|choke|hold back a scream|sob|gasp|cry
+        sob|tremor|shudder|shiver @link|@adverb*2 rack|wrack|shake @possessive @adjective? body|\
+            frame
+        hot|salty|silent tears
+        tear @link|@adverb*2 ( burn|cloud|flood|spring at|to|behind|in? @possessive eyes|vision \
+            / threaten to spill|fall )
+        tear stained|streaked face|cheek
+        legs|muscles|calves|thighs @link|@adverb*2 scream|burn $
+        every muscle|nerve|cell|bone in @possessive body
+        nerves @link|@adverb*2 fray|jangle|scream|shot|taut
+        teeth @link|@adverb*2 chatter ] with|in|uncontrollably
+        knees @link|@adverb*2 ( knock / give way )
+        tongue @link? stick|cleave to the roof
+        eyes @link|@adverb*2 bulge|pop out? of|from @possessive head|skull|socket
+        sheets|shirt|pyjamas @link? soaked|drenched in|with sweat
     ",
     select_matches,
     reasons: &[
@@ -140,5 +171,10 @@ mod tests {
             "Her heart is beating so fast.",
             &["heart is beating so fast"],
         );
+    }
+
+    #[test]
+    fn flags_suppressed_cry() {
+        assert_quotes(&RULE, "She stifled a scream.", &["stifled a scream"]);
     }
 }

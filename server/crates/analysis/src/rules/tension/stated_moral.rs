@@ -86,6 +86,10 @@ pub(super) static RULE: Rule = Rule {
         ~ the passage of time
         @personal have|'d not feel|experience|know in ( years|months|ages|decades / a long time|\
             while )
+        some things|doors|secrets|questions|places be not|never meant to be @past_participle
+        some things|doors|secrets should never|stay|remain be? @past_participle
+        the real|true monster be
+        be careful what you wish for
     ",
     select_matches: select_in_narrative,
     reasons: &[

@@ -58,6 +58,21 @@ pub(super) static RULE: Rule = Rule {
         do not believe in ghosts
         never believe in ( ghosts / the supernatural )
         at first @comma? everything|things|it be|seem|go great|fine|normal|perfect|good|well
+        be|only|just probably|just|only just? a|the|some deer|raccoon|rat|mouse|squirrel|fox|\
+            animal|draught|pipes|branch ] @period|@comma|or
+        have|must|got to? be a|some @adverb? simple|innocent|sensible|good|mundane|scientific|\
+            perfectly? explanation
+        get a grip ] @comma|@period|on
+        pull @reflexive together ] @comma
+        put it|this|that down to stress|nerves|tiredness|exhaustion|fatigue|coincidence
+        no such thing as ghost|monster|vampire|demon
+        nothing to be afraid|scared|frightened of
+        @possessive imagination @link|@adverb*2 ( run wild|riot|away / get the best|better of / \
+            work overtime )
+        too many horror|scary movies|films
+        what could possibly go wrong
+        what be the worst that could happen
+        laugh at @possessive own foolishness|silliness|paranoia|stupidity
     ",
     select_matches: select_all,
     reasons: &[

@@ -36,7 +36,7 @@ pub(super) static RULE: Rule = Rule {
         for dear life
         at the top of @possessive lungs
         scream bloody murder
-        jump out of @possessive skin
+        jump|leap out of @possessive skin
         ( out of / from / in ) the corner of @possessive eye
         could have? swear
         muster|gather|summon|work|build up? the|@possessive|enough|all last|of|the|@possessive*3 \
@@ -91,6 +91,29 @@ pub(super) static RULE: Rule = Rule {
         it all? happen so fast|quickly
         ~ without thinking $
         open @possessive mouth to scream
+        wake|awake|awaken up? ( with a gasp|scream / gasping )
+        rooted|glued|nailed|frozen to the|@possessive floor|ground|bed|seat|chair ] @period|\
+            @comma|in|with|by
+        time:second|minute|moment @link|@adverb*2 ( feel|seem|pass|drag by? like / stretch into \
+            ) a? hour|day|year|eternity|lifetime|age
+        time:time @link|@adverb*2 ( lose all? meaning / cease to exist|matter )
+        dare not? to? look back|behind
+        not dare to? look back|behind
+        take off running|sprinting
+        gain on me|us|her|him|them $
+        hot on @possessive heels|trail|tail
+        trip|stumble over|on a @adjective|tree? root
+        run faster than @personal have|'d ever
+        run until @possessive lungs|legs
+        nowhere left? to run|hide
+        there be no escape $
+        clamp|clap|slap a|@possessive hand over @possessive own? mouth
+        brace @reflexive? for the worst|inevitable|end|impact
+        wait for the inevitable $
+        pray to whatever|any|every god
+        will @possessive legs|feet|body to move
+        not a moment too soon
+        wish|want|will the ground|earth|floor _*3 swallow
     ",
     select_matches: select_all,
     reasons: &[

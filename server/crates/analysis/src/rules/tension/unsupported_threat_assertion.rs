@@ -32,6 +32,16 @@ pub(super) static RULE: Rule = Rule {
         feel|sense a|its @adjective? presence
         evil|malevolent|malicious|unseen|demonic presence|force|entity
         ^ but|and? [ @personal be not alone ] @period
+        every instinct|nerve|fibre _*4 scream|tell|urge|beg
+        instinct|gut|mind|brain @link|@adverb*2 scream|yell at? @object? to run|leave|flee|stop|\
+            turn|get
+        sixth sense @link|@adverb*2 tell|warn|tingle
+        little|small|tiny voice in|inside @possessive head|mind
+        unseen|invisible|unblinking eyes @link|@adverb*2 watch|follow
+        wall|tree|house|darkness|shadow|forest|woods @link|@adverb*3 ( watching ] @period|\
+            @object / have eyes )
+        something @odd_label|@bad_label|bad|evil be about|going to happen
+        sense|smell danger $
     ",
     select_matches: select_all,
     reasons: &[

@@ -50,6 +50,11 @@ pub(super) static RULE: Rule = Rule {
         feel sick|numb|weak with feeling:@emotion
         + @personal|@name @adverb? [ feel @adverb? \
             feeling:@past_participle!@base_form!@noun!@auxiliary ] $
+        feeling:@emotion ( like|as / unlike any|anything ) @personal have|'d never|ever know|\
+            feel|experience
+        never have? @personal? know|feel|experience such feeling:@emotion
+        to say @personal be feeling:@emotion_adjective @word*3 understatement
+        pure|sheer @comma? unadulterated feeling:@emotion
     ",
     select_matches: select_all,
     reasons: &[

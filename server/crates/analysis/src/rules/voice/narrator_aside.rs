@@ -66,6 +66,17 @@ pub(super) static RULE: Rule = Rule {
         i be getting ahead of myself
         ~ ^ the thing be ] @comma
         let us just say
+        ( no one / nobody ) will|would ever? believe me
+        you have|need|got to believe me
+        i need|have to get this off my chest
+        if that make any? sense
+        where be i ] @question_mark
+        for context|reference ] @comma
+        for those of you
+        as cliche|crazy|stupid|silly|strange|weird as it|this|that may|might? sound
+        i be not much of a writer|storyteller
+        more on that later
+        you get the idea|picture|point
     ",
     select_matches: select_all,
     reasons: &[

@@ -13,9 +13,9 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         whisper|murmur|mutter|mumble adverb:quietly|softly
         shout|yell|scream|bellow|roar|exclaim|shriek adverb:loudly
-        @speech_verb @object|@name? adverb:@emotion_adverb|@tag_adverb
-        @double_quote|@single_quote [ @personal|@name tag:@ornate_tag ] \
-            !@determiner|@possessive|@object
+        @speech_verb!@gerund @object|@name? adverb:@emotion_adverb|@tag_adverb
+        @double_quote|@single_quote [ @personal|@name tag:@ornate_tag ] !@determiner|@possessive|\
+            @object
         @comma @double_quote|@single_quote [ @personal|@name tag:@mute_tag ] @period
     ",
     select_matches: select_all,
@@ -58,5 +58,10 @@ mod tests {
     #[test]
     fn accepts_adverb_at_odds_with_the_line() {
         assert_no_finding(&RULE, "“I shall bury you here,” he said pleasantly.");
+    }
+
+    #[test]
+    fn accepts_participle_that_tags_no_line() {
+        assert_no_finding(&RULE, "We sat musing mournfully on our loss.");
     }
 }

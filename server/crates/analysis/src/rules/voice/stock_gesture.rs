@@ -39,6 +39,21 @@ pub(super) static RULE: Rule = Rule {
         stare blankly
         far away? look in @possessive eye
         distant look in @possessive eye
+        gulp nervously|audibly|hard|loudly
+        swallow the lump|knot
+        let|release|exhale out? a|the breath @personal have|'d be holding
+        smile|smirk|grin @link|@adverb*2 curve|curl|grace|touch|quirk @possessive lips|mouth
+        corner of @possessive mouth|lips @link|@adverb*2 twitch|quirk|curl|lift
+        pinch the bridge of @possessive nose
+        bosom @link? heave
+        heaving bosom
+        nails @link|@adverb*2 dig|bite into @possessive palm
+        sink|crumple|collapse to @possessive knees
+        ~ bury @possessive face|head in @possessive hands
+        ~ rub the back of @possessive neck
+        ~ wring @possessive hands
+        ~ narrow @possessive eyes
+        ~ tuck _*5 behind @possessive ear
     ",
     select_matches: select_all,
     reasons: &[

@@ -34,6 +34,10 @@ pub(super) static RULE: Rule = Rule {
         head @link|@adverb*2 spin|swirl|buzz|reel ] with
         flood|rush|torrent of memories
         ~ bring|trigger|stir back|up? @adjective? memories !of
+        mind|brain @link|@adverb*2 refuse|struggle|fail to process|comprehend|register|accept
+        mind|brain can|could not @adverb? process|comprehend
+        gears|wheels|cogs @link|@adverb*2 turn|spin in @possessive head|mind|brain
+        a thousand|million thoughts|questions|scenarios
     ",
     select_matches: select_all,
     reasons: &[
