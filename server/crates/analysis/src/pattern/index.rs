@@ -163,8 +163,16 @@ fn resolve_matches(document: &Document, mut matches: Vec<(Match, &Pattern)>) -> 
         .chunk_by(|(found, _), (next, _)| {
             get_word_number(next) - get_word_number(found) <= MAX_RECURRENCE_WORD_DISTANCE
         })
-        .filter(|group| !matches!(group, [(_, pattern)] if pattern.evidence == Evidence::Recurrent))
-        .flatten()
+        .flat_map(|group| {
+            let has_recurrence = group
+                .iter()
+                .filter(|(_, pattern)| pattern.evidence != Evidence::Contextual)
+                .count()
+                > 1;
+            group.iter().filter(move |(_, pattern)| {
+                has_recurrence || pattern.evidence != Evidence::Recurrent
+            })
+        })
         .map(|(found, pattern)| Match {
             evidence: pattern.evidence,
             ..found.clone()

@@ -170,10 +170,10 @@ fn markdown_emphasis_changes_nothing() {
 #[test]
 fn american_spelling_matches_the_same_rules() {
     assert_findings(
-        "The color drained from her face. She realized that he had gone.",
+        "The color drained from her face. She suddenly realized that he had gone.",
         &[
             ("somatic_cliche", "color drained from her face"),
-            ("announced_realisation", "She realized"),
+            ("announced_realisation", "She suddenly realized"),
         ],
     );
 }

@@ -23,8 +23,8 @@ pub(super) static RULE: Rule = Rule {
         like a living|physical @adjective? barrier|blow|thing|weight|presence|force|entity|\
             creature|being
         feel @adverb|less|more*2 like a \
-            feeling:{@noun!@concrete!@person!@name!feeling!@time_unit!eternity!@craving!bit!idea!kind!form!place!sort} \
-            ( / of {@noun} )
+            feeling:{@noun!@concrete!@person!@name!@time_unit!@craving!@non_vehicle} ( / of \
+            {@noun} )
         tenor:@abstract|silence|word|question|mind|presence|conversation|days|years|\
             feeling!time!life!lie!thought!calm!pain @adverb? @verb \
             @word!@concrete!@subordinator!@conjunction!@personal*6 @comma? [ like a \

@@ -58,8 +58,8 @@ pub(super) static RULE: Rule = Rule {
             meaning:@abstract!time!life!thought!lie!dream!decision!choice!change ] @period|\
             @preposition|@gerund
         + @comma|@dash [ a @adjective|@gerund|@past_participle|@comma*3 \
-            @noun!@concrete!@person!@name!@time_unit!@sound!@mixture!@emotion_unit!lot!couple!kind!sort!look \
-            of {@abstract!time} ( / and @abstract ) ] @period|@preposition|@subject|that
+            @noun!@concrete!@person!@name!@time_unit!@mixture!@emotion_unit!@non_vehicle!lot of \
+            {@abstract!time} ( / and @abstract ) ] @period|@preposition|@subject|that
         + @comma [ as if|though @word!@concrete!@conjunction*6 \
             subject:@abstract!time!thought!lie!life!@verb @word*5 ] $
     ",

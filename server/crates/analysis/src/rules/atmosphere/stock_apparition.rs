@@ -114,7 +114,8 @@ pub(super) static RULE: Rule = Rule {
             teeth|maw
         + ( jerky|spasmodic|twitchy / spider|puppet|insect like ) ( / @comma? @adjective ) \
             movement|motion|gait
-        limb|arm|leg|neck|head|joint _*3 at|in a? unnatural|impossible|sickening|grotesque angle
+        limb|arm|leg|neck|head|joint|back|spine _*3 at|in a? unnatural|impossible|sickening|\
+            grotesque angle
         skin _*2 ( like / the colour of ) @adjective? parchment|porcelain|alabaster|marble|ash|\
             wax|leather|paper
         translucent|porcelain|alabaster|milky ( / white ) skin
@@ -124,6 +125,27 @@ pub(super) static RULE: Rule = Rule {
         old|wizened|withered|toothless crone|hag
         glide|float silently|soundlessly|effortlessly|noiselessly across|towards|through|down
         float|hover _*3 inches|feet above|off the ground|floor
+        + pale|translucent|transparent|white|black|misty|ethereal|indistinct|lone|hunched|\
+            twisted|emaciated|grotesque ( / @comma? @adjective ) figure:figure|apparition \
+            !@noun!@verb!@function
+        + drift|float|glide|pass|walk|vanish|disappear right|straight? through the|a solid|\
+            closed? wall
+        where @possessive|the eyes|face|mouth|nose have|ought @adverb|to? be
+        black|dark|empty|gaping|bottomless holes|pits|voids ( for eyes / ] where )
+        no face|eyes|features @comma|@dash just|only
+        head @link|@adverb*2 ( snap|swivel|whip ] towards|around|round|up / twist|turn|rotate \
+            _*2 @number degrees )
+        + writhing|slimy|thrashing|slithering tentacle|tendril|appendage
+        + gleaming|glistening|dripping|bared|wicked|curved|elongated fangs|talons|claws
+        fangs @link|@adverb*2 gleam|glint|glisten|flash
+        + matted|mangy @colour? fur
+        + sunken|hollow cheeks
+        + gaunt|skeletal|ashen|pallid|sallow|cadaverous face|features|complexion
+        tall @comma dark @comma? and handsome|dangerous|mysterious|brooding
+        sculpted|chiselled|aristocratic cheekbones|jawline|chest|face
+        + grizzled old? captain|sailor|veteran|detective|fisherman|sheriff
+        + lick its|his lips|chops
+        + cocky|lopsided|devious|toothless @grin!laugh!laughter
     ",
     select_matches: select_all,
     reasons: &[

@@ -56,6 +56,11 @@ pub(super) static RULE: Rule = Rule {
         shiver|shudder involuntarily
         involuntary shiver|shudder
         shiver|shudder despite the heat|warmth
+        temperature _*3 plunge|dive|nosedive
+        @location @link|@adverb|feel*3 @number|several degrees colder
+        + cold|icy|clammy ( / @comma? clammy|dead|bony ) hand|finger @link|@adverb*2 grab|grip|\
+            close|wrap|brush|touch|clamp|caress
+        + biting|bitter|numbing|piercing cold|chill $
     ",
     select_matches: select_all,
     reasons: &[

@@ -65,6 +65,16 @@ pub(super) static RULE: Rule = Rule {
         motion:materialise|melt|dissolve ( from / into / out of ) the darkness|gloom|dark|shadows
         view:everything|world|vision @link|@adverb*2 go dark
         black|dark spots _*2 @possessive view:vision
+        + motion:emerge|step|loom|appear|lunge|leap|slink|crawl ( from / out of ) the gloom|\
+            darkness|blackness|murk
+        + motion:disappear|vanish|melt|fade|retreat|slink|slip back|off|away? into the darkness|\
+            gloom|blackness|mist|fog
+        surrender|succumb|give in? to the darkness|blackness|void
+        + something @link|@adjective|@adverb*2 stir|shift|move|lurk|slither|wait in|within the \
+            @darkness|depths
+        + dark:darkness|blackness @link|@adverb*2 verb:surround|descend|stretch|deepen|seep|creep
+        + shadowy|darkened|shadowed corner|recess
+        + utter|sheer|eternal|perpetual|infinite|overwhelming|thick darkness|blackness
     ",
     select_matches: select_all,
     reasons: &[

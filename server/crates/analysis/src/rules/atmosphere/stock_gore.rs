@@ -65,6 +65,11 @@ pub(super) static RULE: Rule = Rule {
             nothingness )
         bone @link|@adverb*2 crunch|snap|crack like @adjective? twig
         bloodbath
+        + torn|shredded|charred|raw|exposed|ravaged|ruined|rotted|decayed flesh
+        + glistening|steaming|bloody entrails|intestines|organs|viscera|innards
+        + warm|hot|thick|sticky|fresh @comma|and? warm|hot|sticky|red|crimson|dark blood|liquid
+        + tear|rip|slice|cut|sink through|into @possessive? @adjective? flesh
+        mass|mess|heap|pile|tangle of @adjective|@past_participle*2 flesh|gore|limbs
     ",
     select_matches: select_all,
     reasons: &[

@@ -74,6 +74,17 @@ pub(super) static RULE: Rule = Rule {
         of its|their own accord|volition ] @period
         no sign of forced entry
         clock _*2 read|say|show|flash|blink @number ] @period|@name|be
+        people|locals|they|everyone|villagers|townsfolk|some @adverb? rumour:say|claim|whisper|\
+            believe|swear that? ( it / the @noun ) be haunted|cursed
+        radio|television|tv|screen|phone @link|@adverb*2 go|turn|cut|crackle|dissolve|erupt|hiss \
+            to|into|with static
+        nothing but static
+        look|turn|blink|glance _*4 @comma? and|but? [ it|he|she|figure have absence:vanished|\
+            disappeared ] @period|@ellipsis
+        + @comma [ just staring|watching|standing ( / there / at? me|us ) ] @period|@ellipsis
+        + power|lights @link|@adverb*2 ( go|cut out / die ) $
+        rocking chair @link|@adverb*3 rock|move|creak
+        built on|over top? of? a @adjective|@name*2 cemetery|graveyard|burial
     ",
     select_matches: select_all,
     reasons: &[

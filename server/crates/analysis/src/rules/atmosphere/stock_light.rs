@@ -47,6 +47,15 @@ pub(super) static RULE: Rule = Rule {
         ~ faint|dim glow
         bathe _*3 in silver
         ~ candle @link|@adverb*2 gutter|flicker
+        cast|throw @mood_label|strange|grotesque|monstrous @adjective|@gerund|@comma*2 shape|\
+            pattern|pall
+        + single|lone|solitary @comma? bare|naked|flickering light? bulb|lightbulb
+        + sickly ( / yellow|green|orange ) glow|light|hue
+        + sliver|shaft|beam|pool of @adjective? moonlight
+        + silvery|pale|spectral|unearthly|feeble glow
+        + blade|knife|fangs|teeth|claws|eyes @link|@adverb*2 glint|gleam|glisten|glitter|flash|\
+            shine @adverb? in the @adjective? @light|@darkness
+        first rays|light of dawn|morning|sunlight
     ",
     select_matches: select_all,
     reasons: &[

@@ -1,4 +1,4 @@
-//! Scenery is described with the verb or adjective that always comes with it, or is a list of props.
+//! Scenery has the verb or adjective that always comes with it, or is a list of stock props.
 
 use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
@@ -123,6 +123,42 @@ pub(super) static RULE: Rule = Rule {
         stale|musty|dank @comma|and stale|musty|dank|damp air
         dark|damp|cold @comma|and dank
         windswept|desolate|bleak|barren moor|heath|wasteland
+        + word:leaden|bruised|roiling|churning|swollen|threatening|lowering|billowing|boiling|\
+            slate|ashen grey|purple|black|storm? noun:sky|cloud
+        + word:churning|roiling|raging|inky|murky|frothing|foaming|glassy|restless|treacherous|\
+            mountainous|tempestuous|icy|frigid|fathomless|shimmering|glittering|sparkling black|\
+            grey? noun:sea|ocean|waters|waves|depths|surf
+        + word:raging|howling|violent|fierce|ferocious|relentless|gathering noun:storm|gale|\
+            blizzard|tempest
+        + word:driving|lashing|pounding|pelting|incessant|unrelenting noun:rain
+        + word:bitter|wailing|moaning|shrieking|whistling|ghostly|relentless|lonesome noun:wind
+        + word:impenetrable|suffocating|clinging|spectral|ethereal|cloying|oppressive|wispy|\
+            curling|billowing|unnatural noun:@fog
+        + word:barren|twisting|knotted|crooked ( / @comma? @adjective ) noun:trees|branches|\
+            boughs|oaks
+        + word:dense|tangled|impenetrable noun:undergrowth|underbrush|foliage
+        + word:jagged|craggy|treacherous noun:rocks|cliff|peak|crag
+        + word:lonely|desolate|deserted|winding stretch|of|country|dirt|mountain*2 noun:road|\
+            highway
+        + word:rickety|rotting|rotted|groaning old|wooden*2 noun:stair|staircase|floorboard|\
+            porch|bridge|steps
+        + word:rusty|rusted noun:hinges|chains
+        + word:tattered|threadbare velvet? noun:curtains|drapes|tapestry
+        + moth eaten curtains|drapes|tapestry|carpet
+        + word:endless|labyrinthine|twisting|winding noun:corridors|hallways|halls|passages|\
+            tunnels
+        + word:overgrown|forgotten|neglected|ancient noun:cemetery|graveyard|churchyard
+        + noun:sea|ocean|wave|surf @link|@adverb*2 word:roar|churn|rage|pound|batter|thunder|\
+            crash|heave
+        + noun:storm|gale @link|@adverb*2 word:howl|batter|lash|unleash
+        + noun:thunder!@gerund @link|@adverb*2 word:roll|growl|grumble|clap|shake
+        + noun:cobweb @link|@adverb*2 word:hang|cling|drape|festoon|adorn|cover|dangle
+        + noun:dust @link|@adverb*2 word:coat|blanket|cover every|everything
+        + noun:rat|mouse|cockroach|spider @link|@adverb*2 word:scurry|scuttle|skitter|scamper
+        + noun:leaves @link|@adverb*2 word:skitter|swirl
+        tree|oak|pine|gargoyle|statue|tower|yew @link? [ ( stand silent? guard|watch|vigil / \
+            keep silent watch|vigil ) ]
+        @possessive former glory|grandeur
     ",
     select_matches,
     reasons: &[

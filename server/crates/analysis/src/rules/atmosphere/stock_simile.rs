@@ -76,6 +76,11 @@ pub(super) static RULE: Rule = Rule {
         black|dark as a raven 's wing
         sharp as vehicle:needle|dagger
         old as time|sin
+        silent|quiet|still|cold|dark|black as a|the vehicle:tomb|grave|crypt|morgue|graveyard|\
+            cemetery|abyss
+        hit|strike|slam into? @object like a wall|wave|hammer|fist|bus|thunderbolt
+        drop|sink|fall like a stone|rock|lead
+        a scene|something straight? ( from / out of ) a|my|his|her @adjective? nightmare
     ",
     select_matches: select_all,
     reasons: &[

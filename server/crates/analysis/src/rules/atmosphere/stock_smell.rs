@@ -36,6 +36,11 @@ pub(super) static RULE: Rule = Rule {
         @smell_noun @link|@adverb*2 ( make @possessive eyes water / turn @possessive stomach )
         assail|attack|reach|meet|permeate @possessive nostrils
         assault|assail|overwhelm @possessive senses
+        smell|reek|stink|@smell_noun of @noun @comma? @noun? and source:death|decay|despair|fear|\
+            neglect|misery|evil
+        wave|blast|wall|gust of @foul_adjective|foul|putrid|rancid|stale|musty|rotten air|breath
+        + rancid|putrid|fetid|foul|rotten breath
+        + stale|musty|dank|stagnant air
     ",
     select_matches: select_all,
     reasons: &[

@@ -74,6 +74,16 @@ pub(super) static RULE: Rule = Rule {
         + wet|meaty|nauseating|ominous|hollow thud|thump|crunch|squelch|smack
         peal|rumble|roll of distant thunder
         bell @link? toll mournfully|ominously
+        floorboard|board|floor|stair|step|wood @link|@adverb*2 creak|groan|moan|protest under|\
+            beneath @possessive weight
+        + ghostly|phantom|spectral|mournful|disembodied|unearthly|agonized weeping|sobbing|\
+            wailing|moaning|singing|chanting|whispering|laughter|footsteps|howl|cry
+        + low|dark|throaty|menacing|raspy|cold|humourless ( / @comma? @adjective ) chuckle|cackle
+        ( let loose / unleash|emit|release ) a @adjective|@comma|ear|blood|@gerund*3 @cry
+        + voice|whisper @copula? @adverb? a @adjective|@comma*3 purr|rasp|growl|hiss|rumble
+        + hoarse|harsh|strangled|choked whisper|sob|gasp|cry|scream
+        + rattle|rattling|clank|clanking of chains
+        + chains @link? rattle|clank
     ",
     select_matches,
     reasons: &[

@@ -81,6 +81,7 @@ pub(super) static RULE: Rule = Rule {
             days )
         take|carry _*2 to my grave
         that be @possessive first|biggest mistake
+        i have not sleep @adverb? since
     ",
     select_matches: select_all,
     reasons: &[

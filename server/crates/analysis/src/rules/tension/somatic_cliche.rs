@@ -108,6 +108,15 @@ pub(super) static RULE: Rule = Rule {
         tongue @link? stick|cleave to the roof
         eyes @link|@adverb*2 bulge|pop out? of|from @possessive head|skull|socket
         sheets|shirt|pyjamas @link? soaked|drenched in|with sweat
+        bile @link|@adverb*2 burn|sting|fill|creep|climb|surge|flood
+        heat|warmth|colour|blood|blush @link|@adverb*2 flood|rush|creep|rise|bloom|flare to|into|\
+            up|in? @possessive cheeks|face|neck
+        hardly|barely|scarcely|not dare to breathe
+        + throat|mouth @link|feel|@adverb*2 dry|parched $
+        + head|vision @link|@adverb*2 swim
+        + muscles|body @link|@adverb*2 ( tense|stiffen|lock up? $ / go rigid|numb|limp|cold )
+        legs|limbs|feet @link|feel|@adverb*2 ( like / made of / heavy as ) lead|jelly|concrete|\
+            rubber
     ",
     select_matches,
     reasons: &[

@@ -73,6 +73,8 @@ pub(super) static RULE: Rule = Rule {
         what could possibly go wrong
         what be the worst that could happen
         laugh at @possessive own foolishness|silliness|paranoia|stupidity
+        try to shake it off
+        start|begin out|off? as|like a|any normal|ordinary|typical|regular|other @noun
     ",
     select_matches: select_all,
     reasons: &[

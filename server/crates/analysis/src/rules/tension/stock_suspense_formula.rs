@@ -114,6 +114,11 @@ pub(super) static RULE: Rule = Rule {
         will @possessive legs|feet|body to move
         not a moment too soon
         wish|want|will the ground|earth|floor _*3 swallow
+        with agonizing|painful|excruciating slowness
+        agonizingly|painfully|excruciatingly slow|slowly
+        slowly @comma ever? so slowly
+        inch by agonizing|painful inch
+        + every step|second|breath @link|feel*2 ( agony|torture / heavier|longer than the last )
     ",
     select_matches: select_all,
     reasons: &[

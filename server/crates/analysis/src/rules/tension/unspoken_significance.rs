@@ -1,7 +1,7 @@
 //! The narration points out that something meaningful is going unsaid.
 
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::rules::selection::select_in_narrative;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -31,7 +31,7 @@ pub(super) static RULE: Rule = Rule {
         silence @link? ( say|speak more|everything|louder / speak for itself )
         heavy|thick|loaded|charged|pregnant with meaning|significance|implication
     ",
-    select_matches: select_all,
+    select_matches: select_in_narrative,
     reasons: &[
         "“{label}” tells the reader that there is a subtext, which turns it into text. What goes \
          unsaid has force only while nobody mentions it. Write what is said instead.",
@@ -53,7 +53,7 @@ mod tests {
     fn flags_labelled_subtext() {
         assert_quotes(
             &RULE,
-            "Unspoken words lay between them.",
+            "Unspoken words lay between her and the priest.",
             &["Unspoken words"],
         );
     }
@@ -66,5 +66,10 @@ mod tests {
     #[test]
     fn accepts_knowing_as_a_verb() {
         assert_no_finding(&RULE, "She left without knowing his name.");
+    }
+
+    #[test]
+    fn accepts_unspoken_thing_in_exposition() {
+        assert_no_finding(&RULE, "Every trade has unspoken rules.");
     }
 }

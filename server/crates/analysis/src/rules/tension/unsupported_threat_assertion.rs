@@ -42,6 +42,8 @@ pub(super) static RULE: Rule = Rule {
             @object / have eyes )
         something @odd_label|@bad_label|bad|evil be about|going to happen
         sense|smell danger $
+        something about ( @object|it|@name / {@noun} ) @adverb? be|feel|seem @adverb? wrong|off $
+        + terrible|horrible|awful|sick|dreadful hunch:feeling ] about|that|in
     ",
     select_matches: select_all,
     reasons: &[
