@@ -17,7 +17,7 @@ async fn run_server() -> anyhow::Result<()> {
     let config = Config::from_env_vars(&list_process_vars().collect())?;
     let adapters = Adapters {
         news_feeds: create_publication_feeds()?,
-        ..Adapters::new(StoreVerifiers::from_config(&config.stores)?)
+        ..Adapters::new(StoreVerifiers::from_config(&config.stores).await?)
     };
     start_server(config, adapters)
         .await?

@@ -75,10 +75,10 @@ impl StoreVerifiers {
     }
 
     /// Creates a client for each store whose credentials `config` holds.
-    pub fn from_config(config: &StoresConfig) -> anyhow::Result<Self> {
+    pub async fn from_config(config: &StoresConfig) -> anyhow::Result<Self> {
         let mut verifiers = Self::new(config.timeout);
         if let Some(config) = &config.app_store {
-            verifiers.insert(Store::AppStore, AppStoreVerifier::new(config)?);
+            verifiers.insert(Store::AppStore, AppStoreVerifier::new(config).await?);
         }
         if let Some(config) = &config.google_play {
             verifiers.insert(Store::GooglePlay, GooglePlayVerifier::new(config)?);

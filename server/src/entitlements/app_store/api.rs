@@ -20,8 +20,9 @@ pub struct AppStoreApi {
 }
 
 impl AppStoreApi {
-    pub fn new(config: &AppStoreConfig) -> Result<Self> {
-        let pem = std::fs::read(&config.private_key_file)
+    pub async fn new(config: &AppStoreConfig) -> Result<Self> {
+        let pem = tokio::fs::read(&config.private_key_file)
+            .await
             .context("cannot read APP_STORE_PRIVATE_KEY_FILE")?;
         let api = Self {
             http_client: reqwest::Client::builder().build()?,

@@ -28,8 +28,9 @@ pub struct AppStoreVerifier {
 }
 
 impl AppStoreVerifier {
-    pub fn new(config: &AppStoreConfig) -> anyhow::Result<Self> {
-        let root_certificate = std::fs::read(&config.root_certificate_file)
+    pub async fn new(config: &AppStoreConfig) -> anyhow::Result<Self> {
+        let root_certificate = tokio::fs::read(&config.root_certificate_file)
+            .await
             .context("cannot read APP_STORE_ROOT_CERTIFICATE_FILE")?;
         x509_parser::parse_x509_certificate(&root_certificate)
             .context("APP_STORE_ROOT_CERTIFICATE_FILE is not a DER certificate")?;
@@ -46,7 +47,7 @@ impl AppStoreVerifier {
             )
         };
         Ok(Self {
-            api: AppStoreApi::new(config)?,
+            api: AppStoreApi::new(config).await?,
             production_verifier: create_verifier(Environment::Production)?,
             sandbox_verifier: create_verifier(Environment::Sandbox)?,
         })

@@ -9,11 +9,11 @@ mod refresh;
 
 use std::io::Write;
 
-use irongall_server::entitlements::StoreVerifiers;
+use irongall_server::entitlements::{StoreVerifiers, StoresConfig};
 use irongall_server::startup::Adapters;
 use tempfile::NamedTempFile;
 
-use crate::support::{TestApp, TestResponse};
+use crate::support::{TestApp, TestResponse, WAIT_TIMEOUT};
 
 const PAST: &str = "2020-01-01T00:00:00Z";
 const FUTURE: &str = "2100-01-01T00:00:00Z";
@@ -27,12 +27,17 @@ fn borrow_settings(settings: &Settings) -> Vec<(&str, &str)> {
         .collect()
 }
 
-/// Starts the server with the production store clients, which `settings` point at a mock.
+/// Creates the production store clients, which `settings` point at a mock.
+async fn create_store_clients(settings: Settings) -> StoreVerifiers {
+    let timeout = ("STORE_TIMEOUT_SECONDS", WAIT_TIMEOUT.as_secs().to_string());
+    let vars = [timeout].into_iter().chain(settings).collect();
+    let config = StoresConfig::from_env_vars(&vars).unwrap();
+    StoreVerifiers::from_config(&config).await.unwrap()
+}
+
 async fn spawn_with_store_clients(settings: Settings) -> TestApp {
-    TestApp::spawn_with_adapters(&borrow_settings(&settings), |config| {
-        Adapters::new(StoreVerifiers::from_config(&config.stores).unwrap())
-    })
-    .await
+    let verifiers = create_store_clients(settings).await;
+    TestApp::spawn_with_adapters(&[], |_| Adapters::new(verifiers)).await
 }
 
 /// Submits `proof` to a new server with the production store clients.

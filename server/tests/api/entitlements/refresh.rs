@@ -1,12 +1,12 @@
 //! How a recorded subscription follows its store over time.
 
 use chrono::{DateTime, Utc};
-use irongall_server::entitlements::{StoreVerifiers, StoresConfig, refresh_open_subscriptions};
+use irongall_server::entitlements::refresh_open_subscriptions;
 use serde_json::{Value, json};
 use wiremock::ResponseTemplate;
 
 use super::google_play_mock::MockGooglePlay;
-use super::spawn_with_store_clients;
+use super::{create_store_clients, spawn_with_store_clients};
 use crate::support::{PASSAGE, TestApp};
 
 /// An install that has submitted a Google Play purchase.
@@ -58,13 +58,8 @@ impl Subscriber {
     }
 
     async fn run_daily_job(&self) -> anyhow::Result<()> {
-        let config =
-            StoresConfig::from_env_vars(&self.store.list_settings().into_iter().collect())?;
-        refresh_open_subscriptions(
-            self.app.database.pool.clone(),
-            StoreVerifiers::from_config(&config)?,
-        )
-        .await
+        let verifiers = create_store_clients(self.store.list_settings()).await;
+        refresh_open_subscriptions(self.app.database.pool.clone(), verifiers).await
     }
 }
 
