@@ -10,6 +10,11 @@ import { findChromium } from './scripts/find-chromium';
 
 const SERVER_URL = `http://127.0.0.1:${SERVER_PORT}`;
 const BUILD_TIMEOUT_MS = 20 * 60_000;
+const VIEWPORTS = {
+  phone: { width: 390, height: 844 },
+  small: { width: 360, height: 640 },
+  tablet: { width: 820, height: 1180 },
+};
 
 export default defineConfig({
   timeout: 180_000,
@@ -19,7 +24,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${APP_PORT}`,
-    viewport: { width: 390, height: 844 },
+    viewport: VIEWPORTS.phone,
     locale: 'en-GB',
     actionTimeout: 20_000,
     permissions: ['clipboard-read', 'clipboard-write'],
@@ -28,12 +33,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
-    {
-      name: 'screenshots',
+    ...Object.entries(VIEWPORTS).map(([name, viewport]) => ({
+      name: `screenshots-${name}`,
       testDir: 'e2e/screenshots',
-      use: { deviceScaleFactor: 2 },
+      use: { viewport, deviceScaleFactor: name === 'tablet' ? 1 : 2 },
       timeout: 900_000,
-    },
+    })),
     { name: 'benchmarks', testDir: 'benchmarks/app', workers: 1, timeout: 900_000 },
   ],
   webServer: [

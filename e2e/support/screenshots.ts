@@ -3,18 +3,11 @@ import type { Page } from '@playwright/test';
 import { getRecordKey, serializeRecord, SINGLETON_ID } from '@/services/storage/record-type';
 import { DEFAULT_SETTINGS, SETTINGS_RECORD } from '@/services/storage/records/settings';
 
-import { launchApp, type LaunchOptions } from './app';
+import { launchApp, test, type LaunchOptions } from './app';
 
-const VIEWPORTS = {
-  small: { width: 360, height: 640 },
-  tablet: { width: 820, height: 1180 },
-  phone: { width: 390, height: 844 },
-};
 const THEMES = ['light', 'dark'] as const;
 const SAFE_AREA_INSETS = { top: 40, bottom: 24 };
 const ANIMATION_DURATION_MS = 450;
-/** Limits a run to the variants that match, such as `phone-dark|small-light`. */
-const VARIANT_PATTERN = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
 
 /** Launches with a phone's safe areas, and with the theme following the browser's. */
 export async function launchForScreenshots(page: Page, options: LaunchOptions = {}) {
@@ -29,17 +22,12 @@ export async function launchForScreenshots(page: Page, options: LaunchOptions = 
   await launchApp(page, { ...options, storedEntries });
 }
 
-/** Saves the current state as screenshots/<viewport>-<theme>/<name>.png, in every variant. */
+/** Saves the current state as screenshots/<viewport>-<theme>/<name>.png, in both themes. */
 export async function captureState(page: Page, name: string) {
-  for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
-    for (const colorScheme of THEMES) {
-      const variant = `${viewportName}-${colorScheme}`;
-      if (!VARIANT_PATTERN.test(variant)) continue;
-      await page.setViewportSize(viewport);
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
-    }
+  const viewportName = test.info().project.name.replace('screenshots-', '');
+  for (const colorScheme of THEMES) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({ path: `screenshots/${viewportName}-${colorScheme}/${name}.png` });
   }
-  await page.setViewportSize(VIEWPORTS.phone);
 }
