@@ -16,7 +16,7 @@ export function PaywallHeading({ copy, hasArtwork }: PaywallHeadingProps): React
     <View className="items-center">
       {hasArtwork && (
         <View className="mb-2 w-full">
-          <Engraving scene={copy.scene} seed={copy.title} />
+          <Engraving scene={copy.scene} seed={copy.artworkSeed} />
         </View>
       )}
       <Text role="heading" variant="title" numberOfLines={2} className="text-center">

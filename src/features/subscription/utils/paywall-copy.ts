@@ -1,4 +1,4 @@
-import type { PaywallTrigger } from '@/navigation/routes';
+import type { ItemRoute, PaywallTrigger } from '@/navigation/routes';
 import type { Scene } from '@/services/api/types';
 import type { Library } from '@/services/content/library';
 import { formatCount } from '@/utils/format-count';
@@ -9,10 +9,11 @@ export interface PaywallCopy {
   title: string;
   subtitle?: string;
   scene: Scene;
+  artworkSeed: string;
   benefits: string[];
 }
 
-interface ReasonCopy extends Omit<PaywallCopy, 'benefits'> {
+interface ReasonCopy extends Omit<PaywallCopy, 'artworkSeed' | 'benefits'> {
   firstBenefit: BenefitKind;
 }
 
@@ -84,13 +85,33 @@ function describeBenefits({ folklore, locations, books }: Library): Record<Benef
   };
 }
 
-/** The title and the first benefit both follow what the user tapped. */
+function findIllustratedItem(
+  destination: ItemRoute | undefined,
+  { essays, folklore, locations }: Library,
+): { id: string; scene: Scene } | undefined {
+  switch (destination?.name) {
+    case 'EssayDetail':
+      return essays.find(({ id }) => id === destination.params.essayId);
+    case 'FolkloreDetail':
+      return folklore.find(({ id }) => id === destination.params.folkloreId);
+    case 'LocationDetail':
+      return locations.find(({ id }) => id === destination.params.locationId);
+    default:
+      return undefined;
+  }
+}
+
+/** The title, the artwork and the first benefit follow what the user tapped. */
 export function getPaywallCopy(trigger: PaywallTrigger, library: Library): PaywallCopy {
   const { firstBenefit, ...copy } = COPY_BY_REASON[trigger.reason];
   const { [firstBenefit]: leadingBenefit, ...otherBenefits } = describeBenefits(library);
+  const title = trigger.itemTitle ?? copy.title;
+  const item = findIllustratedItem(trigger.destination, library);
   return {
-    ...copy,
-    title: trigger.itemTitle ?? copy.title,
+    title,
+    subtitle: copy.subtitle,
+    scene: item?.scene ?? copy.scene,
+    artworkSeed: item?.id ?? title,
     benefits: [leadingBenefit, ...Object.values<string>(otherBenefits)],
   };
 }
