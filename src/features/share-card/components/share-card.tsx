@@ -41,8 +41,8 @@ export function ShareCard({ content, cardStyle, width }: ShareCardProps): ReactE
           colors={{ line: cardStyle.text, accent: cardStyle.accent }}
         />
         <LinearGradient
-          colors={[`${bottomColor}00`, `${bottomColor}E6`]}
-          locations={[0.6, 0.85]}
+          colors={[`${bottomColor}00`, bottomColor]}
+          locations={[0.6, 0.8]}
           style={StyleSheet.absoluteFill}
         />
       </View>
