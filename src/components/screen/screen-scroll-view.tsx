@@ -14,6 +14,7 @@ export function ScreenScrollView({ gap = 32, ...props }: ScreenScrollViewProps):
     <ScrollEdgeGradient>
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[useScrollPadding(), { flexGrow: 1, gap }]}
         {...props}
