@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 
+import { SheetProvider } from '@/components/ui/sheet-provider';
 import { ToastProvider } from '@/components/ui/toast';
 import { useContentSync } from '@/features/lifecycle/hooks/use-content-sync';
 import { useDeviceObservers } from '@/features/lifecycle/hooks/use-device-observers';
@@ -40,11 +40,11 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
     <NavigationContainer ref={navigationRef} theme={theme}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       <ToastProvider>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <BackgroundSync />
           <RootNavigator />
           {children}
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </ToastProvider>
     </NavigationContainer>
   );

@@ -2,23 +2,30 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTENT_COLUMN_STYLE, GUTTER } from '@/constants/layout';
+import { CONTENT_COLUMN_STYLE } from '@/constants/layout';
 import { DURATION_MS } from '@/constants/motion';
-import { useThemeColor } from '@/hooks/use-theme-color';
+
+import { Pressable } from './pressable';
+import { useAccessibilityModal } from './sheet-provider';
 
 const ANIMATION = { duration: DURATION_MS.long, easing: Easing.out(Easing.cubic) };
 const MAX_HEIGHT_RATIO = 0.85;
+const BOTTOM_PADDING = 16;
+
+const styles = StyleSheet.create({ backdrop: { pointerEvents: 'box-none' } });
 
 interface SheetProps {
   isOpen: boolean;
-  /** Called when the user dismisses the sheet: a drag, the backdrop or Android's back button. */
+  /** Called when the user dismisses the sheet: a drag, the handle, the backdrop or going back. */
   onClose: () => void;
   children: ReactNode;
   /** When false there is no backdrop, and the screen behind stays interactive. */
@@ -27,14 +34,25 @@ interface SheetProps {
   isContentDraggable?: boolean;
 }
 
+/** Not accessible: a screen reader would tap its centre, which a tall sheet's buttons cover. */
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel="Dismiss"
-    />
+    <View aria-hidden className="absolute inset-0" style={styles.backdrop}>
+      <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+    </View>
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View className="pointer-events-none border-t border-border bg-popover" style={style} />;
+}
+
+function Handle(): ReactElement {
+  const { close } = useBottomSheet();
+  return (
+    <Pressable aria-label="Dismiss" onPress={close} className="h-11 items-center pt-3">
+      <View className="h-[3px] w-9 bg-muted-foreground" />
+    </Pressable>
   );
 }
 
@@ -47,10 +65,14 @@ function OpenSheet({
   const sheetRef = useRef<BottomSheetModal>(null);
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  useAccessibilityModal(isModal);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
+    const sheet = sheetRef.current;
     Keyboard.dismiss();
-    sheetRef.current?.present();
+    sheet?.present();
+    // Unmounting alone leaves the sheet in its portal if it has not started to open.
+    return () => sheet?.dismiss();
   }, []);
 
   useEffect(() => {
@@ -70,31 +92,22 @@ function OpenSheet({
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       enableContentPanningGesture={isContentDraggable}
       stackBehavior="push"
       animationConfigs={ANIMATION}
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
       onDismiss={handleDismiss}
       backdropComponent={isModal ? Backdrop : undefined}
-      backgroundStyle={{
-        backgroundColor: useThemeColor('popover'),
-        borderColor: useThemeColor('border'),
-        borderTopWidth: 1,
-        borderRadius: 0,
-      }}
-      handleIndicatorStyle={{
-        backgroundColor: useThemeColor('muted-foreground'),
-        borderRadius: 0,
-        height: 3,
-        width: 36,
-      }}
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
       <BottomSheetScrollView>
         <View
-          aria-modal={isModal}
           onAccessibilityEscape={onClose}
-          className="pt-3"
-          style={[CONTENT_COLUMN_STYLE, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}
+          collapsable={false}
+          style={[CONTENT_COLUMN_STYLE, { paddingBottom: insets.bottom + BOTTOM_PADDING }]}
         >
           {children}
         </View>
