@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   createContext,
   use,
@@ -7,7 +8,8 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,8 +20,17 @@ import { Icon } from './icon';
 import { Text } from './text';
 
 const VISIBLE_DURATION_MS = 5000;
-const HEADER_HEIGHT = 64;
+/** A toast often accompanies a navigation, so only one that comes later than this dismisses it. */
+const NAVIGATION_GRACE_PERIOD_MS = 1000;
+/** Points above the safe area, which clear a footer and the tab bar together. */
+const BOTTOM_OFFSET = 152;
+/** Points above the keyboard, which clear a compact footer. */
+const KEYBOARD_OFFSET = 76;
 const ICON_BY_KIND = { success: 'check', info: 'info', failure: 'triangle-alert' } as const;
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+});
 
 type ToastKind = keyof typeof ICON_BY_KIND;
 type ShowToast = (message: string, kind: ToastKind) => void;
@@ -32,23 +43,34 @@ export function useShowToast(): ShowToast {
   return showToast;
 }
 
-/** Shows one toast at a time, beneath the header, where no keyboard can cover it. */
+/** Shows one toast at a time, above the footer and the keyboard. */
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<{ message: string; kind: ToastKind } | null>(null);
   const showToast = useCallback<ShowToast>((message, kind) => setToast({ message, kind }), []);
-  const top = useSafeAreaInsets().top + HEADER_HEIGHT;
+  const navigation = useNavigation();
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), VISIBLE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
+    const startTime = performance.now();
+    const unsubscribe = navigation.addListener('state', () => {
+      if (performance.now() - startTime > NAVIGATION_GRACE_PERIOD_MS) setToast(null);
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [navigation, toast]);
 
   return (
     <ToastContext value={showToast}>
       {children}
-      <View className="pointer-events-none absolute inset-x-0" style={{ top }}>
+      <KeyboardStickyView
+        offset={{ opened: bottom - KEYBOARD_OFFSET }}
+        style={[styles.container, { bottom }]}
+      >
         {toast && (
           <Animated.View
             entering={FadeIn.duration(DURATION_MS.medium)}
@@ -69,7 +91,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
             </View>
           </Animated.View>
         )}
-      </View>
+      </KeyboardStickyView>
     </ToastContext>
   );
 }
