@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { Uniwind } from 'uniwind';
 
 import { FONT_ASSETS } from '@/constants/fonts';
 import { loadLaunchState, loadUserState, type Stores } from '@/stores/create-stores';
@@ -12,7 +13,11 @@ export function useLaunch(stores: Stores): boolean {
   const isReady = isStateLoaded && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void loadLaunchState(stores).finally(() => setIsStateLoaded(true));
+    void loadLaunchState(stores).finally(() => {
+      // Otherwise the first render would use the system's theme.
+      Uniwind.setTheme(stores.settings.getState().settings.theme);
+      setIsStateLoaded(true);
+    });
   }, [stores]);
 
   useEffect(() => {
