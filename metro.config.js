@@ -1,7 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withUniwindConfig } = require('uniwind/metro');
+const createMetroConfig = require('./metro.base');
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), {
-  cssEntryFile: './src/theme.css',
-  dtsFile: './src/uniwind.generated.d.ts',
-});
+module.exports = createMetroConfig(__dirname);

@@ -1,14 +1,17 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-const { withUniwindConfig } = require('uniwind/metro');
 
-const config = getDefaultConfig(__dirname);
+const createMetroConfig = require('../metro.base');
+
+// Expo's Fast Refresh server calls this method, which Node 20 lacks.
+Promise.withResolvers ??= () => {
+  const resolvers = {};
+  const promise = new Promise((resolve, reject) => Object.assign(resolvers, { resolve, reject }));
+  return { promise, ...resolvers };
+};
+
+const config = createMetroConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 // Cargo rewrites thousands of files in its build directory while Metro runs.
 config.resolver.blockList = [config.resolver.blockList, /[/\\]server[/\\]target[/\\].*/].flat();
 
-// Uniwind resolves these paths against the working directory, which is the repository root.
-module.exports = withUniwindConfig(config, {
-  cssEntryFile: './src/theme.css',
-  dtsFile: './src/uniwind.generated.d.ts',
-});
+module.exports = config;
