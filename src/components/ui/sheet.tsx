@@ -16,6 +16,7 @@ import { DURATION_MS } from '@/constants/motion';
 
 import { Pressable } from './pressable';
 import { useAccessibilityModal } from './sheet-provider';
+import { useHideToastOnMount } from './toast';
 
 const ANIMATION = { duration: DURATION_MS.long, easing: Easing.out(Easing.cubic) };
 const MAX_HEIGHT_RATIO = 0.85;
@@ -66,6 +67,7 @@ function OpenSheet({
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   useAccessibilityModal(isModal);
+  useHideToastOnMount();
 
   useLayoutEffect(() => {
     const sheet = sheetRef.current;

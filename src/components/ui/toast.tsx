@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import {
   createContext,
   use,
@@ -21,7 +21,7 @@ import { Text } from './text';
 
 const VISIBLE_DURATION_MS = 5000;
 /** A toast often accompanies a navigation, so only one that comes later than this dismisses it. */
-const NAVIGATION_GRACE_PERIOD_MS = 1000;
+const NAVIGATION_GRACE_PERIOD_MS = 2000;
 /** Points above the safe area, which clear a footer and the tab bar together. */
 const BOTTOM_OFFSET = 152;
 /** Points above the keyboard, which clear a compact footer. */
@@ -36,6 +36,7 @@ type ToastKind = keyof typeof ICON_BY_KIND;
 type ShowToast = (message: string, kind: ToastKind) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
+const HideToastContext = createContext<(() => void) | undefined>(undefined);
 
 export function useShowToast(): ShowToast {
   const showToast = use(ToastContext);
@@ -43,30 +44,41 @@ export function useShowToast(): ShowToast {
   return showToast;
 }
 
+/** Hides the current toast when the caller mounts, so that the toast does not cover it. */
+export function useHideToastOnMount(): void {
+  const hideToast = use(HideToastContext);
+  useEffect(() => hideToast?.(), [hideToast]);
+}
+
 /** Shows one toast at a time, above the footer and the keyboard. */
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<{ message: string; kind: ToastKind } | null>(null);
   const showToast = useCallback<ShowToast>((message, kind) => setToast({ message, kind }), []);
-  const navigation = useNavigation();
+  const hideToast = useCallback(() => setToast(null), []);
+  const navigation = use(NavigationContainerRefContext);
   const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), VISIBLE_DURATION_MS);
+    const timer = setTimeout(hideToast, VISIBLE_DURATION_MS);
     const startTime = performance.now();
-    const unsubscribe = navigation.addListener('state', () => {
-      if (performance.now() - startTime > NAVIGATION_GRACE_PERIOD_MS) setToast(null);
+    let routeKey = navigation?.getCurrentRoute()?.key;
+    const unsubscribe = navigation?.addListener('state', () => {
+      const previousRouteKey = routeKey;
+      routeKey = navigation.getCurrentRoute()?.key;
+      if (routeKey === previousRouteKey) return;
+      if (performance.now() - startTime > NAVIGATION_GRACE_PERIOD_MS) hideToast();
     });
     return () => {
       clearTimeout(timer);
-      unsubscribe();
+      unsubscribe?.();
     };
-  }, [navigation, toast]);
+  }, [hideToast, navigation, toast]);
 
   return (
     <ToastContext value={showToast}>
-      {children}
+      <HideToastContext value={hideToast}>{children}</HideToastContext>
       <KeyboardStickyView
         offset={{ opened: bottom - KEYBOARD_OFFSET }}
         style={[styles.container, { bottom }]}

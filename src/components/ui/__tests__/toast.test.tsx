@@ -18,7 +18,13 @@ test('outlasts a navigation that accompanies it', async () => {
 
 test('is dismissed by a later navigation', async () => {
   await showToast();
-  await advanceTime(1500);
+  await advanceTime(2500);
   await pressTab('Today');
+  expect(screen.queryByText(MESSAGE)).toBeNull();
+});
+
+test('is dismissed when a sheet opens', async () => {
+  await showToast();
+  await pressButton('Delete all local data');
   expect(screen.queryByText(MESSAGE)).toBeNull();
 });
