@@ -1,5 +1,4 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -10,23 +9,17 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Clock from 'lucide-react-native/icons/clock';
 import Compass from 'lucide-react-native/icons/compass';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Feather from 'lucide-react-native/icons/feather';
-import FileText from 'lucide-react-native/icons/file-text';
 import Globe from 'lucide-react-native/icons/globe';
 import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import Library from 'lucide-react-native/icons/library';
 import List from 'lucide-react-native/icons/list';
 import Lock from 'lucide-react-native/icons/lock';
 import MapIcon from 'lucide-react-native/icons/map';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
 import Newspaper from 'lucide-react-native/icons/newspaper';
@@ -48,7 +41,6 @@ import X from 'lucide-react-native/icons/x';
 
 export const ICONS = {
   'arrow-right': ArrowRight,
-  'arrow-up-right': ArrowUpRight,
   bell: Bell,
   'bell-off': BellOff,
   'book-open': BookOpen,
@@ -59,23 +51,17 @@ export const ICONS = {
   'chevron-left': ChevronLeft,
   'chevron-right': ChevronRight,
   'chevron-up': ChevronUp,
-  'clipboard-paste': ClipboardPaste,
   clock: Clock,
   compass: Compass,
   ellipsis: Ellipsis,
   feather: Feather,
-  'file-text': FileText,
   globe: Globe,
   history: History,
   info: Info,
-  'key-round': KeyRound,
   library: Library,
   list: List,
   lock: Lock,
   map: MapIcon,
-  'map-pin': MapPin,
-  'maximize-2': Maximize2,
-  'minimize-2': Minimize2,
   minus: Minus,
   moon: Moon,
   newspaper: Newspaper,
