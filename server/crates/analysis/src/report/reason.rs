@@ -5,6 +5,8 @@ use crate::document::Document;
 use crate::pattern::Match;
 
 const QUOTE_PLACEHOLDER: &str = "quote";
+/// Marks a placeholder that requires its capture and inserts no text.
+const CONDITION_PREFIX: char = '?';
 
 pub(super) struct ReasonWriter {
     templates: &'static [&'static str],
@@ -69,6 +71,7 @@ fn iter_capture_names(template: &str) -> impl Iterator<Item = &str> {
         .split('{')
         .skip(1)
         .filter_map(|part| Some(part.split_once('}')?.0))
+        .map(|name| name.trim_start_matches(CONDITION_PREFIX))
         .filter(|&name| name != QUOTE_PLACEHOLDER)
 }
 
@@ -78,6 +81,10 @@ fn fill_template(reason: &mut String, mut template: &str, document: &Document, f
         && let Some((name, rest)) = remainder.split_once('}')
     {
         reason.push_str(literal);
+        template = rest;
+        if name.starts_with(CONDITION_PREFIX) {
+            continue;
+        }
         let value = match found.get_capture(name) {
             Some(capture) => format_capture(document, capture),
             None => format_phrase(document, &found.span),
@@ -88,7 +95,6 @@ fn fill_template(reason: &mut String, mut template: &str, document: &Document, f
             reason.extend(characters.next().into_iter().flat_map(char::to_uppercase));
         }
         reason.push_str(characters.as_str());
-        template = rest;
     }
     reason.push_str(template);
 }

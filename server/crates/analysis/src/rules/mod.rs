@@ -35,7 +35,8 @@ pub struct Rule {
     /// Receives the matches of `patterns` in text order and returns the faults.
     pub(crate) select_matches: fn(&Document, Vec<Match>) -> Vec<Match>,
     /// Templates of two or three sentences. `{quote}` is the quoted phrase; a template with any
-    /// other placeholder is used only for a match that has a capture of that name.
+    /// other placeholder is used only for a match that has a capture of that name. `{?name}`
+    /// requires the capture without inserting it.
     pub(crate) reasons: &'static [&'static str],
 }
 

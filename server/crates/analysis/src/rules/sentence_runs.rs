@@ -32,7 +32,7 @@ pub(super) fn quote_first_sentence(document: &Document, run: &[Sentence]) -> Mat
 }
 
 /// Returns the first words of `sentence`, ending on a noun where there is one.
-pub(super) fn find_opening(document: &Document, sentence: &Sentence) -> Span {
+fn find_opening(document: &Document, sentence: &Sentence) -> Span {
     let opening = document.take_words(&sentence.words, MAX_OPENING_WORD_COUNT);
     let last_noun_index = opening
         .clone()

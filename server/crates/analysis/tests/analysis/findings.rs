@@ -79,3 +79,14 @@ fn rule_reports_its_strongest_matches_first() {
     );
     assert_eq!(findings[0].quote, "swallowed hard");
 }
+
+#[test]
+fn conditional_placeholder_selects_a_reason_and_inserts_no_text() {
+    let findings = get_findings("They came in the dead of night.");
+
+    assert!(
+        findings[0]
+            .reason
+            .starts_with("“Dead of night” tells the time")
+    );
+}

@@ -77,19 +77,29 @@ pub(super) static RULE: Rule = Rule {
         vehicle:descent|spiral|plunge into tenor:madness|insanity|despair
         vehicle:brink|edge|verge of tenor:madness|insanity|sanity
         vehicle:jaws|clutches|claws of tenor:death|madness|despair|evil
+        vehicle:sea|ocean of faces|people|strangers|bodies|humanity
+        vehicle:dance of @adjective? @noun!@person!@name!@concrete and @noun
+        a living @comma breathing @noun
+        caught|trapped|tangled up? in a|the @adjective? vehicle:web|whirlwind|tug|current|undertow|\
+            crossfire|cycle|limbo of {@noun!@concrete} ( / and @abstract )
+        precarious|fragile|uneasy vehicle:balance|dance|equilibrium ] of|between
+        leave a lasting|permanent vehicle:imprint|mark|scar ] on
+        become one with the @noun!@person
+        @comma each @word*2 [ vehicle:stitching|weaving|bleeding|blurring a|into @word*8 ] $
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” dresses an abstraction as an object, and neither comes into view. “{vehicle}” \
-         only lends it a literary sound. Show the thing in the room that makes “{tenor}” felt.",
-        "“{vehicle}” is only a figure of speech here, and “{tenor}” cannot be pictured. The \
-         phrase sounds deep and shows nothing. Replace it with an act or an object.",
-        "“{quote}” is a metaphor so worn that it has become a way of not looking. Dark fiction \
-         lives on the literal. Say what is physically happening.",
-        "“{quote}” states the theme in figurative dress. A theme is nothing to be afraid of. Put \
-         a fact in its place.",
-        "You do not mean “{quote}” literally, and it no longer works as an image. What is left \
-         is only emphasis. Cut it and let a concrete detail bear the load.",
+        "“{quote}” gives an abstraction a ready-made shape. The reader pictures neither \
+         “{vehicle}” nor “{tenor}”, and what is not pictured is not felt. Let something in the \
+         scene carry the idea.",
+        "“{vehicle}” is only a figure of speech here, and it makes “{tenor}” no easier to see. \
+         The phrase sounds deep and stays general. Replace it with an act or an object.",
+        "“{quote}” is a metaphor so worn that it calls up no picture. Dark fiction lives on the \
+         literal. Say what is actually happening.",
+        "“{quote}” states an idea through a familiar figure of speech. The reader takes the \
+         point and feels nothing. Put a fact in its place.",
+        "You do not mean “{quote}” literally, and it is too familiar to work as an image. What \
+         is left is only emphasis. Cut it and rely on concrete detail.",
     ],
 };
 

@@ -13,16 +13,16 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Major,
     patterns: "
-        <!@subject|@modal|@negator|do|to|something|anything|nothing|@dash|@comma|so like \
-            !@adverb|@demonstrative vehicle:{@abstract|prayer|mantra|benediction|afterthought|\
-            omen|invitation|challenge|question|admission|reminder|warning|residue|weight|echo|\
-            melody|symphony|dance|curse|presence|entity|\
-            force!time!life!thought!eternity!shock!dream} ( / of {@noun} )
+        <!@subject|@modal|@negator|do|to|something|anything|nothing|@dash|@comma|so|more|less like \
+            !@adverb|@demonstrative vehicle:{@abstract|prayer|mantra|benediction|afterthought|omen|\
+            invitation|challenge|question|admission|reminder|warning|residue|weight|echo|melody|\
+            symphony|dance|curse|presence|entity|force!time!life!thought!eternity!shock!dream} ( / \
+            of {@noun} )
         + <!@subject|@modal|@negator|do|to|something like a @adjective? @noun of \
             vehicle:{@abstract}
         like a living|physical @adjective? barrier|blow|thing|weight|presence|force|entity|\
             creature|being
-        feel @adverb|less|more*2 like a \
+        + feel @adverb|more*2 like a \
             feeling:{@noun!@concrete!@person!@name!@time_unit!@craving!@non_vehicle} ( / of \
             {@noun} )
         tenor:@abstract|silence|word|question|mind|presence|conversation|days|years|\
@@ -35,57 +35,48 @@ pub(super) static RULE: Rule = Rule {
         feel like @personal be drowning|suffocating|floating|sinking|trapped|disappearing|drifting
         tenor:@abstract|silence|moment|influence|atmosphere|feeling!lie!calm!time @adverb? @verb \
             @word!@concrete!@subordinator!@personal*6 @comma much? [ like a|the \
-            {@noun!@name!@time_unit!@person!@concrete!lot!way!rest} ( / of {@noun} ) ]
-        unfold|unravel|beckon [ like {@noun!@name} ( / of {@noun} ) ]
-        <!@subject|@modal|@negator|do|to like a|the softener:gentle|slow|fragile|subtle|\
-            tentative|quiet|gradual|steady @word!@function*2 @noun!@adjective ( $ / of {@noun} )
+            {@noun!@name!@time_unit!@person!@concrete!lot!way!rest} ( / of {@noun} ) ] $
+        unfold|unravel|beckon [ like {@noun!@name!@concrete} ] $
         @comma [ like a|the @adjective|@gerund*2 @noun!@person!rest!way!one!other of \
             vehicle:{@abstract|sound|world|story!time!life} ]
         seem like a @adjective? feeling:@vehicle!mask!map
-        figure:@abstract|silence|word|presence!time!life!pain!lie @link|@adverb*2 \
-            verb:@seizing_verb|@pervading_verb|spill|drift|unravel|fade|echo|slip|dissolve|\
-            tumble @word!@subordinator!@conjunction!@subject*6 @comma? [ like a|the? \
-            {@noun!@name!@time_unit!@person!lot!way} ( / of {@noun} ) ]
-        + feel @adverb? ( like / as if|though ) experiencer:i|he|she|we|they be|have|'d @word \
-            @word*7 $
+        + figure:@abstract|silence|word|presence!time!life!pain!lie @link|@adverb*2 \
+            verb:@seizing_verb|@pervading_verb|spill|drift|unravel|fade|echo|slip|dissolve|tumble \
+            @word!@subordinator!@conjunction!@subject*6 @comma? [ like a|the? \
+            {@noun!@name!@time_unit!@person!lot!way} ( / of {@noun} ) ] $
         + @comma much|almost? [ afterthought:like a|some @adjective|@gerund|@past_participle*2 \
             @noun!@name!@time_unit!@function!lot!way!rest!time @word*5 ] $
         + tenor:@abstract|silence|word!time!life!lie!pain \
             @word!@concrete!@subordinator!@conjunction!@personal!@name*8 <!@subject|@modal|\
             @negator|do|to|something [ like a|some {@noun!@name!@time_unit!@person!lot} ( / of \
-            {@noun} ) ]
+            {@noun} ) ] $
+        + <!@subject|@modal|@negator|do|to like a @adjective|@past_participle|and*3 vehicle:secret|\
+            sanctuary|refuge|choreography|joke|trick $
     ",
     select_matches,
     reasons: &[
-        "“{quote}” is tacked on after the comma to illustrate a statement that had nothing in it \
-         to see. The picture belongs to the comparison and the scene stays empty. Put something \
-         in the scene.",
-        "“{quote}” reports a feeling, and everything from “{experiencer}” onward is supposition. \
-         The reader is told what the feeling resembles and never meets its cause. Give the \
-         cause.",
-        "“{figure}” already has a figure of speech in “{verb}”, and “{quote}” piles a second on \
-         top of it. Neither shows anything that is happening in the room. Cut the simile and \
-         give one fact.",
+        "{?afterthought}“{quote}” is added after the comma to restate what the sentence has just \
+         said. It takes the reader out of the scene to hear the point twice. Stop at the comma.",
+        "“{verb}” is already a figure of speech when it is said of “{figure}”, and “{quote}” \
+         puts a second on top of it. Two figures blur each other. Cut the simile.",
         "“{quote}” illustrates “{verb}”, which was itself only a metaphor for what “{figure}” \
          does. The reader is now two steps from anything real. Come back to what the character \
          does.",
-        "“{quote}” makes the thing milder than it was. With “{softener}” the comparison soothes, \
-         and a simile in this genre should sharpen. Cut it.",
-        "“{quote}” sums up a feeling by analogy. By the word “{feeling}” the conclusion has been \
-         drawn, and the reader is left none to draw. Give the moment that led to it.",
+        "{?feeling}“{quote}” sums up the experience with a general comparison. The conclusion is \
+         drawn, and the reader is left none to draw. Let the moment make the impression.",
         "Your comparison arrives at “{vehicle}”, which is no easier to picture than what you \
          began with. A simile should move towards the senses. Choose something that can be seen \
          or handled.",
-        "“{vehicle}” has no shape, weight or sound here, so “{quote}” only gestures at meaning. \
-         Cut the comparison and trust the thing itself.",
-        "With “{feeling}” you say what the experience resembles and skip what it is. Dread needs \
-         the event itself. Show what produces the impression.",
-        "There is nothing to picture in “{tenor}”, and “{quote}” decorates it without making it \
-         happen. Drop the simile and show its effect on someone.",
-        "“{quote}” stops the scene to say what it is like. An interpretation has taken the place \
-         of a fact. Give the fact.",
-        "“{quote}” is an analogy where the experience should be. Remove it and see whether \
-         anything is lost.",
+        "{?vehicle}“{quote}” offers a likeness that the reader cannot see or handle. The \
+         comparison adds mood and no picture. Cut it and trust the thing itself.",
+        "{?feeling}With “{quote}” you give the character’s interpretation of the moment. An \
+         interpretation is weaker than the thing that prompts it. Keep to that thing.",
+        "“{quote}” decorates an abstraction, “{tenor}”, which stays as abstract as it was. The \
+         picture is outside the scene. Drop the simile and show the effect on someone.",
+        "“{quote}” stops the scene to say what it is like. The analogy does the reader’s \
+         interpreting for them. Stay with what happens.",
+        "“{quote}” explains the experience by analogy, and so holds it at a distance. Remove it \
+         and see whether anything is lost.",
     ],
 };
 
@@ -161,26 +152,8 @@ mod tests {
     }
 
     #[test]
-    fn flags_simile_added_to_a_metaphor() {
-        assert_quotes(
-            &RULE,
-            "Doubt crept in like a cold draught.",
-            &["like a cold draught"],
-        );
-    }
-
-    #[test]
     fn accepts_trailing_simile_for_an_object() {
         assert_quotes_among_faults(&RULE, "The mattress sagged, like a drunk.", &[]);
-    }
-
-    #[test]
-    fn flags_supposition_that_explains_a_feeling() {
-        assert_quotes_among_faults(
-            &RULE,
-            "She felt as if she had been erased.",
-            &["felt as if she had been erased"],
-        );
     }
 
     #[test]
@@ -191,5 +164,23 @@ mod tests {
     #[test]
     fn flags_trailing_simile_for_an_imperceptible_statement() {
         assert_quotes_among_faults(&RULE, "It was inevitable, like a thorn.", &["like a thorn"]);
+    }
+
+    #[test]
+    fn flags_simile_added_to_a_metaphor() {
+        assert_quotes_among_faults(
+            &RULE,
+            "Doubt crept in like a cold draught.",
+            &["like a cold draught"],
+        );
+    }
+
+    #[test]
+    fn ignores_concrete_supposition() {
+        assert_quotes_among_faults(
+            &RULE,
+            "I felt like I had been carried back to the ward.",
+            &[],
+        );
     }
 }

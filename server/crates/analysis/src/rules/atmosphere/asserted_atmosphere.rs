@@ -45,21 +45,27 @@ pub(super) static RULE: Rule = Rule {
             radiate|ooze|seep ] from
         aura of @stock_degree? mood:@mood|power|darkness
         exude|radiate|emanate a|the? @adjective? sense|air|aura of @adjective? @noun
+        air @copula|hang @adverb? thick|heavy|laden with @noun and mood:@abstract
+        atmosphere|mood ( / in|at|of the? @location ) grow|become|turn @adverb? strained|tense|\
+            heavy|sombre|oppressive|charged|grim
+        mood:@mood|@emotion @link|@adverb*2 crackle|hum|buzz|thrum|vibrate in|through the silence|\
+            air|room
     ",
     select_matches: select_all,
     reasons: &[
-        "“{claim}” promises something that can be touched and supplies nothing to touch. It is \
-         the word that writers use when the feeling has not arrived. Give the physical sign.",
-        "You treat “{mood}” as if it were weather. A reader cannot breathe an abstraction. Show \
-         what the people here do, or avoid doing, because of it.",
-        "You leave “{mood}” floating, with nothing to be present in. Atmosphere is made of \
-         objects, sounds and behaviour. Choose one and let it carry the mood.",
+        "“{claim}” insists that the mood can be felt, and insisting does not make the reader \
+         feel it. The word is worn out in this use. Cut it and rely on a physical sign.",
+        "You treat “{mood}” as a physical substance, in a figure that is long worn out. The \
+         reader is told the mood and does not feel it. Let it show in what people do or avoid \
+         doing.",
+        "{?mood}“{quote}” states the mood in a stock phrase. Atmosphere is made of objects, \
+         sounds and behaviour. Let one of those carry it.",
         "“{quote}” announces an atmosphere in place of building one. The scene is no darker for \
          the announcement. Cut it and describe what a witness would notice.",
-        "“{quote}” is a stage direction for a mood. In this genre the mood has to leak out of \
-         the particulars. Give the particulars.",
-        "With “{quote}” the mood is supplied on credit. Pay for it with the one thing in this \
-         place that has changed.",
+        "“{quote}” tells the reader what the mood is. In this genre they have to gather it from \
+         particulars. Cut the statement and rely on those.",
+        "With “{quote}” the reader must take the mood on trust. Drop the formula and point to \
+         one thing that has changed.",
     ],
 };
 

@@ -46,40 +46,43 @@ pub(super) static RULE: Rule = Rule {
         + @comma [ as if|though trying|searching|seeking|afraid|waiting|hoping @word*7 ] $
         as if|though sensing|willing|daring|mocking|welcoming|acknowledging|holding|whispering \
             @word*7 $
-        @comma|@dash [ a @adjective? @abstract|moment|ritual|gesture|world|language of \
+        + @comma|@dash [ a @adjective? @abstract|moment|ritual|gesture|world|language of \
             @adjective? meaning:@abstract ]
         a @adjective? gloss:metaphor for @possessive {@noun}
         serve|stand as a @adjective|@gerund*2 gloss:@gloss_noun ] of|to|for|that
         a @adjective? physical|tangible|visible|living gloss:@gloss_noun|proof|link ] of|to
         that|which|@concrete|@comma [ say|speak more than words ( / ever? can|could ) ]
         contrast sharply|starkly ] with
-        + @comma|@dash [ a @adjective|@gerund|@past_participle @adjective|@gerund|\
-            @past_participle|@comma*2 \
-            meaning:@abstract!time!life!thought!lie!dream!decision!choice!change ] @period|\
-            @preposition|@gerund
+        + @comma|@dash [ a @adjective|@gerund|@past_participle @adjective|@gerund|@past_participle|\
+            @comma*2 meaning:@abstract!time!life!thought!lie!dream!decision!choice!change ] \
+            @period|@preposition|@gerund!of
         + @comma|@dash [ a @adjective|@gerund|@past_participle|@comma*3 \
             @noun!@concrete!@person!@name!@time_unit!@mixture!@emotion_unit!@non_vehicle!lot of \
             {@abstract!time} ( / and @abstract ) ] @period|@preposition|@subject|that
         + @comma [ as if|though @word!@concrete!@conjunction*6 \
             subject:@abstract!time!thought!lie!life!@verb @word*5 ] $
+        + @comma|and|that [ carry|bring with it|them {@abstract|weight|sense|promise|hint|echo} ( \
+            / of {@noun} ) ]
+        hold|carry|with [ the promise of {@abstract|beginning|adventure|day|something} ]
+        that|which [ speak of both @abstract and @abstract ]
     ",
     select_matches: select_in_narrative,
     reasons: &[
-        "“{quote}” guesses at the meaning of what was just shown, and arrives at an abstraction, \
-         “{subject}”. The supposition closes a question that the reader had only begun to ask. \
-         Stop before it.",
-        "In “{quote}” the narration interprets where it should only show. Nothing is left for \
-         the reader to find out. Give the detail and move on.",
-        "“{meaning}” is your reading of the moment, supplied before the reader could make their \
-         own. What they infer will stay with them longer. Keep the act and cut its meaning.",
-        "“{quote}” tells the reader what the detail means. An image that has been explained \
-         cannot go on working in the dark. End on the detail.",
-        "With “{gloss}” you step in front of your own picture to explain it. The reader who \
-         draws the inference becomes your accomplice. Leave it to them.",
+        "{?subject}“{quote}” guesses at the meaning of what was just shown. The guess closes a \
+         question that the reader had only begun to ask. Stop before it.",
+        "In “{quote}” the narration interprets the detail for the reader, who would rather work \
+         it out. Give the detail and move on.",
+        "{?meaning}“{quote}” is your reading of the moment, supplied before the reader could \
+         make their own. What they infer will stay with them longer. Keep the detail and cut the \
+         interpretation.",
+        "“{quote}” tells the reader what the detail means. Once an image has been explained, \
+         they stop thinking about it. End on the detail.",
+        "With “{gloss}” you explain what your own detail means. The reader who draws that \
+         inference unaided feels it more. Leave it to them.",
         "“{quote}” turns a thing into evidence for a point. If the detail is right it needs no \
          gloss, and if it is wrong the gloss will not save it. Cut the explanation.",
-        "“{gloss}” belongs in a margin, and you are annotating your own scene. Show the thing \
-         and withhold its significance.",
+        "{?gloss}“{quote}” is a note on your own scene. It settles what the reader might have \
+         gone on wondering about. Show the thing and withhold its significance.",
     ],
 };
 

@@ -19,18 +19,19 @@ pub(super) static RULE: Rule = Rule {
         the most label:@praise_label|@bad_label|@mood_label|@odd_label @noun|thing ( @personal \
             have|'d ever @past_participle? / imaginable )
         the label:strangest|weirdest|weird noun:thing|part|look|feeling|sound|noise
-        + something label:weird|strange|odd|horrible|terrible|awful|bizarre|unusual !about|in
+        + something label:weird|strange|odd|horrible|terrible|awful|bizarre|unusual !about|in|\
+            @dash|@colon
         label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|little|@gerund ) \
             noun:noise|sound|smell|odour|stench|sensation|shape|symbol|marking|scream|whisper|\
             substance|liquid|energy|occurrence|happening|nightmare|grin !of|like|as
-        label:weird|freaky|horrific|horrendous|gruesome|disgusting|demonic|hellish ( / little|\
-            old / looking ) noun:@generic_noun|man|guy|monster|beast|object|picture|stuff|dream|\
-            death
+        label:weird|freaky|horrific|horrendous|gruesome|disgusting|demonic|hellish ( / little|old \
+            / looking ) noun:@generic_noun|man|guy|monster|beast|object|picture|stuff|dream|\
+            death!place
         label:mysterious|strange noun:figure|stranger|force|entity
         + label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|little|old / looking ) \
             noun:feeling|creature|figure|face|look|voice|dream|light|object|monster|scene|image|\
             smile|laugh|beast|man|pain!looking !of|like|as|that
-        label:strange|weird|odd noun:things|stuff @link*2 happen
+        + label:strange|weird|odd noun:things|stuff @link*2 happen
         + first:@generic_adjective @comma|and? second:@generic_adjective ( / @comma? \
             @generic_adjective ) setting:@location|place
         about|around|roughly|approximately|maybe|least|over|nearly|almost|easily [ @number ( / \
@@ -38,40 +39,54 @@ pub(super) static RULE: Rule = Rule {
         noun:sound|noise|sight|creature|face|thing|scene|scream be @adverb? label:horrible|\
             hideous|awful|grotesque|horrendous|revolting $
         be a [ label:horrible|terrible|awful|gruesome|hideous|grisly noun:sight ]
-        label:weird|freaky ( / little|old|looking ) noun:@noun!@function!@name!@adjective
+        + label:weird|freaky ( / little|old|looking ) \
+            noun:@noun!@function!@name!@adjective!@body!@person
         smell|taste|sound|look @adverb? label:horrible|awful|disgusting|horrid|hideous|nasty|\
             revolting $
         devastatingly|breathtakingly|stunningly|impossibly|achingly|incredibly label:handsome|\
             beautiful
-        label:comforting|soothing|reassuring|calming noun:presence|hum|rhythm|familiarity|\
-            routine|warmth|scent|glow|ritual|embrace
+        label:comforting|soothing|reassuring|calming noun:presence|hum|rhythm|familiarity|warmth|\
+            scent|glow|embrace
         + label:horrible|awful|terrible|horrid|hideous|bizarre|grotesque|vile|strange|odd \
-            noun:thing|stuff|way|place|sight|expression|experience|event|behaviour|incident
+            noun:thing|stuff|place|sight|expression|experience|event|behaviour|incident
         + @copula @adverb|pretty*2 label:horrid|hideous|grotesque|frightening|disconcerting|\
             chilling|ominous|sinister|surreal $
-        + very|really|pretty|extremely|incredibly quality:dark|cold|old|big|large|tall|loud|\
-            quiet|pale|thin|strange|odd|weird !enough
+        + very|really|extremely|incredibly quality:dark|cold|old|big|large|tall|loud|quiet|pale|\
+            thin|strange|odd|weird !enough
+        something @adverb? label:amazing|incredible|weird|strange|odd|horrible|terrible|awful|\
+            bizarre|unexpected happened
+        @noun be @intensifier? [ label:amazing|incredible|fantastic|spectacular ] @comma|@period|\
+            @exclamation_mark
+        + @noun be|look @intensifier? [ label:horrible|terrible|awful ] @period|@exclamation_mark|\
+            @dash
+        + label:beautiful|gorgeous|amazing|fantastic|stunning|breathtaking|magnificent ( / little|\
+            old ) noun:@concrete|figure|smile!@adjective !@noun!@verb!@function
+        + label:grotesque|hideous|disgusting|gruesome|horrific|repulsive|horrid noun:@body|wound|\
+            gash|mask|form|mess|scene|sight
+        very|really|pretty [ label:nice noun:@noun!@function!@adjective!@person ]
+        + label:strange|odd|weird|evil|horrible|nasty|sinister|funny looking \
+            noun:@noun!@function!@adjective
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” turns up the volume on “{quality}” and leaves it as general as it was. Degree \
-         is not detail. Show one effect that proves it.",
+        "“{quote}” only strengthens “{quality}”, and leaves it as general as it was. Degree is \
+         not detail. Use one exact word, or show an effect that proves it.",
         "In “{quote}” an intensifier is doing the describing, and “{quality}” still fits \
          anything. Give the measure that a witness would remember.",
-        "“{quote}” is a line from a police statement. A height in “{measure}” makes the reader \
-         calculate when they should see. Show the size by what it stoops under or can reach.",
+        "“{quote}” reads like a police statement. A height in “{measure}” makes the reader \
+         calculate when they should see. Show the size against something in the scene.",
         "“{quote}” describes a type. Neither “{first}” nor “{second}” could help anyone \
          recognise it. Say what a visitor would notice first.",
         "“{first}” and “{second}” are the first adjectives that anyone would give “{setting}”. \
          They give a general idea and no place. Trade both for one thing that is only here.",
-        "“{label}” adds only your opinion to “{noun}”, and the reader cannot see, hear or smell \
-         an opinion. Give the detail that earned the word.",
+        "“{label}” adds only an opinion to “{noun}”, and the reader cannot see, hear or smell an \
+         opinion. Cut it and let exact detail earn the judgement.",
         "“{label}” would fit ten thousand other things equally well. It rates without \
-         describing. Say what sets this one apart.",
+         describing. Keep only what sets this one apart.",
         "“{label}” is a verdict, and a reader believes only what they have judged for \
          themselves. Strike it out and rely on the evidence.",
-        "Take “{label}” away and the picture is no different, because it never made one. Replace \
-         it with a fact.",
+        "“{label}” tells the reader what to think and gives them no picture. The judgement \
+         should be theirs. Let the facts prompt it.",
     ],
 };
 
@@ -112,5 +127,14 @@ mod tests {
     #[test]
     fn flags_intensified_generality_among_other_faults() {
         assert_quotes_among_faults(&RULE, "The man was very large.", &["very large"]);
+    }
+
+    #[test]
+    fn flags_rated_event() {
+        assert_quotes(
+            &RULE,
+            "Then something amazing happened.",
+            &["something amazing happened"],
+        );
     }
 }

@@ -17,7 +17,7 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches,
     reasons: &[
-        "{list} are fancy dress for plain things. The reader notices the vocabulary and loses \
+        "{list} are grand words for plain things. The reader notices the vocabulary and loses \
          sight of what it names. Use the ordinary words, and let the fact be the strange part.",
         "You reach for a grand word {count} times in a few lines: {list}. The effort shows, and \
          visible effort is never frightening. Keep one at most.",

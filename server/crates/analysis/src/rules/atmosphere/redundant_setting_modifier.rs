@@ -14,7 +14,7 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         modifier:dark noun:shadow|gloom|silhouette
         modifier:loud ( / @comma? @adjective ) noun:@loud_sound
-        modifier:quiet|soft|hushed|gentle noun:whisper|murmur|hush|caress
+        modifier:quiet|soft|hushed|gentle noun:whisper|murmur|hush|caress !of
         modifier:quiet|silent|hushed noun:silence|stillness
         modifier:ghostly|spectral noun:apparition|ghost|phantom|spectre|spirit
         modifier:dead|lifeless noun:corpse|carcass|cadaver
@@ -43,7 +43,6 @@ pub(super) static RULE: Rule = Rule {
         first:@gentle_synonym @comma|and second:@gentle_synonym
         first:@thin_synonym @comma|and second:@thin_synonym
         first:@dirty_synonym @comma|and second:@dirty_synonym
-        first:@slow_synonym @comma|and second:@slow_synonym
         first:@mood_label|@bad_label @comma|and second:@mood_label|@bad_label
         first:complete|total|pure and second:utter|total|absolute
         modifier:black|dark noun:darkness|blackness
@@ -54,21 +53,27 @@ pub(super) static RULE: Rule = Rule {
         modifier:painful noun:agony
         modifier:scary|frightening|bad noun:nightmare
         modifier:ruined|crumbled noun:ruins
+        modifier:loud noun:crashing|banging|booming|screeching|roaring|clanging|blaring|shrieking \
+            noise|sound
+        modifier:sudden noun:jolt|jerk
+        modifier:big|huge|large|giant|massive noun:mansion|boulder|behemoth
+        modifier:faint|dim noun:glimmer
+        modifier:horrible|terrible|awful noun:tragedy|atrocity
     ",
     select_matches,
     reasons: &[
-        "“{noun}” already contains “{modifier}”. The adjective takes the place of one that might \
+        "“{noun}” already implies “{modifier}”. The adjective takes the place of one that might \
          have surprised. Cut it, or say what the reader would not assume.",
         "“{quote}” says one thing twice. A modifier earns its place by changing the picture, and \
          “{modifier}” does not. Let the noun stand alone.",
         "Given “{noun}”, the reader has already assumed “{modifier}”. Padding teaches the reader \
          to skim where you need them to listen. Remove it.",
-        "“{first}” and “{second}” strike the same note. The second adds length and no darkness. \
+        "“{first}” and “{second}” overlap in meaning. The second adds length and little else. \
          Keep one, or make the other appeal to a different sense.",
-        "“{quote}” circles one quality without landing on it. Near-synonyms weaken each other. \
-         Choose the more exact.",
-        "After “{first}”, “{second}” tells the reader nothing new. Spend the word on something \
-         that they could not have guessed.",
+        "“{quote}” uses near-synonyms for one quality, and they weaken each other. Choose the \
+         more exact.",
+        "After “{first}”, the reader could have predicted “{second}”. Spend the word on \
+         something that they could not have guessed.",
     ],
 };
 
@@ -121,5 +126,14 @@ mod tests {
     #[test]
     fn accepts_deliberate_repetition() {
         assert_no_finding(&RULE, "It was a dark, dark wood.");
+    }
+
+    #[test]
+    fn flags_modifier_implied_by_a_participle() {
+        assert_quotes(
+            &RULE,
+            "There was a loud crashing noise outside.",
+            &["loud crashing noise"],
+        );
     }
 }

@@ -43,12 +43,10 @@ pub(super) static RULE: Rule = Rule {
         unnaturally|impossibly|inhumanly|abnormally|freakishly long|wide|tall|large|thin|fast|\
             pale|big
         + blank|vacant|emotionless|soulless stare|expression
-        stare|glare ( right|straight|directly back? / back ) at me ] @period|@exclamation_mark|\
-            @ellipsis
         where @possessive|the eyes|face|mouth|nose should|would|once|used have|to? be
         stand|sit|standing _*2 at the foot|end of my|his|her bed
         inhuman|supernatural|unnatural|superhuman speed|strength
-        pure evil|hatred|malice
+        + pure evil|hatred|malice
         from the depths|pits|bowels of hell
         long ( / @comma? @adjective ) claws|fangs|talons
         tall @comma? dark|black|thin|slender|pale|shadowy|skinny|lanky figure:figure|silhouette|\
@@ -146,18 +144,40 @@ pub(super) static RULE: Rule = Rule {
         + grizzled old? captain|sailor|veteran|detective|fisherman|sheriff
         + lick its|his lips|chops
         + cocky|lopsided|devious|toothless @grin!laugh!laughter
+        lifeless|glowing|soulless|milky|glassy|burning|gleaming _*2 orbs
+        cold|dull|blank|vacant @comma glassy|dead|lifeless|empty|vacant|unblinking|black eyes
+        grin|smile even wider
+        + eyes be @adverb? sunken|hollow|lifeless|soulless|glassy
+        face|features be @adverb? twisted|contorted|distorted
+        eyes be? the colour|@colour of @adverb|@adjective|@past_participle*2 blood
+        jet black hair
+        gaunt|emaciated|spindly|lanky @comma|@adverb|@adjective*3 figure:figure \
+            !@noun!@verb!@function
+        @grin @link|@adverb*2 stretch|spread|creep across its face
+        stare|look|gaze right|straight through me $
+        eyes be @adverb? ( pitch|jet|coal black / as? black as / nothing but {@noun} )
+        skin|face be @adverb? deathly|ghostly|sickly|paper|bone|chalk|snow pale|white
+        teeth|nails|claws|fangs be? as? sharp as @adjective? razor|knife|needle|blade
+        skin|face @link? be? devoid of all|any? colour|emotion|life|features|expression
+        eyes @comma|be? devoid|empty of all|any? emotion|life|soul|humanity
+        eyes @link|@adverb*2 full|filled|burn of|with pure? hate|hatred|evil|malice
+        sickening|unnatural|inhuman|impossible|horrible|hideous|permanent @adjective? grin|smile
+        grin|smile like a|the cheshire cat
+        black|dark|shadowy silhouette|outline of a man|woman|person|figure
+        tall @comma? and? dark|shadowy|hooded|cloaked man|stranger
+        weathered face
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” comes from the box of parts that every writer builds figures from. What the \
-         reader has met before cannot trouble them. Give one feature that they would not have \
-         guessed.",
+        "“{quote}” is one of the genre’s standard descriptions. What the reader has met so often \
+         cannot trouble them. Give one feature that they would not have guessed.",
         "“{quote}” is the first picture that anyone would reach for. It gives a type and no \
          individual. Look again, and report the detail that does not fit.",
-        "There is no surprise left in “{quote}”. A figure stays in the mind when it is nearly \
+        "There is no surprise left in “{quote}”. A thing stays in the mind when it is nearly \
          ordinary and odd in one exact way. Find that way.",
-        "“{quote}” is a placeholder where a description should be. The word “{figure}” gives the \
-         eye nothing to hold. Let it have a gait, a garment or some business of its own.",
+        "{?figure}“{quote}” is the usual way to introduce an apparition or a stranger. The \
+         phrase gives the eye only an outline. Lead with a gait, a garment or something that the \
+         figure is doing.",
     ],
 };
 

@@ -33,8 +33,7 @@ pub(super) static RULE: Rule = Rule {
         icy @adjective? finger|grip|hand|grasp|breath|touch
         cold spot
         gust|blast|rush|wave of cold|icy|freezing|frigid air|wind
-        icy|chilling|frigid breeze|wind|air|gust
-        can|could see my|his|her|our own? breath
+        icy|chilling breeze|wind|air|gust
         chill @object $
         give @object chills|shivers|goosebumps
         get the? chills|shivers
@@ -50,8 +49,6 @@ pub(super) static RULE: Rule = Rule {
         bone deep|numbing cold|chill
         chill|cold|coldness @link|@adverb*2 seep|creep|settle|descend|sweep|wash|fall into|over|\
             on|upon|through ( the room|air|house / @object $ )
-        breath @link|@adverb*2 fog|mist|plume|cloud ( in? the @adjective? air / before @object / \
-            in front of @object )
         someone|somebody @link|@adverb*2 walk over|on|across @possessive grave
         shiver|shudder involuntarily
         involuntary shiver|shudder
@@ -61,15 +58,18 @@ pub(super) static RULE: Rule = Rule {
         + cold|icy|clammy ( / @comma? clammy|dead|bony ) hand|finger @link|@adverb*2 grab|grip|\
             close|wrap|brush|touch|clamp|caress
         + biting|bitter|numbing|piercing cold|chill $
+        cold|icy|sudden chill @link|@adverb*2 run|go|come|fill|sweep|pass|wash
+        feel [ a sudden|cold|icy|slight|strange chill ]
+        get|give @object? goosebumps
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” comes as standard with every ghost story. It has not raised a hair in a \
-         hundred years. Give one exact sensation and leave the shivering to the reader.",
-        "“{quote}” is how the genre signals the uncanny when it has nothing to show. Find a \
-         sensation that belongs to this place and no other.",
-        "“{quote}” belongs to a family of phrases with no temperature left in them. Cut it, or \
-         put the cold where the reader does not expect it.",
+        "“{quote}” is stock wording for this sensation. The reader recognises the phrase and \
+         feels nothing. Give one exact sensation in its place.",
+        "“{quote}” has been used so often that it works only as a signal. Find a sensation that \
+         belongs to this person and this place.",
+        "“{quote}” is too familiar to make the reader feel anything. Cut it, or put the \
+         sensation where they do not expect it.",
     ],
 };
 

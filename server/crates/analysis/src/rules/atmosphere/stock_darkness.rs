@@ -27,20 +27,18 @@ pub(super) static RULE: Rule = Rule {
         motion:emerge|step|melt|slip|disappear|vanish|fade|retreat|blend back? ( from / into / \
             out of ) the shadows
         motion:disappear|vanish|melt|fade into the night
-        motion:emerge from the darkness
+        + motion:emerge from the darkness
         view:everything|world|vision|all @link|@adverb*2 ( go|turn / fade to ) black
         dead of the? hour:night
         under the? cover of darkness|night
         darker|blacker than the? dark|black|night|darkest|blackest
         nothing but darkness|blackness
-        view:vision @link|@adverb*2 ( blur|fade|darken / go black|dark|blurry )
+        view:vision @link|@adverb*2 ( fade|darken / go black|dark )
         stare|peer|gaze out|off|down? into the void|abyss|blackness|nothingness
         + stare|peer|gaze out|off|down? into the darkness
         ( darkest / deepest @comma? darkest ) corner|recesses|depths
         blanket|veil|cloak|shroud|sea|wall of darkness|blackness|night|shadow
         see @possessive own? hand in front of @possessive face
-        ~ eyes @link|@adverb*3 adjust to the dark|darkness|gloom
-        + dark|darkened hallway|alley|alleyway|basement|woods|forest|corridor
         slip|drift|fade|fall|sink into view:unconsciousness|oblivion|blackness|nothingness
         thing that go bump in the night
         the witching hour:hour
@@ -75,23 +73,40 @@ pub(super) static RULE: Rule = Rule {
         + dark:darkness|blackness @link|@adverb*2 verb:surround|descend|stretch|deepen|seep|creep
         + shadowy|darkened|shadowed corner|recess
         + utter|sheer|eternal|perpetual|infinite|overwhelming|thick darkness|blackness
+        dark:darkness|blackness @link|@adverb*2 verb:suffocate|choke|greet|welcome|encase|entomb \
+            @object
+        all @personal|@name can|could see be @adjective? darkness|blackness|black
+        dark:@darkness @link|@adverb*2 verb:play tricks
+        verb:drown|drench in the? @adjective? dark:@darkness
+        verb:descend|sink|spiral|tumble down|back? into a? dark:darkness|blackness
+        met|greeted only? with|by @adjective|only? darkness|blackness
+        darkness|blackness|dark @copula? so thick|dense|complete|absolute
+        coal|ink|jet|tar black night|sky|darkness|water
+        darkness|blackness @link|@adverb*2 verb:surround|fill ( @object / the room )
+        surround by the? @adjective? darkness|blackness
+        complete|total|absolute and utter|total darkness|blackness
+        @dwelling|room|street|hallway|everything|it be completely|totally|utterly black $
+        night @link? be dark and @adjective $
+        dark|black as hell|sin
+        dark @comma|and? cold|lonely|empty|gloomy|endless night|void|abyss
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” tells the time by formula, and the word “{hour}” gains no darkness from it. \
-         Show the lateness by what has stopped.",
-        "“{quote}” is a stage entrance or exit, with the dark for a curtain. “{motion}” shows no \
-         movement that the reader can follow. Say which part is seen first, or last.",
-        "“{quote}” is the blackout that ends a scene on film. On the page, the word “{view}” \
-         shows nothing. Stop on the last exact thing perceived.",
+        "{?hour}“{quote}” tells the time by formula, and the night is no darker for it. Show the \
+         lateness by what has stopped.",
+        "{?motion}“{quote}” is the standard entrance or exit in dark fiction. The reader has \
+         seen it too often to watch. Say which part is seen first, or last.",
+        "{?view}“{quote}” is the stock wording for a blackout. The reader notes the device and \
+         feels no loss. Stop on the last exact thing perceived.",
         "“{quote}” is the dark of a thousand other stories, and nobody sees it any more. \
          Darkness is felt through what it takes away. Say what can no longer be made out.",
-        "“{quote}” cost nothing to write and costs nothing to read. Give the one thing that is \
-         still visible, or what has to be found by touch.",
-        "“{quote}” is a formula, and a formula is the safest place a reader can be. Describe \
-         this dark as someone standing in it would meet it.",
-        "“{dark}” and “{verb}” have been paired so often that the image is dead. Stock darkness \
-         hides nothing. Say exactly what can and cannot be seen.",
+        "“{quote}” is a ready-made phrase, and the reader skims it. The dark is better shown by \
+         the last thing that can still be seen, or by what has to be found by touch. Use that.",
+        "“{quote}” is a formula, and a reader who meets a formula feels safe. Describe this dark \
+         in words of your own.",
+        "“{verb}” is one of the stock verbs for “{dark}”, and the image is dead from use. A \
+         darkness that the reader already knows holds no threat. Find a verb of your own, or \
+         state the fact plainly.",
     ],
 };
 

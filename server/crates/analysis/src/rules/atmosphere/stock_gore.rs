@@ -38,10 +38,8 @@ pub(super) static RULE: Rule = Rule {
         + rip|tear _*2 to pieces|ribbons ] $
         spill|ooze|leak|dripping|oozing|gushing ( crimson / black liquid|ooze )
         crimson trail|stain|pool|river|spray|streak
-        + severed|decapitated|dismembered head|limbs|body|corpse
         bloody heap|handprint|footprint|knife
         brutally|savagely|gruesomely|viciously murder|kill|stab|slaughter|mutilate|attack
-        + dried blood
         body|face|head|corpse @comma|@dash|@ellipsis? [ or rather? what be left of it|@object ]
         blood|gore @link|@adverb*2 paint|coat|decorate|soak|drench|smear|splash|spatter|streak|\
             cover the|every @adjective? wall|floor|ceiling|room|surface|inch
@@ -70,12 +68,19 @@ pub(super) static RULE: Rule = Rule {
         + warm|hot|thick|sticky|fresh @comma|and? warm|hot|sticky|red|crimson|dark blood|liquid
         + tear|rip|slice|cut|sink through|into @possessive? @adjective? flesh
         mass|mess|heap|pile|tangle of @adjective|@past_participle*2 flesh|gore|limbs
+        blood @link|@adverb*2 run|flow down|from @possessive|the wall|face|eyes|mouth|chin
+        covered|soaked|drenched|stained|painted|coated in|with? crimson|red ( $ / liquid )
+        lie|lay @adverb? lifeless|motionless in a pool
+        cold @comma|and? lifeless body|corpse|hand
+        limp @comma|and? lifeless
+        ripped|torn|cut|sliced wide? open from @body to @body
+        + rip|tear @object apart $
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is gore in its standard packaging. Nobody flinches at a phrase they know. One \
-         small, exact fact about the damage would do more.",
-        "“{quote}” reaches for disgust, and reaches for the nearest phrase. Report it as a \
+        "“{quote}” is the standard wording for gore. Nobody flinches at a phrase they know. One \
+         small, exact fact would do more.",
+        "“{quote}” tries to shock with the first phrase that comes to hand. Report it as a \
          witness would, by the one detail that they could not forget.",
         "“{quote}” could be lifted into any horror story unchanged. Carnage in general terms \
          shocks nobody. Give one fact that is true only of this body or this room.",

@@ -15,23 +15,14 @@ pub(super) static RULE: Rule = Rule {
         rumour:legend|story go ] that
         rumour:rumoured|said|supposed|supposedly|believed|reputed to? be? haunted|cursed
         no one|body? who _*4 ever ( come out|back / return )
-        ( no one / absence:nobody|nothing ) was there ] @period|@ellipsis|@exclamation_mark
-        there be [ ( no one / absence:nobody|nothing ) there ] $
-        but|and @comma? [ there be absence:nothing|nobody ] @period|@ellipsis
-        look|turn|check|search|spin|peer _*6 @comma? but|and @personal? [ see|find \
-            absence:nothing ] @period|@ellipsis
-        look|turn|blink|open|glance _*5 @comma? and|but? [ it|he|she be absence:gone ] @period|\
-            @ellipsis|@exclamation_mark
         eyes @link|seeming|@adverb*3 follow ( @object $ / @object ] wherever|everywhere|around / \
             @possessive every move )
         watch @possessive every move
         mere|just|only? inches away? from ( mine / my|your|his|her face )
-        right|directly|just behind me|you ] @period|@ellipsis|@exclamation_mark
-        footsteps|breathing @link|coming|right|from*3 behind me|you|him|her|us
         phone|flashlight|battery|line @link|@adverb*2 ( device:die / go? device:dead )
         no cell|phone*2 device:signal|reception $
-        open|close|shut|move|turn|rock|play|slam on|off|shut|open? all? ( by itself|themselves / \
-            on its|their own !@noun )
+        open|move|turn|rock|play|slam on|off|shut|open? all? ( by itself|themselves / on its|their \
+            own !@noun )
         scratch|claw at|on my|your|the bedroom|closet|front|back? door|window
         monster|something|thing|creature _*2 under|in my|your|the|his|her bed|closet
         something|voice|whisper @link|@adverb*2 whisper|call out? my|your|his|her name
@@ -53,8 +44,6 @@ pub(super) static RULE: Rule = Rule {
         dog @link|@adverb*2 bark|growl at nothing
         doorknob|knob|handle @link|@adverb*3 [ slowly @link*2 turn ]
         doorknob|knob|handle @link|@adverb*2 ( turn slowly / jiggle )
-        music box @link|@adverb*3 play
-        child|girl 's @adjective? laughter|giggle|laugh @link|@adverb*2 echo|drift|float|ring
         candle|light|flame|lamp|bulb|flashlight|torch @link|@adverb*2 flicker|sputter|gutter \
             once? @comma? and? then? ( die / go out )
         @dwelling|town|village|place|wall|family|woods @link|@adverb*2 harbour|hide|hold|have|\
@@ -64,7 +53,7 @@ pub(super) static RULE: Rule = Rule {
         from beyond the grave|veil
         veil|barrier between the? ( worlds / living and the dead )
         restless|vengeful|tormented|tortured|malevolent spirit|souls|ghost
-        ancient|dusty|forbidden|arcane tome|grimoire
+        ancient|forbidden|arcane tome|grimoire
         bound in human skin|flesh
         arcane|occult|cryptic|eldritch|satanic symbol|rune|sigil|glyph
         unholy|unspeakable|blasphemous|forbidden|dark ritual|rite
@@ -72,33 +61,29 @@ pub(super) static RULE: Rule = Rule {
             go|speak|talk )
         no one dare to? go|enter|venture|speak|approach
         of its|their own accord|volition ] @period
-        no sign of forced entry
-        clock _*2 read|say|show|flash|blink @number ] @period|@name|be
         people|locals|they|everyone|villagers|townsfolk|some @adverb? rumour:say|claim|whisper|\
             believe|swear that? ( it / the @noun ) be haunted|cursed
         radio|television|tv|screen|phone @link|@adverb*2 go|turn|cut|crackle|dissolve|erupt|hiss \
             to|into|with static
         nothing but static
-        look|turn|blink|glance _*4 @comma? and|but? [ it|he|she|figure have absence:vanished|\
-            disappeared ] @period|@ellipsis
         + @comma [ just staring|watching|standing ( / there / at? me|us ) ] @period|@ellipsis
-        + power|lights @link|@adverb*2 ( go|cut out / die ) $
         rocking chair @link|@adverb*3 rock|move|creak
         built on|over top? of? a @adjective|@name*2 cemetery|graveyard|burial
+        as if|though by a|some unseen|invisible hand
+        door @link|@adverb*2 slam|swing|lock shut|closed? behind me|us ] @period|@exclamation_mark
+        lights @link|@adverb*2 flicker on and off
+        eyes @link|@adverb*2 stare|look into my soul
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is how every haunted place is introduced. The word “{rumour}” credits the \
-         tale to nobody, so nobody believes it. Say who tells it and what they stand to lose.",
-        "“{quote}” is the blank that every haunting draws when someone looks. The word \
-         “{absence}” leaves the reader with no picture at all. Describe what is in the place \
-         where the thing should have been.",
-        "“{quote}” cuts off help in the usual way, and at “{device}” the reader sees the plot \
-         being arranged. Let the thing work, and be of no use.",
-        "“{quote}” is a move from the standard haunting. The reader knows the routine and waits \
-         comfortably for the next step. Put something in its place that has no precedent.",
-        "“{quote}” has happened in too many stories to happen in this one. What is familiar \
-         cannot be uncanny. Alter it until it could occur only here.",
+        "{?rumour}“{quote}” is how every haunted place is introduced. Hearsay in the usual words \
+         persuades nobody. Give the tale to one teller who has something to lose by it.",
+        "{?device}“{quote}” is the failure that every horror story arranges, and the reader sees \
+         the plot being set up. Let the thing work, and be of no use.",
+        "“{quote}” is a stock device of the ghost story. The reader knows the routine and waits \
+         comfortably for the next step. Put something in its place that they cannot predict.",
+        "“{quote}” turns up in a great many ghost stories. What is familiar cannot be uncanny. \
+         Alter it until it could occur only here.",
         "The reader has met “{quote}” many times, and will supply those stories in place of \
          yours. Give them a circumstance that they have not met.",
     ],
@@ -115,15 +100,6 @@ mod tests {
             &RULE,
             "Legend has it that the mill is cursed.",
             &["Legend has it"],
-        );
-    }
-
-    #[test]
-    fn flags_empty_space_after_a_look() {
-        assert_quotes(
-            &RULE,
-            "He spun round, but there was no one there.",
-            &["no one there"],
         );
     }
 
@@ -158,5 +134,10 @@ mod tests {
             "The manor hid a terrible secret.",
             &["manor hid a terrible secret"],
         );
+    }
+
+    #[test]
+    fn ignores_plain_statement_of_absence() {
+        assert_no_finding(&RULE, "He spun round, but there was no one there.");
     }
 }

@@ -59,12 +59,12 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is lighting hired for the occasion. It has fallen on so many scenes that it \
-         shows nothing of this one. Say what the light picks out and what it misses.",
-        "“{quote}” is the first thing that anyone writes about light. It gets skimmed like a \
-         weather report. Show one object as this light alters it.",
-        "“{quote}” has been worn smooth by use. In dark fiction light matters for what it fails \
-         to reach. Describe that, or cut it.",
+        "“{quote}” is stock wording for light. It has been used of so many scenes that it shows \
+         nothing of this one. Keep to what the light picks out and what it misses.",
+        "“{quote}” is among the first things that anyone writes about light, so the reader skims \
+         it. Drop the phrase and show one object as this light alters it.",
+        "“{quote}” is too familiar to make a picture. In dark fiction light matters for what it \
+         fails to reach. Describe that, or cut the phrase.",
     ],
 };
 

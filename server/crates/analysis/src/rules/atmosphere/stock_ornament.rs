@@ -43,8 +43,7 @@ pub(super) static RULE: Rule = Rule {
         wall @link|@adverb*3 ornament:close in
         bygone era|age|time|day
         days gone by
-        @abstract|laughter|voice|sound ornament:mingle with
-        constant|silent ornament:companion $
+        + constant|silent ornament:companion $
         @adjective? ornament:soundtrack|backdrop to|of|for @possessive @noun
         gentle|steady|quiet|familiar|soothing|comforting|slow|easy ornament:rhythm|cadence|pulse|\
             lull ] of|that
@@ -63,17 +62,18 @@ pub(super) static RULE: Rule = Rule {
         ornament:painted|bathed|awash in|with hues|shades of @colour
         ornament:beckon with the promise of {@noun}
         sun ornament:kissed|drenched|dappled @noun
+        for a ornament:fleeting moment|instant|second
     ",
     select_matches: select_in_narrative,
     reasons: &[
-        "In “{quote}”, “{ornament}” is a poetic reflex. It has the manner of an image and none \
-         of the substance. Name the thing that you meant by it.",
-        "“{ornament}” has a literary sound here and no literal meaning. It decorates the \
-         sentence and shows nothing. Say what is actually present.",
-        "“{quote}” is a flourish that many hands have used. Prettiness of this kind promises \
-         that nothing here will hurt. Be plain, and be exact.",
-        "Take “{quote}” literally and there is nothing there. Ornament of this kind muffles \
-         dread. Use the plain word.",
+        "In “{quote}”, “{ornament}” is a stock poetic word. It sounds like an image and calls up \
+         none. Say plainly what you meant by it.",
+        "“{ornament}” is here for its literary sound. The figure is too familiar to show the \
+         reader anything. Say what is actually present.",
+        "“{quote}” is a flourish that many writers have used. It draws attention to the prose \
+         and away from the scene. Be plain, and be exact.",
+        "“{quote}” is decoration, and second-hand. Ornament of this kind muffles dread. Use the \
+         plain word.",
     ],
 };
 

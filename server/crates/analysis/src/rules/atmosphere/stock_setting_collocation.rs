@@ -50,7 +50,6 @@ pub(super) static RULE: Rule = Rule {
         frozen|suspended in time
         see better days
         vast|endless expanse
-        word:weathered noun:face
         old @comma? creaky|rickety|creepy|decrepit|dilapidated @location
         ~ word:abandoned noun:house|building|asylum|hospital|mansion|cabin|warehouse|factory|\
             school
@@ -62,7 +61,6 @@ pub(super) static RULE: Rule = Rule {
         stormy night
         thick? layer|coat|film|blanket of dust
         cover|coat|cake in dust|cobwebs
-        ~ thick|dense|heavy fog|mist
         deep in|into|within the woods|forest
         rain @link|@adverb*2 pour|come down in sheets|buckets|torrents
         dark|storm|ominous|black clouds @link|@adverb*2 gather|loom|roll
@@ -154,27 +152,40 @@ pub(super) static RULE: Rule = Rule {
         + noun:thunder!@gerund @link|@adverb*2 word:roll|growl|grumble|clap|shake
         + noun:cobweb @link|@adverb*2 word:hang|cling|drape|festoon|adorn|cover|dangle
         + noun:dust @link|@adverb*2 word:coat|blanket|cover every|everything
-        + noun:rat|mouse|cockroach|spider @link|@adverb*2 word:scurry|scuttle|skitter|scamper
         + noun:leaves @link|@adverb*2 word:skitter|swirl
         tree|oak|pine|gargoyle|statue|tower|yew @link? [ ( stand silent? guard|watch|vigil / \
             keep silent watch|vigil ) ]
         @possessive former glory|grandeur
+        be|become|like @adverb? a [ ghost town ]
+        charred|smouldering|smoking|blackened|skeletal remains|ruins|husk|shell ] of
+        hustle and bustle
+        word:bustling noun:city|town|market|metropolis
+        word:lush|verdant green? noun:greenery|forest|vegetation|foliage|grass|garden|valley
+        word:babbling|gurgling noun:brook|stream
+        word:blanket|carpet of fresh|white|fallen|dead? noun:snow|leaves|stars
+        crystal clear water|lake|sky|stream
+        noun:sun @link|@adverb*2 word:beat|blaze down
+        word:scorching|blistering|sweltering|blazing summer|desert? noun:sun|heat
+        + @adjective? [ miles from anywhere|civilisation ]
+        old @comma? run down @location
+        creak|groan|sway in the wind $
+        dead|bare|leafless @comma? twisted|gnarled tree|branch
+        cut off from the rest|outside of? the? world|civilisation
     ",
     select_matches,
     reasons: &[
-        "“{noun}” and “{word}” have kept company in so many stories that nobody sees them. \
-         Borrowed scenery makes the place feel safe. Describe what is there on this day only.",
-        "“{word}” is the word that comes free with “{noun}”. What is expected goes unseen. \
-         Replace it with something observed.",
-        "“{quote}” is scenery off the shelf. A place that could be anywhere cannot be haunted. \
-         Give one detail that belongs to this one.",
+        "{?word}“{quote}” is a pairing from so many stories that nobody sees it any more. \
+         Borrowed scenery makes the place feel safe. Describe what is particular to this one.",
+        "“{word}” is one of the first words that any writer puts with “{noun}”. What is expected \
+         goes unseen. Replace it with something observed.",
+        "“{quote}” is stock description. A place that could be anywhere has no hold on the \
+         reader. Replace the phrase with a detail that belongs to this one.",
         "“{quote}” has been written too often to call up a picture. Cut it, or look until you \
          find what other writers missed.",
-        "The reader already owns “{quote}”, and gets nothing by being given it again. Atmosphere \
-         starts where their expectation fails. Go and look at the place.",
-        "{list} arrive within a few lines of each other. That is the inventory of a costume \
-         shop, and the reader knows that nothing in it is real. Keep one prop and have somebody \
-         use it.",
+        "The reader has met “{quote}” many times, and gets no picture from meeting it again. \
+         Atmosphere starts with what they did not expect. Look at the place afresh.",
+        "{list} arrive within a few lines of each other. So many stock props together make the \
+         place look staged. Keep one and have somebody use it.",
         "You furnish this stretch with {count} of the genre’s stock props, among them {list}. \
          Each makes the others less alarming. Replace them with one object that should not be \
          there.",

@@ -19,12 +19,12 @@ pub(super) static RULE: Rule = Rule {
             thick|palpable|unbearable|louder|heavier|stifling
         silence|stillness|hush|quiet ( / between|around @object ) @link|@adverb*2 stretch|hang|\
             settle|descend|envelop|engulf|blanket|thicken|press|swallow|linger|fill|wrap|scream|\
-            speak|weigh
+            weigh
         silence|hush fall over|upon|across
         ~ break|shatter|pierce|puncture|punctuate|fill the @adjective? silence|stillness|quiet \
             !@noun!@function!@verb
         cut|slice|rip|tear through the @adjective? silence|stillness|quiet !@noun!@function!@verb
-        silence|silent|quiet|stillness|hush @word*5 @comma? [ ( broken|punctuated|interrupted \
+        + silence|silent|quiet|stillness|hush @word*5 @comma? [ ( broken|punctuated|interrupted \
             only / only broken|punctuated|interrupted ) by ]
         dead|deathly|deadly silent|quiet
         ~ the only sound ( be / the|@possessive|came / @comma )
@@ -35,11 +35,12 @@ pub(super) static RULE: Rule = Rule {
         everything|world|forest|woods|room|house @link|@adverb*2 go|fall @adverb? silent|quiet
         ^ and? then @comma|@ellipsis? there? be? silence $
         nothing but silence
-        be almost? too quiet $
-        unusually|strangely|oddly|unnaturally|uncomfortably quiet|silent
+        be almost|far|way? too quiet|silent ( $ / ] here|in|outside|out )
+        unusually|strangely|oddly|unnaturally|uncomfortably|awkwardly|weirdly|painfully|\
+            suspiciously|abnormally|oppressively|deafeningly quiet|silent
         + dead silence
         met|greeted with|by silence
-        silence be broken
+        silence have? be @adverb? broken|shattered|pierced
         not even the|a cricket|bird|insect|wind ] @link|@past|@period
         even the cricket|bird|insect|frog|cicada @link|@adverb*3 ( stop|cease / go|fall|grow? \
             silent|quiet )
@@ -51,15 +52,26 @@ pub(super) static RULE: Rule = Rule {
         + silence|stillness|quiet @copula? so thick|heavy|complete|loud|deep|absolute|profound
         only silence answer|greet|reply|meet
         silence be the|@possessive only answer|reply|response|companion
+        silence @link|@adverb*2 ring|roar|pound|buzz in @possessive ears
+        + perpetual|endless|utter|eternal|sudden silence
+        + room|house|forest|woods|night|street|everything|all be completely|totally|perfectly|\
+            utterly|absolutely silent|quiet|still
+        silence|quiet be killing me
+        so quiet|silent that? @personal can|could hear @possessive own? heart|heartbeat|breathing|\
+            thought
+        complete|total|absolute and utter|total silence
+        not a single? sound can|could|to be heard
+        silence @link|@adverb*2 speak ( volumes / louder than words )
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is how quiet is always written, and it has gone slack with use. A silence is \
-         made of the sounds that have stopped and the small ones that remain. Name one.",
-        "“{quote}” is a ready-made phrase in the place where this genre does its best work. Let \
-         the quiet show in what someone can hear, or will not say.",
-        "You have borrowed “{quote}” instead of listening to the scene. Cut the formula and give \
-         the sound, or the lack of it, in your own words.",
+        "“{quote}” is how quiet is usually written, and the reader no longer hears it. A silence \
+         is felt through small sounds and what people do in it. Drop the formula and rely on \
+         those.",
+        "“{quote}” is a ready-made phrase, and silence matters too much in this genre to be \
+         given one. Let the quiet show in what someone can hear, or will not say.",
+        "“{quote}” has been written too often to make a scene feel quiet. Cut the formula and \
+         give the sound, or the lack of it, in your own words.",
     ],
 };
 

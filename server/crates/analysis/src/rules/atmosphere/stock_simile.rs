@@ -38,7 +38,6 @@ pub(super) static RULE: Rule = Rule {
             vehicle:snake|shadow|jewel|animal|smoke|rock|stone|star|dream|thunder !@noun|\
             @possessive!@verb!@function!@adjective
         like a caged|wild|wounded|trapped|cornered|rabid animal|dog|beast
-        @adjective!sure as hell|shit|fuck
         like|if|though @possessive life depend on it
         like crazy|mad $
         like a thousand|million @adjective? knives|needles|daggers|suns|voices|insects|pins
@@ -47,8 +46,8 @@ pub(super) static RULE: Rule = Rule {
         like a deer ( / caught ) in the? headlights
         like a bat out of hell
         like a moth to a? flame
-        like a sack of @noun
-        like a little|scared|frightened girl|kid|child $
+        like a sack of @noun $
+        like a little|scared|frightened little? girl|kid|child ( $ / ] @gerund )
         like it be|happen only|just? yesterday
         like a ( siren 's call|song / held breath / spider 's web / rubber band / breath of \
             fresh air )
@@ -84,13 +83,13 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
-        "The reader sees “{vehicle}” coming before you get there. A simile that they can finish \
-         for you shows them nothing. Find a likeness from this character’s own life, or do \
-         without.",
-        "“{quote}” has been passed from hand to hand until the picture wore off. In dark fiction \
-         a comparison should make the familiar strange. Cut this one or replace it.",
-        "“{quote}” is the comparison that arrives first, and it arrived first for every other \
-         writer too. State the thing plainly unless you can make the reader see it anew.",
+        "{?vehicle}“{quote}” draws on one of the commonest comparisons in fiction. A simile that \
+         the reader already knows shows them nothing. Find a likeness from this character’s own \
+         life, or do without.",
+        "“{quote}” has been used so often that it no longer makes a picture. In dark fiction a \
+         comparison should make the familiar strange. Cut this one or replace it.",
+        "“{quote}” is a comparison that many writers have reached for already. State the thing \
+         plainly unless you can make the reader see it anew.",
         "The eye slides over “{quote}” without forming an image. A borrowed simile slows the \
          sentence and adds no dread. Remove it.",
     ],

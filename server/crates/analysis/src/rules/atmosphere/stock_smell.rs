@@ -13,7 +13,7 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         @smell_noun of @adjective? source:death|decay|rot|fear|evil|despair|desperation|\
             decomposition!@gerund
-        @smell_noun of @word*6 fill|hang|cling heavy|thick? in|to? the air|room
+        @smell_noun of @word*6 [ fill|hang|cling heavy|thick? in|to? the air|room ]
         ~ air @link|@adverb*2 thick|heavy|filled|fill|rich|alive with the @adjective? @smell_noun
         fill|assault|hit|invade|sting|burn|flood @possessive nostrils|nose
         metallic|coppery tang|taste|smell|scent
@@ -37,22 +37,23 @@ pub(super) static RULE: Rule = Rule {
         assail|attack|reach|meet|permeate @possessive nostrils
         assault|assail|overwhelm @possessive senses
         smell|reek|stink|@smell_noun of @noun @comma? @noun? and source:death|decay|despair|fear|\
-            neglect|misery|evil
+            neglect|misery|evil!@gerund
         wave|blast|wall|gust of @foul_adjective|foul|putrid|rancid|stale|musty|rotten air|breath
         + rancid|putrid|fetid|foul|rotten breath
         + stale|musty|dank|stagnant air
+        smell|stench|odour be so bad|strong|foul|awful|horrible ] that|@personal
+        the worst|foulest smell|stench|odour
     ",
     select_matches: select_all,
     reasons: &[
-        "“{source}” is an idea, and the nose does not deal in ideas. “{quote}” cannot be \
-         smelled. Compare it to something that anyone has had in their own kitchen.",
-        "“{quote}” is how smells always behave on the page. The sense that should reach the \
-         reader fastest arrives as a formula. Say where it is strongest and what it makes \
-         someone do.",
-        "“{quote}” is the standard wording for a smell, and it has none left. Keep the source, \
-         if there is one, and find your own verb or likeness.",
-        "Nobody breathes in at “{quote}” any more. Make the smell particular, or make it wrong \
-         for the place.",
+        "“{quote}” is a stock phrase, and “{source}” is too general to reach the nose. Name a \
+         smell that the reader has met in their own kitchen or cellar.",
+        "“{quote}” is how smells are usually written. The sense that should reach the reader \
+         fastest arrives as a formula. Say where it is strongest or what it makes someone do.",
+        "“{quote}” is the standard wording for a smell, and the reader passes over it. Keep the \
+         source, if there is one, and find your own words for it.",
+        "“{quote}” is too familiar to make the reader smell anything. Drop the formula and keep \
+         only what is particular to this place.",
     ],
 };
 

@@ -25,22 +25,21 @@ pub(super) static RULE: Rule = Rule {
             through? the @adjective|night? air|night|room|darkness
         + scream|shot|gunshot|voice|laughter ring out
         soft|gentle|quiet|steady|constant|familiar|muted hum|buzz|thrum|drone
-        hum|buzz|thrum|drone of {refrigerator|fridge|traffic|city|light|conversation|life|\
-            activity|machinery|machine|conditioner}
+        hum|buzz|thrum|drone of {refrigerator|fridge|city|light|conversation|life|activity}
         fluorescent light @link|@adverb*2 hum|buzz
         floorboard|floor|stair @link|@adverb*2 creak|groan ] under|beneath
         creak|groan|scream|squeal in protest
         door @link|@adverb*2 creak open
         creaking floorboard|door|stair|step
         ~ clink|clinking|clatter of {glass|cutlery|silverware|dish|plate|cup}
-        let out a @adjective|@comma*3 scream|shriek|screech|gasp|groan|moan|growl|yelp|cry|howl|\
-            roar|whimper|wail !of
+        padding:let out a @adjective|@comma*3 scream|shriek|screech|gasp|groan|moan|growl|yelp|cry|\
+            howl|roar|whimper|wail !of
         nail on a chalkboard|blackboard
         raspy|gravelly|demonic|booming|guttural|distorted|disembodied ( / @comma? @adjective ) \
             voice|whisper|laugh|breathing
         + low|deep ( / @comma? @adjective|@gerund ) growl
         high pitched scream|screech|shriek|squeal|wail
-        heavy|ragged|laboured breathing
+        + ragged|laboured breathing
         scream|cry|shriek of agony
         door @link|@adverb*2 slam shut
         door @link|@adverb*2 creak $
@@ -61,7 +60,6 @@ pub(super) static RULE: Rule = Rule {
         maniacal|demonic|sinister|evil laughter
         scream|shriek|cry of pure|sheer terror|pain|horror
         inhuman|unearthly|ungodly|unholy scream|shriek|screech|howl|wail|roar|growl
-        heavy footstep|footfall
         @cry_adjective ( / @comma? @cry_adjective ) @cry
         @cry|gasp|sob|whimper @link|@adverb*2 ( escape from? / tear|rip|erupt|burst itself? from \
             ) @possessive lips|throat|lungs
@@ -84,18 +82,27 @@ pub(super) static RULE: Rule = Rule {
         + hoarse|harsh|strangled|choked whisper|sob|gasp|cry|scream
         + rattle|rattling|clank|clanking of chains
         + chains @link? rattle|clank
+        + loud @comma? @adjective? thud|thump
+        scream|shriek|cry|howl|screech @link|@adverb*2 ring in @possessive ears
+        ear|bone rattling|shaking|jarring|crunching|crushing|bleeding @sound
+        voice @copula? @adverb? cold and emotionless|flat|dead|empty|lifeless
+        cold @comma emotionless|dead|lifeless voice|tone
+        deep @comma? dark|demonic|evil|booming|menacing|raspy|guttural voice|laugh|growl
+        pitter patter
+        bump in the night
     ",
     select_matches,
     reasons: &[
         "“{noise}” is lettering from a comic strip. The name of a noise, however loudly printed, \
          is not heard. Say what shook, and who stopped moving.",
-        "“{quote}” is a sound effect from the common library. It marks the place where a noise \
-         goes and makes none. Drop the ready-made words and keep what only this listener would \
-         notice.",
-        "Everyone describes this noise as “{quote}”, which is why it no longer carries. A sound \
-         unsettles when it is exact. Say what sets this one apart from others of its kind.",
-        "“{quote}” arrives as a single worn unit. Listen to the scene again and write down the \
-         part of the sound that you did not expect.",
+        "“{quote}” is a stock sound effect. The reader registers that there is a noise and does \
+         not hear it. Drop the ready-made words and keep what only this listener would notice.",
+        "“{quote}” is the usual wording for this noise, so the reader no longer hears it. A \
+         sound unsettles when it is exact. Say what sets this one apart from others of its kind.",
+        "“{quote}” is a set phrase, and the reader skims it. Listen to the scene again and write \
+         down the part of the sound that you did not expect.",
+        "{?padding}“{quote}” is the stock way to report a cry, and it takes several words to do \
+         one verb’s work. The sound arrives late and muffled. Use the verb alone.",
     ],
 };
 

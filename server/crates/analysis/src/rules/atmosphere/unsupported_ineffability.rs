@@ -23,15 +23,13 @@ pub(super) static RULE: Rule = Rule {
         ( word|words can|could not / no words can|could|to ) @adverb|begin|to*3 describe|express|\
             capture|explain|convey
         can|could not @adverb|begin|to*3 describe|articulate
-        can|could not quite|exactly|really name|place|explain|identify|define|pinpoint
+        can|could not quite|exactly|really name|place|explain|identify|define|pinpoint !it|@object|\
+            @determiner|@possessive
         can|could not name|place|pinpoint $
         can|could not @adverb? put ( @possessive|a finger on it? / it? into words )
         hard|impossible|difficult to describe|explain
         ( like nothing / unlike anything ) @personal have|'d ever? see|hear|feel|experience|\
             encounter|know
-        for some strange|odd|unknown|inexplicable|weird reason
-        + for some reason !or
-        for whatever reason
         nameless dread|horror|terror|fear|evil
         defy all? description|explanation|comprehension|logic|reason
         too @bad_label|@mood_label|dreadful ( to describe|name|imagine|contemplate / for words )
@@ -41,12 +39,13 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches,
     reasons: &[
-        "“{quote}” hands the reader the job that they came to you for. Obscurity frightens only \
-         when something exact shows through it. Give one particular, however partial.",
-        "“{quote}” admits that something has not been imagined yet. Say what it is nearest to, \
-         and where the likeness fails.",
-        "With “{quote}” you mark the spot and leave it blank. A narrator may fail to understand, \
-         but must still notice. Report what was noticed.",
+        "“{quote}” pleads that the thing cannot be put into words, which is the job that the \
+         reader came to you for. Obscurity frightens only when something exact shows through it. \
+         Cut the plea and rely on particulars.",
+        "“{quote}” is a stock way of declining to describe. It adds no mystery. Say what the \
+         thing is nearest to, and where the likeness fails.",
+        "“{quote}” reports a failure to describe, in words that many narrators have used. A \
+         narrator may fail to understand, but must still notice. Keep to what was noticed.",
     ],
 };
 

@@ -13,7 +13,7 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Moderate,
     patterns: "
-        some kind|sort|type of {@concrete|@generic_noun|animal|monster|beast|object|liquid|\
+        <!like some kind|sort|type of {@concrete|@generic_noun|animal|monster|beast|object|liquid|\
             substance|force|entity|demon|ritual|device}
         vague:something ( / deep? in|inside|within|between of? @object|@name / in the air ) have|\
             be|@adverb*2 shift|change|unravel|soften|loosen
@@ -27,37 +27,40 @@ pub(super) static RULE: Rule = Rule {
         ^ vague:something about {@noun}
         vague:something deep? in|inside|within of? @object|@name have|@adverb*2 break|snap|stir|\
             click|crack|die
-        hear a|some|this? loud|faint|small|slight|soft|little? sound:noise !of|like|as|that|which
+        + hear a|some|this? loud|faint|small|slight|soft|little? sound:noise !of|like|as|that|which
         + there be just? [ vague:something about {@noun} ]
         + see|hear|notice vague:something move|moving
         unknown|unseen|invisible force|entity|substance|liquid
         black|dark|thick|sticky|strange|unknown|viscous ( / @comma? @adjective ) substance
-        what i can|could only describe as
-        ~ what appear|seem to be {@noun}
+        + what i can|could only describe as
         member:something|somewhere|somehow|someone|thing|stuff
         loud|faint sound:noise|sound !of|like|as|that|which
-        number:countless @noun!@function!time
+        + number:countless @noun!@function!time
         vague:something in @possessive @facial_feature|manner|demeanour
-        see|hear|wear|carry|with|in|like [ some kind|sort|type of {@noun!@abstract} ]
+        see|hear|wear|carry|with|in [ some kind|sort|type of {@noun!@abstract} ]
         vague:something akin|close to @abstract
         + vague:something big|large|huge|dark|bad|different|new|horrible|terrible $
+        start|begin|keep to? [ hear sound:noises|sounds ] !of|like|as
+        this|that|the @ellipsis|@dash this|that? vague:thing|creature
+        number:countless @time_unit|times!time
     ",
     select_matches,
     reasons: &[
-        "“{number}” makes a quantity sound large and leaves it unimagined. One instance would be \
-         believed. Give it.",
+        "“{number}” is a stock exaggeration, and gives the reader no quantity to imagine. One \
+         instance, or a real number, would be believed. Use that.",
         "{list} crowd into a few words, and none of them can be pictured. One unknown is a \
          threat, but {count} are a blur. Make all but one of them exact.",
-        "“{sound}” is the heading under which a sound would go, and the sound is missing. The \
-         reader cannot listen to a category. Say whether it scraped, dripped or breathed.",
-        "“{quote}” is vagueness, which is not the same as mystery. The reader cannot fear what \
-         the writer has not pictured. Decide what it is, then choose how much to show.",
-        "“{vague}” stands where the observation should be. Withholding works only when the \
-         reader senses an exact thing behind it. Name it, or give one of its effects.",
-        "“{quote}” is a shrug, and the reader shrugs with you. Commit to a particular, even a \
-         mistaken one.",
-        "At “{quote}” the sentence goes out of focus. A blur is not a shadow, and nothing can \
-         hide in it. Cut it or name the thing.",
+        "“{sound}” is the most general word for what was heard, and the reader cannot hear it. \
+         Name the kind of sound: a scrape, a drip, a breath.",
+        "“{quote}” is vague, which is not the same as mysterious. The reader cannot fear what \
+         they cannot begin to picture. Decide what it is, then choose how much to show.",
+        "{?vague}“{quote}” gestures at something and leaves it vague. Withholding works only \
+         when the reader senses an exact thing behind it. Say what it is, or give one sign of \
+         it.",
+        "“{quote}” leaves the thing unspecified, and the reader passes over it. Commit to a \
+         particular, even a mistaken one.",
+        "At “{quote}” the sentence goes out of focus, and the reader has nothing to picture. Cut \
+         the phrase or name the thing.",
     ],
 };
 
@@ -110,5 +113,10 @@ mod tests {
     #[test]
     fn accepts_guess_at_an_explanation() {
         assert_no_finding(&RULE, "Perhaps it was some kind of electrical fault.");
+    }
+
+    #[test]
+    fn ignores_placeholder_inside_a_simile() {
+        assert_no_finding(&RULE, "She spun on her toes like some sort of ballerina.");
     }
 }

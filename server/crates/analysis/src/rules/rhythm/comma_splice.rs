@@ -17,16 +17,16 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         + @comma subject:i|he|she|we|they|it|you @adverb? @past|@third_person|@base_form|\
             @modal!@reporting_verb!@speech_verb @function*3 \
-            @word!@function!@reporting_verb!sure!certain
+            @word!@function!@reporting_verb!sure!certain @word*12 $
     ",
     select_matches,
     reasons: &[
-        "At “{quote}” one sentence runs into the next with only a comma before “{subject}”. \
-         Neither gets the weight of a full stop. Decide where the thought ends.",
-        "“{quote}” joins two sentences with a comma and hurries on into “{subject}”. The pause \
-         in which dread would settle is lost. Stop, or show how one thing bears on the other.",
-        "In “{quote}” a new sentence starts at “{subject}” before the last has been closed. The \
-         voice begins to gabble. Save that for the one moment of panic.",
+        "“{quote}” is two sentences with only a comma between them. Neither gets the weight of a \
+         full stop. Decide where the first thought ends.",
+        "“{quote}” joins two sentences with a comma. The pause in which the first would take \
+         effect is lost. Use a full stop, or a word that shows how one bears on the other.",
+        "In “{quote}” a new sentence starts at the comma, before the last has been closed. It \
+         reads as a slip, and both statements are hurried. Separate them.",
     ],
 };
 
@@ -36,11 +36,13 @@ const CLAUSE_TOKEN_COUNTS: Range<usize> = 4..25;
 fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
     matches.retain(|found| {
         find_clause_before(document, &found.span).is_some_and(|clause| {
-            is_main_clause(clause) && !is_parallel(clause, &document.get_tokens(&found.span)[1..])
+            is_main_clause(clause)
+                && !introduces_result(document, clause)
+                && !is_parallel(clause, &document.get_tokens(&found.span)[1..])
         })
     });
     for found in &mut matches {
-        found.span.start = find_quote_start(document, found.span.start);
+        found.span.start = document.get_sentence(&found.span).words.start;
     }
     matches
 }
@@ -82,6 +84,14 @@ fn is_main_clause(tokens: &[Token]) -> bool {
     verb.is_some_and(Token::can_be_finite_verb) && !has_boundary && !has_fronted_phrase
 }
 
+/// Whether `clause` contains "so" or "such", after which a comma stands for an omitted "that".
+fn introduces_result(document: &Document, clause: &[Token]) -> bool {
+    clause.iter().skip(1).any(|token| {
+        let word = &document.text[token.start..token.end];
+        word.eq_ignore_ascii_case("so") || word.eq_ignore_ascii_case("such")
+    })
+}
+
 /// Whether both clauses open with the same two words, which makes the splice a deliberate figure.
 fn is_parallel(clause: &[Token], next_clause: &[Token]) -> bool {
     clause
@@ -89,14 +99,6 @@ fn is_parallel(clause: &[Token], next_clause: &[Token]) -> bool {
         .zip(next_clause)
         .take(2)
         .all(|(token, other)| token.form == other.form)
-}
-
-/// Returns the index of the first token of the last two written words before `comma_index`.
-fn find_quote_start(document: &Document, comma_index: usize) -> usize {
-    let word_number = document.tokens[comma_index].word_number;
-    document
-        .tokens
-        .partition_point(|token| token.word_number + 1 < word_number)
 }
 
 #[cfg(test)]
@@ -109,7 +111,7 @@ mod tests {
         assert_quotes_among_faults(
             &RULE,
             "The door was open, I crossed the hall.",
-            &["was open, I crossed the hall"],
+            &["The door was open, I crossed the hall"],
         );
     }
 
@@ -145,5 +147,10 @@ mod tests {
             "He will never see daylight, he will never walk.",
             &[],
         );
+    }
+
+    #[test]
+    fn ignores_result_clause_after_so() {
+        assert_quotes_among_faults(&RULE, "The room was so cold, I kept my coat on.", &[]);
     }
 }

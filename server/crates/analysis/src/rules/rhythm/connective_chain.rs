@@ -17,16 +17,15 @@ pub(super) static RULE: Rule = Rule {
         ^ but? link:then @comma? @personal|@name|it
         @personal link:then @verb
         ^ link:so|next @comma? @personal
-        @comma [ link:so @personal ] !@modal
         ^ link:after that @comma? @personal
     ",
     select_matches,
     reasons: &[
-        "{list} hook {count} events together in a short stretch. Each gets the same small shove, \
-         so none stands out. Drop the hooks, since the order is already plain.",
-        "From “{quote}” onward, {count} clauses are hooked on with a word such as “{link}”. The \
-         story takes on the plod of a statement to the police. Let each event start its own \
-         sentence.",
+        "{count} events in a short stretch are strung together with {list}. Each is introduced \
+         in the same way, so none stands out. Drop the links, since the order is already plain.",
+        "From “{quote}” onward, {count} clauses are attached with a word such as “{link}”. The \
+         story starts to sound like a statement to the police. Let the events follow one another \
+         unaided.",
         "“{quote}” is the first of {count} links in a chain of one thing after another. A reader \
          who can hear the next link coming is never startled. Cut the links and keep the events.",
     ],
@@ -69,6 +68,14 @@ mod tests {
         assert_no_finding(
             &RULE,
             "Now and then I dug. Now and then I rested. Now and then I listened.",
+        );
+    }
+
+    #[test]
+    fn ignores_causal_clauses() {
+        assert_no_finding(
+            &RULE,
+            "It was late, so I left. It was wet, so I ran. The gate was shut, so I climbed it.",
         );
     }
 }

@@ -1,7 +1,8 @@
 //! Ellipses recur in the narration, or question and exclamation marks are stacked.
 
-use crate::document::Document;
+use crate::document::{Document, Span};
 use crate::finding::{Dimension, EssayId};
+use crate::lexicon::Category;
 use crate::pattern::Match;
 use crate::rules::selection::{Window, cluster_by_capture};
 use crate::rules::{Rule, Severity};
@@ -13,38 +14,57 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Moderate,
     patterns: "
-        @word*2 @word dots:@ellipsis
-        @word*2 last:@word @exclamation_mark|@question_mark @exclamation_mark|@question_mark \
+        + @word dots:@ellipsis
+        + last:@word @exclamation_mark|@question_mark @exclamation_mark|@question_mark \
             @exclamation_mark|@question_mark*3
     ",
     select_matches,
     reasons: &[
-        "“{quote}” looks alarmed and does not alarm. If “{last}” is the right word to end on, it \
-         needs no help. Set it down quietly.",
-        "The marks piled after “{last}” raise the narrator’s voice. Volume is the opposite of \
-         dread, and the reader steps back from it. Use one, and put the force in the words.",
+        "{?last}“{quote}” relies on stacked marks for its force. They look excited and excite \
+         nobody. Use one.",
+        "{?last}The stacked marks in “{quote}” raise the narrator’s voice. Volume is the \
+         opposite of dread, and the reader steps back from it. Use one, and put the force in the \
+         words.",
         "“{quote}” is the first of {count} places in a short stretch where the narration trails \
          into dots. The mark asks for a suspense that only words can make. End the sentences and \
          let the facts hang.",
         "The narration trails off {count} times from “{quote}” onward. A pause that is typed out \
          is not felt. Use full stops.",
-        "From “{quote}”, {count} ellipses do the work of timing. They make the voice sound coy \
-         where it should sound certain. Keep one at most.",
+        "Starting at “{quote}”, the narration uses {count} ellipses close together. Repeated, \
+         the pause becomes a mannerism and stops creating suspense. Keep one at most.",
     ],
 };
 
-fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
+const MAX_QUOTE_TOKEN_COUNT: usize = 16;
+
+/// A clause without a function word is a sound effect or a label, not narration.
+fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
+    for found in &mut matches {
+        found.span.start = find_clause_start(document, &found.span);
+    }
+    matches.retain(|found| document.has_category(&found.span, Category::Function));
     cluster_by_capture(document, matches, "dots", 3, Window::Words(300))
+}
+
+/// Returns the index of the first token after the punctuation or conjunction that precedes `span`.
+fn find_clause_start(document: &Document, span: &Span) -> usize {
+    let token_count = document.tokens[document.get_sentence(span).tokens.start..span.start]
+        .iter()
+        .rev()
+        .take(MAX_QUOTE_TOKEN_COUNT)
+        .take_while(|token| !token.is_any(&[Category::Punctuation, Category::Conjunction]))
+        .count();
+    span.start - token_count
 }
 
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes_among_faults};
 
     #[test]
-    fn flags_recurring_ellipses() {
-        assert_quotes(
+    fn flags_recurring_ellipses_among_other_faults() {
+        assert_quotes_among_faults(
             &RULE,
             "I waited... It came nearer… It stopped . . .",
             &["I waited..."],
@@ -62,7 +82,16 @@ mod tests {
     }
 
     #[test]
-    fn flags_stacked_marks() {
-        assert_quotes(&RULE, "Who had opened it?!", &["had opened it?!"]);
+    fn flags_stacked_marks_among_other_faults() {
+        assert_quotes_among_faults(&RULE, "Who had opened it?!", &["Who had opened it?!"]);
+    }
+
+    #[test]
+    fn ignores_ellipses_in_a_sound_effect() {
+        assert_quotes_among_faults(
+            &RULE,
+            "The tap was running. Drip... drip... drip... She got up.",
+            &[],
+        );
     }
 }

@@ -16,8 +16,8 @@ pub(super) static RULE: Rule = Rule {
     patterns: "",
     select_matches,
     reasons: &[
-        "“{quote}” is heard {count} times within a few lines. The echo does not build, so it \
-         reads as an oversight. Keep the use that matters.",
+        "“{quote}” is heard {count} times within a few lines. The repetition reads as an \
+         oversight. Keep the use that matters.",
         "You lean on “{quote}” {count} times in one part of the passage. The ear starts to wait \
          for it. Recast the sentences so that it is needed once.",
         "“{quote}” recurs {count} times in a short stretch. Repetition is one of this genre’s \

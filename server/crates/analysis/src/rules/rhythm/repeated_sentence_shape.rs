@@ -15,21 +15,20 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         ^ [ @adverb? opener:@gerund!@noun!@adjective @word*7 ] @comma @personal|@name
         ^ [ opener:as @personal|@name @word*8 ] @comma
-        @comma [ tail:@gerund!@noun!@adjective!@function!including @word @word!@honorific*9 ] \
-            @period
+        @word!@gerund @comma [ tail:@gerund!@noun!@adjective!@function!including @word \
+            @word!@honorific*9 ] @period
         @comma [ pivot:but @subject ] @word*14 @period
         ^ existential:there be !@negator {@noun}
     ",
     select_matches,
     reasons: &[
-        "{list} each delay the subject with a run-up, starting with “{opener}”. Repeated, the \
-         construction makes every action happen during another, and none of them lands. Start \
-         with who does what.",
-        "{count} sentences in a short stretch open on a side action, as this one does at \
-         “{opener}”. The lilt becomes audible and the events do not. Give the important act its \
-         own sentence.",
-        "{count} neighbouring sentences trail off in a participle, as this one does at “{tail}”. \
-         Each ends on the same dying fall. Stop one on its main verb.",
+        "{?opener}{list} each make the reader wait for the subject. Repeated, the construction \
+         makes every action happen during another. Start with who does what.",
+        "{?opener}{count} sentences in a short stretch open on a side action, as this one does \
+         with “{quote}”. The reader hears the pattern and loses the events. Give the important \
+         act its own sentence.",
+        "{count} neighbouring sentences end on an added phrase, as this one does from “{tail}”. \
+         Each closes with the same cadence. Stop one on its main clause.",
         "{count} sentences close together make a statement and then turn on “{pivot}”. The \
          reader starts waiting for the turn and stops believing the first half. Let some \
          statements stand.",
@@ -105,6 +104,14 @@ mod tests {
         assert_no_finding(
             &RULE,
             "Turning, she saw him. He rose, dropping the cup. I called, but it was late.",
+        );
+    }
+
+    #[test]
+    fn ignores_coordinate_participles() {
+        assert_no_finding(
+            &RULE,
+            "It was a living, breathing thing. It had a dripping, reeking hide. It gave a wheezing, bubbling cough.",
         );
     }
 }

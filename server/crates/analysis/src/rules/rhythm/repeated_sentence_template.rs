@@ -14,36 +14,38 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Moderate,
     patterns: "
-        not just a|about @word @word*6 ] @comma|@dash? but
-        ~ not just @word @word*7 ] @comma|@dash? but
-        not because|about @word @word*7 ] @comma|@dash but because|about|rather
+        not just ( about @word @word*6 ] @comma|@dash? / a @word @word*6 ] @comma|@dash ) but
+        ~ not just @word @word*7 ] @comma|@dash but
+        not because|about @word @word*14 ] @comma|@dash but because|about|rather
         be not just|only|merely a|about @word @word*6 ] @comma|@semicolon|@dash it|they|she|he be
         ~ be not just|only|merely @word @word*6 ] @comma|@semicolon|@dash it|they|she|he be
         be not about @word @word*6 ] @comma|@semicolon|@dash it be about
         more than just|mere {@noun}
-        less about|like|a @word @word*5 ] and more about|like|a
-        both a @adjective? @noun and a @adjective? @noun
-        + both @adjective|@gerund and @adjective|@gerund $
+        less about|like|a @word @word*10 ] and more about|like|a
+        pair:both a @adjective? @noun and a @adjective? @noun
+        + <!@dash pair:both @adjective|@gerund and @adjective|@gerund $
         + not with|from|as|for|out|through @word @word*7 ] @comma|@dash but with|from|as|for|out|\
             through|rather
-        + @comma [ contrast:once @word @word*6 @comma now ]
         ^ denial:it|this be not @word @word*5 ] @period
-        + at once @adjective|@gerund and @adverb? @adjective|@gerund
-        + @adjective!@noun yet @adverb? @adjective!@noun!@verb
+        + at pair:once @adjective|@gerund and @adverb? @adjective|@gerund
+        + @adjective!@noun pair:yet @adverb? @adjective!@noun!@verb
+        + be not a|the @word @word*6 ] @comma|@dash but rather? a|the
     ",
     select_matches,
     reasons: &[
         "“{quote}” starts a pattern that you use {count} times: deny one thing, then supply \
          another. Once is a correction, and more is a mannerism. Say what it was.",
-        "“{contrast}” this, now that: the before-and-after is folded into the sentence like a \
-         caption. The cadence is too neat to be felt. Show the present state and let the reader \
-         infer the past.",
-        "With “{quote}” you play one description off against another. The seesaw is a \
-         speechwriter’s cadence, audible a long way off. State the half that you mean.",
-        "“{quote}” belongs to a frame that makes any remark sound like an insight. Its balance \
-         is too comfortable for this genre. Say the one thing plainly.",
+        "“{quote}” sets up one account only so that the sentence can trade it for another. The \
+         cadence is a speechwriter’s, and the reader hears the turn coming. State the half that \
+         you mean.",
+        "“{quote}” opens a stock frame that makes any remark sound like an insight. Its balance \
+         is too comfortable for this genre. Say the main thing plainly.",
         "With “{quote}” the sentence weighs two accounts instead of giving one. The rhythm \
          belongs to an argument. Cut the frame and keep the fact.",
+        "{?pair}“{quote}” balances two labels in a stock frame. The neat cadence sums up a mixed \
+         impression and does not convey it. Choose the stronger, or show each in a detail.",
+        "{?pair}“{quote}” is a ready-made way to sound complex. The two terms cancel out and the \
+         sentence turns tidy. Keep the one that matters.",
     ],
 };
 

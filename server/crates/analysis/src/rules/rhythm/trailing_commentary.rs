@@ -13,7 +13,7 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Moderate,
     patterns: "
-        ~ @comma [ participle:@mental_participle @word @word*10 ] $
+        + @comma [ participle:@mental_participle @word @word*10 ] $
         @comma [ @adverb? participle:@comment_participle @word*6 @abstract|@emotion_adjective|\
             sense|uncertain|world!time!helpless!miserable @word*5 ] $
         @comma [ participle:leaving|making @object|@name to? feel|wonder|question|ponder @word*8 \
@@ -31,13 +31,13 @@ pub(super) static RULE: Rule = Rule {
     reasons: &[
         "The sentence has made its point when “{quote}” is hung on the end of it. The stress \
          falls on the label “{feeling}” and the act is muffled. Stop at the comma.",
-        "“{relative} that” picks the sentence up after it has ended, in order to qualify it. The \
-         second wind is weaker than the first. Fold the point in, or stop at the comma.",
-        "The sentence has finished when “{participle}” starts it up again to add a comment. The \
-         stress falls on the afterthought and the event is muffled. Stop at the comma.",
-        "“{quote}” trails after the action to explain it. A sentence that ends on the fact \
-         leaves a silence, and the silence is what frightens. Cut the tail.",
-        "With “{participle}” you hang an interpretation on the end of a complete sentence. The \
+        "{?relative}“{quote}” restarts a finished sentence in order to comment on it. The \
+         sentence ends on its weakest part. Fold the point in, or stop at the comma.",
+        "The sentence is complete before “{participle}”, and what follows is commentary. The \
+         stress falls on the afterthought and the main clause is muffled. Stop at the comma.",
+        "“{quote}” trails after the main clause to explain it. A sentence that ends on the fact \
+         leaves the reader alone with it. Cut the explanation.",
+        "{?participle}“{quote}” hangs an explanation on the end of a complete sentence, and the \
          cadence sags. If the point matters, give it a sentence, and if not, drop it.",
     ],
 };

@@ -3,7 +3,7 @@
 use crate::document::{Document, Sentence};
 use crate::finding::{Dimension, EssayId};
 use crate::pattern::{Capture, Match};
-use crate::rules::sentence_runs::{find_opening, is_anaphora, quote_first_sentence};
+use crate::rules::sentence_runs::{is_anaphora, quote_first_sentence};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -15,12 +15,13 @@ pub(super) static RULE: Rule = Rule {
     patterns: "",
     select_matches,
     reasons: &[
-        "From “{opening}”, {count} sentences in a row run to about {length} words each. Whatever \
-         happens in them happens at the same pace. Let one run on, and stop another short.",
-        "{count} sentences, starting at “{opening}”, each take about {length} words. An even \
+        "Starting with “{quote}”, {count} sentences in a row run to about {length} words each. \
+         Whatever happens in them happens at the same pace. Let one run on, and stop another \
+         short.",
+        "{count} sentences, starting with “{quote}”, each take about {length} words. An even \
          beat lulls where it should unsettle. Break it at the point that matters most.",
-        "The {count} sentences from “{opening}” onward all take the same breath, about {length} \
-         words. The ear cannot tell which one is important. Join two and cut one to the bone.",
+        "The {count} sentences from “{quote}” onward are all about {length} words long. The ear \
+         cannot tell which one is important. Join two and cut another short.",
     ],
 };
 
@@ -61,13 +62,10 @@ fn take_uniform_run(sentences: &[Sentence]) -> &[Sentence] {
 
 fn build_match(document: &Document, run: &[Sentence]) -> Match {
     let total_word_count: usize = run.iter().map(|sentence| sentence.word_count).sum();
-    let opening = find_opening(document, &run[0]);
-    quote_first_sentence(document, run)
-        .with_capture("opening", Capture::Phrase(opening))
-        .with_capture(
-            "length",
-            Capture::Number((total_word_count + run.len() / 2) / run.len()),
-        )
+    quote_first_sentence(document, run).with_capture(
+        "length",
+        Capture::Number((total_word_count + run.len() / 2) / run.len()),
+    )
 }
 
 #[cfg(test)]

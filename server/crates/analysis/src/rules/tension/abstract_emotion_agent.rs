@@ -11,13 +11,13 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
-        ( / @emotion_unit of ) @stock_degree? feeling:@emotion|adrenaline|nausea|realisation|\
-            calm|peace|tension|dizziness @link|@adverb!which*3 verb:@seizing_verb ( @object \
-            down? / @adverb? over|through|at|in|into|within|inside|up|on|upon|around|across \
-            @object / @adverb? over|through|at|in|into|within|inside|up|on|upon|around|across? \
-            @possessive @body|mind|voice|soul|thought|insides )
-        <!@preposition!of feeling:@emotion|adrenaline|reality|realisation @link|@adverb*3 set|\
-            creep|kick|sink|settle|seep in !@determiner|@possessive
+        ( / @emotion_unit of ) @stock_degree? feeling:@emotion|adrenaline|nausea|calm|peace|\
+            tension|dizziness @link|@adverb!which*3 verb:@seizing_verb!stir!rise ( @object down? / \
+            @adverb? over|through|at|in|into|within|inside|up|on|upon|around|across @object / \
+            @adverb? over|through|at|in|into|within|inside|up|on|upon|around|across? @possessive \
+            @body|mind|voice|soul|thought|insides )
+        <!@preposition!of feeling:@emotion|adrenaline @link|@adverb*3 set|creep|kick|sink|settle|\
+            seep in !@determiner|@possessive
         <!@preposition!of feeling:@emotion|adrenaline|instinct @link|@adverb*3 take over|hold|root
         <!@preposition!of feeling:@emotion|tension @link|@adverb*3 verb:gnaw|claw|bubble|simmer|\
             surge|flare|welled|welling|mount|coil|churn|fester|swirl|bloom|ripple|flicker
@@ -39,20 +39,21 @@ pub(super) static RULE: Rule = Rule {
         feeling:@emotion @link|@adverb*2 verb:sink|dig its @adjective? claws|teeth|talons|fangs
         feeling:@emotion @link|@adverb*2 verb:claw|worm|work|force its way
         feeling:@emotion @link|@adverb*2 verb:root|pin|freeze|glue @object to|in
+        + feeling:@emotion @link|@adverb*2 verb:stir|rise up? in|within|inside ( @object / \
+            @possessive @body )
     ",
     select_matches: select_all,
     reasons: &[
-        "In “{quote}” the feeling does the acting and the character does nothing. Naming \
-         “{feeling}” does not pass it to the reader. Show what the person does next, and let it \
-         be slightly wrong.",
-        "“{feeling}” with “{verb}” is a pairing worn too smooth to catch on anything. Cut the \
-         report and give the thought or act that betrays it.",
-        "“{quote}” sets an emotion in motion so that the sentence will seem to move. Nothing has \
-         happened. Stay with what causes the feeling.",
-        "“{quote}” is a bulletin from inside the character, in the usual words. Tension drops \
-         whenever you stop to issue one. Keep the reader’s eye on the cause.",
-        "You have written “{quote}” where a reaction should be. People under strain do odd, \
-         exact things. Find one.",
+        "In “{quote}” the feeling does the acting, in a stock phrase. Naming “{feeling}” does \
+         not pass it to the reader. Let it show in what the person does.",
+        "“{verb}” is one of the stock verbs for what a feeling does, and “{feeling}” is still \
+         only named. Cut the report and rely on a thought or act that betrays it.",
+        "“{quote}” reports a feeling with a stock verb. The sentence seems active, but the \
+         reader is only being told. Stay with what causes the feeling.",
+        "“{quote}” reports the character’s state in the usual words. Tension drops while the \
+         story stops to say so. Keep the reader’s eye on the cause.",
+        "“{quote}” could describe anyone’s reaction. People under strain do odd, exact things. \
+         Use one of those.",
     ],
 };
 

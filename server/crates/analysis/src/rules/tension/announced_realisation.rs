@@ -11,15 +11,10 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Major,
     patterns: "
-        + <!more|that|until|before|if|once [ @personal|@name!you @adverb|@link*3 verb:realised|\
-            realises ] ( that / {@noun} @adverb? @auxiliary|@past|@third_person|of|@period / \
-            @comma? @subject|how|what|then|with|just|this|there|something )
         @personal|@name!you ( suddenly|finally|then|quickly|slowly / have? come|begin|start to ) \
             verb:realise
         it be just|only? ( then / in|at that|those|these moment ) that @personal|@name \
             verb:realise|understand|know
-        + @comma [ verb:realising ] !@personal
-        ^ verb:realising
         the|a|this @adjective? verb:realisation|epiphany
         it @adverb|@link*3 dawn on|upon @object|@name
         ( then|suddenly|when [ it / truth|reality ) @adverb? hit @object|@name ] $
@@ -32,22 +27,24 @@ pub(super) static RULE: Rule = Rule {
         @personal|@name know deep down
         deep down @comma? @personal|@name know
         see _*3 in a new|different light
+        + <!more|that|until|before|if|once @personal|@name!you @adverb|@link*3 lesson:realised|\
+            realises that @word!@concrete*8 @abstract|true|truly!time @word*8 $
+        + @comma [ lesson:realising @word!@concrete*8 @abstract|true|truly!time @word*8 ] $
+        reality|realisation @link|@adverb*3 set|sink in !@determiner|@possessive
     ",
     select_matches: select_all,
     reasons: &[
-        "“{verb}” warns that a conclusion is coming, and then you hand it over ready-drawn. In \
-         this genre the reader should get there first, and wish they had not. Give only the \
-         evidence.",
-        "“{verb}” puts a mind between the reader and the fact. Being told that someone has \
-         understood gives no shock. State the fact bare.",
-        "“{quote}” announces a discovery that the reader should be making. What they work out \
-         for themselves, they cannot put down. Lay out the evidence and stop.",
-        "With “{verb}” you do the reader’s thinking for them. The moment of understanding \
-         belongs on their side of the page. Show what was noticed and what was done.",
-        "“{quote}” turns a shock into a summary. Give the fact bare, without the mind that \
-         receives it.",
-        "“{quote}” flags the insight before it comes. If the scene has earned it, the flag is \
-         needless. Cut it and let behaviour show what has changed.",
+        "“{quote}” announces a discovery that the reader could be making. What they work out for \
+         themselves stays with them. Drop the announcement and let the fact arrive.",
+        "“{quote}” reports the moment of understanding in a stock phrase. Being told that \
+         someone has understood gives no shock. State what they see, without the preamble.",
+        "“{quote}” labels the moment as an insight. If the scene has earned it, the label is \
+         needless. Cut it and let the change show.",
+        "{?lesson}“{quote}” spells out what the character has learned. A conclusion that is \
+         handed over leaves the reader nothing to discover. Let it show in what the character \
+         does.",
+        "{?lesson}In “{quote}” the story explains its own meaning. The reader should get there \
+         first, and wish they had not. Cut the statement and trust the scene.",
     ],
 };
 
@@ -59,15 +56,6 @@ mod tests {
     #[test]
     fn accepts_bare_fact() {
         assert_no_finding(&RULE, "The house was empty.");
-    }
-
-    #[test]
-    fn flags_plain_realisation_among_other_faults() {
-        assert_quotes_among_faults(
-            &RULE,
-            "She realised that the house was empty.",
-            &["She realised"],
-        );
     }
 
     #[test]
@@ -100,6 +88,20 @@ mod tests {
             &RULE,
             "The closer he came, the more I realised how tall he was.",
             &[],
+        );
+    }
+
+    #[test]
+    fn ignores_realisation_of_a_plain_fact() {
+        assert_quotes_among_faults(&RULE, "She realised that the house was empty.", &[]);
+    }
+
+    #[test]
+    fn flags_abstract_conclusion_among_other_faults() {
+        assert_quotes_among_faults(
+            &RULE,
+            "She realised that grief was a kind of love.",
+            &["She realised that grief was a kind of love"],
         );
     }
 }

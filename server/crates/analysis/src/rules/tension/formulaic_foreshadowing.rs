@@ -72,7 +72,7 @@ pub(super) static RULE: Rule = Rule {
         fate|doom @link|@adverb*3 sealed
         nightmare|horror|terror|ordeal @link|@adverb*3 ( just begin / far from over )
         what @personal do|could not know ] be|@comma|then|yet
-        @personal would soon|later come? to? regret|discover|learn
+        @personal would soon come? to? regret|discover|learn
         @personal would live|come to regret
         would|will prove to? be @possessive last|undoing|downfall
         fate|destiny|universe have other|different plans|ideas
@@ -85,12 +85,12 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” passes comment on events instead of letting them speak. The reader braces, \
-         and a braced reader is safe. Plant a detail that they will understand too late.",
+        "“{quote}” is a stock phrase that tells the reader how much the events matter. A reader \
+         who has been told is prepared, and so is safe. Let the events show it.",
         "With “{quote}” the narrator advertises the story from outside it. Dread comes from what \
          the reader notices unaided. Cut the announcement.",
-        "“{quote}” is a drumroll that every reader has heard before. It spends the surprise and \
-         buys no unease. Tell what happens and claim nothing for it.",
+        "“{quote}” is a storyteller’s formula that every reader has heard before. It claims \
+         drama and creates no unease. Tell what happens and claim nothing for it.",
     ],
 };
 

@@ -14,24 +14,22 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Minor,
     patterns: "
         onset:begin|start @adverb? ( to \
-            @base_form!notice!understand!see!find!realise!wonder!think!suspect / @gerund )
-        onset:decide|manage to @base_form
+            @base_form!realise!notice!understand!see!find!wonder!think!suspect / @gerund )
         ~ proceed to @base_form!@noun
         onset:find @reflexive @gerund
-        onset:end up @gerund
         onset:make @possessive way
         ~ can|could not help but @base_form
     ",
     select_matches,
     reasons: &[
-        "Close together you have {list}, and each time a spare verb stands in front of the one \
-         that matters. The scene is all preparation. Let people simply do things.",
-        "You hold the action at arm’s length {count} times here: {list}. Go straight to the verb \
-         that matters.",
+        "Close together you have {list}. Each puts a spare verb ahead of the action, and the \
+         habit slows the scene. Let things simply happen.",
+        "You approach the action through an extra verb {count} times here: {list}. The \
+         repetition slows the scene. Go straight to the verb that matters.",
         "“{quote}” takes the long way to a plain act. The delay adds words and no suspense. Use \
          the main verb alone.",
-        "In “{quote}” the character drifts into the action instead of taking it. An act that \
-         nobody quite commits has no consequences. Cut to the verb.",
+        "“{quote}” puts a stock phrase in front of the verb. The act is weaker for being \
+         introduced. Cut to the verb.",
         "“{quote}” pads the one word that matters. Strike out the rest and the sentence will \
          move.",
     ],

@@ -13,9 +13,9 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
-        @pulse @link|@adverb*3 ( @pulse_verb!beat / beat so? fast|faster|wildly|rapidly|\
-            furiously|harder|hard ) ( / a beat / in|against|out of? @possessive chest|ribs|ears|\
-            throat|ribcage )
+        @pulse @link|@adverb*3 ( @pulse_verb!beat!tighten / beat faster|wildly|rapidly|furiously|\
+            harder / beat so fast|hard|loud ) ( / a beat / in|against|out of? @possessive chest|\
+            ribs|ears|throat|ribcage )
         pounding|racing|hammering|thudding|thumping @pulse
         heart @link? in @possessive throat|mouth
         heart @adverb? stop $
@@ -28,7 +28,7 @@ pub(super) static RULE: Rule = Rule {
         knot|pit|butterflies|lump|tightness|ache|weight|flutter|hollow _*2 in|of @possessive \
             stomach|throat|gut|chest
         sick to @possessive stomach
-        throat|chest @link|@adverb*2 tighten|constrict|clench|tight|ache|heave
+        ~ throat|chest @link|@adverb*2 tighten|constrict|clench|tight|ache|heave
         mouth|throat @link|@adverb*2 go|turn|run dry
         bile @link*2 rise
         breath @link|@adverb*2 catch|hitch|quicken ( $ / in @possessive throat|chest / ] as|when|\
@@ -47,7 +47,6 @@ pub(super) static RULE: Rule = Rule {
         ~ bead of sweat
         sweat @link|@adverb*3 bead|drip|trickle|pour|roll|run on|down|from
         sweat profusely
-        ~ drenched|soaked|covered in sweat
         knuckles @link|turn|go*2 white|whiten
         tear @link|@adverb*3 stream|roll|well|prick|sting|spill|slide|trickle|pour|run|blur|fill \
             ( down|up|in|at? @possessive face|cheek|eyes|vision / up )
@@ -62,7 +61,7 @@ pub(super) static RULE: Rule = Rule {
         course through @possessive veins
         every fibre of @possessive being
         searing|blinding|excruciating|shooting pain
-        pain @link|@adverb*2 shoot|sear|rip|explode|surge through|up|in @possessive|@object @body?
+        + pain @link|@adverb*2 shoot|sear|rip|explode|surge through|up|in @possessive|@object @body?
         face @link|@adverb*2 ( drain of colour|blood / go|turn white|pale )
         heart @link|feel|like|as|if|it|going|about|ready*7 explode
         burst|break down? into tears
@@ -75,7 +74,7 @@ pub(super) static RULE: Rule = Rule {
         ~ shake|tremble|shiver violently
         eyes @link|@adverb*2 fill with tears
         with tears in @possessive eyes
-        ~ shaky arms|legs|voice
+        ~ shaky legs|voice
         scream|word|voice|cry|sob @link? catch|die|stick in @possessive throat
         heart @link|try|@adverb|about*4 escape|burst|break|tear|hammer|punch free|out? from|\
             through|of? @possessive chest|ribs|ribcage
@@ -120,14 +119,14 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches,
     reasons: &[
-        "“{quote}” is a reading off the standard instruments. It proves that the character has a \
-         body and says nothing about whose. Show a reaction that nobody else would have.",
-        "“{quote}” is a symptom that every character in fiction has had. It announces that a \
-         sensation is due and fails to cause one. Find what this person alone would do.",
-        "“{quote}” is the body on automatic. While you take the character’s readings, the scene \
-         has to wait. Keep the reader looking at the cause.",
-        "“{quote}” stopped being a sensation long ago and became a signal. Signals are read and \
-         forgotten. Give a particular reaction, or none.",
+        "“{quote}” is one of fiction’s standard bodily reactions. It could belong to any \
+         character, so it tells nothing about this one. Show a reaction that is theirs alone.",
+        "“{quote}” is a symptom that fiction has given to too many characters. The reader \
+         recognises it and does not feel it. Find what this person alone would do.",
+        "“{quote}” is a stock physical response. The scene waits while it is reported, and gains \
+         no tension. Keep the reader looking at the cause.",
+        "“{quote}” has been written so often that it is read as shorthand and not felt. Give a \
+         particular reaction, or none.",
     ],
 };
 

@@ -11,10 +11,9 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Major,
     patterns: "
-        for the first time in ( a long? while|time / years|months|weeks|days|ages|decades )
+        for the turn:first time in ( a long? while|time / years|months|weeks|days|ages|decades )
         maybe|perhaps @comma? just maybe|perhaps
         and|but|now|somehow|maybe|perhaps|@comma [ that|it would? be enough ] @period
-        + ^ and|but|yet? @comma? [ in the cue:end ] @comma it|@personal|@name|@gerund
         ~ ^ and|but|yet? @comma? [ in that|those|these @adjective? cue:moment ]
         if only for a @adjective? moment|while|second|instant|night
         realise|learn|know|understand|reminder|remind|@object that [ sometimes @comma? @word \
@@ -53,7 +52,6 @@ pub(super) static RULE: Rule = Rule {
             possible )
         @personal do|have not know @personal need|have $
         some things|doors|secrets|questions|places be better|best left @word
-        ^ but|and|yet [ for cue:now ] @comma
         no matter what happen|come|lie ahead|next?
         find the strength|courage to @base_form
         that be what|all that? @adverb? matter $
@@ -93,18 +91,18 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_in_narrative,
     reasons: &[
-        "“{quote}” is the hush before a pronouncement. The word “{cue}” claims a significance \
-         that events should earn. Cut it and let the event be judged.",
-        "“{quote}” is the greetings-card account of what a thing does for someone. \
-         “{consolation}” is an outcome, and you have skipped the experience. Show what they \
-         actually do.",
-        "“{quote}” is the sound of a story explaining what it meant. A meaning that has been \
-         stated is finished with, and dark fiction should not let the reader finish. Put an act \
-         or an image in its place.",
-        "With “{quote}” you step back from the scene to draw its lesson, in words that would \
-         suit any other. Cut the summary and trust what happened.",
+        "{?cue}“{quote}” is a stock signal that something significant is coming. The \
+         significance should come from the event. Cut the phrase and let the event be judged.",
+        "{?consolation}“{quote}” sums up a consolation in a stock phrase. The reader gets the \
+         outcome and does not share the experience. Let it show in what the person does.",
+        "“{quote}” is a ready-made phrase for summing up a feeling or a lesson. Once the point \
+         is stated, the reader stops thinking about it. Put an act or an image in its place.",
+        "With “{quote}” you step back from the scene to sum it up, in words that would suit any \
+         other. Cut the summary and trust what happened.",
         "“{quote}” tidies the experience into a sentiment. What has been tidied cannot go on \
          troubling anyone. Leave the matter open.",
+        "{?turn}“{quote}” is the stock way to mark a turning point. It tells the reader that the \
+         moment is a breakthrough before they can judge. Cut it and let the change show.",
     ],
 };
 

@@ -13,9 +13,9 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         think nothing|little of it
         do not think much|anything of|about it
-        shrug|brush|laugh|write it|this|that off
+        shrug|brush|write it|this|that off
         shrug|brush|shake off|away the feeling|thought|unease
-        chalk it|this|that up to
+        chalk it|this|that up to {@noun}
         just|only @possessive imagination
         @possessive mind|eyes|imagination|brain|ears @link|@adverb*2 play tricks
         trick of the light
@@ -28,35 +28,31 @@ pub(super) static RULE: Rule = Rule {
         everything|all @link|@adverb|look*3 claim:normal|fine $
         a perfectly|completely|pretty|fairly? claim:normal|typical|ordinary|regular|average \
             @time_unit|life
-        just ( another @adjective? / a claim:normal|typical|regular|ordinary ) day|night $
-        day|night|morning|evening|@link|out|off @word? [ like any other ( day|night|morning / $ \
-            ) ]
-        back to normal
-        as if|though nothing have? ever? happen
-        as if|though nothing be wrong
+        just ( claim:another @adjective? / a claim:normal|typical|regular|ordinary ) day|night $
+        day|night|morning|evening|@link|out|off @word? [ like any claim:other ( day|night|morning \
+            / $ ) ]
+        as if|though claim:nothing have? ever? happen
+        as if|though claim:nothing be wrong
         against @possessive better judgement
-        try to ignore|forget about? it
-        figure|assume|think it be just|only|probably
-        things|life be pretty|fairly|perfectly? normal
-        nothing unusual|strange|weird|suspicious|special ] @punctuation
+        + figure|assume|think it be just|only|probably {@noun!@person}
+        things|life be pretty|fairly|perfectly? claim:normal
+        nothing claim:unusual|strange|weird|suspicious|special ] @punctuation
         dismiss|pass it off? as
         pay it? no mind|attention to it
         pay it no mind
         overactive imagination
         tell|convince @reflexive that? it be ( nothing / just|only|all|probably {@noun} )
-        must have be dreaming|imagining|hallucinating
+        + must have be dreaming|imagining|hallucinating
         be just a bad? dream|nightmare|prank|coincidence|glitch
-        pray|hope that? it be just|only|all? a bad? dream|nightmare
         be just|only imagining things|it
         figure|assume|think|guess|decide that? it be just|only|probably? the wind|cat|pipes
         do not let it bother|get to? @object
         blame it on ( @possessive imagination|nerves / the wind / stress|exhaustion / lack of \
             sleep )
-        no big deal
         have|must|got to? be a|some ( joke|prank|coincidence / kind|sort of joke|prank / sick \
             joke )
-        do not believe in ghosts
-        never believe in ( ghosts / the supernatural )
+        do not sceptic:believe in ghosts
+        never sceptic:believe in ( ghosts / the supernatural )
         at first @comma? everything|things|it be|seem|go great|fine|normal|perfect|good|well
         be|only|just probably|just|only just? a|the|some deer|raccoon|rat|mouse|squirrel|fox|\
             animal|draught|pipes|branch ] @period|@comma|or
@@ -74,16 +70,20 @@ pub(super) static RULE: Rule = Rule {
         what be the worst that could happen
         laugh at @possessive own foolishness|silliness|paranoia|stupidity
         try to shake it off
-        start|begin out|off? as|like a|any normal|ordinary|typical|regular|other @noun
+        start|begin out|off? as|like a|any claim:normal|ordinary|typical|regular|other @noun
     ",
     select_matches: select_all,
     reasons: &[
-        "Stories say “{claim}” just before things go wrong, so the reader hears the word as an \
-         alarm. A lull has to be made of particulars. Give them and do not vouch for them.",
-        "“{quote}” is a step in a routine that every reader knows by heart. If the character is \
-         to feel safe, give them a reason good enough to fool the reader too.",
-        "“{quote}” reassures by formula, so nobody is reassured and nobody is worried. Show the \
-         exact, ordinary thing that was seen, said or done.",
+        "{?claim}“{quote}” is the usual way to say that all seems normal, so the reader hears a \
+         formula and is not lulled. A lull has to be made of particulars. Rely on those.",
+        "“{quote}” is the stock way to wave a worry aside, and the reader hears the formula. Cut \
+         it and let the character simply carry on.",
+        "“{quote}” dismisses the matter by formula, so the reader is neither reassured nor \
+         worried. Let the dismissal show in what the character does next.",
+        "{?claim}“{quote}” asserts in stock words that all is ordinary. The reader gets no \
+         picture of what ordinary is here. Give one everyday detail in its place.",
+        "{?sceptic}“{quote}” is the disclaimer that narrators of ghost stories always make. It \
+         wins no trust. Let the scepticism show in how things are reported.",
     ],
 };
 

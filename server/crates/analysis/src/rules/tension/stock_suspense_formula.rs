@@ -13,7 +13,7 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         what seem|feel ( like / to be ) a? time:eternity|hours|forever|ages|lifetime|years|days|\
             minutes
-        seem|feel|stretch|last like|into|for a? time:eternity|hours|forever|lifetime
+        seem|feel|last|stretch like|into|for a? time:eternity|hours|forever|lifetime
         time:time itself? @link|@adverb*3 ( stand still / stop|freeze|slow|stretch|crawl|blur \
             !@determiner|@possessive|@object )
         in slow motion
@@ -28,11 +28,10 @@ pub(super) static RULE: Rule = Rule {
         stop|freeze dead? in @possessive tracks
         @personal|@name freeze $
         ~ stand|sit|lie frozen|paralyse|transfixed
-        ~ unable to move
         run|sprint|drive|race|bolt|scream|yell|shout|swim|pedal|climb|crawl|leave|get _*5 [ as \
             fast|loud|loudly as @personal possibly? could|can ]
         as fast as @possessive legs|feet
-        run|fight for @possessive life
+        + run|fight for @possessive life
         for dear life
         at the top of @possessive lungs
         scream bloody murder
@@ -47,35 +46,25 @@ pub(super) static RULE: Rule = Rule {
         vanishing:without a trace
         into vanishing:thin air
         vanishing:nowhere to be found|seen
-        closer and closer
-        ~ louder and louder
         jolt|shoot|jerk|snap|bolted upright|awake
         eyes shoot|snap|fly open
-        seem to take|last|stretch|go on? time:forever
+        seem to take|last time:forever
         catch a glimpse|flash of movement|something
         the last thing @personal remember|see|hear
         wake up? in a cold sweat
-        can|could not take|handle ( it|this? anymore / it any more|longer )
         ~ as quickly|suddenly as it have? come|appear|start|begin
         try to scream @comma? but
         ( nothing / no sound|words ) @modal? come out $
-        @personal black out
         nearly|almost have|give @object? a heart attack
         never|without look back $
         cry @reflexive to sleep
         hope and pray
-        fetal position
         ~ gasp for air|breath
         heart stopping
         run like hell
-        the hell|fuck out of there|here
-        ~ can|could not move $
-        ~ do not know what to do|think $
         ~ scramble to @possessive feet
         wake up? screaming
-        ~ as quickly|hard as @personal possibly? could|can
         pace:slowly ( turn around / back away / open the door / make @possessive way )
-        ~ @personal [ pace:slowly turn|open|approach|walk|look|reach|move|get ]
         feet|legs|body ( would|will not / refuse to ) move|obey|budge|cooperate
         try to move|run|speak @comma? but @personal can|could not
         lungs @link? burn|scream
@@ -89,7 +78,6 @@ pub(super) static RULE: Rule = Rule {
         squeeze @possessive eyes shut
         stop @object dead? in @possessive tracks
         it all? happen so fast|quickly
-        ~ without thinking $
         open @possessive mouth to scream
         wake|awake|awaken up? ( with a gasp|scream / gasping )
         rooted|glued|nailed|frozen to the|@possessive floor|ground|bed|seat|chair ] @period|\
@@ -99,8 +87,6 @@ pub(super) static RULE: Rule = Rule {
         time:time @link|@adverb*2 ( lose all? meaning / cease to exist|matter )
         dare not? to? look back|behind
         not dare to? look back|behind
-        take off running|sprinting
-        gain on me|us|her|him|them $
         hot on @possessive heels|trail|tail
         trip|stumble over|on a @adjective|tree? root
         run faster than @personal have|'d ever
@@ -122,24 +108,23 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is the newspaper’s phrase for a disappearance, and after “{vanishing}” the \
-         reader can finish it for you. An absence is felt through what is left behind. Show \
-         that.",
-        "Whatever goes missing in a story goes with the words “{quote}”. From “{vanishing}” \
-         onward the loss is routine. Say what the search turned up instead.",
-        "“{pace}” is how everything is done in a frightening story. The word asks for suspense \
-         and takes no time at all. Draw the act out with what is noticed during it.",
-        "“{quote}” is the stock way of saying that time passed. Duration is felt only through \
-         what changes. Show one change, and you will not need “{time}”.",
-        "“{quote}” reports the passing of time by formula, so the reader does not wait at all. \
-         Fill the interval with what was noticed, and “{time}” can go.",
-        "“{quote}” is a standard part from the machinery of suspense. A part so familiar is \
-         reassuring. Say exactly what happens.",
+        "{?vanishing}“{quote}” is the stock phrase for a disappearance, and the reader can \
+         finish it for you. An absence is felt through what is left behind. Show that.",
+        "{?vanishing}Whatever goes missing in a story goes with words like “{quote}”, so the \
+         loss sounds routine. Say it plainly, or say what is there instead.",
+        "“{quote}” is a stock move in a frightening story. “{pace}” asks for suspense and takes \
+         no time to read. Draw the act out with what is noticed during it.",
+        "{?time}“{quote}” is a stock way of describing how time passes. The reader is told of \
+         the duration and does not feel it. Mark it by one thing that changes.",
+        "{?time}“{quote}” describes time by formula, so the reader does not live through it. Cut \
+         the phrase and let what is noticed set the pace.",
+        "“{quote}” is a stock phrase for a charged moment. Wording so familiar lowers the \
+         tension. Say exactly what happens.",
         "You reach for “{quote}”, as a great many writers have. A phrase that the reader can \
          predict tells them that the outcome is predictable too. Write this instant as it is for \
          this person.",
-        "“{quote}” has done duty in too many other stories. It stands for a tense moment without \
-         creating one. Replace it with one exact fact.",
+        "“{quote}” has been used in too many other stories. It stands for an intense moment \
+         without creating one. Replace it with one exact fact.",
     ],
 };
 
@@ -175,5 +160,10 @@ mod tests {
     #[test]
     fn accepts_haste_outside_a_flight() {
         assert_no_finding(&RULE, "They are building huts as fast as they can.");
+    }
+
+    #[test]
+    fn ignores_plain_approach() {
+        assert_no_finding(&RULE, "The steps came closer and closer.");
     }
 }

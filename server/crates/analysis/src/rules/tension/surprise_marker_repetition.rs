@@ -15,7 +15,7 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         ( ^ / then|when|and|but|@comma|@personal|@name ) [ marker:suddenly ]
         all of a|the sudden
-        out of nowhere
+        ( ^ / then|when|and|but|@comma|appear|come ) [ out of nowhere ]
         out of the blue
         ^ without any? warning
         ^ and|but? [ that be pointer:when ]
@@ -28,15 +28,15 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches,
     reasons: &[
-        "With “{quote}” the teller leans forward to signal the turn. A turn that has been \
-         signalled has been survived. Begin after “{pointer}”.",
-        "“{quote}” points at the next event and says that it matters. After “{pointer}”, nothing \
-         can arrive unannounced. Start with the event.",
+        "{?pointer}“{quote}” is a stock signal that the turn has come. A reader who has been \
+         signalled cannot be caught off guard. Cut it and begin with the event.",
+        "{?pointer}“{quote}” points at the event and says that it matters. The announcement \
+         softens it. Start with what happens.",
         "“{marker}” ushers in {count} events, one soon after another. The word warns the reader \
          and then delivers the shock late. Cut it and let the event interrupt the sentence.",
         "You announce {count} surprises with “{marker}”, and each one lands softer than the \
          last. An event is sudden when nothing introduces it.",
-        "“{quote}” rings the bell before the shock arrives. Nothing that has been announced can \
+        "“{quote}” announces the surprise before it arrives. Nothing that has been announced can \
          startle. Begin with the event.",
         "“{quote}” tells the reader to be surprised, and gives them time not to be. Delete it \
          and put the thing itself first.",

@@ -13,18 +13,18 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         label:unspoken|unsaid|unvoiced|unasked|unexpressed|unacknowledged|wordless @adjective? \
             @noun!@function!@name
-        leave|remain|go|hang|thing|word label:unsaid|unspoken
+        leave|remain|go|hang|thing|word omission:unsaid|unspoken
         label:silent|tacit|shared|quiet understanding|agreement|acknowledgement|acknowledgment|\
-            pact|plea|conversation|communication|language|question|accusation|apology|vow|\
-            exchange|history|secret|recognition !of
+            pact|plea|conversation|communication|language|question|accusation|apology|vow|exchange|\
+            recognition !of
         label:knowing|meaningful look|glance|smile|nod|smirk|grin|wink
         something|understanding|look|recognition @link|@adverb*2 pass between them|us
         space|silence|pause between the|their|our|her|his? words
         more|louder than any? words
         without a need for words
         no words be needed|necessary
-        untold|unfulfilled|buried @adjective? story|@emotion|dream|tension|conflict|trauma|\
-            history|meaning|depths
+        untold|buried @adjective? story|@emotion|dream|tension|conflict|trauma|history|meaning|\
+            depths
         expression|face @copula? label:unreadable|inscrutable
         label:unreadable|enigmatic expression|smile|look
         the things|words @personal can|could|have not|never say|said $
@@ -33,14 +33,18 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_in_narrative,
     reasons: &[
-        "“{label}” tells the reader that there is a subtext, which turns it into text. What goes \
-         unsaid has force only while nobody mentions it. Write what is said instead.",
+        "{?label}“{quote}” tells the reader that there is a meaning under the surface, and so \
+         brings it to the surface. What goes unsaid has force only while the narrator leaves it \
+         alone. Let words and gestures imply it.",
         "“{quote}” claims a depth that the scene has to supply. Put something ordinary in the \
          foreground and let the reader notice what it hides.",
-        "With “{quote}” you point at the silence and so break it. Show the evasion and do not \
-         name it.",
+        "With “{quote}” the narration names what the characters leave unsaid. The reader loses \
+         the chance to sense it. Show the behaviour and do not name it.",
         "“{quote}” assures the reader that something significant is there, and asks to be taken \
          on trust. Give the gesture exactly and drop the assurance.",
+        "{?omission}“{quote}” is a stock phrase for what people keep back. It points to a \
+         meaning that the reader is not allowed to sense. Hint at one particular thing that was \
+         not said.",
     ],
 };
 

@@ -22,15 +22,15 @@ pub(super) static RULE: Rule = Rule {
         feel watched
         feel|feeling|sense like|that|as if|though? someone|something|somebody be watch|follow|\
             stare
-        feel _*2 eyes|gaze on|upon|boring|burning @object|into
-        know|realise|feel|feeling|sense like|that? [ @personal be not alone ] $
-        bad|sinking|uneasy|gut|nagging|funny feeling
+        + feel _*2 eyes|gaze on|upon|boring|burning @object|into
+        + know|realise|feel|feeling|sense like|that? [ @personal was|were not alone ] $
+        bad|sinking|gut|nagging|funny feeling
         impending doom
-        instinct|gut @auxiliary|@adverb*2 tell|scream at? @object
+        instinct|gut @auxiliary|@adverb*2 tell|scream at? @object ] !to
         something tell me|her|him
         alarm|warning bell|light _*2 in @possessive head|mind
         feel|sense a|its @adjective? presence
-        evil|malevolent|malicious|unseen|demonic presence|force|entity
+        evil|malevolent|malicious|unseen|demonic presence|entity
         ^ but|and? [ @personal be not alone ] @period
         every instinct|nerve|fibre _*4 scream|tell|urge|beg
         instinct|gut|mind|brain @link|@adverb*2 scream|yell at? @object? to run|leave|flee|stop|\
@@ -47,14 +47,18 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” reports a misgiving in the standard words. The word “{hunch}” gives the \
-         reader nothing to share. Give the small fact that set it off.",
-        "“{quote}” asks the reader to be alarmed on the character’s word. Suspicion is catching \
-         only when its grounds are on the page. Show what is out of place and say nothing.",
-        "“{quote}” is the genre’s oldest way of claiming a threat. The reader should reach that \
-         thought before the character does. Give the evidence and cut the conclusion.",
-        "With “{quote}” you report an intuition in the usual words. An intuition cannot be seen \
-         or heard. Say what was noticed.",
+        "{?hunch}“{quote}” is the stock phrase for a misgiving. The reader has met it too often \
+         to share the unease. Cut it and state the thought or the fact directly.",
+        "“{quote}” tells the reader to be uneasy, in the usual words. Unease is stronger when \
+         they find it in the details for themselves. Cut the announcement and let the details \
+         work.",
+        "“{quote}” is one of the genre’s oldest ways of announcing a threat. The reader should \
+         reach that thought before the character does. Cut the conclusion and rely on the \
+         evidence.",
+        "With “{quote}” you report an intuition in a stock phrase. It warns the reader, and a \
+         warned reader is harder to frighten. Remove it and keep to what is seen and heard.",
+        "{?hunch}“{quote}” introduces a worry in words that too many narrators have used. The \
+         preamble weakens it. Go straight to what troubles the character.",
     ],
 };
 

@@ -11,26 +11,25 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        term:@jargon_verb with? {@abstract|@jargon_noun|challenge|sense|feeling|unknown|world|\
-            role|situation} ( / of {@noun} )
-        struggle to term:reconcile|comprehend|process|articulate|maintain|balance|connect
+        term:@jargon_verb with? {@abstract|@jargon_noun|challenge|sense|feeling|unknown|world|role|\
+            situation} ( / of {@noun} )
+        <!the|@possessive struggle to term:reconcile|comprehend|process|articulate|maintain|\
+            balance|connect
         term:@jargon_noun of {@noun!@concrete!@name!@person!language}
-        term:@softener ( / @comma? @adjective ) noun:@abstract|intensity|sense|presence|shift|\
-            power|energy|appreciation|truce!routine!time!life!thought!lie!secret!dream
-        term:newfound noun:@noun
-        term:inner|emotional noun:turmoil|peace|demon|strength|struggle|conflict|world|landscape|\
-            baggage|toll|distance|weight
+        term:@softener ( / @comma? @adjective ) noun:@abstract|intensity|presence|shift|power|\
+            energy|appreciation|truce!routine!time!life!thought!lie!secret!dream
+        term:inner noun:turmoil|peace|demon|strength|struggle|conflict|world|landscape|baggage|\
+            toll|distance|weight
         term:human noun:connection|experience|condition|spirit
         term:carefully|meticulously constructed|crafted|curated|cultivated
         @abstract|simmer|bubble|lurk|brew|lie|hide _*2 [ beneath|below the term:surface ] $
         term:shared noun:history|experience|memory|pain|grief|humanity|struggle|past|moment|loss|\
             solitude
-        @abstract @comma @abstract @comma? and @adjective? @abstract
+        + @abstract @comma @abstract @comma? and @adjective? @abstract
         torn|caught|trapped|suspended|oscillate between {@abstract} and {@noun}
         daunting|overwhelming task|prospect|challenge
-        term:moment|display of @adjective? noun:vulnerability|connection|clarity|desperation|\
-            weakness|intimacy|understanding|recognition|peace
-        ~ of|with|by [ @abstract!time!life!thought and @abstract!time!life!thought ] $
+        moment|display of @adjective? noun:vulnerability|connection|clarity|desperation|weakness|\
+            intimacy|understanding|recognition|peace
         in the face of {@abstract|unknown|challenge|death}
         version|piece|part of @reflexive
         driven by {@abstract|need|sense}
@@ -43,22 +42,23 @@ pub(super) static RULE: Rule = Rule {
         hopes and dreams
         the simple act of @gerund
         ~ into|of|face|embrace [ the unknown ] $
-        + term:subtle|gentle|profound|silent noun:@abstract|sense!time!life!thought!change
+        + term:subtle|gentle|profound|silent noun:@abstract!time!life!thought!change
         term:renewed|deeper|profound noun:purpose|appreciation|resolve|determination|\
             understanding|connection
         term:conflicting|mixed|complex|raw noun:emotions|feelings
         the @adjective? @abstract|@jargon_noun|absurdity|irony|strangeness of it all
+        sensory overload
     ",
     select_matches: select_in_narrative,
     reasons: &[
-        "“{noun}” is a general term, and “{term}” does not make it a particular one. \
-         Generalities cannot hurt anyone. Give the instance that you had in mind.",
+        "“{noun}” is a general term, and “{term}” does not make it a particular one. The reader \
+         cannot feel a generality. Replace it with the instance that you had in mind.",
         "“{quote}” is how a reviewer would summarise the scene. Nobody lives through anything in \
          those words. Come down to what was said, touched or done.",
-        "“{term}” makes “{noun}” sound closely observed, but there is still nothing to see. Show \
-         the behaviour that you are summarising.",
-        "“{quote}” is the language of a report. Abstract diction puts a desk between the reader \
-         and the scene. Say what actually happens.",
+        "“{term}” makes “{noun}” sound closely observed, but the phrase is still a summary. The \
+         reader cannot see it. Let a particular act or detail stand for it.",
+        "“{quote}” is abstract wording, and it keeps the reader at a distance from the scene. \
+         They get a summary of the experience. Say what actually happens.",
         "With “{quote}” the voice stops telling a story and starts discussing one. Replace the \
          general term with one instance of it.",
     ],

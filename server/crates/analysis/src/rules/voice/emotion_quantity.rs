@@ -19,28 +19,30 @@ pub(super) static RULE: Rule = Rule {
         @stock_degree? unit:@emotion_unit!sense of @stock_degree? feeling:@emotion|calm|peace|\
             recognition|nausea|understanding|warmth|loss|connection|mischief|familiarity|clarity|\
             disconnection|resolve|tension|trust|reassurance
-        @stock_degree unit:sense of feeling:@abstract
+        + @stock_degree unit:sense of feeling:@abstract
         a [ unit:pang|twinge|flicker|surge|glimmer of something|@abstract ]
-        feel|with|by [ a @stock_degree? unit:sense|feeling of @stock_degree? feeling:@abstract ]
+        + feel|with|by [ a @stock_degree? unit:sense|feeling of @stock_degree? feeling:@abstract ]
         ~ unit:sense|feeling|note|touch|trace|thrill|flush|gleam|edge|flash of @stock_degree? \
-            feeling:@emotion|calm|peace|urgency|purpose|belonging|connection
+            feeling:@emotion|calm|peace|urgency
         unit:sense|feeling of @stock_degree? feeling:dread|unease|foreboding|panic|doom
         unit:sense|feeling of both first:@abstract and second:@noun
         + feel [ a @stock_degree? pang|twinge|spark|flicker|surge|rush|stirring|thrill|flutter|\
             tug ] !of|on|at
+        + feel [ a @adjective? unit:@emotion_unit of @adjective? feeling:@abstract ]
     ",
     select_matches: select_all,
     reasons: &[
-        "You list “{first}” and “{second}” as if feelings came labelled. Nobody who felt them \
-         could draw up the list. Let one show in the words and the other in the hands.",
-        "“{first}” and “{second}” are ingredients, and you have printed the recipe. Mixed \
-         feeling shows as contradiction in what someone does. Write the contradiction.",
-        "“{quote}” names a feeling and measures out a portion. “{unit}” does not make \
-         “{feeling}” any less of a label. Show what the feeling makes this person notice or do.",
-        "“{quote}” files the emotion under its heading. Filing is not feeling. Replace the \
-         heading with the thought behind it.",
-        "In “{quote}”, “{unit}” is a stock container with an abstraction inside it. A voice \
-         convinces by what it lets slip. Cut the phrase and let the feeling show elsewhere.",
+        "You list “{first}” and “{second}” as if feelings came labelled. A list informs the \
+         reader and does not move them. Let one show in what is said and the other in what is \
+         done.",
+        "Naming “{first}” and “{second}” as a blend is a stock way to report mixed feeling. \
+         Mixed feeling shows as contradiction in what someone does. Write the contradiction.",
+        "“{quote}” names a feeling in a stock frame. “{unit}” does not make “{feeling}” any less \
+         of a label. Show what the feeling makes this person notice or do.",
+        "“{quote}” names the emotion in a stock phrase. The reader learns of it and does not \
+         feel it. Replace the name with the thought behind it.",
+        "In “{quote}”, “{unit}” is a stock word for introducing a feeling that is then simply \
+         named. A voice convinces by what it lets slip. Cut the phrase and let the feeling show.",
         "With “{quote}” the narrator diagnoses what the reader ought to catch. Withhold the \
          diagnosis and show the behaviour.",
     ],

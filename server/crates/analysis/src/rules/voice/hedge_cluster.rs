@@ -13,34 +13,34 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Minor,
     patterns: "
-        member:@hedge|seem
+        + member:@hedge|seem
         <!@determiner|@demonstrative|@adjective|what|@possessive|@number sort|kind!kinds!sorts \
             of @past|@adjective|@gerund|like!@noun !@noun!@function
         almost seem|seemed
         ~ seem almost|somehow|somewhat
         ~ almost as if|though
         almost like
-        seemingly endless|innocuous|ordinary|mundane|insignificant|random|impossible|innocent|\
-            simple|trivial
-        ~ pretty much
+        hint:seemingly innocuous|ordinary|mundane|insignificant|random|innocent|simple|trivial
+        ~ pretty much !like
         kinda|sorta @word
-        <!someone|somebody or something|whatever ( $ / like that )
         and stuff|shit $
         and things|stuff like that
-        or some shit
         ~ feel|seem|be [ somehow more|less? @adjective ]
         ~ feel|seem [ @adjective somehow ] $
+        seemingly endless|impossible
     ",
     select_matches,
     reasons: &[
-        "By the time {list} have had their say, little is left standing. One doubt is uncanny, \
-         but {count} are a writer declining to commit. Keep one and assert the rest.",
-        "“{quote}” withdraws the claim while making it. The reader cannot be troubled by what is \
+        "{list} qualify the statement {count} times in a few words. One doubt is uncanny, but \
+         more sound like a writer declining to commit. Keep one and assert the rest.",
+        "“{quote}” weakens the claim while making it. The reader cannot be troubled by what is \
          only nearly so. Commit to it or cut it.",
         "“{quote}” blurs the statement without making it mysterious. Uncertainty belongs in what \
          the facts mean. State the fact firmly.",
         "With “{quote}” the narrator backs away from their own observation. Remove the hedge and \
          see whether the sentence is true.",
+        "{?hint}“{quote}” is a stock hint that the thing matters more than it appears to. The \
+         hint gives the turn away. Present the thing straight and let the reader find out.",
     ],
 };
 
@@ -51,7 +51,7 @@ fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_doubled_hedge() {
@@ -63,8 +63,8 @@ mod tests {
     }
 
     #[test]
-    fn flags_cluster_of_hedges() {
-        assert_quotes(
+    fn flags_cluster_of_hedges_among_other_faults() {
+        assert_quotes_among_faults(
             &RULE,
             "Perhaps it was slightly nearer, and possibly taller.",
             &["Perhaps"],
@@ -82,11 +82,16 @@ mod tests {
     }
 
     #[test]
-    fn flags_trailing_hedge() {
+    fn ignores_colloquial_approximation() {
+        assert_no_finding(&RULE, "She was playing a game or something.");
+    }
+
+    #[test]
+    fn flags_hint_of_hidden_significance() {
         assert_quotes(
             &RULE,
-            "She was playing a game or something.",
-            &["or something"],
+            "It began with a seemingly trivial remark.",
+            &["seemingly trivial"],
         );
     }
 }

@@ -30,8 +30,8 @@ pub(super) static RULE: Rule = Rule {
          it was not enough. Find the words that are, and lower your voice.",
         "“{intensifier}” adds volume to “{word}” and no information. Insistence makes a reader \
          doubt the witness. Use the bare word, or a more exact one.",
-        "“{quote}” leans on the reader. The frightening narrators are the ones who understate. \
-         Cut the intensifier.",
+        "“{quote}” insists where the plain word would do. The frightening narrators are the ones \
+         who understate. Cut the intensifier.",
         "In “{quote}” the emphasis stands in for a measure. Show how much by what it causes.",
     ],
 };

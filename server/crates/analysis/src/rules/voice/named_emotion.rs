@@ -11,12 +11,13 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        <!when|because|if|what|that|until|suppose @personal|@name have? be|get|become @adverb|\
-            pretty|a|little|bit|kind|of|beyond*3 feeling:@acute_emotion !of|to|that|at|by|with|\
-            about|for|enough|@determiner|@possessive|@subject !@noun!@function
-        <!to|@modal feel @adverb|pretty|a|little|bit|more|both*3 feeling:@emotion_adjective \
-            !@noun!@function
-        @personal|@name|@object|@comma [ feel ( / a little|bit ) @adverb|pretty|more|both*2 \
+        <!when|because|if|what|that|until|suppose|say|them|him|her @personal|@name have? be|get|\
+            become @adverb|beyond!@hedge!always*3 \
+            feeling:@acute_emotion!confused!excited!relieved!intrigued !of|to|that|at|by|with|\
+            about|for|enough|shitless|stiff|@determiner|@possessive|@subject !@noun!@function
+        <!to|@modal feel @adverb|both!@hedge!pretty!more*3 \
+            feeling:@emotion_adjective!relieved!puzzled !@noun!@function
+        @personal|@name|@object|@comma [ feel @adverb|more|both!@hedge!pretty*2 \
             feeling:@felt_state ] !@noun!@function
         <!from feel a|the? @stock_degree*2 feeling:@emotion|kinship|connection|peace|lightness|\
             calm|ache|pull|urge|warmth !of
@@ -27,8 +28,6 @@ pub(super) static RULE: Rule = Rule {
         scare|freak|creep ( the _ out of @object / @object out )
         freak out
         ^ it|this|that @adverb? terrify|scare|unnerve|unsettle|horrify me|her|him
-        made|makes @object|@name feel? @adverb? feeling:uneasy|nervous|uncomfortable|anxious|sad|\
-            angry
         ~ <!to|@modal ( grow / leave @object|@name ) @adverb? feeling:@emotion_adjective \
             !@noun!@function
         @possessive|a [ growing|mounting|rising|creeping|lingering feeling:@emotion ]
@@ -55,18 +54,22 @@ pub(super) static RULE: Rule = Rule {
         never have? @personal? know|feel|experience such feeling:@emotion
         to say @personal be feeling:@emotion_adjective @word*3 understatement
         pure|sheer @comma? unadulterated feeling:@emotion
+        i|he|she|we [ grow feeling:scared|frightened|terrified|nervous|anxious ] $
+        + he|she|they|@name [ look @intensifier? feeling:angry|worried|terrified|scared|frightened|\
+            sad|horrified|nervous|shocked ] $
     ",
     select_matches: select_all,
     reasons: &[
-        "“{feeling}” is a conclusion, and the reader wanted to reach it. Stated outright, it is \
-         only information. Show what this person does that they would not otherwise do.",
-        "“{feeling}” is the name of a feeling, and the name does nothing to the reader. They \
-         need to be given its cause and left alone with it. Cut the statement and keep the \
-         evidence.",
-        "“{quote}” reports the result and skips the experience. A narrator who can label a state \
-         so neatly does not seem to be in it. Show it in what they notice or get wrong.",
-        "You hand the reader the word “{feeling}” and so excuse them from the experience. Let an \
-         action or a stray thought give the state away.",
+        "“{feeling}” is a conclusion that the reader should have been left to reach. Stated \
+         outright, it is only information. Show what this person does that they would not \
+         otherwise do.",
+        "“{feeling}” is the name of a feeling, and the name does not pass the feeling on. The \
+         reader catches it from the situation or not at all. Cut the statement and trust the \
+         scene.",
+        "“{quote}” states the feeling outright. The reader is informed of it and does not share \
+         it. Show it in what the person notices or gets wrong.",
+        "With “{feeling}” you tell the reader the feeling, so they have no need to sense it. Let \
+         an action or a stray thought give the state away.",
         "“{quote}” could be said of anyone in any story. Find the form that it takes in this \
          person.",
     ],
@@ -118,5 +121,10 @@ mod tests {
             "I have never been so scared in my life.",
             &["never been so scared in my life"],
         );
+    }
+
+    #[test]
+    fn ignores_mild_feeling() {
+        assert_no_finding(&RULE, "I never wrote back, and I feel pretty guilty.");
     }
 }

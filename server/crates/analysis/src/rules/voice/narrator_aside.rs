@@ -20,12 +20,12 @@ pub(super) static RULE: Rule = Rule {
         you @modal|@adverb*2 think i be crazy|insane|lying|nuts
         i be not crazy|insane
         believe it or not
-        ^ but|so|well? @comma? [ anyway|anyways|anyhow ]
+        + ^ but|so|well? @comma? [ anyway|anyways|anyhow ]
         i digress
         get off topic|track
         long story short
         needless to say
-        <!@verb|@adjective to be honest|fair|exact $
+        <!@verb|@adjective to be honest|fair $
         ^ truth be told
         i ( guess|suppose i / ) should probably? mention|clarify|explain|note|add
         ( like i said|mentioned before|earlier? / as i said|mentioned before|earlier ) ] @comma
@@ -41,8 +41,6 @@ pub(super) static RULE: Rule = Rule {
         i swear to god
         ~ i guess!guessed!guessing $
         ~ ^ i mean ] @comma
-        ~ ^ at this|that point
-        ~ at this point $
         ^ okay|alright @comma? so
         fast forward
         if you know what i mean
@@ -80,12 +78,12 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is the narrator fussing at the edge of the story. Each such aside reminds the \
+        "“{quote}” is the narrator stepping outside the story. Each such aside reminds the \
          reader that someone is safe enough to chat. Delete it and go on.",
-        "“{quote}” manages the telling and tells nothing. A voice gains authority by assuming \
-         that it will be heard. Start with the fact.",
-        "“{quote}” is conversational filler, and it lets the pressure out. The sentence says the \
-         same without it. Cut it.",
+        "“{quote}” is about the telling and adds nothing to the tale. A voice gains authority by \
+         assuming that it will be heard. Go straight to the fact.",
+        "“{quote}” is conversational filler, and it lets the tension drop. The story loses \
+         nothing without it. Cut it.",
     ],
 };
 

@@ -18,16 +18,17 @@ pub(super) static RULE: Rule = Rule {
             someone!no
         ~ ( @personal verb:watch / @name verb:watched|watches ) as
         + <!to|@modal relay:feel a|the @adjective|@gerund? \
-            @noun!@concrete!@person!@name!@function!@adjective!bit!need!way!lot
+            @noun!@concrete!@person!@name!@function!@adjective!bit!need!way!lot @base_form|\
+            @gerund!@function
     ",
     select_matches,
     reasons: &[
         "“{quote}” passes the sensation through “{relay}”, and it arrives as a report. The \
-         reader already knows whose skin this is. Let the thing act on it directly.",
+         reader already knows who is feeling it. Make the thing itself the subject.",
         "{list} come close together, each putting an observer between the reader and the event. \
          The reader ends up watching someone watch. State what happens.",
-        "You relay the scene {count} times in a few lines: {list}. The point of view is already \
-         established. Remove the relays and the thing will be in the room.",
+        "You report the act of perceiving {count} times in a few lines: {list}. The point of \
+         view is already established. State what happens, and the reader will be closer to it.",
         "“{quote}” reports the perceiving before the thing perceived. That keeps the reader one \
          step from it, where it is safe. Let the event be the subject of the sentence.",
         "“{quote}” spends its words on the act of hearing before the noise has arrived. Whatever \
@@ -87,8 +88,8 @@ mod tests {
     fn flags_relayed_sensation_among_other_faults() {
         assert_quotes_among_faults(
             &RULE,
-            "She felt the warmth of the stove.",
-            &["felt the warmth"],
+            "She felt the warmth spread along her arm.",
+            &["felt the warmth spread"],
         );
     }
 }

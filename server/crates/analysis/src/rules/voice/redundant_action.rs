@@ -14,18 +14,18 @@ pub(super) static RULE: Rule = Rule {
         verb:nod @possessive extra:head
         ~ verb:shrug @possessive extra:shoulders
         verb:blink|squint @possessive extra:eyes
-        verb:think|wonder to extra:@reflexive
+        think|wonder to inward:@reflexive
         extra:quickly|swiftly|hurriedly|rapidly verb:run|rush|dart|dash|sprint|hurry|race|bolt|\
-            snatch|scramble|jump|grab|glance|flee
+            snatch|scramble|glance|flee
         verb:run|rush|dart|dash|sprint|hurry|race|bolt|glance extra:quickly|swiftly|hurriedly
         extra:slowly verb:creep|crawl|inch|trudge|amble|shuffle|stroll|drift
         verb:creep|crawl|inch|trudge|amble|stroll extra:slowly
         extra:quietly|silently verb:creep|sneak|tiptoe|whisper
         verb:creep|sneak|tiptoe extra:quietly|silently
-        verb:clutch|grip|clench|clasp|squeeze _*3 extra:tightly
+        verb:clutch|grip|clench _*3 extra:tightly
         extra:tightly verb:clutch|grip|clench
         verb:slam|bang|crash _*2 extra:loudly
-        extra:gently|softly verb:caress|stroke|brush
+        extra:gently|softly verb:caress
         verb:stare|focus extra:intently
         extra:completely|totally verb:destroy|vanish|disappear|engulf
         verb:return|retreat|revert|reply extra:back
@@ -36,19 +36,22 @@ pub(super) static RULE: Rule = Rule {
         verb:descend|kneel|crouch extra:downward
         verb:descend extra:down
         verb:enter extra:inside
-        verb:mutter|whisper|mumble _*2 under @possessive extra:breath
         verb:slam|smash|yank|shove|thrash|hurl _*2 extra:violently|forcefully
         extra:violently|forcefully verb:slam|smash|yank|shove|thrash|hurl
         extra:suddenly|abruptly verb:jerk|jolt|burst|snap|lunge
     ",
     select_matches: select_all,
     reasons: &[
-        "“{verb}” already implies “{extra}”. The spare word makes the voice sound as if it is \
-         not listening to itself. Cut it.",
+        "“{verb}” already implies “{extra}”. The spare word slackens the sentence. Let the verb \
+         stand alone.",
         "“{quote}” says the same thing twice. A reader who finds slack in a sentence stops \
          expecting every word to matter. Keep the verb alone.",
         "“{extra}” adds nothing that “{verb}” had not said. Delete it, or use the space for \
          something that the verb does not imply.",
+        "{?inward}“{quote}” spells out what needs no saying, since nobody thinks to anyone else. \
+         The spare words slacken the sentence. Keep the verb alone.",
+        "“{quote}” uses more words than the act needs. The verb already carries the meaning. Cut \
+         the rest.",
     ],
 };
 

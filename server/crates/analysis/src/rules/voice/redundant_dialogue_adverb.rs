@@ -22,8 +22,8 @@ pub(super) static RULE: Rule = Rule {
     reasons: &[
         "“{adverb}” tells the reader how the line sounded. If the words do not already sound \
          that way, the adverb will not help them. Mend the line and cut the adverb.",
-        "“{quote}” explains the speech from outside. Menace and grief both carry further when \
-         the tag stays flat. Drop “{adverb}”.",
+        "“{quote}” explains the speech from outside. A line carries further when the tag stays \
+         flat. Drop “{adverb}”.",
         "“{tag}” draws the eye from the speech to your vocabulary. A plain tag is invisible, \
          which is its use. Let the line do the work.",
         "“{quote}” works harder than a tag should. The reader hears the author and loses the \

@@ -11,10 +11,10 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        gesture:@shaking_verb|stare|watch|gaze|cry|shout|yell|nod|frown|furrow|clench @adverb|\
-            out|down|up|on|back? in|with @stock_degree? feeling:@fear|shock|disbelief|disgust|\
-            rage|anger|fury|frustration|relief|excitement|confusion|surprise|awe|pride|glee|pain|\
-            agreement|understanding|concentration!@adjective
+        gesture:@shaking_verb|stare|watch|gaze|cry|shout|yell|nod|frown|furrow|clench @adverb|out|\
+            down|up|on|back? in|with @stock_degree? feeling:@fear|shock|disbelief|disgust|rage|\
+            anger|fury|frustration|relief|excitement|confusion|surprise|awe|pride|glee|agreement|\
+            understanding|concentration!@adjective
         @facial_feature @link|@adverb*2 fill|full|wide|heavy|thick|tight|bright|alight|shine|\
             sparkle|gleam|glint|burn|blaze|flash|brim|twinkle|drip|cloud|tremble|crack|dance|\
             light|soft|dark|glisten|crease up? with|of|in feeling:{@abstract}
@@ -25,7 +25,7 @@ pub(super) static RULE: Rule = Rule {
         ~ feeling:@emotion_adjective|concerned gesture:look|expression|glance|sigh|smile|laugh|\
             frown|chuckle|grin|tone
         much? to @possessive @stock_degree? feeling:horror|dismay|relief|shock|disgust|delight
-        gesture:smile|grin|laugh|stare|look|glance|gaze|nod|sigh|dart|pace|tap|fidget|squeal|\
+        + gesture:smile|grin|laugh|stare|look|glance|gaze|nod|sigh|dart|pace|tap|fidget|squeal|\
             chuckle|giggle|wait|watch|shift|chatter|search|wave @object|around|up|down|back? \
             feeling:@emotion_adverb
         feeling:@emotion_adverb gesture:smile|grin|laugh|stare|look|glance|gaze|nod|sigh|pace|\
@@ -39,14 +39,14 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
-        "“{gesture}” is the picture and “{feeling}” is its subtitle. The reader who is given \
+        "“{gesture}” shows the reaction and “{feeling}” explains it. The reader who is given \
          both has nothing to infer. Make the gesture exact and drop the explanation.",
-        "“{quote}” shows a reaction and then names it, in case the reader was slow. Trust them. \
-         Keep the reaction and lose “{feeling}”.",
-        "With “{feeling}” you tell the reader how to read the moment. A feeling that is \
-         certified in advance cannot disturb anyone. Leave only what could be seen or heard.",
-        "“{quote}” gives the reaction and then its label. If the scene is doing its work, the \
-         reader does not need “{feeling}”. Cut the word.",
+        "“{quote}” attaches the name of a feeling to its outward sign. The reader would rather \
+         infer it. Make the sign exact and lose “{feeling}”.",
+        "With “{feeling}” you tell the reader how to read the moment. A feeling that comes \
+         labelled does not disturb anyone. Leave only what could be seen or heard.",
+        "“{quote}” labels the reaction. If the scene is doing its work, the reader does not need \
+         “{feeling}”. Keep to what an onlooker would notice.",
     ],
 };
 

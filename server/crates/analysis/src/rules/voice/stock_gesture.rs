@@ -33,9 +33,7 @@ pub(super) static RULE: Rule = Rule {
         ~ shift uncomfortably
         ~ sigh|exhale deeply|heavily|slowly|sharply
         ~ eyes|face light up
-        ~ lock eyes
         ~ force|offer|manage|flash|plaster on? a @adjective? smile|grin
-        ~ finger @link|@adverb*2 drum
         stare blankly
         far away? look in @possessive eye
         distant look in @possessive eye
@@ -57,10 +55,10 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is business that any character in any book could be given. It fills a beat \
-         and reveals nobody. Find a habit that is this person’s own, or leave the beat empty.",
-        "“{quote}” comes from the common stock of gestures. It has the look of an actor marking \
-         time. Give the hands or face something to do that only this scene would ask of them.",
+        "“{quote}” could be given to any character in any book. It fills a pause and reveals \
+         nobody. Find a habit that is this person’s own, or leave the pause empty.",
+        "“{quote}” is one of fiction’s stock mannerisms. The reader passes over it without \
+         seeing anyone. Give the character something that only this scene would prompt.",
         "“{quote}” is what writers reach for when a scene needs a pause. A borrowed gesture \
          makes the person borrowed too. Cut it or observe a better one.",
     ],

@@ -13,10 +13,10 @@ pub(super) static RULE: Rule = Rule {
     patterns: include_str!("../../../lexicon/idioms.txt"),
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is a phrase that you found ready-made. While it lasts the voice is nobody’s. \
-         Say what you mean in this narrator’s own words.",
-        "“{quote}” has been said so often that it is now only a noise. Dead phrases make a story \
-         feel safe. Use the literal fact.",
+        "“{quote}” is a ready-made phrase. It makes the narrator sound like anybody. Say what \
+         you mean in this narrator’s own words.",
+        "“{quote}” has been said so often that it has lost its force. Dead phrases make a story \
+         feel safe. Use the plain fact.",
         "Anyone could have written “{quote}”. A voice that can be predicted cannot unsettle. Cut \
          it or make it particular.",
     ],

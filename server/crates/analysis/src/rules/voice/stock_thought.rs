@@ -41,12 +41,12 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” reports only that thinking is going on. A voice is made of what it thinks. \
-         Give the thought in the character’s words and drop the report.",
-        "“{quote}” is the standard caption for an inner life. It keeps the reader outside the \
-         head that you need them trapped in. Go straight to what is remembered or feared.",
-        "“{quote}” is a worn hinge between the scene and the character’s mind. None is needed. \
-         Cut it and make the jump.",
+        "“{quote}” is a stock way to say that thinking is going on. A voice is made of what it \
+         thinks. Drop the report and keep to the thought itself.",
+        "“{quote}” describes an inner life in standard words. It keeps the reader outside the \
+         character’s head. Go straight to what is thought or remembered.",
+        "“{quote}” is a worn formula for what a mind does. The reader needs no notice that a \
+         character is thinking. Cut it and let the thought stand.",
     ],
 };
 
