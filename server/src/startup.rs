@@ -1,7 +1,8 @@
 use std::net::{SocketAddr, TcpListener};
 
 use actix_web::dev::{Server, ServerHandle};
-use actix_web::middleware::from_fn;
+use actix_web::http::header::CACHE_CONTROL;
+use actix_web::middleware::{DefaultHeaders, from_fn};
 use actix_web::web::{self, Data};
 use actix_web::{App, HttpServer, Scope};
 use anyhow::Context;
@@ -122,6 +123,8 @@ fn build_http_server(
             .wrap(from_fn(move |request, next| {
                 http::enforce_timeout(request_timeout, request, next)
             }))
+            // A phone's HTTP cache would keep a passage's quotes, or premium text after a downgrade.
+            .wrap(DefaultHeaders::new().add((CACHE_CONTROL, "no-store")))
             .wrap(from_fn(http::log_request))
     })
     .workers(worker_count)

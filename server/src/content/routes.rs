@@ -1,4 +1,4 @@
-use actix_web::http::header::{self, AcceptEncoding, ContentEncoding, ContentType, Encoding};
+use actix_web::http::header::{AcceptEncoding, ContentEncoding, ContentType, Encoding};
 use actix_web::web::{Data, Query};
 use actix_web::{HttpMessage, HttpRequest, HttpResponse, get};
 use irongall_pack::{ContentPack, Tier};
@@ -66,10 +66,7 @@ async fn get_content_pack(
 
 fn build_pack_response(request: &HttpRequest, body: &EncodedBody) -> HttpResponse {
     let mut response = HttpResponse::Ok();
-    // The app has its own cache. An HTTP cache would keep premium text after a downgrade.
-    response
-        .insert_header(ContentType::json())
-        .insert_header((header::CACHE_CONTROL, "no-store"));
+    response.insert_header(ContentType::json());
 
     let supported_encodings = [Encoding::gzip(), Encoding::identity()];
     let encoding = request

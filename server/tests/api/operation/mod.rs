@@ -1,5 +1,6 @@
 //! Start-up, shutdown, outages and invalid requests.
 
+mod caching;
 mod database_outage;
 mod development_middleware;
 mod invalid_requests;
