@@ -90,3 +90,16 @@ fn conditional_placeholder_selects_a_reason_and_inserts_no_text() {
             .starts_with("“Dead of night” tells the time")
     );
 }
+
+#[test]
+fn reason_for_watching_does_not_mention_hearing() {
+    let findings =
+        get_findings("I watched as he crossed the yard. I watched as he lifted the bar.");
+
+    assert_eq!(findings.len(), 2);
+    assert!(
+        findings
+            .iter()
+            .all(|finding| !finding.reason.contains("hearing"))
+    );
+}

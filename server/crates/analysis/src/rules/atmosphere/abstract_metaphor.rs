@@ -11,8 +11,8 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Major,
     patterns: "
-        vehicle:@vehicle of tenor:{@abstract|silence|unknown|mind|soul|moment|situation|story|\
-            presence|self}
+        vehicle:@vehicle!whispers of tenor:{@abstract|silence|unknown|mind|soul|moment|situation|\
+            story|presence|self}
         vehicle:weight of ( it all / everything / what @word @word*5 $ / tenor:{word|year|world|\
             day|century|gaze|action|task|news|question|thing|event|conversation|generation|\
             decade|mistake|day|stare} )
@@ -28,7 +28,7 @@ pub(super) static RULE: Rule = Rule {
         drown|drowning|adrift|trapped|suspended|lost in a @adjective? vehicle:sea|ocean|web|\
             cycle|fog|haze|bubble|world|maze|quicksand of {@noun!@concrete}
         be|become|@comma|@dash [ a @adjective? vehicle:lifeline|balm|battleground|minefield|void|\
-            chasm|tether|crucible|catalyst|cocoon|whirlwind|blur ]
+            chasm|tether|crucible|catalyst|cocoon|whirlwind|blur ( / of {@noun} ) ]
         become|@comma|@dash [ a @adjective? vehicle:anchor|beacon|sanctuary|battlefield|cage|\
             prison ]
         vehicle:facade|mask|armour|veneer|composure @link|@adverb*2 crack|crumble|slip
@@ -86,12 +86,32 @@ pub(super) static RULE: Rule = Rule {
         leave a lasting|permanent vehicle:imprint|mark|scar ] on
         become one with the @noun!@person
         @comma each @word*2 [ vehicle:stitching|weaving|bleeding|blurring a|into @word*8 ] $
+        @abstract|silence|word @link|@adverb*2 vehicle:weigh heavy|heavily
+        vehicle:fracture|fray|mend|salvage|sever @possessive|the @adjective? bond|connection
+        @possessive [ vehicle:fractured|frayed|shattered|tangled bond|relationship|psyche|soul|\
+            emotions|past|trust ]
+        vehicle:armour|shield|bulwark|buffer against {@abstract|world|storm}
+        vehicle:chip away at {@abstract|facade|armour}
+        vehicle:carve out a @adjective? space|place|life ] for
+        vehicle:spark|ignite|kindle a @adjective? fire|flame|spark in|within|inside @object
+        vehicle:window into {@abstract|soul|world|mind}
+        tenor:@abstract|silence!time!life!lie @link|@adverb*2 vehicle:chip|eat|wear away at {@noun}
+        heavy with the vehicle:burden of {@noun}
+        carry|shoulder|bear the @adjective? vehicle:burden|scars of {@noun!@concrete!@person}
+        vehicle:cracks|fissures @link|@adverb*2 show|appear|form|widen in @possessive|the \
+            {@abstract|facade|armour|marriage}
+        @possessive [ vehicle:walls|defences @link|@adverb*2 crumble ]
+        vehicle:gulf|chasm|rift between them|us
+        tenor:@abstract|silence!time!life!lie @link|@adverb*2 vehicle:wrap|coil itself? around \
+            @object
+        unravel the @adjective? vehicle:threads|knots|layers|tangle
+        vehicle:piece together the @adjective? fragments|puzzle|pieces
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” gives an abstraction a ready-made shape. The reader pictures neither \
-         “{vehicle}” nor “{tenor}”, and what is not pictured is not felt. Let something in the \
-         scene carry the idea.",
+        "{?tenor}“{quote}” gives an abstraction a ready-made shape. The figure is too familiar \
+         to be pictured, and what is not pictured is not felt. Let something in the scene carry \
+         the idea.",
         "“{vehicle}” is only a figure of speech here, and it makes “{tenor}” no easier to see. \
          The phrase sounds deep and stays general. Replace it with an act or an object.",
         "“{quote}” is a metaphor so worn that it calls up no picture. Dark fiction lives on the \

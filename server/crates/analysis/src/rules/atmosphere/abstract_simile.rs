@@ -28,14 +28,14 @@ pub(super) static RULE: Rule = Rule {
         tenor:@abstract|silence|word|question|mind|presence|conversation|days|years|\
             feeling!time!life!lie!thought!calm!pain @adverb? @verb \
             @word!@concrete!@subordinator!@conjunction!@personal*6 @comma? [ like a \
-            {@noun!@name!@time_unit!@person!@concrete!lot} ( / of {@noun} ) ]
+            {@noun!@name!@time_unit!@person!@concrete!lot} ( / of {@abstract} ) ] $
         ( be|much / it|that feel ) @adverb? [ like trying|watching|being @word @word*7 ] $
         it|that feel @adverb? [ like @gerund!@noun @word @word*7 ] $
         @comma [ like trying|watching|waking|holding @word*7 ] $
         feel like @personal be drowning|suffocating|floating|sinking|trapped|disappearing|drifting
         tenor:@abstract|silence|moment|influence|atmosphere|feeling!lie!calm!time @adverb? @verb \
             @word!@concrete!@subordinator!@personal*6 @comma much? [ like a|the \
-            {@noun!@name!@time_unit!@person!@concrete!lot!way!rest} ( / of {@noun} ) ] $
+            {@noun!@name!@time_unit!@person!@concrete!lot!way!rest} ( / of {@abstract} ) ] $
         unfold|unravel|beckon [ like {@noun!@name!@concrete} ] $
         @comma [ like a|the @adjective|@gerund*2 @noun!@person!rest!way!one!other of \
             vehicle:{@abstract|sound|world|story!time!life} ]
@@ -45,7 +45,7 @@ pub(super) static RULE: Rule = Rule {
             @word!@subordinator!@conjunction!@subject*6 @comma? [ like a|the? \
             {@noun!@name!@time_unit!@person!lot!way} ( / of {@noun} ) ] $
         + @comma much|almost? [ afterthought:like a|some @adjective|@gerund|@past_participle*2 \
-            @noun!@name!@time_unit!@function!lot!way!rest!time @word*5 ] $
+            @noun!@name!@time_unit!@function!lot!way!rest!time ( / of {@abstract} ) ] $
         + tenor:@abstract|silence|word!time!life!lie!pain \
             @word!@concrete!@subordinator!@conjunction!@personal!@name*8 <!@subject|@modal|\
             @negator|do|to|something [ like a|some {@noun!@name!@time_unit!@person!lot} ( / of \

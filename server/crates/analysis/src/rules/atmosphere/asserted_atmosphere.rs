@@ -33,8 +33,7 @@ pub(super) static RULE: Rule = Rule {
         tense|oppressive|charged|heavy|dark|electric atmosphere
         @abstract|silence|comment|remark|contrast @link|@adverb*2 hang heavy|thick|heavily? in \
             the air
-        @mood|@emotion|silence|absence|word|secret|decision|responsibility @link|@adverb*2 weigh|\
-            hang|sit heavy|heavily
+        @mood|silence|absence|word|secret @link|@adverb*2 hang|sit heavy|heavily
         @adjective? mood:evil|danger|death|horror|malevolence @link|@adverb*2 lurk
         place|@location|air @adverb? feel @adverb? evil|wrong|haunted|hostile|oppressive|alive|\
             cursed
@@ -50,6 +49,8 @@ pub(super) static RULE: Rule = Rule {
             heavy|sombre|oppressive|charged|grim
         mood:@mood|@emotion @link|@adverb*2 crackle|hum|buzz|thrum|vibrate in|through the silence|\
             air|room
+        fill the air|room|space with a? @adjective? mood:@mood|@emotion|tension|energy
+        air|space between them|us @link|feel|@adverb*2 charged|thick|heavy|crackle|thicken|shift
     ",
     select_matches: select_all,
     reasons: &[

@@ -18,13 +18,13 @@ pub(super) static RULE: Rule = Rule {
         + be [ a gloss:reminder ( of {@noun} ] / ] of|that )
         a @adjective|@gerund @adjective|@gerund|@comma*2 gloss:reminder ( of {@noun} / ] of|that )
         @comma|@dash|be|as|become [ a @adjective|@gerund|@comma*3 \
-            gloss:@gloss_noun!reminder!metaphor of|to|for {@noun!@name} ]
+            gloss:@gloss_noun!reminder!metaphor!incarnation of|to|for {@noun!@name} ]
         a|in stark|sharp|jarring|striking gloss:contrast
-        @comma|@dash [ a silent|quiet|small|subtle|wordless|tacit|gentle|simple|shared|final|\
-            tiny|private|fleeting @adjective? meaning:promise|plea|acknowledgement|\
-            acknowledgment|gesture|act|rebellion|understanding|agreement|apology|invitation|\
-            offering|victory|vow|pact|witness|protest|admission|declaration|reassurance|comfort|\
-            signal|sign|ritual|connection|language|accusation|challenge|recognition|approval ]
+        @comma|@dash [ a silent|quiet|small|subtle|wordless|tacit|gentle|simple|shared|final|tiny|\
+            private|fleeting @adjective? meaning:promise|plea|acknowledgement|acknowledgment|\
+            gesture|act|rebellion|understanding|agreement|apology|invitation|offering|victory|vow|\
+            pact|witness|protest|admission|declaration|reassurance|comfort|signal|sign|ritual|\
+            connection|language|accusation|challenge|recognition|approval ( / of {@noun} ) ]
         that|which|@concrete|@comma|@abstract [ speak|whisper of \
             {@abstract!time!life!love!thought!experience}
         that|which|@comma|@noun!@name!@person [ hinting|hinted|hints at {@noun!@concrete} ( / of \
@@ -35,12 +35,13 @@ pub(super) static RULE: Rule = Rule {
         that|which|@concrete|@comma [ tell|whisper a|the|their|its? own? @adjective? story|tale \
             ] of
         silent|mute witness|testament|sentinel
-        @comma [ each @noun|one a @adjective|@past_participle*2 meaning:@noun!@concrete ]
+        @comma [ each @noun|one a @adjective|@past_participle*2 meaning:@noun!@concrete ( / \
+            @preposition {@noun} ) ]
         + @comma [ reminding @object|@name ] of|that
         small|quiet|simple|tiny|silent act of meaning:@abstract
         @comma|@dash [ a @adjective|@past_participle|@gerund*2 \
-            meaning:@abstract!decision!time!life!thought!dream!secret!lie ( that|born|made|too \
-            @word*6 ] @period / ] that )
+            meaning:@abstract!decision!time!life!thought!dream!secret!lie that|born|made|too \
+            @word*6 ] @period
         @comma|@dash [ a @adjective|@past_participle|@gerund*2 gesture|ritual|feeling|sense|\
             sensation that|born|made|too @word*12 ] $
         + @comma [ as if|though trying|searching|seeking|afraid|waiting|hoping @word*7 ] $
@@ -55,16 +56,19 @@ pub(super) static RULE: Rule = Rule {
         contrast sharply|starkly ] with
         + @comma|@dash [ a @adjective|@gerund|@past_participle @adjective|@gerund|@past_participle|\
             @comma*2 meaning:@abstract!time!life!thought!lie!dream!decision!choice!change ] \
-            @period|@preposition|@gerund!of
+            @period|@preposition!of
         + @comma|@dash [ a @adjective|@gerund|@past_participle|@comma*3 \
             @noun!@concrete!@person!@name!@time_unit!@mixture!@emotion_unit!@non_vehicle!lot of \
             {@abstract!time} ( / and @abstract ) ] @period|@preposition|@subject|that
         + @comma [ as if|though @word!@concrete!@conjunction*6 \
-            subject:@abstract!time!thought!lie!life!@verb @word*5 ] $
+            subject:@abstract!time!thought!lie!life!@verb @word*12 ] @period|@comma|@dash|@semicolon
         + @comma|and|that [ carry|bring with it|them {@abstract|weight|sense|promise|hint|echo} ( \
             / of {@noun} ) ]
         hold|carry|with [ the promise of {@abstract|beginning|adventure|day|something} ]
         that|which [ speak of both @abstract and @abstract ]
+        @comma|@dash|be [ a @adjective*2 gloss:nod|ode|homage|counterpoint to {@noun!@name} ]
+        bear the @adjective? marks|scars|traces of {@abstract|year|decade|lifetime}
+        speak to the @adjective? @abstract of {@noun}
     ",
     select_matches: select_in_narrative,
     reasons: &[
@@ -79,8 +83,8 @@ pub(super) static RULE: Rule = Rule {
          they stop thinking about it. End on the detail.",
         "With “{gloss}” you explain what your own detail means. The reader who draws that \
          inference unaided feels it more. Leave it to them.",
-        "“{quote}” turns a thing into evidence for a point. If the detail is right it needs no \
-         gloss, and if it is wrong the gloss will not save it. Cut the explanation.",
+        "“{quote}” supplies the meaning of the detail. If the detail is right it needs no \
+         explanation, and if it is wrong an explanation will not save it. Cut the comment.",
         "{?gloss}“{quote}” is a note on your own scene. It settles what the reader might have \
          gone on wondering about. Show the thing and withhold its significance.",
     ],

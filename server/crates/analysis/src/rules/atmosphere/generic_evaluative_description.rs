@@ -33,7 +33,7 @@ pub(super) static RULE: Rule = Rule {
             smile|laugh|beast|man|pain!looking !of|like|as|that
         + label:strange|weird|odd noun:things|stuff @link*2 happen
         + first:@generic_adjective @comma|and? second:@generic_adjective ( / @comma? \
-            @generic_adjective ) setting:@location|place
+            @generic_adjective ) setting:@location|place!town
         about|around|roughly|approximately|maybe|least|over|nearly|almost|easily [ @number ( / \
             and a half / or|to @number ) measure:@measure_unit tall ]
         noun:sound|noise|sight|creature|face|thing|scene|scream be @adverb? label:horrible|\

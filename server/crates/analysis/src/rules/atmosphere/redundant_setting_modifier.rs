@@ -55,7 +55,6 @@ pub(super) static RULE: Rule = Rule {
         modifier:ruined|crumbled noun:ruins
         modifier:loud noun:crashing|banging|booming|screeching|roaring|clanging|blaring|shrieking \
             noise|sound
-        modifier:sudden noun:jolt|jerk
         modifier:big|huge|large|giant|massive noun:mansion|boulder|behemoth
         modifier:faint|dim noun:glimmer
         modifier:horrible|terrible|awful noun:tragedy|atrocity

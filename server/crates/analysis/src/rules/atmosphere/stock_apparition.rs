@@ -19,7 +19,7 @@ pub(super) static RULE: Rule = Rule {
         eyes be @adverb|pitch|jet|pure|solid|blood black|red
         eyes|gaze|stare @link|@adverb*2 bore|burn|pierce|drill|boring right|straight|deep? into|\
             through
-        stare|look|pierce|peer|gaze|see _*2 into|through @possessive very? soul
+        <!@abstract stare|look|pierce|peer|gaze|see _*2 into|through @possessive very? soul
         empty|hollow|black|gaping|dark eye? sockets
         ( razor|needle sharp|like / jagged|sharp|pointed|pointy|rotting|rotten|yellowed|\
             sharpened|serrated ) @adjective? teeth|fangs|claws|talons
@@ -34,7 +34,7 @@ pub(super) static RULE: Rule = Rule {
         shadowy|humanoid|ghostly figure:shape|form|creature|being
         ( long @comma? / ) bony|skeletal|spindly|clawed|gnarled|elongated finger|hand|limb
         ( deathly|ghostly|sickly pale / deathly white )
-        + pale|ashen|grey|leathery ( / @comma? white|grey ) skin
+        + pale|ashen|grey|leathery ( / @comma? white|grey ) skin !and
         ( stringy|greasy / long @comma? matted ) @colour? hair
         face|features @link|@adverb*2 contort|twist in|into|with {@noun}
         twist|bend _*2 at|in a? unnatural|impossible|odd|awkward|weird|strange angle
@@ -151,8 +151,7 @@ pub(super) static RULE: Rule = Rule {
         face|features be @adverb? twisted|contorted|distorted
         eyes be? the colour|@colour of @adverb|@adjective|@past_participle*2 blood
         jet black hair
-        gaunt|emaciated|spindly|lanky @comma|@adverb|@adjective*3 figure:figure \
-            !@noun!@verb!@function
+        gaunt|emaciated|spindly|lanky figure:figure !@noun!@verb!@function
         @grin @link|@adverb*2 stretch|spread|creep across its face
         stare|look|gaze right|straight through me $
         eyes be @adverb? ( pitch|jet|coal black / as? black as / nothing but {@noun} )
@@ -171,13 +170,13 @@ pub(super) static RULE: Rule = Rule {
     reasons: &[
         "“{quote}” is one of the genre’s standard descriptions. What the reader has met so often \
          cannot trouble them. Give one feature that they would not have guessed.",
-        "“{quote}” is the first picture that anyone would reach for. It gives a type and no \
-         individual. Look again, and report the detail that does not fit.",
+        "“{quote}” is among the first pictures that anyone would reach for, so the reader passes \
+         over it. Look again, and report a detail that they would not expect.",
         "There is no surprise left in “{quote}”. A thing stays in the mind when it is nearly \
          ordinary and odd in one exact way. Find that way.",
-        "{?figure}“{quote}” is the usual way to introduce an apparition or a stranger. The \
-         phrase gives the eye only an outline. Lead with a gait, a garment or something that the \
-         figure is doing.",
+        "{?figure}“{quote}” is the usual way to introduce an apparition or a stranger, and the \
+         reader has met it too often to be troubled. Replace the phrase with a feature that \
+         belongs to this one alone.",
     ],
 };
 

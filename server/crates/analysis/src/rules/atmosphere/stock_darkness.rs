@@ -27,7 +27,6 @@ pub(super) static RULE: Rule = Rule {
         motion:emerge|step|melt|slip|disappear|vanish|fade|retreat|blend back? ( from / into / \
             out of ) the shadows
         motion:disappear|vanish|melt|fade into the night
-        + motion:emerge from the darkness
         view:everything|world|vision|all @link|@adverb*2 ( go|turn / fade to ) black
         dead of the? hour:night
         under the? cover of darkness|night
@@ -63,8 +62,8 @@ pub(super) static RULE: Rule = Rule {
         motion:materialise|melt|dissolve ( from / into / out of ) the darkness|gloom|dark|shadows
         view:everything|world|vision @link|@adverb*2 go dark
         black|dark spots _*2 @possessive view:vision
-        + motion:emerge|step|loom|appear|lunge|leap|slink|crawl ( from / out of ) the gloom|\
-            darkness|blackness|murk
+        + motion:step|loom|lunge|leap|slink|crawl ( from / out of ) the gloom|darkness|blackness|\
+            murk
         + motion:disappear|vanish|melt|fade|retreat|slink|slip back|off|away? into the darkness|\
             gloom|blackness|mist|fog
         surrender|succumb|give in? to the darkness|blackness|void

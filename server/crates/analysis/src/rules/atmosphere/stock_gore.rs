@@ -15,7 +15,7 @@ pub(super) static RULE: Rule = Rule {
         @coating_verb ( / head to toe ) in|with @possessive? own? @adjective*2 @gore
         blood soaked|drenched|splattered|spattered|covered|caked|stained ( / {@noun} )
         bloodstained|bloodsoaked @noun?
-        blood @link|@adverb*3 gush|spurt|spray|pour|ooze|splatter|pool|spill|drip|seep|squirt|\
+        <!'s blood @link|@adverb*3 gush|spurt|spray|pour|ooze|splatter|pool|spill|drip|seep|squirt|\
             spew|trickle|stream
         blood @link? ( everywhere / all over )
         rotting|rotten|decaying|decomposing|mangled|mutilated|bloodied|bloody|lifeless|\
@@ -34,7 +34,6 @@ pub(super) static RULE: Rule = Rule {
         drip|ooze with blood
         dripping|oozing|gushing blood
         so much blood
-        mutilated|mangled|burned|disfigured|charred beyond recognition
         + rip|tear _*2 to pieces|ribbons ] $
         spill|ooze|leak|dripping|oozing|gushing ( crimson / black liquid|ooze )
         crimson trail|stain|pool|river|spray|streak

@@ -21,7 +21,6 @@ pub(super) static RULE: Rule = Rule {
         golden|dappled light|hue|sunlight|ray
         sun @link|@adverb*3 dip|sink|slip|disappear|set low|lower? below|beneath|behind|over|\
             towards the horizon
-        ~ as the sun @link|@adverb*3 set|dip
         paint|streak the sky
         sky _*3 shade|hue of @colour
         moon|sun hang low|high|heavy
@@ -34,8 +33,6 @@ pub(super) static RULE: Rule = Rule {
         star @link|@adverb*2 twinkle
         twinkling lights|stars
         ~ the only light|source ( / source / of light ) ] @link? come from
-        illuminate|light only by
-        only illuminate|lit by
         blinding ( / white|bright ) light|flash
         bright white? flash of light
         ~ dim light

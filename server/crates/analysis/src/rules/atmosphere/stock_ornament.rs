@@ -27,14 +27,14 @@ pub(super) static RULE: Rule = Rule {
             {@abstract|@facial_feature|mind|brain|fabric|brow|soul|story|line|narrative}
         ornament:etched|laced|tinged|imbued|infused|laden|fraught|steeped with|in {@abstract|\
             weight|hint|line|sense} ( / of {@noun} )
-        @location|world|air|wall|night|time|universe|everything itself? @link*2 ornament:hold \
-            its|their breath
-        @location|world|air|wall|night|shadow|tree|darkness|silence itself? seem to be? \
-            ornament:breathe|whisper|pulse|hum|exhale|sigh|vibrate|mock|shrink|watch|swallow|\
-            close|shimmer|fade|press|stretch|melt
-        seem to ornament:hold|carry|whisper|mock {@abstract|weight|story|tale|depth|world|key|\
-            wisdom|power} ( / of {@noun} )
-        @location|night|world|air @link|@adverb*2 come ( ornament:alive / to ornament:life )
+        @location|world|air|wall|night|time|universe|everything itself? @link*2 hold its|their \
+            breath
+        @location|world|air|wall|night|shadow|tree|darkness|silence itself? seem to be? breathe|\
+            whisper|pulse|hum|exhale|sigh|vibrate|mock|shrink|watch|swallow|close|shimmer|fade|\
+            press|stretch|melt
+        seem to hold|carry|whisper|mock {@abstract|weight|story|tale|depth|world|key|wisdom|power} \
+            ( / of {@noun} )
+        @location|night|world|air @link|@adverb*2 come ( alive / to life )
         ornament:pulse|hum|thrum|buzz|teem|brim|alive|vibrate with {life|energy|possibility|\
             activity|history|excitement|anticipation}
         ornament:pulse|heartbeat|soul|lifeblood of the @location
@@ -43,7 +43,7 @@ pub(super) static RULE: Rule = Rule {
         wall @link|@adverb*3 ornament:close in
         bygone era|age|time|day
         days gone by
-        + constant|silent ornament:companion $
+        + constant|silent companion $
         @adjective? ornament:soundtrack|backdrop to|of|for @possessive @noun
         gentle|steady|quiet|familiar|soothing|comforting|slow|easy ornament:rhythm|cadence|pulse|\
             lull ] of|that
@@ -55,14 +55,26 @@ pub(super) static RULE: Rule = Rule {
         shared|fragile|subtle|living|colourful|grand ornament:tapestry|mosaic
         seem to ornament:permeate|mock|taunt ( @object / {@noun} )
         seem to ornament:pulse|vibrate|echo|hum|thrum with {@noun} ( / of its|their own )
-        ornament:swallow @object whole
+        swallow @object whole
         @location|sea|wind|wall|river|tree @link? ornament:whisper|tell|sing ( of {@abstract} / \
             its|their? own? stories|tales|secrets )
         ornament:paint a @adjective? picture|portrait of {@abstract}
         ornament:painted|bathed|awash in|with hues|shades of @colour
         ornament:beckon with the promise of {@noun}
         sun ornament:kissed|drenched|dappled @noun
-        for a ornament:fleeting moment|instant|second
+        for a fleeting moment|instant|second
+        ornament:punctuated by {@abstract|moment|burst}
+        ornament:tinged|laced|infused|imbued with a @adjective? @noun!@concrete of {@abstract}
+        ornament:bask in the @adjective? glow|warmth of {@noun!@concrete!@light}
+        @location|wall|stone @link|@adverb*2 bear silent? witness
+        take on a life of its|their own
+        @location 's @adjective? ornament:rhythm|embrace|symphony|lifeblood|tapestry
+        ornament:rhythm|cadence|symphony|soundtrack of the @location
+        vibrant ornament:hues|energy|pulse|spirit|mosaic
+        hidden gem
+        treasure trove
+        feast for the eyes|senses
+        @location @link|@adverb*2 ornament:beckon
     ",
     select_matches: select_in_narrative,
     reasons: &[
@@ -72,8 +84,10 @@ pub(super) static RULE: Rule = Rule {
          reader anything. Say what is actually present.",
         "“{quote}” is a flourish that many writers have used. It draws attention to the prose \
          and away from the scene. Be plain, and be exact.",
-        "“{quote}” is decoration, and second-hand. Ornament of this kind muffles dread. Use the \
-         plain word.",
+        "“{quote}” is second-hand decoration. Ornament of this kind keeps the reader \
+         comfortable. Say it plainly.",
+        "“{quote}” is a stock literary phrase. It suggests depth and shows the reader nothing. \
+         Say what can actually be observed.",
     ],
 };
 

@@ -39,7 +39,7 @@ pub(super) static RULE: Rule = Rule {
         noun:wave @link|@adverb*2 word:crash|lap against|on|at|onto
         word:crashing|lapping noun:wave
         word:crisp ( / morning|autumn|fall|night|evening|winter|mountain ) noun:air
-        cool|cold night|evening air
+        + cool|cold night|evening air
         word:rolling noun:hill
         noun:building|mountain|trees|forest @link|@adverb*2 word:loom
         ~ word:peeling noun:paint|wallpaper
@@ -136,8 +136,7 @@ pub(super) static RULE: Rule = Rule {
             boughs|oaks
         + word:dense|tangled|impenetrable noun:undergrowth|underbrush|foliage
         + word:jagged|craggy|treacherous noun:rocks|cliff|peak|crag
-        + word:lonely|desolate|deserted|winding stretch|of|country|dirt|mountain*2 noun:road|\
-            highway
+        + word:lonely|desolate stretch|of|country|dirt|mountain*2 noun:road|highway
         + word:rickety|rotting|rotted|groaning old|wooden*2 noun:stair|staircase|floorboard|\
             porch|bridge|steps
         + word:rusty|rusted noun:hinges|chains
@@ -168,7 +167,6 @@ pub(super) static RULE: Rule = Rule {
         word:scorching|blistering|sweltering|blazing summer|desert? noun:sun|heat
         + @adjective? [ miles from anywhere|civilisation ]
         old @comma? run down @location
-        creak|groan|sway in the wind $
         dead|bare|leafless @comma? twisted|gnarled tree|branch
         cut off from the rest|outside of? the? world|civilisation
     ",

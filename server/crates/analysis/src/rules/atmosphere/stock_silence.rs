@@ -36,8 +36,8 @@ pub(super) static RULE: Rule = Rule {
         ^ and? then @comma|@ellipsis? there? be? silence $
         nothing but silence
         be almost|far|way? too quiet|silent ( $ / ] here|in|outside|out )
-        unusually|strangely|oddly|unnaturally|uncomfortably|awkwardly|weirdly|painfully|\
-            suspiciously|abnormally|oppressively|deafeningly quiet|silent
+        unusually|strangely|oddly|unnaturally|uncomfortably|weirdly|painfully|suspiciously|\
+            oppressively|deafeningly quiet|silent
         + dead silence
         met|greeted with|by silence
         silence have? be @adverb? broken|shattered|pierced

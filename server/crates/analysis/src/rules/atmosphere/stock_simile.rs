@@ -80,6 +80,13 @@ pub(super) static RULE: Rule = Rule {
         hit|strike|slam into? @object like a wall|wave|hammer|fist|bus|thunderbolt
         drop|sink|fall like a stone|rock|lead
         a scene|something straight? ( from / out of ) a|my|his|her @adjective? nightmare
+        feel like a [ outsider|impostor|stranger|intruder|prisoner in @possessive own @noun ]
+        like a @adjective? ( weight on @possessive chest|shoulders / pebble|stone _*3 pond / ship \
+            _*2 storm|night|sea / thief in the night / coiled spring / kid in a candy store )
+        like sand|water through @possessive? fingers
+        like a @adjective? dark|storm|black cloud !of
+        like a second home|heartbeat
+        like a slap|splash|bucket of cold|ice|icy water
     ",
     select_matches: select_all,
     reasons: &[

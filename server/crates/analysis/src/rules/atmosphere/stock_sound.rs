@@ -36,7 +36,7 @@ pub(super) static RULE: Rule = Rule {
             howl|roar|whimper|wail !of
         nail on a chalkboard|blackboard
         raspy|gravelly|demonic|booming|guttural|distorted|disembodied ( / @comma? @adjective ) \
-            voice|whisper|laugh|breathing
+            voice:voice|whisper|laugh|breathing !like
         + low|deep ( / @comma? @adjective|@gerund ) growl
         high pitched scream|screech|shriek|squeal|wail
         + ragged|laboured breathing
@@ -103,6 +103,9 @@ pub(super) static RULE: Rule = Rule {
          down the part of the sound that you did not expect.",
         "{?padding}“{quote}” is the stock way to report a cry, and it takes several words to do \
          one verb’s work. The sound arrives late and muffled. Use the verb alone.",
+        "{?voice}“{quote}” is how fiction usually marks a speaker as strange or threatening. The \
+         reader recognises the type and hears nobody. Give one habit of speech or breath that is \
+         this speaker’s own.",
     ],
 };
 

@@ -35,7 +35,7 @@ pub(super) static RULE: Rule = Rule {
     ],
 };
 
-const MAX_QUOTE_TOKEN_COUNT: usize = 16;
+const MAX_QUOTE_TOKEN_COUNT: usize = 30;
 
 /// A clause without a function word is a sound effect or a label, not narration.
 fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
@@ -46,13 +46,13 @@ fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
     cluster_by_capture(document, matches, "dots", 3, Window::Words(300))
 }
 
-/// Returns the index of the first token after the punctuation or conjunction that precedes `span`.
+/// Returns the index of the first token after the punctuation that precedes `span`.
 fn find_clause_start(document: &Document, span: &Span) -> usize {
     let token_count = document.tokens[document.get_sentence(span).tokens.start..span.start]
         .iter()
         .rev()
         .take(MAX_QUOTE_TOKEN_COUNT)
-        .take_while(|token| !token.is_any(&[Category::Punctuation, Category::Conjunction]))
+        .take_while(|token| !token.is(Category::Punctuation))
         .count();
     span.start - token_count
 }

@@ -21,8 +21,8 @@ pub(super) static RULE: Rule = Rule {
          everything else drops out of it. Let something else be the subject.",
         "“{opener}” starts {count} consecutive sentences. The pattern drowns the events. Begin \
          one with what is seen, and join two others.",
-        "From “{quote}”, {count} sentences set off on “{opener}”. Repetition that does not build \
-         is only a plod. Vary where the sentences begin.",
+        "Starting at “{quote}”, {count} sentences in a row begin with “{opener}”. The repetition \
+         makes the passage monotonous. Vary how the sentences begin.",
     ],
 };
 

@@ -20,16 +20,17 @@ pub(super) static RULE: Rule = Rule {
         be not just|only|merely a|about @word @word*6 ] @comma|@semicolon|@dash it|they|she|he be
         ~ be not just|only|merely @word @word*6 ] @comma|@semicolon|@dash it|they|she|he be
         be not about @word @word*6 ] @comma|@semicolon|@dash it be about
-        more than just|mere {@noun}
+        more than just|mere {@noun!friend}
         less about|like|a @word @word*10 ] and more about|like|a
-        pair:both a @adjective? @noun and a @adjective? @noun
+        pair:both a @adjective? @noun and a @adjective? @noun ( / of {@noun} )
         + <!@dash pair:both @adjective|@gerund and @adjective|@gerund $
         + not with|from|as|for|out|through @word @word*7 ] @comma|@dash but with|from|as|for|out|\
             through|rather
         ^ denial:it|this be not @word @word*5 ] @period
         + at pair:once @adjective|@gerund and @adverb? @adjective|@gerund
         + @adjective!@noun pair:yet @adverb? @adjective!@noun!@verb
-        + be not a|the @word @word*6 ] @comma|@dash but rather? a|the
+        + be not a|the @word!@concrete*2 @abstract|destination|sign|end @word*4 ] @comma|@dash but \
+            rather? a|the
     ",
     select_matches,
     reasons: &[

@@ -13,12 +13,11 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Moderate,
     patterns: "
-        + @comma [ participle:@mental_participle @word @word*10 ] $
+        + @comma [ participle:sensing|contemplating|pondering @word @word*10 ] $
         @comma [ @adverb? participle:@comment_participle @word*6 @abstract|@emotion_adjective|\
             sense|uncertain|world!time!helpless!miserable @word*5 ] $
         @comma [ participle:leaving|making @object|@name to? feel|wonder|question|ponder @word*8 \
             ] $
-        @comma [ relative:one that @word @word*9 ] @period
         @comma [ participle:wondering|unsure if|whether @word*4 ever|truly|really|always @word*8 \
             ] $
         @comma [ participle:knowing|sensing|understanding that @word @word*11 ] $
@@ -31,8 +30,6 @@ pub(super) static RULE: Rule = Rule {
     reasons: &[
         "The sentence has made its point when “{quote}” is hung on the end of it. The stress \
          falls on the label “{feeling}” and the act is muffled. Stop at the comma.",
-        "{?relative}“{quote}” restarts a finished sentence in order to comment on it. The \
-         sentence ends on its weakest part. Fold the point in, or stop at the comma.",
         "The sentence is complete before “{participle}”, and what follows is commentary. The \
          stress falls on the afterthought and the main clause is muffled. Stop at the comma.",
         "“{quote}” trails after the main clause to explain it. A sentence that ends on the fact \

@@ -12,24 +12,26 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Major,
     patterns: "
         @personal|@name!you ( suddenly|finally|then|quickly|slowly / have? come|begin|start to ) \
-            verb:realise
+            realise
         it be just|only? ( then / in|at that|those|these moment ) that @personal|@name \
-            verb:realise|understand|know
-        the|a|this @adjective? verb:realisation|epiphany
+            realise|understand|know
+        the|a|this ( @adjective realisation|epiphany / realisation|epiphany ] that|hit|dawn|strike )
         it @adverb|@link*3 dawn on|upon @object|@name
         ( then|suddenly|when [ it / truth|reality ) @adverb? hit @object|@name ] $
         it all? @adverb? click $
         it|everything all? finally|suddenly? made sense
         piece|everything @link|@adverb*3 fall|click into place
-        @personal|@name finally|suddenly verb:understand
-        ~ i|he|she|@name verb:understand|know then|now
+        @personal|@name finally|suddenly understand
+        ~ i|he|she|@name understand|know then|now
         in that|this moment|instant @comma? @personal|@name @adverb? know|understand|realise|see
         @personal|@name know deep down
         deep down @comma? @personal|@name know
         see _*3 in a new|different light
         + <!more|that|until|before|if|once @personal|@name!you @adverb|@link*3 lesson:realised|\
-            realises that @word!@concrete*8 @abstract|true|truly!time @word*8 $
-        + @comma [ lesson:realising @word!@concrete*8 @abstract|true|truly!time @word*8 ] $
+            realises that @word!@concrete*8 @abstract|true|truly!time @word|@comma*16 ] @period|\
+            @dash|@semicolon
+        + @comma [ lesson:realising @word!@concrete*8 @abstract|true|truly!time @word|@comma*16 ] \
+            @period|@dash|@semicolon
         reality|realisation @link|@adverb*3 set|sink in !@determiner|@possessive
     ",
     select_matches: select_all,

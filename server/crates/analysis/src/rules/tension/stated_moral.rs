@@ -11,7 +11,9 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Major,
     patterns: "
-        for the turn:first time in ( a long? while|time / years|months|weeks|days|ages|decades )
+        ( ^ / and|but|@comma|@adjective|@abstract|@adverb|@verb ) [ for the turn:first time in ( a \
+            long? while|time / years|months|weeks|days|ages|decades|forever / what feel|seem like \
+            a? @time_unit|forever|eternity )
         maybe|perhaps @comma? just maybe|perhaps
         and|but|now|somehow|maybe|perhaps|@comma [ that|it would? be enough ] @period
         ~ ^ and|but|yet? @comma? [ in that|those|these @adjective? cue:moment ]
@@ -44,7 +46,7 @@ pub(super) static RULE: Rule = Rule {
         + the power|beauty|importance|value|fragility of {@abstract!time}
         that be @adverb? what make _*3 so @adjective
         @abstract have a way of @gerund
-        lost|broken|shattered|forgotten|deferred|faded dreams|promises|innocence
+        lost|broken|shattered|forgotten|deferred|faded dreams|innocence
         of|about|for [ what could|might have be ] $
         the|those|these small|little|simple|quiet @comma? everyday? things|joys|victories|\
             pleasures
@@ -88,6 +90,19 @@ pub(super) static RULE: Rule = Rule {
         some things|doors|secrets should never|stay|remain be? @past_participle
         the real|true monster be
         be careful what you wish for
+        we|they|@personal always? find a way $
+        something worth fighting|living for
+        a? renewed sense of purpose|hope
+        would|could? never let go of the past
+        face _*2 head on
+        a new sense of? purpose|hope|clarity
+        path|way|road forward ] @period|@comma|be
+        whatever the future may|might? hold|bring
+        whatever life|tomorrow may|might? bring|throw
+        what the future may|might? hold
+        leave the past behind
+        come full circle
+        @personal be exactly where @personal ( need / be meant|supposed ) to be
     ",
     select_matches: select_in_narrative,
     reasons: &[

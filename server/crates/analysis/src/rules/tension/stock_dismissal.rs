@@ -31,10 +31,8 @@ pub(super) static RULE: Rule = Rule {
         just ( claim:another @adjective? / a claim:normal|typical|regular|ordinary ) day|night $
         day|night|morning|evening|@link|out|off @word? [ like any claim:other ( day|night|morning \
             / $ ) ]
-        as if|though claim:nothing have? ever? happen
-        as if|though claim:nothing be wrong
+        as if|though nothing have? ever? happen
         against @possessive better judgement
-        + figure|assume|think it be just|only|probably {@noun!@person}
         things|life be pretty|fairly|perfectly? claim:normal
         nothing claim:unusual|strange|weird|suspicious|special ] @punctuation
         dismiss|pass it off? as
@@ -76,12 +74,12 @@ pub(super) static RULE: Rule = Rule {
     reasons: &[
         "{?claim}“{quote}” is the usual way to say that all seems normal, so the reader hears a \
          formula and is not lulled. A lull has to be made of particulars. Rely on those.",
-        "“{quote}” is the stock way to wave a worry aside, and the reader hears the formula. Cut \
-         it and let the character simply carry on.",
+        "“{quote}” is the stock way to wave a worry aside. The reader recognises the formula and \
+         is not reassured. Find words that this person would use, or leave the dismissal out.",
         "“{quote}” dismisses the matter by formula, so the reader is neither reassured nor \
          worried. Let the dismissal show in what the character does next.",
-        "{?claim}“{quote}” asserts in stock words that all is ordinary. The reader gets no \
-         picture of what ordinary is here. Give one everyday detail in its place.",
+        "{?claim}“{quote}” asserts in stock words that all is ordinary. The assertion makes the \
+         reader expect the opposite. Cut it and let everyday detail do the work.",
         "{?sceptic}“{quote}” is the disclaimer that narrators of ghost stories always make. It \
          wins no trust. Let the scepticism show in how things are reported.",
     ],

@@ -28,7 +28,7 @@ pub(super) static RULE: Rule = Rule {
         stop|freeze dead? in @possessive tracks
         @personal|@name freeze $
         ~ stand|sit|lie frozen|paralyse|transfixed
-        run|sprint|drive|race|bolt|scream|yell|shout|swim|pedal|climb|crawl|leave|get _*5 [ as \
+        ~ run|sprint|drive|race|bolt|scream|yell|shout|swim|pedal|climb|crawl|leave|get _*5 [ as \
             fast|loud|loudly as @personal possibly? could|can ]
         as fast as @possessive legs|feet
         + run|fight for @possessive life
@@ -45,7 +45,6 @@ pub(super) static RULE: Rule = Rule {
         vanishing:never to? be? seen|heard ( / or heard ) from? again
         vanishing:without a trace
         into vanishing:thin air
-        vanishing:nowhere to be found|seen
         jolt|shoot|jerk|snap|bolted upright|awake
         eyes shoot|snap|fly open
         seem to take|last time:forever
@@ -143,11 +142,6 @@ mod tests {
     }
 
     #[test]
-    fn flags_stock_flight() {
-        assert_quotes(&RULE, "I ran as fast as I could.", &["as fast as I could"]);
-    }
-
-    #[test]
     fn accepts_measured_wait() {
         assert_no_finding(&RULE, "We waited until the candle was an inch shorter.");
     }
@@ -165,5 +159,14 @@ mod tests {
     #[test]
     fn ignores_plain_approach() {
         assert_no_finding(&RULE, "The steps came closer and closer.");
+    }
+
+    #[test]
+    fn flags_stock_flight() {
+        assert_quotes(
+            &RULE,
+            "I ran as fast as my legs would carry me.",
+            &["as fast as my legs"],
+        );
     }
 }

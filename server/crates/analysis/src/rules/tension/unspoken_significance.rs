@@ -12,7 +12,7 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Major,
     patterns: "
         label:unspoken|unsaid|unvoiced|unasked|unexpressed|unacknowledged|wordless @adjective? \
-            @noun!@function!@name
+            @noun!@function!@name!rule!code
         leave|remain|go|hang|thing|word omission:unsaid|unspoken
         label:silent|tacit|shared|quiet understanding|agreement|acknowledgement|acknowledgment|\
             pact|plea|conversation|communication|language|question|accusation|apology|vow|exchange|\

@@ -21,40 +21,44 @@ pub(super) static RULE: Rule = Rule {
         term:inner noun:turmoil|peace|demon|strength|struggle|conflict|world|landscape|baggage|\
             toll|distance|weight
         term:human noun:connection|experience|condition|spirit
-        term:carefully|meticulously constructed|crafted|curated|cultivated
         @abstract|simmer|bubble|lurk|brew|lie|hide _*2 [ beneath|below the term:surface ] $
-        term:shared noun:history|experience|memory|pain|grief|humanity|struggle|past|moment|loss|\
-            solitude
+        term:shared noun:history|memory|pain|grief|humanity|struggle|past|moment|loss|solitude
         + @abstract @comma @abstract @comma? and @adjective? @abstract
         torn|caught|trapped|suspended|oscillate between {@abstract} and {@noun}
         daunting|overwhelming task|prospect|challenge
         moment|display of @adjective? noun:vulnerability|connection|clarity|desperation|weakness|\
             intimacy|understanding|recognition|peace
         in the face of {@abstract|unknown|challenge|death}
-        version|piece|part of @reflexive
+        piece|part of @reflexive
         driven by {@abstract|need|sense}
         acutely|painfully|keenly aware
         sense of self|identity|belonging|community
         semblance of {@abstract|control|order!life}
-        @possessive|a @adjective? need for @abstract|control|approval
         @abstract!time!life!thought of @adjective? @abstract!time!thought and @adjective? \
             @abstract!time!thought !of
         hopes and dreams
         the simple act of @gerund
         ~ into|of|face|embrace [ the unknown ] $
-        + term:subtle|gentle|profound|silent noun:@abstract!time!life!thought!change
+        + term:subtle|gentle|profound|silent noun:@abstract!time!life!thought!change!relationship
         term:renewed|deeper|profound noun:purpose|appreciation|resolve|determination|\
             understanding|connection
         term:conflicting|mixed|complex|raw noun:emotions|feelings
         the @adjective? @abstract|@jargon_noun|absurdity|irony|strangeness of it all
         sensory overload
+        best|better|new|true|truest|authentic version of @reflexive
+        personal|emotional|spiritual growth|journey
+        journey|process|path of self discovery
+        comfort zone
+        sense of normalcy|normality|closure|agency|worth|wholeness
+        on a deeper|profound|fundamental|emotional|visceral level
+        resonate ( deeply with|within / deep within ) @object
     ",
     select_matches: select_in_narrative,
     reasons: &[
         "“{noun}” is a general term, and “{term}” does not make it a particular one. The reader \
          cannot feel a generality. Replace it with the instance that you had in mind.",
-        "“{quote}” is how a reviewer would summarise the scene. Nobody lives through anything in \
-         those words. Come down to what was said, touched or done.",
+        "“{quote}” is the wording of a summary. It tells the reader about an experience without \
+         letting them have it. Come down to what was said, touched or done.",
         "“{term}” makes “{noun}” sound closely observed, but the phrase is still a summary. The \
          reader cannot see it. Let a particular act or detail stand for it.",
         "“{quote}” is abstract wording, and it keeps the reader at a distance from the scene. \

@@ -12,9 +12,9 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Major,
     patterns: "
         @mixture of @adjective? first:@emotion @comma? and|@abstract @comma? and? @adjective|a|\
-            something*2 second:@noun
-        unit:@mixture of {@emotion|feeling}
-        @mixture of @adjective? first:@noun and @adjective? second:@emotion
+            something*2 second:@noun !@noun!@verb!@function
+        unit:@mixture of {@emotion|feeling} ( / and {@noun|hurt} / and something else? )
+        @mixture of @adjective? @noun and @adjective? @emotion
         equal unit:parts first:@word and second:@word
         @stock_degree? unit:@emotion_unit!sense of @stock_degree? feeling:@emotion|calm|peace|\
             recognition|nausea|understanding|warmth|loss|connection|mischief|familiarity|clarity|\

@@ -13,12 +13,12 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         <!when|because|if|what|that|until|suppose|say|them|him|her @personal|@name have? be|get|\
             become @adverb|beyond!@hedge!always*3 \
-            feeling:@acute_emotion!confused!excited!relieved!intrigued !of|to|that|at|by|with|\
-            about|for|enough|shitless|stiff|@determiner|@possessive|@subject !@noun!@function
+            feeling:@acute_emotion!confused!excited!relieved!intrigued!nervous !of|to|that|at|by|\
+            with|about|for|enough|shitless|stiff|@determiner|@possessive|@subject !@noun!@function
         <!to|@modal feel @adverb|both!@hedge!pretty!more*3 \
             feeling:@emotion_adjective!relieved!puzzled !@noun!@function
         @personal|@name|@object|@comma [ feel @adverb|more|both!@hedge!pretty*2 \
-            feeling:@felt_state ] !@noun!@function
+            feeling:@felt_state!crushed!torn ] !@noun!@function
         <!from feel a|the? @stock_degree*2 feeling:@emotion|kinship|connection|peace|lightness|\
             calm|ache|pull|urge|warmth !of
         ^ feeling:@emotion_adjective ( / and @emotion_adjective|@past_participle ) ] @comma \

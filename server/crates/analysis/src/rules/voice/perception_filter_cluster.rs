@@ -14,9 +14,9 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Minor,
     patterns: "
         @personal|@name can|could? @adverb? verb:hear the sound|noise ] of
-        [ @personal can|could? filter:@perception_verb!feel ] @determiner|@possessive|something|\
-            someone!no
-        ~ ( @personal verb:watch / @name verb:watched|watches ) as
+        <!think|when|if|until [ @personal can|could? filter:@perception_verb!feel ] @determiner|\
+            @possessive|something|someone!no
+        ~ ( @personal watch / @name watched|watches ) as
         + <!to|@modal relay:feel a|the @adjective|@gerund? \
             @noun!@concrete!@person!@name!@function!@adjective!bit!need!way!lot @base_form|\
             @gerund!@function
@@ -33,6 +33,8 @@ pub(super) static RULE: Rule = Rule {
          step from it, where it is safe. Let the event be the subject of the sentence.",
         "“{quote}” spends its words on the act of hearing before the noise has arrived. Whatever \
          is narrated has been perceived, so “{verb}” can go. Start with what makes the noise.",
+        "“{quote}” makes the reader watch someone watching. The point of view is already \
+         established. Cut the phrase and state what happens.",
     ],
 };
 

@@ -52,6 +52,13 @@ pub(super) static RULE: Rule = Rule {
         ~ wring @possessive hands
         ~ narrow @possessive eyes
         ~ tuck _*5 behind @possessive ear
+        glint|twinkle|sparkle in @possessive eye
+        eyes @link? crinkle at the corners
+        offer @object|@name? a small|gentle|tight|weak|faint|reassuring|tentative|wan smile
+        search @possessive face|eyes for {@abstract|sign|answer|clue|hint|trace}
+        voice @link|@adverb*2 trail off
+        voice barely audible
+        eyes @link|@adverb*2 dart around the room
     ",
     select_matches: select_all,
     reasons: &[

@@ -38,6 +38,10 @@ pub(super) static RULE: Rule = Rule {
         mind|brain can|could not @adverb? process|comprehend
         gears|wheels|cogs @link|@adverb*2 turn|spin in @possessive head|mind|brain
         a thousand|million thoughts|questions|scenarios
+        mind|thought @link|@adverb*3 return|circle|turn|flash back to
+        mind be elsewhere $
+        mind|head @link? heavy|clouded|foggy|full|filled with|of {@abstract|question}
+        nag|tug|gnaw at the back|edge|corner of @possessive mind|memory|consciousness
     ",
     select_matches: select_all,
     reasons: &[
