@@ -11,8 +11,8 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Major,
     patterns: "
-        vehicle:@vehicle!whispers of tenor:{@abstract|silence|unknown|mind|soul|moment|situation|\
-            story|presence|self}
+        vehicle:@vehicle!whispers!echo of tenor:{@abstract|silence|unknown|mind|soul|moment|\
+            situation|story|presence|self}
         vehicle:weight of ( it all / everything / what @word @word*5 $ / tenor:{word|year|world|\
             day|century|gaze|action|task|news|question|thing|event|conversation|generation|\
             decade|mistake|day|stare} )
@@ -106,6 +106,7 @@ pub(super) static RULE: Rule = Rule {
             @object
         unravel the @adjective? vehicle:threads|knots|layers|tangle
         vehicle:piece together the @adjective? fragments|puzzle|pieces
+        + vehicle:echo of tenor:{@abstract}
     ",
     select_matches: select_all,
     reasons: &[

@@ -47,7 +47,7 @@ pub(super) static RULE: Rule = Rule {
         @adjective? ornament:soundtrack|backdrop to|of|for @possessive @noun
         gentle|steady|quiet|familiar|soothing|comforting|slow|easy ornament:rhythm|cadence|pulse|\
             lull ] of|that
-        ~ gentle|steady|quiet|familiar|soothing|comforting ornament:rhythm|cadence
+        ~ gentle|steady|quiet|familiar|soothing|comforting beat:rhythm|cadence
         warm|cold|gentle|comforting|icy|dark|cool|familiar ornament:embrace|cocoon
         @abstract|story|scene|world|event|drama|evening|conversation|narrative|chapter @link|\
             @adverb*2 ornament:unfold
@@ -88,6 +88,8 @@ pub(super) static RULE: Rule = Rule {
          comfortable. Say it plainly.",
         "“{quote}” is a stock literary phrase. It suggests depth and shows the reader nothing. \
          Say what can actually be observed.",
+        "{?beat}“{quote}” is the stock phrase for anything that repeats. It would fit a clock, a \
+         tide or a sleeper equally well. Say what this one is like.",
     ],
 };
 

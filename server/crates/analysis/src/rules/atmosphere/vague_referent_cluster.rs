@@ -19,7 +19,7 @@ pub(super) static RULE: Rule = Rule {
             be|@adverb*2 shift|change|unravel|soften|loosen
         vague:something ( / far|much|even|altogether / else @comma something ) deeper|darker|\
             larger|bigger|greater|older|primal|profound|intangible|unnamed|ancient|sinister|evil|\
-            fundamental|essential|raw
+            fundamental|essential|raw !than
         <!say|eat|want|know vague:something ( more $ / else entirely / more profound|sinister|\
             complex|primal|meaningful )
         vague:something about|in the way

@@ -45,8 +45,8 @@ pub(super) static RULE: Rule = Rule {
          belongs to an argument. Cut the frame and keep the fact.",
         "{?pair}“{quote}” balances two labels in a stock frame. The neat cadence sums up a mixed \
          impression and does not convey it. Choose the stronger, or show each in a detail.",
-        "{?pair}“{quote}” is a ready-made way to sound complex. The two terms cancel out and the \
-         sentence turns tidy. Keep the one that matters.",
+        "{?pair}“{quote}” is a ready-made way to sound complex. It pairs two labels, and the \
+         sentence turns tidy without showing either. Keep the one that matters.",
     ],
 };
 

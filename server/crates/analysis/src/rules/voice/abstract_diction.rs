@@ -15,7 +15,7 @@ pub(super) static RULE: Rule = Rule {
             situation} ( / of {@noun} )
         <!the|@possessive struggle to term:reconcile|comprehend|process|articulate|maintain|\
             balance|connect
-        term:@jargon_noun of {@noun!@concrete!@name!@person!language}
+        term:@jargon_noun of {@noun!@concrete!@name!@person!language!dialect}
         term:@softener ( / @comma? @adjective ) noun:@abstract|intensity|presence|shift|power|\
             energy|appreciation|truce!routine!time!life!thought!lie!secret!dream
         term:inner noun:turmoil|peace|demon|strength|struggle|conflict|world|landscape|baggage|\

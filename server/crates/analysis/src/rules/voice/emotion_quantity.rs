@@ -21,7 +21,7 @@ pub(super) static RULE: Rule = Rule {
             disconnection|resolve|tension|trust|reassurance
         + @stock_degree unit:sense of feeling:@abstract
         a [ unit:pang|twinge|flicker|surge|glimmer of something|@abstract ]
-        + feel|with|by [ a @stock_degree? unit:sense|feeling of @stock_degree? feeling:@abstract ]
+        + feel|with|by [ a @stock_degree? frame:sense|feeling of @stock_degree? @abstract ]
         ~ unit:sense|feeling|note|touch|trace|thrill|flush|gleam|edge|flash of @stock_degree? \
             feeling:@emotion|calm|peace|urgency
         unit:sense|feeling of @stock_degree? feeling:dread|unease|foreboding|panic|doom
@@ -45,6 +45,8 @@ pub(super) static RULE: Rule = Rule {
          named. A voice convinces by what it lets slip. Cut the phrase and let the feeling show.",
         "With “{quote}” the narrator diagnoses what the reader ought to catch. Withhold the \
          diagnosis and show the behaviour.",
+        "{?frame}“{quote}” reports a state of mind by its name, in a stock frame. The reader is \
+         told of it and has nothing to experience. Give the thought or act that shows it.",
     ],
 };
 
