@@ -35,7 +35,12 @@ function createAnalysisRequest(
   signal: AbortSignal,
 ): AxiosRequestConfig {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const data: components['schemas']['AnalysisRequest'] = { passage, installToken, timeZone };
+  const data: components['schemas']['AnalysisRequest'] = {
+    // The server rejects an unpaired surrogate. Its replacement keeps every UTF-16 offset.
+    passage: passage.replace(/\p{Surrogate}/gu, '\uFFFD'),
+    installToken,
+    timeZone,
+  };
   return { method: 'post', url: '/analysis', data, signal, timeout: 0 };
 }
 

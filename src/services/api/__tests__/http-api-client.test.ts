@@ -81,3 +81,9 @@ test.each([
   const { api } = createClient(() => [status, data], 'old');
   await expect(api.fetchPack(CACHED_PACK)).rejects.toMatchObject({ code });
 });
+
+test('replaces only unpaired surrogates in a passage', async () => {
+  const { api, requests } = createClient(() => [503, ''], 'old');
+  await api.analyzePassage('\ud83d and \ud83d\udd6f', new AbortController().signal).catch(() => {});
+  expect(JSON.parse(requests[0]!.data).passage).toBe('\ufffd and \ud83d\udd6f');
+});
