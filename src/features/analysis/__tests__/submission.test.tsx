@@ -169,18 +169,27 @@ test('drops findings whose offsets do not hold their quote', async () => {
   expect(listHighlights()).toEqual(['eerie silence']);
 });
 
-test('shows a result that storage cannot hold, and saves it once there is room', async () => {
-  const { storage } = await renderApp();
-  storage.isFull = true;
+describe('a result that storage cannot hold', () => {
+  async function renderUnsavedResult() {
+    const { storage } = await renderApp();
+    storage.isFull = true;
+    await analyzeStory();
+    return storage;
+  }
 
-  await analyzeStory();
-  expect(listHighlights()).toHaveLength(2);
-  expect(screen.getByText('This analysis is not saved')).toBeVisible();
+  test('is shown under a warning', async () => {
+    await renderUnsavedResult();
+    expect(listHighlights()).toHaveLength(2);
+    expect(screen.getByText('This analysis is not saved')).toBeVisible();
+  });
 
-  storage.isFull = false;
-  await pressButton('Save again');
-  expect(storage.listKeys('user:analysis:')).toHaveLength(1);
-  expect(screen.queryByText('This analysis is not saved')).toBeNull();
+  test('is saved on request once there is space', async () => {
+    const storage = await renderUnsavedResult();
+    storage.isFull = false;
+    await pressButton('Save again');
+    expect(storage.listKeys('user:analysis:')).toHaveLength(1);
+    expect(screen.queryByText('This analysis is not saved')).toBeNull();
+  });
 });
 
 test('fails at 60 s even if the client ignores the abort, as while it registers', async () => {

@@ -9,7 +9,7 @@ export function RemainingCount(): ReactElement | null {
   const remainingCount = useRemainingCount();
   if (remainingCount === null) return null;
   return (
-    <Text variant="caption" tone="muted" className="pt-1 text-center">
+    <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4} className="pt-1 text-center">
       {remainingCount} of {FREE_ANALYSES_PER_DAY} free analyses left today
     </Text>
   );

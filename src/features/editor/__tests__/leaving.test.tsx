@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
+import { analyzeStory } from '@test/analysis';
+import { doubleTapButton } from '@test/double-tap';
 import { DRAFT_BODY } from '@test/drafts';
 import {
   getBodyInput,
@@ -10,7 +12,7 @@ import {
   renderNewDraft,
   renderStoredDraft,
 } from '@test/editor';
-import { advanceTime, enterText, pressButton } from '@test/render-app';
+import { advanceTime, enterText, pressButton, renderApp } from '@test/render-app';
 
 jest.mock('expo-clipboard');
 
@@ -63,6 +65,15 @@ describe('prompts_before_discarding_cleared_draft', () => {
     expect(readStoredDrafts(storage)).toMatchObject([
       { title: 'Dry Stones', body: `${DRAFT_BODY} Amen.` },
     ]);
+  });
+
+  test('closes only the editor when the deletion is tapped twice', async () => {
+    const { storage } = await renderApp();
+    await analyzeStory();
+    await pressButton('Fix in draft: By Friday the');
+    await clearAndLeave();
+    await doubleTapButton('Delete draft', storage);
+    expect(screen.getByRole('button', { name: 'Save as a draft' })).toBeVisible();
   });
 
   test('deletes the draft on request', async () => {

@@ -17,6 +17,7 @@ export function EditorStatusLine({
     <Text
       variant="caption"
       tone={isSaveFailure(status) ? 'destructive' : 'muted'}
+      maxFontSizeMultiplier={1.4}
       className="flex-1 tabular-nums"
     >
       {formatCount(wordCount, 'word')} · {STATUS_LABELS[status]}
