@@ -16,7 +16,7 @@ export function CompassScreen({ route }: RootScreenProps<'Compass'>): ReactEleme
   return (
     <Screen>
       <StackHeader title="Compass" />
-      <ScreenScrollView>
+      <ScreenScrollView gap={20}>
         <CompassIntroduction source={source} />
         {pickers.map((picker, index) => (
           <CompassPicker key={picker.title} picker={picker} index={index} />

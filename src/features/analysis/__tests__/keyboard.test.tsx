@@ -5,7 +5,9 @@ import { openAnalyse } from '@test/analysis';
 import { pressButton, renderApp } from '@test/render-app';
 
 test('Done closes the keyboard of the passage field', async () => {
-  (useKeyboardState as jest.Mock).mockImplementation((selector) => selector({ isVisible: true, height: 300 }));
+  (useKeyboardState as jest.Mock).mockImplementation((selector) =>
+    selector({ isVisible: true, height: 300 }),
+  );
   await renderApp();
   await openAnalyse();
   const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();

@@ -82,11 +82,22 @@ test('begins with no prompt and no choices', async () => {
   ]);
 });
 
-test('caret_visible_above_keyboard: the expanded header collapses when the body takes focus', async () => {
-  await renderPromptCompass();
-  await pressButton('Begin');
-  await pressButton(/^From a prompt/);
-  expect(screen.getByRole('button', { name: /^From a prompt/ })).toBeExpanded();
-  await fireEvent(getBodyInput(), 'focus');
-  expect(screen.getByRole('button', { name: /^From a prompt/ })).toBeCollapsed();
+describe('when the body takes focus, the prompt', () => {
+  const getHeader = () => screen.getByRole('button', { name: /^From a prompt/ });
+
+  beforeEach(async () => {
+    await renderPromptCompass();
+    await pressButton('Begin');
+  });
+
+  test('stays expanded above an empty draft', async () => {
+    await fireEvent(getBodyInput(), 'focus');
+    expect(getHeader()).toBeExpanded();
+  });
+
+  test('caret_visible_above_keyboard: collapses above text', async () => {
+    await enterText('Draft text', 'The latch lifted.');
+    await fireEvent(getBodyInput(), 'focus');
+    expect(getHeader()).toBeCollapsed();
+  });
 });

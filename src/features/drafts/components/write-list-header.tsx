@@ -39,7 +39,7 @@ export function WriteListHeader({
         <Notice
           icon="triangle-alert"
           title={`${formatCount(unreadableCount, 'saved item')} would not open`}
-          message="Nothing has been removed from this phone, and the rest of your writing is unaffected."
+          message="Nothing has been removed from this phone."
           action={{ label: 'Check again', onPress: onRetry }}
         />
       )}

@@ -41,7 +41,7 @@ export function EditorPage({
 }: EditorPageProps): ReactElement {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const bodyInputRef = useRef<TextInputRef>(null);
-  const [isHeaderExpanded, setIsHeaderExpanded] = useState(false);
+  const [isHeaderExpanded, setIsHeaderExpanded] = useState(initialDraft.body === '');
   const [headerHeight, setHeaderHeight] = useState(0);
   const { phraseRange, confirmFocus, releaseSelection } = usePhraseSelection(
     store,
@@ -51,7 +51,8 @@ export function EditorPage({
 
   function handleFocus(): void {
     confirmFocus();
-    setIsHeaderExpanded(false);
+    // An empty draft keeps its whole prompt in view.
+    if (store.getState().body !== '') setIsHeaderExpanded(false);
     onFocusChange(true);
   }
 
