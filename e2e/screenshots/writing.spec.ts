@@ -46,10 +46,10 @@ test('from the prompt to a draft', async ({ page }) => {
   await pressButton(page, 'Back');
   await captureState(page, 'editor-title-only');
   await pressButton(page, 'Keep writing');
+  await pressButton(page, /^Guilt/);
   await getBodyInput(page).fill(DRAFT_BODY);
   await expect(getText(page, /· Saved/)).toBeVisible();
   await captureState(page, 'editor');
-  await pressButton(page, /^Guilt/);
   await pressButton(page, 'More');
   await captureState(page, 'editor-menu');
   await pressButton(page, 'Delete');

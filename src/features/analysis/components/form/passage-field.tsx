@@ -34,7 +34,9 @@ export function PassageField({ label, input, isKeyboardVisible }: PassageFieldPr
           <TextButton label="Clear" tone="muted" onPress={input.clearText} />
         )}
         <TextButton label="Paste" onPress={input.pasteText} />
-        {isKeyboardVisible && <TextButton label="Done" tone="primary" onPress={Keyboard.dismiss} />}
+        {isKeyboardVisible && (
+          <TextButton label="Done" tone="primary" onPress={() => Keyboard.dismiss()} />
+        )}
       </View>
       <TextInput
         multiline
