@@ -12,11 +12,11 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Critical,
     patterns: "
         mood:@mood|@emotion|@utterance|weight|secret|memory|history|truth|chill @link|@adverb*3 \
-            hang|linger|hover|float|crackle heavy|thick|heavily|suspended? ( in the @adjective? \
+            hang|linger|hover|float|crackle heavy|thick|suspended|@adverb? ( in the @adjective? \
             air / between|over them|us )
         ( / sense|air|aura|feeling|atmosphere of @stock_degree? ) mood:@mood @link|@adverb*3 \
-            @pervading_verb over|upon|on|in|into|through|throughout|from|to? {@location|air|\
-            place|space|table|atmosphere|group|area}
+            @pervading_verb heavy|thick|@adverb? over|upon|on|in|into|through|throughout|from|to? \
+            {@location|air|place|space|table|atmosphere|group|area}
         air|atmosphere|room|silence|house|night @adverb|@preposition|@object*2 @copula|hang? \
             @adverb? thick|heavy|charged|alive|electric|pregnant|laden|dense|ripe|tense|filled|\
             crackle|hum|buzz|thicken|vibrate|thrum|pulse with ( / the weight of ) \
@@ -31,8 +31,8 @@ pub(super) static RULE: Rule = Rule {
         atmosphere ( / in|of the @location ) @copula @adverb? tense|heavy|oppressive|electric|\
             thick|charged|@mood_label
         tense|oppressive|charged|heavy|dark|electric atmosphere
-        @abstract|silence|comment|remark|contrast @link|@adverb*2 hang heavy|thick|heavily? in \
-            the air
+        @abstract|silence|comment|remark|contrast @link|@adverb*2 hang heavy|thick|@adverb? in the \
+            @adjective? air
         @mood|silence|absence|word|secret @link|@adverb*2 hang|sit heavy|heavily
         @adjective? mood:evil|danger|death|horror|malevolence @link|@adverb*2 lurk
         place|@location|air @adverb? feel @adverb? evil|wrong|haunted|hostile|oppressive|alive|\

@@ -15,14 +15,14 @@ pub(super) static RULE: Rule = Rule {
             emotionless|hypnotic ( / @comma? @adjective ) eyes
         ( pitch|jet|pure|solid|completely|coal|large|big / blood|bright|deep ) black|red eyes
         <!her|his|my|have red eyes
-        eyes @link|@adverb*2 glow ( / a? @adjective? @colour )
+        eyes @link|@adverb*2 glow ( / @adverb? a? @adjective? @colour )
         eyes be @adverb|pitch|jet|pure|solid|blood black|red
         eyes|gaze|stare @link|@adverb*2 bore|burn|pierce|drill|boring right|straight|deep? into|\
             through
         <!@abstract stare|look|pierce|peer|gaze|see _*2 into|through @possessive very? soul
         empty|hollow|black|gaping|dark eye? sockets
-        ( razor|needle sharp|like / jagged|sharp|pointed|pointy|rotting|rotten|yellowed|\
-            sharpened|serrated ) @adjective? teeth|fangs|claws|talons
+        ( razor|needle sharp|like / jagged|sharp|pointed|pointy|rotting|rotten|yellowed|sharpened|\
+            serrated|needlelike ) @adjective? teeth|fangs|claws|talons
         row of @adjective|razor|needle*3 teeth|fangs
         evil|wicked|twisted|sadistic|demonic|maniacal|devilish|malicious|sickening|sick|toothy|\
             crazed|demented|psychotic|malevolent|deranged|insane|manic @adjective? @grin
@@ -32,11 +32,12 @@ pub(super) static RULE: Rule = Rule {
         dark|shadowy|hooded|cloaked|ghostly|humanoid|spectral ( / @comma? tall|dark|black|\
             shadowy|hooded ) figure:figure|silhouette|entity|presence !@noun!@verb!@function
         shadowy|humanoid|ghostly figure:shape|form|creature|being
-        ( long @comma? / ) bony|skeletal|spindly|clawed|gnarled|elongated finger|hand|limb
+        ( long @comma? / ) bony|skeletal|spindly|clawed|clawlike|talonlike|gnarled|elongated \
+            @comma? @colour? finger|hand|limb
         ( deathly|ghostly|sickly pale / deathly white )
         + pale|ashen|grey|leathery ( / @comma? white|grey ) skin !and
         ( stringy|greasy / long @comma? matted ) @colour? hair
-        face|features @link|@adverb*2 contort|twist in|into|with {@noun}
+        face|features @link|@adverb*2 contort|twist @adverb? in|into|with {@noun}
         twist|bend _*2 at|in a? unnatural|impossible|odd|awkward|weird|strange angle
         crawl|scuttle|scurry|skitter _*2 on all fours
         + wide|huge|big|massive|crooked @adjective? grin
@@ -55,8 +56,8 @@ pub(super) static RULE: Rule = Rule {
         little girl in a white dress|nightgown
         @grin @link|@adverb*2 too wide
         @grin @link|@adverb*2 ( widen / grow|get|stretch even? wider )
-        mouth|lips|face @link|@adverb*2 twist|curl|stretch|contort|split up? into a @adjective? \
-            @grin|snarl|grimace
+        mouth|lips|face @link|@adverb*2 twist|curl|stretch|contort|split up|@adverb? into a \
+            @adjective|@comma*3 @grin|snarl|grimace
         dress|clad ( all|entirely|completely in / in all ) black
         horribly|hideously|grotesquely deformed|disfigured|mutilated|twisted|distorted
         twisted|distorted|disfigured|deformed|contorted|featureless face|features
@@ -73,10 +74,10 @@ pub(super) static RULE: Rule = Rule {
         raven black? hair|locks|tresses
         + hollow|sunken|bloodshot|unblinking|glassy|milky ( / @comma? @adjective ) eyes
         eyes be|like|@comma|two|twin*3 @adjective*2 pits|voids|pools|orbs|coals
-        tilt|cock its head
+        tilt|cock its @adjective? head
         voice like|of @adjective? velvet|silk|honey|gravel
         crimson|ruby|scarlet lips
-        gaping maw|mouth|jaws
+        gaping ( / @comma? @adjective ) maw|mouth|jaws
         @grin @link? plastered on|across @possessive face
         horribly|horrifically|sickeningly|grotesquely|disturbingly wide|long|thin @noun?
         arms|limbs|fingers|neck @copula|far|much|way|@comma|just*4 too long $
@@ -90,7 +91,7 @@ pub(super) static RULE: Rule = Rule {
         insatiable|unquenchable|unholy hunger|thirst
         far|way? too many teeth
         flowing|billowing white gown|dress|robe|nightgown
-        ashen|leathery|pallid|papery|waxy skin
+        ashen|leathery|pallid|papery|waxy|pasty ( / @comma? @colour ) skin
         hulking|looming|towering|skeletal|wraithlike|shrouded|misshapen|monstrous|amorphous ( / \
             @comma? @adjective ) figure:figure|shape|form|silhouette !@noun!@verb!@function
         eyes @link|@adverb*2 burn|blaze|glow|gleam|smoulder|glitter ( like @adjective? fire|coal|\
@@ -104,7 +105,7 @@ pub(super) static RULE: Rule = Rule {
         lips @link|@adverb*2 peel|pull|curl|draw back ] to|in|revealing|from|over|@comma
         bare its|their @adjective? fangs
         cruel|predatory|wolfish|feral|fiendish|ghastly|ghoulish|grotesque|diabolical|unhinged|\
-            rictus|mirthless @grin
+            rictus|mirthless ( / @comma? @adjective ) @grin
         @grin @link|@adverb*2 split|twist @possessive face|features
         jaw @link|@adverb*2 unhinge|distend
         forked|blackened|serpentine tongue
@@ -152,7 +153,7 @@ pub(super) static RULE: Rule = Rule {
         eyes be? the colour|@colour of @adverb|@adjective|@past_participle*2 blood
         jet black hair
         gaunt|emaciated|spindly|lanky figure:figure !@noun!@verb!@function
-        @grin @link|@adverb*2 stretch|spread|creep across its face
+        @grin @link|@adverb*2 stretch|spread|creep @adverb? across its @adjective? face
         stare|look|gaze right|straight through me $
         eyes be @adverb? ( pitch|jet|coal black / as? black as / nothing but {@noun} )
         skin|face be @adverb? deathly|ghostly|sickly|paper|bone|chalk|snow pale|white

@@ -23,15 +23,15 @@ pub(super) static RULE: Rule = Rule {
         bloody mess|pulp|stump
         crimson|red|scarlet liquid|fluid
         rip|tear _*2 ( to shreds / limb from limb )
-        gaping wound
+        gaping ( / @comma? @adjective ) wound
         write|scrawl|inscribe|written _*3 in|with @possessive? own? blood
         blood and gore|guts
-        splatter|spatter|smear|spray|splash of blood
+        splatter|spatter|smear|spray|splash of @adjective? @gore
         blood splatter|spatter
         guts|intestines|entrails|organs|brains|insides @link|@adverb*2 spill|hang|splatter|\
             scatter|strew out?
         chunk|piece|bit of @adjective? flesh
-        drip|ooze with blood
+        drip|ooze with @adjective? @gore
         dripping|oozing|gushing blood
         so much blood
         + rip|tear _*2 to pieces|ribbons ] $

@@ -15,15 +15,15 @@ pub(super) static RULE: Rule = Rule {
         cast|throw a? @adjective|@gerund|@comma*3 glow|hue
         cast|throw @adjective|@gerund @adjective|@gerund|@comma*2 shadows|light
         bathe _*3 in a|the? @adjective|@gerund|@comma*3 @light|hue|gold
-        @light|ray @link|@adverb*2 filter|stream|spill|pour|dance|peek|slant|dapple in? ] \
+        @light|ray @link|@adverb*2 filter|stream|spill|pour|dance|peek|slant|dapple in|@adverb? ] \
             through|across|into|over|onto|on
         warm|soft|golden|gentle|amber|ethereal|harsh ( / @comma? @adjective ) glow
         golden|dappled light|hue|sunlight|ray
-        sun @link|@adverb*3 dip|sink|slip|disappear|set low|lower? below|beneath|behind|over|\
-            towards the horizon
-        paint|streak the sky
+        sun @link|@adverb*3 dip|sink|slip|disappear|set low|lower|@adverb? below|beneath|behind|\
+            over|towards the @adjective? horizon
+        paint|streak the @adjective|@time_unit? sky
         sky _*3 shade|hue of @colour
-        moon|sun hang low|high|heavy
+        moon|sun @link|@adverb*2 hang low|high|heavy
         pale|silvery|silver moonlight
         ~ flickering @adjective? light|candlelight|candle|bulb|streetlight|flame|lamp
         harsh|flickering fluorescent @noun?

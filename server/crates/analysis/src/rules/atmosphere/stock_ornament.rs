@@ -20,8 +20,8 @@ pub(super) static RULE: Rule = Rule {
         <!@personal|@name|@person|@modal|and|to ornament:whisper|hold its|their? own? \
             @adjective? secrets
         <!@personal|@name|@person|@determiner|@possessive|@adjective|@preposition|and|@modal \
-            ornament:dance across|over|along|upon|through|in|on {@body|surface|water|wall|air|\
-            page|key|keyboard|tongue|screen|mind|ceiling|sky|palate|light|string}
+            ornament:dance @adverb? across|over|along|upon|through|in|on {@body|surface|water|wall|\
+            air|page|key|keyboard|tongue|screen|mind|ceiling|sky|palate|light|string}
         <!@personal|@name|@person ornament:weave|woven|etch|etched|stitch|sear|seared|burned \
             itself|themselves|together|deep|deeply|forever? into|in|on|across|onto|through \
             {@abstract|@facial_feature|mind|brain|fabric|brow|soul|story|line|narrative}
@@ -35,8 +35,8 @@ pub(super) static RULE: Rule = Rule {
         seem to hold|carry|whisper|mock {@abstract|weight|story|tale|depth|world|key|wisdom|power} \
             ( / of {@noun} )
         @location|night|world|air @link|@adverb*2 come ( alive / to life )
-        ornament:pulse|hum|thrum|buzz|teem|brim|alive|vibrate with {life|energy|possibility|\
-            activity|history|excitement|anticipation}
+        ornament:pulse|hum|thrum|buzz|teem|brim|alive|vibrate @adverb? with {life|energy|\
+            possibility|activity|history|excitement|anticipation}
         ornament:pulse|heartbeat|soul|lifeblood of the @location
         @location 's ornament:pulse|heartbeat|soul
         ebb and flow

@@ -19,8 +19,8 @@ pub(super) static RULE: Rule = Rule {
         word:swirling|creeping|rolling|ghostly noun:@fog
         shroud|cloak|blanket|veil|envelop|steep in|by a? @adjective? @fog|mystery|secrecy|\
             history|tradition
-        noun:wind|breeze @link|@adverb*3 word:howl|wail|shriek|whisper|moan|whip|sigh|caress|\
-            rustle|scream
+        noun:wind|breeze @link|@adverb*3 word:howl|wail|keened|keening|shriek|whisper|moan|whip|\
+            sigh|caress|rustle|scream
         word:howling|biting|whispering noun:wind|breeze
         noun:rain|raindrop @link|@adverb*3 word:lash|pelt|pound|patter|drum|hammer|batter|tap
         word:pouring|torrential|relentless noun:rain|downpour
@@ -32,11 +32,10 @@ pub(super) static RULE: Rule = Rule {
         word:gnarled|skeletal|twisted|towering ( / @comma? @adjective ) noun:tree|branch|oak|\
             root|pine
         noun:leaves|tree|branch @link|@adverb*2 word:whisper|dance|claw
-        ~ leaves|gravel|snow|twig @link|@adverb*2 crunch ( underfoot / ] under|beneath )
+        ~ leaves|gravel|snow|twig @link|@adverb*2 crunch @adverb? ( underfoot / ] under|beneath )
         rustle|rustling of the? leaves
-        sway|rustle|dance|flutter|billow gently|softly|lazily? in the gentle|soft|cool|cold|\
-            night? breeze|wind
-        noun:wave @link|@adverb*2 word:crash|lap against|on|at|onto
+        sway|rustle|dance|flutter|billow @adverb? in the gentle|soft|cool|cold|night? breeze|wind
+        noun:wave @link|@adverb*2 word:crash|lap @adverb? against|on|at|onto
         word:crashing|lapping noun:wave
         word:crisp ( / morning|autumn|fall|night|evening|winter|mountain ) noun:air
         + cool|cold night|evening air
@@ -60,7 +59,7 @@ pub(super) static RULE: Rule = Rule {
         cold|dark|rainy|stormy @comma|and? dark|cold|rainy|stormy|windy night
         stormy night
         thick? layer|coat|film|blanket of dust
-        cover|coat|cake in dust|cobwebs
+        cover|coat|cake in @adjective? dust|cobwebs
         deep in|into|within the woods|forest
         rain @link|@adverb*2 pour|come down in sheets|buckets|torrents
         dark|storm|ominous|black clouds @link|@adverb*2 gather|loom|roll
@@ -102,7 +101,8 @@ pub(super) static RULE: Rule = Rule {
         heavens|sky @link|@adverb*2 open up? $
         noun:wind @link|@adverb*2 word:rattle|batter|buffet the @adjective? shutter|window|pane|\
             windowpane
-        noun:wind @link|@adverb*2 word:whistle through the @adjective? tree|branch|eaves|crack
+        noun:wind @link|@adverb*2 word:whistle @adverb? through the @adjective? tree|branch|eaves|\
+            crack
         noun:wind|cold @link|@adverb*2 word:bite|nip|cut|slice at|into|through @possessive \
             @adjective? skin|face|cheek|flesh|bone|coat
         noun:branch|bough|tree @link|@adverb*2 word:reach|grasp|clutch|snatch|stretch out|up|\

@@ -20,7 +20,7 @@ pub(super) static RULE: Rule = Rule {
         silence|stillness|hush|quiet ( / between|around @object ) @link|@adverb*2 stretch|hang|\
             settle|descend|envelop|engulf|blanket|thicken|press|swallow|linger|fill|wrap|scream|\
             weigh
-        silence|hush fall over|upon|across
+        silence|hush @link|@adverb*2 fall over|upon|across
         ~ break|shatter|pierce|puncture|punctuate|fill the @adjective? silence|stillness|quiet \
             !@noun!@function!@verb
         cut|slice|rip|tear through the @adjective? silence|stillness|quiet !@noun!@function!@verb

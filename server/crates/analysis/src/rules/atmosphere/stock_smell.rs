@@ -13,7 +13,8 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         @smell_noun of @adjective? source:death|decay|rot|fear|evil|despair|desperation|\
             decomposition!@gerund
-        @smell_noun of @word*6 [ fill|hang|cling heavy|thick? in|to? the air|room ]
+        @smell_noun of @word*6 [ fill|hang|cling|linger|permeate heavy|thick|@adverb? in|to? the \
+            @adjective? air|room ]
         ~ air @link|@adverb*2 thick|heavy|filled|fill|rich|alive with the @adjective? @smell_noun
         fill|assault|hit|invade|sting|burn|flood @possessive nostrils|nose
         metallic|coppery tang|taste|smell|scent
@@ -41,6 +42,8 @@ pub(super) static RULE: Rule = Rule {
         wave|blast|wall|gust of @foul_adjective|foul|putrid|rancid|stale|musty|rotten air|breath
         + rancid|putrid|fetid|foul|rotten breath
         + stale|musty|dank|stagnant air
+        @smell_noun ( / of @word @word*3 ) @link|@adverb*2 waft @adverb? through|in|into|on the \
+            @adjective? air
         smell|stench|odour be so bad|strong|foul|awful|horrible ] that|@personal
         the worst|foulest smell|stench|odour
     ",

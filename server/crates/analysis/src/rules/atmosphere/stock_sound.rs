@@ -19,7 +19,7 @@ pub(super) static RULE: Rule = Rule {
             wail|howl|crash|moan|sound|noise|boom
         sickening|resounding|dull thud|crunch|crack|snap|thump|squelch|sound
         footstep|footfall|scream|laughter|laugh|sound|cry|shot|gunshot|step @link|@adverb!be*2 \
-            echo|reverberate|resonate ] through|throughout|off|down|in|across|around
+            echo|reverberate|resonate ] @adverb? through|throughout|off|down|in|across|around
         echoing footstep|footfall
         @cry|sound|siren @link|@adverb*2 pierce|split|fill|shatter|rend|rip|tear|cut|slice \
             through? the @adjective|night? air|night|room|darkness
@@ -27,8 +27,8 @@ pub(super) static RULE: Rule = Rule {
         soft|gentle|quiet|steady|constant|familiar|muted hum|buzz|thrum|drone
         hum|buzz|thrum|drone of {refrigerator|fridge|city|light|conversation|life|activity}
         fluorescent light @link|@adverb*2 hum|buzz
-        floorboard|floor|stair @link|@adverb*2 creak|groan ] under|beneath
-        creak|groan|scream|squeal in protest
+        floorboard|floor|stair @link|@adverb*2 creak|groan ] @adverb? under|beneath
+        creak|groan|scream|squeal|screech|shriek|whine @adverb? in protest
         door @link|@adverb*2 creak open
         creaking floorboard|door|stair|step
         ~ clink|clinking|clatter of {glass|cutlery|silverware|dish|plate|cup}

@@ -13,9 +13,13 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         ( / @emotion_unit of ) @stock_degree? feeling:@emotion|adrenaline|nausea|calm|peace|\
             tension|dizziness @link|@adverb!which*3 verb:@seizing_verb!stir!rise ( @object down? / \
-            @adverb? over|through|at|in|into|within|inside|up|on|upon|around|across @object / \
-            @adverb? over|through|at|in|into|within|inside|up|on|upon|around|across? @possessive \
-            @body|mind|voice|soul|thought|insides )
+            @adverb|deep? over|through|at|in|into|within|inside|up|on|upon|around|across of? \
+            @object / @adverb|deep|low|up? over|through|at|in|into|within|inside|up|on|upon|around|\
+            across? @possessive @adjective? @body|mind|voice|soul|thought|insides )
+        <!@preposition!of feeling:@emotion|adrenaline|nausea @link|@adverb!which*3 \
+            verb:@seizing_verb!stir!rise @adverb|deep|up? ( over|through|within|inside @name !'s / \
+            over|through|at|in|into|within|inside|around|across? @name 's @body|mind|voice|soul|\
+            insides )
         <!@preposition!of feeling:@emotion|adrenaline @link|@adverb*3 set|creep|kick|sink|settle|\
             seep in !@determiner|@possessive
         <!@preposition!of feeling:@emotion|adrenaline|instinct @link|@adverb*3 take over|hold|root
@@ -30,7 +34,8 @@ pub(super) static RULE: Rule = Rule {
         feeling:curiosity @link|@adverb*2 get the best|better of @object
         verb:gnaw|nag at @object|@name
         verb:wash over @object|@name!you
-        verb:paralyse|frozen|consumed|gripped|wracked with|by @stock_degree? feeling:@emotion
+        verb:paralyse|frozen|consumed|gripped|wracked|racked|riddled|plagued|crippled with|by \
+            @stock_degree? feeling:@emotion
         @possessive @adjective? feeling:@emotion @link|@adverb*2 ( verb:melt|dissolve|evaporate|\
             peak|spike|dissipate|morph|boil|crumble / give way ] to )
         @possessive|the @adjective? [ feeling:@emotion|tension!love @link|@adverb*2 verb:grow|\
@@ -84,5 +89,23 @@ mod tests {
     #[test]
     fn accepts_allegory() {
         assert_no_finding(&RULE, "And Darkness and Despair consumed them.");
+    }
+
+    #[test]
+    fn flags_feeling_that_acts_on_a_named_character() {
+        assert_quotes(
+            &RULE,
+            "Relief washed through Mara.",
+            &["Relief washed through Mara"],
+        );
+    }
+
+    #[test]
+    fn flags_verb_with_a_modifier() {
+        assert_quotes(
+            &RULE,
+            "Guilt twisted deep inside her chest.",
+            &["Guilt twisted deep inside her chest"],
+        );
     }
 }

@@ -15,7 +15,8 @@ pub(super) static RULE: Rule = Rule {
             realise
         it be just|only? ( then / in|at that|those|these moment ) that @personal|@name \
             realise|understand|know
-        the|a|this ( @adjective realisation|epiphany / realisation|epiphany ] that|hit|dawn|strike )
+        the|a|this ( @adjective realisation|epiphany / realisation|epiphany ] have|@adverb*2 that|\
+            hit|dawn|strike )
         it @adverb|@link*3 dawn on|upon @object|@name
         ( then|suddenly|when [ it / truth|reality ) @adverb? hit @object|@name ] $
         it all? @adverb? click $

@@ -20,16 +20,17 @@ pub(super) static RULE: Rule = Rule {
         heart @link? in @possessive throat|mouth
         heart @adverb? stop $
         heart @link? heavy
-        blood @link|@adverb*2 ( run|go|turn cold / turn to ice / freeze|boil|curdle )
+        blood @link|@adverb*2 ( run|go|turn ice|icy? cold / turn to ice / freeze|boil|curdle )
         blood|colour @link|@adverb*2 drain ( from / out of ) @possessive face|cheeks
-        blood|pulse pound|rush|roar in|through @possessive ears
+        blood|pulse @link|@adverb*2 pound|rush|roar @adverb? in|through @possessive ears
         stomach|gut|insides @link|@adverb*3 @gut_verb
         turn|churn @possessive stomach
+        heart|stomach|gut give a @adjective|@comma*3 lurch|flip|flutter|twist|jolt
         knot|pit|butterflies|lump|tightness|ache|weight|flutter|hollow _*2 in|of @possessive \
             stomach|throat|gut|chest
         sick to @possessive stomach
         ~ throat|chest @link|@adverb*2 tighten|constrict|clench|tight|ache|heave
-        mouth|throat @link|@adverb*2 go|turn|run dry
+        mouth|throat @link|@adverb*2 go|turn|run @adverb|bone? dry
         bile @link*2 rise
         breath @link|@adverb*2 catch|hitch|quicken ( $ / in @possessive throat|chest / ] as|when|\
             at )
@@ -45,11 +46,11 @@ pub(super) static RULE: Rule = Rule {
         shake|tremble|sob|shiver|cry uncontrollably
         cold sweat
         ~ bead of sweat
-        sweat @link|@adverb*3 bead|drip|trickle|pour|roll|run on|down|from
+        sweat @link|@adverb*3 bead|drip|trickle|pour|roll|run @adverb? on|down|from
         sweat profusely
         knuckles @link|turn|go*2 white|whiten
-        tear @link|@adverb*3 stream|roll|well|prick|sting|spill|slide|trickle|pour|run|blur|fill \
-            ( down|up|in|at? @possessive face|cheek|eyes|vision / up )
+        tear @link|@adverb*3 stream|roll|well|prick|sting|spill|slide|trickle|pour|run|blur|fill ( \
+            @adverb? down|up|in|at? @possessive @adjective? face|cheek|eyes|vision / up )
         eyes @link|@adverb*2 well|brim|glisten|sting ( up / with @adjective|unshed? tears )
         single tear
         unshed tears
@@ -75,7 +76,7 @@ pub(super) static RULE: Rule = Rule {
         eyes @link|@adverb*2 fill with tears
         with tears in @possessive eyes
         ~ shaky legs|voice
-        scream|word|voice|cry|sob @link? catch|die|stick in @possessive throat
+        scream|word|voice|cry|sob @link|@adverb*2 catch|die|stick in @possessive throat
         heart @link|try|@adverb|about*4 escape|burst|break|tear|hammer|punch free|out? from|\
             through|of? @possessive chest|ribs|ribcage
         icy|cold|invisible hand|fist|finger|claw ( / of @emotion ) @link|@adverb*2 grip|clutch|\

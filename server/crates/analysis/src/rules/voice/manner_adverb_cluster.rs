@@ -13,7 +13,7 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Minor,
     patterns: "
-        <!be|have|more|most|so|very member:@manner_adverb|@emotion_adverb @verb!@auxiliary
+        <!be|have|more|most|so|very member:@manner_adverb|@emotion_adverb @verb!@auxiliary!believe
     ",
     select_matches,
     reasons: &[

@@ -48,7 +48,7 @@ pub(super) static RULE: Rule = Rule {
         @personal|@name be @adverb|pretty|a|little*3 feeling:shaken|rattled up? $
         feel sick|numb|weak with feeling:@emotion
         + @personal|@name @adverb? [ feel @adverb? \
-            feeling:@past_participle!@base_form!@noun!@auxiliary ] $
+            feeling:@past_participle!tired!@base_form!@noun!@auxiliary ] $
         feeling:@emotion ( like|as / unlike any|anything ) @personal have|'d never|ever know|\
             feel|experience
         never have? @personal? know|feel|experience such feeling:@emotion

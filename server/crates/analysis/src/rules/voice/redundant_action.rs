@@ -15,11 +15,10 @@ pub(super) static RULE: Rule = Rule {
         ~ verb:shrug @possessive extra:shoulders
         verb:blink|squint @possessive extra:eyes
         think|wonder to inward:@reflexive
-        extra:quickly|swiftly|hurriedly|rapidly verb:run|rush|dart|dash|sprint|hurry|race|bolt|\
-            snatch|scramble|glance|flee
-        verb:run|rush|dart|dash|sprint|hurry|race|bolt|glance extra:quickly|swiftly|hurriedly
-        extra:slowly verb:creep|crawl|inch|trudge|amble|shuffle|stroll|drift
-        verb:creep|crawl|inch|trudge|amble|stroll extra:slowly
+        extra:quickly|swiftly|hurriedly|rapidly|hastily verb:@fast_verb|snatch|scramble|glance|flee
+        verb:@fast_verb|glance extra:quickly|swiftly|hurriedly
+        extra:slowly verb:@slow_verb|shuffle|drift
+        verb:@slow_verb extra:slowly
         extra:quietly|silently verb:creep|sneak|tiptoe|whisper
         verb:creep|sneak|tiptoe extra:quietly|silently
         verb:clutch|grip|clench _*3 extra:tightly
@@ -73,5 +72,10 @@ mod tests {
     #[test]
     fn accepts_adverb_that_changes_the_verb() {
         assert_no_finding(&RULE, "It crept quickly over the sheet.");
+    }
+
+    #[test]
+    fn flags_speed_that_the_verb_entails() {
+        assert_quotes(&RULE, "He quickly scurried away.", &["quickly scurried"]);
     }
 }

@@ -11,9 +11,9 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Minor,
     patterns: "
-        whisper|murmur|mutter|mumble adverb:quietly|softly
-        shout|yell|scream|bellow|roar|exclaim|shriek adverb:loudly
-        @speech_verb!@gerund @object|@name? adverb:@emotion_adverb|@tag_adverb
+        whisper|murmur|mutter|mumble @intensifier? adverb:quietly|softly
+        shout|yell|scream|bellow|roar|exclaim|shriek out|@intensifier? adverb:loudly
+        @speech_verb!@gerund @object|@name? adverb:@emotion_adverb|@tag_adverb !of|about|that
         @double_quote|@single_quote [ @personal|@name tag:@ornate_tag ] !@determiner|@possessive|\
             @object
         @comma @double_quote|@single_quote [ @personal|@name tag:@mute_tag ] @period
@@ -63,5 +63,10 @@ mod tests {
     #[test]
     fn accepts_participle_that_tags_no_line() {
         assert_no_finding(&RULE, "We sat musing mournfully on our loss.");
+    }
+
+    #[test]
+    fn accepts_adverb_in_reported_speech() {
+        assert_no_finding(&RULE, "She spoke admiringly of the vicar.");
     }
 }

@@ -15,9 +15,13 @@ pub(super) static RULE: Rule = Rule {
             down|up|on|back? in|with @stock_degree? feeling:@fear|shock|disbelief|disgust|rage|\
             anger|fury|frustration|relief|excitement|confusion|surprise|awe|pride|glee|agreement|\
             understanding|concentration!@adjective
+        gesture:@shaking_verb|frown|furrow|blink|flush|redden|contort!jump @adverb|out|back? in|\
+            with @stock_degree? \
+            feeling:@emotion!@adjective!emotions!hope!love!agony!exhaustion!sympathy!derision
         @facial_feature @link|@adverb*2 fill|full|wide|heavy|thick|tight|bright|alight|shine|\
-            sparkle|gleam|glint|burn|blaze|flash|brim|twinkle|drip|cloud|tremble|crack|dance|\
-            light|soft|dark|glisten|crease up? with|of|in feeling:{@abstract}
+            sparkle|gleam|glint|burn|blaze|flash|brim|twinkle|drip|cloud|tremble|crack|dance|light|\
+            soft|dark|glisten|glitter|glow|smoulder|darken|soften|quiver|waver|twist|contort|\
+            crease up? with|of|in feeling:{@abstract}
         ~ gesture:look|expression|sigh|tear|scream|cry|gasp|smile of @stock_degree? \
             feeling:@emotion|pain
         ~ feeling:@emotion|pain @link|@adverb*2 evident|written|etched|clear|visible|apparent|\
@@ -68,5 +72,19 @@ mod tests {
     #[test]
     fn accepts_physical_cause() {
         assert_no_finding(&RULE, "He trembled with cold.");
+    }
+
+    #[test]
+    fn flags_reflex_with_any_emotion() {
+        assert_quotes(
+            &RULE,
+            "He trembled with indignation.",
+            &["trembled with indignation"],
+        );
+    }
+
+    #[test]
+    fn accepts_emotion_that_the_verb_does_not_show() {
+        assert_no_finding(&RULE, "She watched with delight.");
     }
 }

@@ -14,12 +14,12 @@ pub(super) static RULE: Rule = Rule {
         ~ take|draw a ( / long|slow @comma? ) deep|shaky|steadying|ragged|shuddering breath
         let out a @adjective|@comma*3 sigh|breath
         swallow hard
-        ~ brow|forehead @link|@adverb*2 furrow|crease
+        ~ brow|forehead @link|@adverb*2 furrow|crease|knit
         ~ furrow @possessive? brow
-        raise|arch|cock|quirk a|one eyebrow
-        run a|@possessive hand|fingers through @possessive @adjective? hair
-        smile|smirk|grin @link|@adverb*2 play|tug|spread|creep|curl|ghost|dance at|on|across|\
-            onto {@body|corner|feature}
+        raise|arch|cock|quirk a|one @adjective? eyebrow|brow
+        run|rake|drag a|@possessive @adjective? hand|fingers through @possessive @adjective? hair
+        smile|smirk|grin @link|@adverb*2 play|tug|spread|creep|curl|ghost|dance|flicker @adverb? \
+            at|on|across|onto {@body|corner|feature}
         smile _*1 @link*2 not|never quite? reach @possessive eyes
         barely ( above / more than ) a whisper
         with practised ease|precision|efficiency
@@ -33,19 +33,19 @@ pub(super) static RULE: Rule = Rule {
         ~ shift uncomfortably
         ~ sigh|exhale deeply|heavily|slowly|sharply
         ~ eyes|face light up
-        ~ force|offer|manage|flash|plaster on? a @adjective? smile|grin
+        ~ force|offer|manage|flash|muster|plaster on|@object? a @adjective|@comma*3 smile|grin
         stare blankly
         far away? look in @possessive eye
         distant look in @possessive eye
         gulp nervously|audibly|hard|loudly
-        swallow the lump|knot
+        swallow down|back|past? the @adjective? lump|knot
         let|release|exhale out? a|the breath @personal have|'d be holding
         smile|smirk|grin @link|@adverb*2 curve|curl|grace|touch|quirk @possessive lips|mouth
         corner of @possessive mouth|lips @link|@adverb*2 twitch|quirk|curl|lift
         pinch the bridge of @possessive nose
         bosom @link? heave
         heaving bosom
-        nails @link|@adverb*2 dig|bite into @possessive palm
+        nails @link|@adverb*2 dig|bite @adverb|deep? into @possessive palm
         sink|crumple|collapse to @possessive knees
         ~ bury @possessive face|head in @possessive hands
         ~ rub the back of @possessive neck
@@ -58,7 +58,7 @@ pub(super) static RULE: Rule = Rule {
         search @possessive face|eyes for {@abstract|sign|answer|clue|hint|trace}
         voice @link|@adverb*2 trail off
         voice barely audible
-        eyes @link|@adverb*2 dart around the room
+        eyes @link|@adverb*2 dart @adverb? around|about the @location
     ",
     select_matches: select_all,
     reasons: &[

@@ -18,8 +18,9 @@ pub(super) static RULE: Rule = Rule {
         memory|image|emotion|thought|question|it ( / of {@noun} ) @link|@adverb|all|come*3 flood|\
             rush back|in
         memory|image|thought|question|word|possibility|doubt|idea|scenario|voice @link|@adverb*3 \
-            flood|swirl|race|flash|run|echo|linger|replay|ring|dance|spin|tumble|play through|in|\
-            into|around? @possessive mind|head|brain|ears
+            flood|swirl|race|flash|run|echo|linger|replay|ring|dance|spin|tumble|play|whirl|churn|\
+            swarm|ricochet|reverberate|rattle @adverb? through|in|into|around? @possessive mind|\
+            head|brain|ears
         memory @link|@adverb*3 surface|resurface|linger|haunt|stir|wash
         lost in ( thought / @possessive own? thought|world|memory )
         the back|recesses|corners of @possessive mind
@@ -29,8 +30,8 @@ pub(super) static RULE: Rule = Rule {
         burn|sear|etch|engrave _*2 in|into @possessive mind|memory|brain|retina
         transport @object|@name? back
         ~ a? small? part of me|her|him @adverb? want|wish|know|wonder|hope|feel|long|fear
-        push|shove|brush the|that|those|these|@possessive @adjective? thought|feeling|doubt|fear|\
-            memory away|aside|down
+        push|shove|brush the|that|those|these|@possessive @adjective? thought|feeling|memory|\
+            @emotion away|aside|down
         head @link|@adverb*2 spin|swirl|buzz|reel ] with
         flood|rush|torrent of memories
         ~ bring|trigger|stir back|up? @adjective? memories !of
