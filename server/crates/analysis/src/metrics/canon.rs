@@ -10,7 +10,7 @@ pub const SIGHT_PER_THOUSAND_WORDS: CanonRange = CanonRange {
 };
 pub const SOUND_PER_THOUSAND_WORDS: CanonRange = CanonRange {
     low: 1.76,
-    high: 12.19,
+    high: 12.49,
 };
 pub const TOUCH_PER_THOUSAND_WORDS: CanonRange = CanonRange {
     low: 0.0,
@@ -18,7 +18,7 @@ pub const TOUCH_PER_THOUSAND_WORDS: CanonRange = CanonRange {
 };
 pub const SMELL_PER_THOUSAND_WORDS: CanonRange = CanonRange {
     low: 0.0,
-    high: 0.73,
+    high: 0.74,
 };
 pub const TASTE_PER_THOUSAND_WORDS: CanonRange = CanonRange {
     low: 0.0,
