@@ -52,7 +52,7 @@ sections:
       - The interview with the blind man is prepared for months and is over in a few pages. At which line did you let yourself hope? By the end of Chapter 16, has the same voice talked you into excusing anything?
   - title: "Chapters 17–21: The bargain"
     introduction: |-
-      The argument over the creature’s demand is conducted almost like a lawsuit. Victor then does what he always does, and puts things off. He goes down the Rhine, visits Oxford and admires the Lakes, with a set of chemical instruments in his luggage.
+      The argument over the creature’s demand is conducted like a lawsuit. Victor then does what he always does, and puts things off. He goes down the Rhine, visits Oxford and admires the Lakes, with a set of chemical instruments in his luggage.
 
       It is the stretch in which first-time readers flag, and the tourism is partly Shelley using up her travel journals. But she is also moving her man by stages from the most cultivated scenery in Europe to a rock with three huts on it, and taking away his company as she goes.
     questions:

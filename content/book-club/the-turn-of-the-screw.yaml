@@ -52,7 +52,7 @@ sections:
       - In Chapter 12 she explains that the children’s goodness is itself a fraud. What happens to a story when its narrator adopts a theory that nothing could disprove? Does it make her wrong?
   - title: "Chapters 14–17: Sunday"
     introduction: |-
-      On the way to church a boy of ten asks when he is going back to school. It is the most reasonable question in the book, and it falls like a blow. Until now everything has depended on nobody’s saying anything, and the governess has had the initiative; from here she is answering moves made by someone else.
+      On the way to church a boy of ten asks when he is going back to school. It is the most reasonable question in the book, and the governess has no answer to it. Until now everything has depended on nobody’s saying anything, and she has had the initiative; from here she is answering moves made by someone else.
 
       There is an encounter in Chapter 15 and a report of it in Chapter 16. Read the two with a finger in each place.
     questions:
