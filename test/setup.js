@@ -11,10 +11,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  performAndroidHapticsAsync: async () => {},
-}));
+jest.mock('expo-haptics');
 
 // On Android the picker requires its native modules as soon as it is imported.
 jest.mock('@react-native-community/datetimepicker', () =>

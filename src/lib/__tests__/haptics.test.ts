@@ -3,8 +3,6 @@ import { Platform } from 'react-native';
 
 import { playHaptic } from '../haptics';
 
-jest.mock('expo-haptics');
-
 test('Android uses touch feedback in place of the vibrator', () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   playHaptic('commit');

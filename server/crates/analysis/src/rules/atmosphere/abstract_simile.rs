@@ -14,7 +14,8 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Major,
     patterns: "
         <!@subject|@modal|@negator|do|to|something|anything|nothing|@dash|@comma|so|more|less like \
-            !@adverb|@demonstrative vehicle:{@abstract|prayer|mantra|benediction|afterthought|omen|\
+            !@adverb|@demonstrative|@abstract \
+            vehicle:{@abstract|prayer|mantra|benediction|afterthought|omen|\
             invitation|challenge|question|admission|reminder|warning|residue|weight|echo|melody|\
             symphony|dance|curse|presence|entity|force!time!life!thought!eternity!shock!dream} ( / \
             of {@noun} )
@@ -182,5 +183,10 @@ mod tests {
             "I felt like I had been carried back to the ward.",
             &[],
         );
+    }
+
+    #[test]
+    fn accepts_like_before_bare_abstraction() {
+        assert_no_finding(&RULE, "Her silence looked like rejection.");
     }
 }

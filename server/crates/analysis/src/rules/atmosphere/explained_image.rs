@@ -19,7 +19,6 @@ pub(super) static RULE: Rule = Rule {
         a @adjective|@gerund @adjective|@gerund|@comma*2 gloss:reminder ( of {@noun} / ] of|that )
         @comma|@dash|be|as|become [ a @adjective|@gerund|@comma*3 \
             gloss:@gloss_noun!reminder!metaphor!incarnation of|to|for {@noun!@name} ]
-        a|in stark|sharp|jarring|striking gloss:contrast
         @comma|@dash [ a silent|quiet|small|subtle|wordless|tacit|gentle|simple|shared|final|tiny|\
             private|fleeting @adjective? meaning:promise|plea|acknowledgement|acknowledgment|\
             gesture|act|rebellion|understanding|agreement|apology|invitation|offering|victory|vow|\
@@ -30,7 +29,7 @@ pub(super) static RULE: Rule = Rule {
         that|which|@comma|@noun!@name!@person [ hinting|hinted|hints at {@noun!@concrete} ( / of \
             {@noun} ) ]
         speak volumes
-        @noun|that|which|and!@name!@person @adverb? [ @gloss_verb|betray !no {@abstract|\
+        @noun|that|which|and!@name!@person @adverb? [ @gloss_verb|betray!evoke !no {@abstract|\
             @jargon_noun|sense|weight|depth|hint|flicker} ( / of {@noun} )
         that|which|@concrete|@comma [ tell|whisper a|the|their|its? own? @adjective? story|tale \
             ] of
@@ -38,7 +37,7 @@ pub(super) static RULE: Rule = Rule {
         @comma [ each @noun|one a @adjective|@past_participle*2 meaning:@noun!@concrete ( / \
             @preposition {@noun} ) ]
         + @comma [ reminding @object|@name ] of|that
-        small|quiet|simple|tiny|silent act of meaning:@abstract
+        @comma|@dash a [ small|quiet|simple|tiny|silent act of meaning:@abstract ]
         @comma|@dash [ a @adjective|@past_participle|@gerund*2 \
             meaning:@abstract!decision!time!life!thought!dream!secret!lie that|born|made|too \
             @word*6 ] @period
@@ -53,7 +52,6 @@ pub(super) static RULE: Rule = Rule {
         serve|stand as a @adjective|@gerund*2 gloss:@gloss_noun ] of|to|for|that
         a @adjective? physical|tangible|visible|living gloss:@gloss_noun|proof|link ] of|to
         that|which|@concrete|@comma [ say|speak more than words ( / ever? can|could ) ]
-        contrast sharply|starkly ] with
         + @comma|@dash [ a @adjective|@gerund|@past_participle @adjective|@gerund|@past_participle|\
             @comma*2 meaning:@abstract!time!life!thought!lie!dream!decision!choice!change ] \
             @period|@preposition!of
@@ -145,5 +143,10 @@ mod tests {
             "He nodded, as if he knew her sorrow.",
             &["as if he knew her sorrow"],
         );
+    }
+
+    #[test]
+    fn accepts_statement_of_what_is_evoked() {
+        assert_no_finding(&RULE, "The bells evoked memories of her father.");
     }
 }

@@ -61,7 +61,7 @@ pub(super) static RULE: Rule = Rule {
         "“{label}” names the effect that you want. Nobody ever felt an effect by being told its \
          name. Keep to what was seen or heard.",
         "“{quote}” names an effect without producing it. A reader who is told what to feel stops \
-         feeling it. Strike out “{label}” and let the facts work.",
+         feeling it. Do without “{label}” and let the facts work.",
     ],
 };
 

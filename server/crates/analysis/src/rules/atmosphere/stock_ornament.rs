@@ -48,7 +48,10 @@ pub(super) static RULE: Rule = Rule {
         gentle|steady|quiet|familiar|soothing|comforting|slow|easy ornament:rhythm|cadence|pulse|\
             lull ] of|that
         ~ gentle|steady|quiet|familiar|soothing|comforting beat:rhythm|cadence
-        warm|cold|gentle|comforting|icy|dark|cool|familiar ornament:embrace|cocoon
+        warm|cold|gentle|comforting|icy|dark|cool|familiar ornament:cocoon
+        warm|cold|gentle|comforting|icy|dark|cool|familiar ornament:embrace ] of \
+            {@noun!@person!@name!@body}
+        its [ warm|cold|gentle|comforting|icy|dark|cool|familiar ornament:embrace ]
         @abstract|story|scene|world|event|drama|evening|conversation|narrative|chapter @link|\
             @adverb*2 ornament:unfold
         ornament:suspended in {@abstract|moment|limbo|silence|amber|state}
@@ -124,5 +127,10 @@ mod tests {
     #[test]
     fn accepts_literal_tapestry() {
         assert_no_finding(&RULE, "Moths had eaten the tapestry.");
+    }
+
+    #[test]
+    fn accepts_literal_embrace() {
+        assert_no_finding(&RULE, "She held the boy in a comforting embrace.");
     }
 }

@@ -41,7 +41,6 @@ pub(super) static RULE: Rule = Rule {
         vague:something akin|close to @abstract
         + vague:something big|large|huge|dark|bad|different|new|horrible|terrible $
         start|begin|keep to? [ hear sound:noises|sounds ] !of|like|as
-        this|that|the @ellipsis|@dash this|that? vague:thing|creature
         number:countless @time_unit|times!time
     ",
     select_matches,

@@ -32,7 +32,7 @@ pub(super) static RULE: Rule = Rule {
         feel|sense a|its @adjective? presence
         evil|malevolent|malicious|unseen|demonic presence|entity
         ^ but|and? [ @personal be not alone ] @period
-        every instinct|nerve|fibre _*4 scream|tell|urge|beg
+        every instinct _*4 scream|tell|urge|beg
         instinct|gut|mind|brain @link|@adverb*2 scream|yell at? @object? to run|leave|flee|stop|\
             turn|get
         sixth sense @link|@adverb*2 tell|warn|tingle

@@ -37,7 +37,6 @@ pub(super) static RULE: Rule = Rule {
         @abstract!time!life!thought of @adjective? @abstract!time!thought and @adjective? \
             @abstract!time!thought !of
         hopes and dreams
-        the simple act of @gerund
         ~ into|of|face|embrace [ the unknown ] $
         + term:subtle|gentle|profound|silent noun:@abstract!time!life!thought!change!relationship
         term:renewed|deeper|profound noun:purpose|appreciation|resolve|determination|\

@@ -13,7 +13,7 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         whisper|murmur|mutter|mumble @intensifier? adverb:quietly|softly
         shout|yell|scream|bellow|roar|exclaim|shriek out|@intensifier? adverb:loudly
-        @speech_verb!@gerund @object|@name? adverb:@emotion_adverb|@tag_adverb !of|about|that
+        @speech_verb!@gerund!laugh @object|@name? adverb:@emotion_adverb|@tag_adverb !of|about|that
         @double_quote|@single_quote [ @personal|@name tag:@ornate_tag ] !@determiner|@possessive|\
             @object
         @comma @double_quote|@single_quote [ @personal|@name tag:@mute_tag ] @period
@@ -68,5 +68,10 @@ mod tests {
     #[test]
     fn accepts_adverb_in_reported_speech() {
         assert_no_finding(&RULE, "She spoke admiringly of the vicar.");
+    }
+
+    #[test]
+    fn accepts_adverb_on_laugh() {
+        assert_no_finding(&RULE, "He laughed incredulously and went out.");
     }
 }
