@@ -30,7 +30,6 @@ test('from the prompt to a draft', async ({ page }) => {
   await pressTab(page, 'Write');
   await captureState(page, 'write-empty');
   await pressButton(page, 'Compass');
-  await pressButton(page, 'More form choices');
   await captureState(page, 'compass-without-source');
   await pressButton(page, 'Back');
 

@@ -18,7 +18,7 @@ pub(super) static RULE: Rule = Rule {
         + be [ a gloss:reminder ( of {@noun} ] / ] of|that )
         a @adjective|@gerund @adjective|@gerund|@comma*2 gloss:reminder ( of {@noun} / ] of|that )
         @comma|@dash|be|as|become [ a @adjective|@gerund|@comma*3 \
-            gloss:@gloss_noun!reminder!metaphor!incarnation of|to|for {@noun!@name} ]
+            gloss:@gloss_noun!reminder!contrast!metaphor!incarnation of|to|for {@noun!@name} ]
         @comma|@dash [ a silent|quiet|small|subtle|wordless|tacit|gentle|simple|shared|final|tiny|\
             private|fleeting @adjective? meaning:promise|plea|acknowledgement|acknowledgment|\
             gesture|act|rebellion|understanding|agreement|apology|invitation|offering|victory|vow|\
@@ -148,5 +148,10 @@ mod tests {
     #[test]
     fn accepts_statement_of_what_is_evoked() {
         assert_no_finding(&RULE, "The bells evoked memories of her father.");
+    }
+
+    #[test]
+    fn accepts_contrast_that_adds_information() {
+        assert_no_finding(&RULE, "He was loud, a contrast to my father.");
     }
 }
