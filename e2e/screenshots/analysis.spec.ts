@@ -12,6 +12,8 @@ import {
 import { getText, pressButton, pressTab, setScenarioOption, test } from '../support/app';
 import { captureState, launchForScreenshots } from '../support/screenshots';
 
+const SMOOTH_SCROLL_DURATION_MS = 2000;
+
 const CHART_TITLES = {
   voice: 'Narration against speech',
   atmosphere: 'Words for each sense',
@@ -111,6 +113,7 @@ test('the longest result, with storage full', async ({ page }) => {
   await launchAsSubscriber(page, launchForScreenshots);
   await analyzePassage(page, Array(5).fill(STORY).join('\n\n'));
   await pressTab(page, /^Rhythm/);
+  await page.waitForTimeout(SMOOTH_SCROLL_DURATION_MS);
   await captureState(page, 'analysis-longest');
   await pressButton(page, 'Back');
   await page.evaluate(() => {

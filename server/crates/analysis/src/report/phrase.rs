@@ -56,6 +56,10 @@ pub(super) fn format_phrase(document: &Document, span: &Span) -> String {
         }
         previous_end = Some(token.end);
     }
+    // The reason supplies its own punctuation. An ellipsis stays, since it may be the fault.
+    if phrase.ends_with('.') && !phrase.ends_with("..") && !phrase.ends_with(" .") {
+        phrase.pop();
+    }
     phrase
 }
 
@@ -97,5 +101,25 @@ fn format_phrase_list(document: &Document, spans: &[Span]) -> String {
     match phrases.split_last() {
         Some((last, rest)) if !rest.is_empty() => format!("{} and {last}", rest.join(", ")),
         _ => phrases.concat(),
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    fn format_text(text: &str) -> String {
+        let document = Document::parse(text);
+        format_phrase(&document, &(0..document.tokens.len()))
+    }
+
+    #[test]
+    fn omits_final_full_stop() {
+        assert_eq!(format_text("She took the lamp."), "She took the lamp");
+    }
+
+    #[test]
+    fn keeps_final_ellipsis() {
+        assert_eq!(format_text("She took the lamp..."), "She took the lamp...");
     }
 }
