@@ -1,11 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
-import {
-  APP_PORT,
-  createServerEnvironment,
-  SERVER_COMMAND,
-  SERVER_PORT,
-} from './e2e/support/servers';
+import { APP_PORT, createServerEnvironment, SERVER_PORT } from './e2e/support/servers';
+import { SERVER_COMMAND } from './scripts/cargo-commands';
 import { findChromium } from './scripts/find-chromium';
 
 const SERVER_URL = `http://127.0.0.1:${SERVER_PORT}`;

@@ -2,8 +2,7 @@ import { execSync } from 'node:child_process';
 
 import type { ContentPack } from '@/services/api/types';
 
-export const PACK_COMMAND =
-  'cargo run --quiet --locked --manifest-path server/Cargo.toml --bin irongall-pack --';
+import { PACK_COMMAND } from './cargo-commands';
 
 /** The complete pack, premium bodies included, built from content/. */
 export function buildPack(): ContentPack {

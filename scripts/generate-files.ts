@@ -4,13 +4,11 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 import { SOURCE_ZOOMS } from '@/features/map/utils/tile-format';
 
-import { PACK_COMMAND } from './build-pack';
-
-const CARGO_RUN = 'cargo run --quiet --locked --manifest-path server/Cargo.toml';
+import { OPENAPI_COMMAND, PACK_COMMAND } from './cargo-commands';
 
 /** Each command prints its file. The API types follow the OpenAPI document that they read. */
 const COMMAND_BY_PATH: Record<string, string> = {
-  'server/openapi.json': `${CARGO_RUN} --example print_openapi`,
+  'server/openapi.json': OPENAPI_COMMAND,
   'src/services/api/openapi.generated.ts': 'openapi-typescript server/openapi.json',
   'assets/content/free-pack.json': `${PACK_COMMAND} build content --tier free`,
   ...Object.fromEntries(

@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { PACK_COMMAND } from '../../scripts/build-pack';
+import { PACK_COMMAND, SERVER_COMMAND } from '../../scripts/cargo-commands';
 import { expect, getText, launchApp, pressButton, pressTab, test } from '../support/app';
-import { createServerEnvironment, SERVER_COMMAND, SERVER_PORT } from '../support/servers';
+import { createServerEnvironment, SERVER_PORT } from '../support/servers';
 
 const CURATOR_PORT = SERVER_PORT + 2;
 const READER_PORT = SERVER_PORT + 3;

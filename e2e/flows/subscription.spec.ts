@@ -13,6 +13,7 @@ import {
   setScenarioOption,
   test,
 } from '../support/app';
+import { openBookClub } from '../support/library';
 
 const NOTE = 'Harker writes down recipes so as not to write down the rest.';
 
@@ -24,11 +25,6 @@ async function expectFolkloreCount(page: Page, label: string) {
   await pressTab(page, 'Archive');
   await pressTab(page, 'Folklore');
   await expect(getText(page, label)).toBeVisible();
-}
-
-async function openBookClub(page: Page) {
-  await pressTab(page, 'Explore');
-  await pressButton(page, 'Book Club');
 }
 
 test('a monthly purchase unlocks everything, and a refund locks all but the notes', async ({

@@ -12,8 +12,6 @@ import {
 import { getText, pressButton, pressTab, setScenarioOption, test } from '../support/app';
 import { captureState, launchForScreenshots } from '../support/screenshots';
 
-const SMOOTH_SCROLL_DURATION_MS = 2000;
-
 const CHART_TITLES = {
   voice: 'Narration against speech',
   atmosphere: 'Words for each sense',
@@ -21,11 +19,11 @@ const CHART_TITLES = {
   rhythm: 'Words in each sentence',
 };
 
-/** The list ignores scrolling for a second after it has moved itself, as it does on a resize. */
-const SCROLL_LOCK_MS = 1500;
+/** Outlasts the list's own scroll animation, during which it ignores other scrolling. */
+const SCROLL_SETTLE_MS = 2000;
 
 async function scrollToCard(page: Page, title: string) {
-  await page.waitForTimeout(SCROLL_LOCK_MS);
+  await page.waitForTimeout(SCROLL_SETTLE_MS);
   await getText(page, title).evaluate((element) => element.parentElement?.scrollIntoView());
 }
 
@@ -113,7 +111,7 @@ test('the longest result, with storage full', async ({ page }) => {
   await launchAsSubscriber(page, launchForScreenshots);
   await analyzePassage(page, Array(5).fill(STORY).join('\n\n'));
   await pressTab(page, /^Rhythm/);
-  await page.waitForTimeout(SMOOTH_SCROLL_DURATION_MS);
+  await page.waitForTimeout(SCROLL_SETTLE_MS);
   await captureState(page, 'analysis-longest');
   await pressButton(page, 'Back');
   await page.evaluate(() => {

@@ -1,7 +1,5 @@
 export const APP_PORT = Number(process.env.E2E_APP_PORT ?? 8091);
 export const SERVER_PORT = Number(process.env.E2E_SERVER_PORT ?? 8090);
-export const SERVER_COMMAND =
-  'cargo run --quiet --locked --manifest-path server/Cargo.toml --bin irongall-dev-server';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432';
 
