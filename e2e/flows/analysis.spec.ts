@@ -74,6 +74,15 @@ test('a premium result shows every finding of all four dimensions', async ({ pag
   for (const { reason } of response.findings) await expect(getText(page, reason)).toBeVisible();
 });
 
+test('the rhythm chart marks every sentence of a faulted run', async ({ page }) => {
+  await launchAsSubscriber(page);
+
+  await analyzePassage(page, STORY);
+
+  const chart = page.getByRole('img', { name: /^Words in each sentence/ });
+  await expect(chart.locator('rect:not([fill-opacity])')).toHaveCount(7);
+});
+
 test('highlights stay exact after emoji, combining accents and hard wraps', async ({ page }) => {
   const passage = `\u{1F56F}\uFE0F\u{1F987} ${STORY}`
     .normalize('NFD')

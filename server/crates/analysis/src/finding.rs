@@ -37,5 +37,10 @@ pub struct Finding {
     pub start: usize,
     /// Exclusive offset into the passage in UTF-16 code units.
     pub end: usize,
+    /// Present when the fault is a run of sentences that starts at `start`: the exclusive UTF-16
+    /// offset at which the run ends.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub run_end: Option<usize>,
     pub reason: String,
 }

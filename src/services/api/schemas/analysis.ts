@@ -12,6 +12,7 @@ export const findingSchema = z.object({
   quote: z.string(),
   start: z.int(),
   end: z.int(),
+  runEnd: z.int().optional(),
   reason: z.string(),
 });
 

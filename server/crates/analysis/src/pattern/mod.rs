@@ -52,6 +52,8 @@ pub(crate) enum Evidence {
 pub(crate) struct Match {
     /// The tokens to quote.
     pub span: Span,
+    /// The tokens of the run of sentences that `span` opens, if the whole run is the fault.
+    pub run: Option<Span>,
     /// Values for the placeholders in the rule's reasons.
     pub captures: Vec<(&'static str, Capture)>,
     pub evidence: Evidence,
@@ -68,6 +70,7 @@ impl Match {
     pub fn new(span: Span) -> Self {
         Self {
             span,
+            run: None,
             captures: Vec::new(),
             evidence: Evidence::Sufficient,
         }

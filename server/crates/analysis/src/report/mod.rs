@@ -62,6 +62,10 @@ impl RuleSet {
                     quote: document.text[bytes].to_owned(),
                     start: range.start,
                     end: range.end,
+                    run_end: found
+                        .run
+                        .as_ref()
+                        .map(|run| offsets.convert_offset(document.get_byte_range(run).end)),
                     reason,
                 });
             }

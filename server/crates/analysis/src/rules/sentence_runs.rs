@@ -20,7 +20,15 @@ pub(super) fn find_sentence_runs<'a>(
         .filter(move |run| run.len() >= min_count)
 }
 
-/// Quotes the first sentence of `run` and captures the number of sentences as `count`.
+/// Returns a match for `run` that quotes `span` and captures the number of sentences as `count`.
+pub(super) fn build_run_match(run: &[Sentence], span: Span) -> Match {
+    Match {
+        run: Some(run[0].tokens.start..run[run.len() - 1].tokens.end),
+        ..Match::new(span).with_capture("count", Capture::Number(run.len()))
+    }
+}
+
+/// Returns a match for `run` that quotes its first sentence.
 pub(super) fn quote_first_sentence(document: &Document, run: &[Sentence]) -> Match {
     let first = &run[0];
     let span = if first.word_count <= MAX_QUOTED_WORD_COUNT {
@@ -28,7 +36,7 @@ pub(super) fn quote_first_sentence(document: &Document, run: &[Sentence]) -> Mat
     } else {
         find_opening(document, first)
     };
-    Match::new(span).with_capture("count", Capture::Number(run.len()))
+    build_run_match(run, span)
 }
 
 /// Returns the first words of `sentence`, ending on a noun where there is one.

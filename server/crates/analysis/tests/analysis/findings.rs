@@ -103,3 +103,17 @@ fn reason_for_watching_does_not_mention_hearing() {
             .all(|finding| !finding.reason.contains("hearing"))
     );
 }
+
+#[test]
+fn run_end_is_the_utf16_end_of_the_last_sentence_in_the_run() {
+    let run = "🕯 She rose. She dressed. She ate. She left. She walked.";
+
+    let findings = get_findings(&format!("{run} The gate was shut."));
+
+    assert_eq!(findings[0].run_end, Some(run.encode_utf16().count()));
+}
+
+#[test]
+fn single_phrase_has_no_run_end() {
+    assert_eq!(get_findings("An eerie silence fell.")[0].run_end, None);
+}

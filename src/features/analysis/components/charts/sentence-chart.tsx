@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { useThemeColor } from '@/hooks/use-theme-color';
+import type { Finding } from '@/services/api/types';
 import type { TextRange } from '@/utils/text-diff';
 
 import { describeRhythm, type RhythmMetrics } from '../../utils/describe-metrics';
@@ -16,21 +17,23 @@ const MIN_COLUMN_COUNT = 12;
 
 interface SentenceChartProps {
   metrics: RhythmMetrics;
-  /** The sentences that these overlap are drawn in the accent colour. */
-  findings: TextRange[];
+  /** The sentences that these quote, or whose run they fault, are drawn in the accent colour. */
+  findings: Finding[];
 }
 
 export function SentenceChart({ metrics, findings }: SentenceChartProps): ReactElement {
   const { sentences, meanWordCount, canonRange } = metrics;
-  const quotedStyle = { fill: useThemeColor('primary') };
+  const faultedStyle = { fill: useThemeColor('primary') };
   const plainStyle = { fill: useThemeColor('muted-foreground'), fillOpacity: 0.6 };
   const wordCounts = sentences.map(({ wordCount }) => wordCount);
   const maxWordCount = Math.max(1, ...wordCounts);
   const viewBox = `0 0 ${Math.max(sentences.length, MIN_COLUMN_COUNT)} ${maxWordCount}`;
-  const legend = findings.length > 0 ? ' Highlighted columns are sentences quoted above.' : '';
+  const legend = findings.length > 0 ? ' Highlighted columns are the sentences faulted above.' : '';
 
-  function isQuoted(sentence: TextRange): boolean {
-    return findings.some(({ start, end }) => start < sentence.end && sentence.start < end);
+  function isFaulted(sentence: TextRange): boolean {
+    return findings.some(
+      ({ start, end, runEnd = end }) => start < sentence.end && sentence.start < runEnd,
+    );
   }
 
   return (
@@ -49,7 +52,7 @@ export function SentenceChart({ metrics, findings }: SentenceChartProps): ReactE
               y={maxWordCount - sentence.wordCount}
               width={BAR_WIDTH_RATIO}
               height={sentence.wordCount}
-              {...(isQuoted(sentence) ? quotedStyle : plainStyle)}
+              {...(isFaulted(sentence) ? faultedStyle : plainStyle)}
             />
           ))}
         </Svg>

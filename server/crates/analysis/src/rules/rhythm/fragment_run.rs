@@ -4,7 +4,7 @@ use crate::document::{Document, Sentence};
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
 use crate::pattern::{Capture, Match};
-use crate::rules::sentence_runs::find_sentence_runs;
+use crate::rules::sentence_runs::{build_run_match, find_sentence_runs};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -46,9 +46,11 @@ fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
     };
     find_sentence_runs(document, MIN_FRAGMENT_COUNT, is_fragment)
         .map(|run| {
-            Match::new(run[0].words.start..run[MIN_FRAGMENT_COUNT - 1].words.end)
-                .with_capture("opening", Capture::Phrase(run[0].words.clone()))
-                .with_capture("count", Capture::Number(run.len()))
+            build_run_match(
+                run,
+                run[0].words.start..run[MIN_FRAGMENT_COUNT - 1].words.end,
+            )
+            .with_capture("opening", Capture::Phrase(run[0].words.clone()))
         })
         .collect()
 }

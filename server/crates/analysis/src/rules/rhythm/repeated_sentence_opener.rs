@@ -4,8 +4,7 @@ use crate::document::{Document, Sentence, Span};
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
 use crate::pattern::{Capture, Match};
-use crate::rules::selection::capture_group;
-use crate::rules::sentence_runs::is_anaphora;
+use crate::rules::sentence_runs::{build_run_match, is_anaphora};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -54,7 +53,8 @@ fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
                 .iter()
                 .map(|sentence| document.take_words(&sentence.words, 1));
             let opener = openers.min_by_key(Span::len).unwrap_or_default();
-            capture_group(Match::new(openings[0].clone()), openings)
+            build_run_match(run, openings[0].clone())
+                .with_capture("list", Capture::PhraseList(openings))
                 .with_capture("opener", Capture::Phrase(opener))
         })
         .collect()
