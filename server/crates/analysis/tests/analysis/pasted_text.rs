@@ -177,3 +177,14 @@ fn american_spelling_matches_the_same_rules() {
         ],
     );
 }
+
+#[test]
+fn older_british_spelling_matches_the_same_rules() {
+    let list_rule_ids = |word: &str| -> Vec<&str> {
+        let findings = get_findings(&format!("It was a moment of genuine {word}."));
+        findings.iter().map(|finding| finding.rule_id).collect()
+    };
+
+    assert!(!list_rule_ids("connection").is_empty());
+    assert_eq!(list_rule_ids("connexion"), list_rule_ids("connection"));
+}
