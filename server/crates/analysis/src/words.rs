@@ -26,8 +26,7 @@ pub(crate) fn find_words(text: &str) -> impl Iterator<Item = Range<usize>> {
 }
 
 /// Replaces `normalized` with the lexicon's spelling of `word`: lower case, without accents,
-/// ligatures or invisible characters, and with ASCII apostrophes and hyphens. A line feed inside
-/// the word is kept.
+/// ligatures or invisible characters, and with ASCII apostrophes and hyphens.
 pub(crate) fn normalize_word(word: &str, normalized: &mut String) {
     normalized.clear();
     if word.bytes().all(|byte| byte.is_ascii_alphanumeric()) {
@@ -37,7 +36,7 @@ pub(crate) fn normalize_word(word: &str, normalized: &mut String) {
     }
     let characters = word
         .chars()
-        .filter(|&character| character != '\r' && !is_invisible(character))
+        .filter(|&character| !is_invisible(character))
         .map(|character| match character {
             _ if is_apostrophe(character) => '\'',
             _ if HYPHENS.contains(&character) => '-',

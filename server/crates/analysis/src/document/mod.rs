@@ -4,6 +4,7 @@ mod noun_phrase;
 mod paragraphs;
 mod sentences;
 mod speech;
+pub(crate) mod split_words;
 mod tagger;
 mod token;
 mod tokenizer;

@@ -1,11 +1,13 @@
 //! Turns a paragraph into tokens, with one lexicon look-up for a plain word.
 
+use std::borrow::Cow;
 use std::ops::Range;
 
+use super::split_words::{find_whole_words, join_fragments};
 use super::tagger::guess_entry;
 use super::token::{Attachment, LetterCase, Token};
 use crate::lexicon::{Category, Entry, LEXICON};
-use crate::words::{find_words, is_apostrophe, normalize_word};
+use crate::words::{is_apostrophe, normalize_word};
 
 pub(super) struct Tokenizer<'a> {
     text: &'a str,
@@ -27,25 +29,30 @@ impl<'a> Tokenizer<'a> {
         let first_index = self.tokens.len();
         let mut normalized = String::new();
         let mut gap_start = bytes.start;
-        for word in find_words(&self.text[bytes.clone()]) {
+        for word in find_whole_words(&self.text[bytes.clone()]) {
             let word = bytes.start + word.start..bytes.start + word.end;
             self.push_punctuation(gap_start..word.start);
             gap_start = word.end;
-            normalize_word(&self.text[word.clone()], &mut normalized);
-            self.push_word(&word, &normalized);
+            self.push_word(&word, &mut normalized);
         }
         self.push_punctuation(gap_start..bytes.end);
         first_index..self.tokens.len()
     }
 
-    fn push_word(&mut self, bytes: &Range<usize>, normalized: &str) {
+    /// `normalized` is a buffer that is reused between calls.
+    fn push_word(&mut self, bytes: &Range<usize>, normalized: &mut String) {
         self.word_count += 1;
-        let case = detect_case(&self.text[bytes.clone()]);
+        let word = &self.text[bytes.clone()];
+        let case = detect_case(word);
+        normalize_word(word, normalized);
         if let Some(entry) = LEXICON.get_entry(normalized) {
             return self.push_token(bytes, entry, case, Attachment::None);
         }
+        if let Cow::Owned(joined) = join_fragments(word) {
+            normalize_word(&joined, normalized);
+        }
         let mut attachment = Attachment::None;
-        for part in join_line_end_hyphenation(normalized).split('-') {
+        for part in normalized.split('-') {
             let (stem, clitic) = split_contraction(part.trim_matches('\''));
             let entry = LEXICON
                 .get_entry(stem)
@@ -143,26 +150,6 @@ fn detect_case(word: &str) -> LetterCase {
         LetterCase::Capitalized
     } else {
         LetterCase::Upper
-    }
-}
-
-/// Removes line breaks from `word`. The hyphen before a break is kept only where it joins known
-/// words that do not form one known word: `pitch-\nblack`, but not `with-\nout` or `si-\nlence`.
-fn join_line_end_hyphenation(word: &str) -> String {
-    let is_known = |compound: &str| {
-        compound
-            .split('-')
-            .all(|part| LEXICON.get_entry(split_contraction(part).0).is_some())
-    };
-    let compound = word.replace('\n', "");
-    if compound.len() == word.len() {
-        return compound;
-    }
-    let joined = word.replace("-\n", "").replace('\n', "");
-    if is_known(&compound) && !is_known(&joined) {
-        compound
-    } else {
-        joined
     }
 }
 

@@ -2,9 +2,11 @@
 
 use unicode_normalization::UnicodeNormalization;
 
-use crate::document::{Attachment, Document, Span};
+use crate::document::split_words::join_fragments;
+use crate::document::{Document, Span};
+use crate::lexicon::Category;
 use crate::pattern::Capture;
-use crate::words::{HYPHENS, is_apostrophe, is_invisible};
+use crate::words::{is_apostrophe, is_invisible};
 
 const MAX_LISTED_PHRASE_COUNT: usize = 4;
 const NUMBER_WORDS: [&str; 11] = [
@@ -29,8 +31,7 @@ pub(super) fn format_number(number: usize) -> String {
 pub(super) fn format_phrase(document: &Document, span: &Span) -> String {
     let mut phrase = String::new();
     let mut previous_end = None;
-    for index in span.clone() {
-        let token = &document.tokens[index];
+    for token in document.get_tokens(span) {
         if previous_end == Some(token.end) || token.is_quotation_mark() {
             continue;
         }
@@ -39,20 +40,13 @@ pub(super) fn format_phrase(document: &Document, span: &Span) -> String {
         {
             phrase.push(' ');
         }
-        let is_compound = document.tokens[index..]
-            .iter()
-            .take(2)
-            .any(|part| part.attachment == Attachment::Hyphen);
-        for line in document.text[token.start..token.end].lines() {
-            let has_line_end_hyphen = !is_compound && line.starts_with(char::is_alphanumeric);
-            push_visible_text(
-                &mut phrase,
-                if has_line_end_hyphen {
-                    line.trim_end_matches(HYPHENS)
-                } else {
-                    line
-                },
-            );
+        let text = &document.text[token.start..token.end];
+        if token.is(Category::Word) {
+            push_visible_text(&mut phrase, &join_fragments(text));
+        } else {
+            // A spaced ellipsis is one token and can contain a wrap.
+            let marks: Vec<&str> = text.split_whitespace().collect();
+            push_visible_text(&mut phrase, &marks.join(" "));
         }
         previous_end = Some(token.end);
     }
@@ -116,6 +110,11 @@ mod tests {
     #[test]
     fn omits_final_full_stop() {
         assert_eq!(format_text("She took the lamp."), "She took the lamp");
+    }
+
+    #[test]
+    fn omits_line_end_hyphen_inside_a_compound() {
+        assert_eq!(format_text("bro-\nken-hearted"), "broken-hearted");
     }
 
     #[test]

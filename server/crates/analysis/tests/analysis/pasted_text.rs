@@ -1,5 +1,6 @@
 //! Text as people paste it gives the same findings as clean text.
 
+use irongall_analysis::analyze_passage;
 use unicode_normalization::UnicodeNormalization;
 
 use crate::support::{STORY, assert_findings, get_findings};
@@ -21,6 +22,14 @@ fn get_offsets(text: &str) -> Vec<(usize, usize)> {
     get_findings(text)
         .iter()
         .map(|finding| (finding.start, finding.end))
+        .collect()
+}
+
+fn list_sentence_lengths(text: &str) -> Vec<usize> {
+    let sentences = analyze_passage(text).metrics.rhythm.sentences;
+    sentences
+        .iter()
+        .map(|sentence| sentence.word_count)
         .collect()
 }
 
@@ -187,4 +196,26 @@ fn older_british_spelling_matches_the_same_rules() {
 
     assert!(!list_rule_ids("connection").is_empty());
     assert_eq!(list_rule_ids("connexion"), list_rule_ids("connection"));
+}
+
+#[test]
+fn white_space_after_a_line_end_hyphen_changes_nothing() {
+    for word in ["si- \nlence", "si-\n    lence", "si-\n\nlence", "si- lence"] {
+        assert_same_findings_as_story(&STORY.replace("silence", word));
+    }
+}
+
+#[test]
+fn hyphen_used_as_a_dash_does_not_join_words() {
+    for text in ["It spared me- at first.", "Mind the stair- \nit creaks."] {
+        assert_eq!(list_sentence_lengths(text), [5], "{text}");
+    }
+}
+
+#[test]
+fn emphasis_on_part_of_a_word_does_not_split_it() {
+    assert_eq!(
+        list_sentence_lengths("The *Petrel*’s hold was _pitch_-black."),
+        [5]
+    );
 }
