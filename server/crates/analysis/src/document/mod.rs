@@ -1,5 +1,6 @@
 //! Parses a passage once into the paragraphs, sentences and tokens that every rule reads.
 
+mod headings;
 mod noun_phrase;
 mod paragraphs;
 mod sentences;
@@ -8,6 +9,7 @@ pub(crate) mod split_words;
 mod tagger;
 mod token;
 mod tokenizer;
+mod wraps;
 
 use std::ops::Range;
 

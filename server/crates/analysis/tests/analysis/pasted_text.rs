@@ -219,3 +219,60 @@ fn emphasis_on_part_of_a_word_does_not_split_it() {
         [5]
     );
 }
+
+/// Lines of equal width in proportional type. The second has the fewest characters.
+const RAGGED_LINES: [&str; 6] = [
+    "It is still a little hill, its lilies lit till it is fit to",
+    "mow, and women who woke we summoned to meet",
+    "Hannah at the stile, where the tithe list is still",
+    "nailed to the post that the bailiff left in the",
+    "ditch, and there she read the last line aloud:",
+    "Nobody owes.",
+];
+
+#[test]
+fn proportional_wrap_before_a_name_does_not_end_the_sentence() {
+    assert_eq!(list_sentence_lengths(&RAGGED_LINES.join("\n")).len(), 1);
+}
+
+#[test]
+fn double_spacing_does_not_end_the_sentence() {
+    assert_eq!(list_sentence_lengths(&RAGGED_LINES.join("\n\n")).len(), 1);
+}
+
+#[test]
+fn indent_after_a_full_line_starts_a_paragraph() {
+    let text = RAGGED_LINES.join("\n").replace("Nobody", "    Nobody");
+
+    assert_eq!(list_sentence_lengths(&text).len(), 2);
+}
+
+#[test]
+fn punctuated_or_decorated_title_changes_nothing() {
+    for title in [
+        "An eerie silence (Part 2)",
+        "“An Eerie Silence”",
+        "**Why the Eerie Silence?**",
+        "An Eerie Silence \u{1F480}",
+        "\u{202A}An Eerie Silence\u{202C}",
+    ] {
+        assert_same_findings_as_story(&format!("{title}\n\n{STORY}"));
+    }
+}
+
+#[test]
+fn opening_line_of_speech_is_not_a_title() {
+    assert_eq!(
+        list_sentence_lengths("“Mrs Orme?”\n\nNobody came down."),
+        [2, 3]
+    );
+}
+
+#[test]
+fn section_number_or_lettered_ornament_is_not_a_sentence() {
+    for marker in ["II.", "2.", "- 3 -", "(4)", "-oOo-", "~o0o~", "x x x"] {
+        let text = format!("He knocked.\n\n{marker}\n\nNobody came down.");
+
+        assert_eq!(list_sentence_lengths(&text), [2, 3], "{marker}");
+    }
+}
