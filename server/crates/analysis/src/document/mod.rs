@@ -3,6 +3,8 @@
 mod headings;
 mod noun_phrase;
 mod paragraphs;
+mod quotation_marks;
+mod quotations;
 mod sentences;
 mod speech;
 pub(crate) mod split_words;

@@ -2,6 +2,7 @@
 
 use std::ops::Range;
 
+use super::quotation_marks::{MarkRole, classify_mark};
 use super::speech::starts_with_tag;
 use super::token::{LetterCase, Token};
 use crate::lexicon::Category;
@@ -39,6 +40,7 @@ fn is_opening_mark(text: &str, tokens: &[Token], index: usize) -> bool {
     mark.is(Category::OpeningBracket)
         || mark.is_quotation_mark()
             && text[tokens[index - 1].end..mark.start].contains(char::is_whitespace)
+            && !matches!(classify_mark(text, tokens, index), MarkRole::Closing)
 }
 
 /// Whether a sentence ends in `gap`, the punctuation between two words.

@@ -62,3 +62,54 @@ fn frame_tale_is_judged_as_narration() {
 
     assert_findings(&tale, &[EERIE_SILENCE]);
 }
+
+#[test]
+fn nested_quotation_of_the_same_style_does_not_end_speech() {
+    for text in [
+        "“I knelt. He said, “Dig.” An eerie silence fell.”",
+        "\"I knelt. He said, \"Dig.\" An eerie silence fell.\"",
+        "‘I knelt. He said—‘Dig.’ An eerie silence fell.’",
+    ] {
+        assert_findings(text, &[]);
+    }
+}
+
+#[test]
+fn speech_continues_to_a_closing_mark_in_the_next_paragraph() {
+    assert_findings("“I knelt. I dug.\n\nAn eerie silence fell.”", &[]);
+}
+
+#[test]
+fn unclosed_quote_ends_at_its_dialogue_tag() {
+    assert_findings(
+        "“Stay. My blood ran cold, she said in the eerie silence.\n\n“Why?”",
+        &[EERIE_SILENCE],
+    );
+}
+
+#[test]
+fn unclosed_quoted_name_is_not_speech() {
+    assert_findings(
+        "The bell known as “Old Tom left an eerie silence.",
+        &[EERIE_SILENCE],
+    );
+}
+
+#[test]
+fn spaced_guillemet_before_a_comma_closes_speech() {
+    assert_findings("« Stay », and an eerie silence fell.", &[EERIE_SILENCE]);
+}
+
+#[test]
+fn unclosed_quote_does_not_reach_a_distant_tag() {
+    let text = format!(
+        "“Stay. An eerie silence fell. {}Go, she said.",
+        "The clock ran down. ".repeat(10)
+    );
+
+    assert!(
+        get_findings(&text)
+            .iter()
+            .any(|finding| finding.rule_id == EERIE_SILENCE.0)
+    );
+}

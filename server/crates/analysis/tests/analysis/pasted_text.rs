@@ -276,3 +276,10 @@ fn section_number_or_lettered_ornament_is_not_a_sentence() {
         assert_eq!(list_sentence_lengths(&text), [2, 3], "{marker}");
     }
 }
+
+#[test]
+fn spaced_closing_mark_stays_in_its_sentence() {
+    let sentences = analyze_passage("« Go. » He went.").metrics.rhythm.sentences;
+
+    assert_eq!((sentences[0].end, sentences[1].start), (7, 8));
+}
