@@ -32,7 +32,14 @@ pub(crate) struct Sentence {
     pub word_count: usize,
     pub has_speech: bool,
     pub is_narrative: bool,
-    pub is_whole_paragraph: bool,
+    pub index_in_paragraph: usize,
+    pub ends_paragraph: bool,
+}
+
+impl Sentence {
+    pub fn is_whole_paragraph(&self) -> bool {
+        self.index_in_paragraph == 0 && self.ends_paragraph
+    }
 }
 
 pub(crate) struct Document<'a> {
@@ -55,11 +62,12 @@ impl<'a> Document<'a> {
 
         let mut sentences = Vec::new();
         for paragraph in &paragraphs {
-            for span in sentences::split_sentences(text, &tokens, paragraph) {
+            let spans = sentences::split_sentences(text, &tokens, paragraph);
+            for (index, span) in spans.into_iter().enumerate() {
                 for token in &mut tokens[span.clone()] {
                     token.sentence_index = sentences.len();
                 }
-                sentences.push(build_sentence(&tokens, span, paragraph));
+                sentences.push(build_sentence(&tokens, span, paragraph, index));
             }
         }
         tagger::tag_tokens(&mut tokens, &sentences);
@@ -112,14 +120,20 @@ impl<'a> Document<'a> {
     }
 }
 
-fn build_sentence(tokens: &[Token], span: Span, paragraph: &Span) -> Sentence {
+fn build_sentence(
+    tokens: &[Token],
+    span: Span,
+    paragraph: &Span,
+    index_in_paragraph: usize,
+) -> Sentence {
     let tokens = &tokens[span.clone()];
     let is_mark = |token: &&Token| token.is(Category::Punctuation);
     let leading_mark_count = tokens.iter().take_while(is_mark).count();
     let trailing_mark_count = tokens.iter().rev().take_while(is_mark).count();
     Sentence {
         words: span.start + leading_mark_count..span.end - trailing_mark_count,
-        is_whole_paragraph: span == *paragraph,
+        index_in_paragraph,
+        ends_paragraph: span.end == paragraph.end,
         tokens: span,
         word_count: token::count_written_words(tokens),
         has_speech: tokens.iter().any(|token| token.is_speech),

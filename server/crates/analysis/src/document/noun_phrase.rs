@@ -32,7 +32,7 @@ pub(crate) fn find_noun_phrase_head(tokens: &[Token]) -> Option<usize> {
             continue;
         } else if token.is(Category::Noun) && !token.is(Category::Function) {
             head_index = Some(index);
-        } else if token.is(Category::Comma) {
+        } else if token.is_any(&[Category::Comma, Category::Conjunction]) {
             let separates_modifiers =
                 head_index.is_none() && index > determiner_count && next.is_some_and(is_modifier);
             if !separates_modifiers {
@@ -66,6 +66,6 @@ fn is_modifier(token: &Token) -> bool {
         Category::PastParticiple,
     ];
     token.attachment == Attachment::Hyphen
-        || token.is(Category::Number)
+        || token.is_any(&[Category::Number, Category::Postdeterminer])
         || token.is_any(&classes) && !token.is(Category::Function)
 }

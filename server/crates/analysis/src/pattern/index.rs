@@ -1,12 +1,12 @@
 //! Indexes each pattern by its rarest required term, so that one pass over the tokens tries only
 //! the patterns that can match there.
 
-use std::cmp::Reverse;
 use std::ops::RangeInclusive;
 
 use super::matcher::match_pattern;
 use super::parser::parse_patterns;
-use super::{Element, Evidence, Match, Pattern, WordSet};
+use super::resolution::resolve_matches;
+use super::{Element, Match, Pattern, WordSet};
 use crate::document::{Document, MAX_NOUN_PHRASE_LENGTH, Token};
 use crate::lexicon::{Category, CategorySet, Entry, LEXICON};
 
@@ -14,7 +14,6 @@ use crate::lexicon::{Category, CategorySet, Entry, LEXICON};
 const FUNCTION_WORD_FREQUENCY: usize = 150;
 /// The assumed frequency of a category that has no entries, such as `@comma` or `@name`.
 const UNLISTED_CATEGORY_FREQUENCY: usize = 1000;
-const MAX_RECURRENCE_WORD_DISTANCE: usize = 300;
 
 struct AnchoredPattern {
     pattern: Pattern,
@@ -91,8 +90,7 @@ impl PatternIndex {
                             token_index - offset,
                         )
                     });
-                matches[candidate.source_index]
-                    .extend(found.map(|found| (found, &candidate.pattern)));
+                matches[candidate.source_index].extend(found);
             }
         }
         matches
@@ -140,44 +138,6 @@ impl PatternIndex {
             pattern,
         });
     }
-}
-
-/// Of two overlapping matches keeps one that counts alone, then the earlier, then the longer. Drops
-/// each remaining match that requires recurrence and has no neighbour.
-fn resolve_matches(document: &Document, mut matches: Vec<(Match, &Pattern)>) -> Vec<Match> {
-    matches.sort_by_key(|(found, pattern)| {
-        (found.span.start, pattern.evidence, Reverse(found.span.end))
-    });
-    matches.dedup_by(|next, kept| {
-        let overlaps = next.0.span.start < kept.0.span.end;
-        if overlaps
-            && next.1.evidence == Evidence::Sufficient
-            && kept.1.evidence != Evidence::Sufficient
-        {
-            std::mem::swap(next, kept);
-        }
-        overlaps
-    });
-    let get_word_number = |found: &Match| document.tokens[found.span.start].word_number;
-    matches
-        .chunk_by(|(found, _), (next, _)| {
-            get_word_number(next) - get_word_number(found) <= MAX_RECURRENCE_WORD_DISTANCE
-        })
-        .flat_map(|group| {
-            let has_recurrence = group
-                .iter()
-                .filter(|(_, pattern)| pattern.evidence != Evidence::Contextual)
-                .count()
-                > 1;
-            group.iter().filter(move |(_, pattern)| {
-                has_recurrence || pattern.evidence != Evidence::Recurrent
-            })
-        })
-        .map(|(found, pattern)| Match {
-            evidence: pattern.evidence,
-            ..found.clone()
-        })
-        .collect()
 }
 
 /// Lists the terms that every match of `pattern` contains, each with its possible token offsets.

@@ -25,7 +25,10 @@ pub(super) fn match_pattern(
         .all(|token| token.is_speech == pattern.applies_to_speech)
         && !matcher.splits_compound(&found.span)
         && !matcher.is_negated_or_mentioned();
-    is_valid.then_some(found)
+    is_valid.then_some(Match {
+        evidence: pattern.evidence,
+        ..found
+    })
 }
 
 struct Matcher<'a> {

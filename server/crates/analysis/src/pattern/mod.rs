@@ -24,14 +24,16 @@
 //! | Directive | The pattern counts |
 //! |---|---|
 //! | `~` | Only if the same rule has another match nearby. |
-//! | `+` | Only among other faults, of any rule, that count unconditionally. |
+//! | `+` | Only near one unconditional match, or two conditional ones, of any rule. |
 //! | `SPEECH` | In speech instead of narration. |
 
 mod index;
 mod matcher;
 mod parser;
+mod resolution;
 
 pub(crate) use index::PatternIndex;
+pub(crate) use resolution::remove_overlaps;
 
 use crate::document::{Span, Token};
 use crate::lexicon::{CategorySet, WordId};
@@ -43,7 +45,7 @@ pub(crate) enum Evidence {
     Sufficient,
     /// The match is a fault because the same rule has another match nearby.
     Recurrent,
-    /// The match is a fault only near matches, of any rule, whose evidence is sufficient.
+    /// The match is a fault only near other matches, of any rule.
     Contextual,
 }
 
@@ -189,6 +191,14 @@ mod tests {
         assert_eq!(
             find_quotes("weight of {@emotion}", text),
             ["weight of her old grief"]
+        );
+    }
+
+    #[test]
+    fn noun_phrase_includes_coordinated_modifiers() {
+        assert_eq!(
+            find_quotes("of {@emotion}", "She spoke of her long and bitter grief."),
+            ["of her long and bitter grief"]
         );
     }
 

@@ -1,6 +1,7 @@
 //! The rules, one in a file. `crate::pattern` describes the pattern notation.
 
 mod atmosphere;
+mod context;
 mod rhythm;
 mod selection;
 mod sentence_runs;

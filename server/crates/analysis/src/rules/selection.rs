@@ -1,7 +1,6 @@
 //! Building blocks for [`super::Rule::select_matches`].
 
 use crate::document::{Document, Span, Token};
-use crate::lexicon::Category;
 use crate::pattern::{Capture, Match};
 
 /// The stretch of text within which matches form a cluster.
@@ -104,33 +103,4 @@ pub(super) fn count_distinct_members(document: &Document, cluster: &Match) -> us
         .map(|span| document.tokens[span.end - 1].lemma)
         .collect();
     lemmas.len()
-}
-
-/// Whether one of `categories` occurs soon after `found`: in the rest of its sentence or the next
-/// `sentence_count` sentences, and within a fixed number of tokens.
-pub(super) fn is_followed_by(
-    document: &Document,
-    found: &Match,
-    categories: &[Category],
-    sentence_count: usize,
-) -> bool {
-    const MAX_TOKEN_DISTANCE: usize = 80;
-    document
-        .get_following_tokens(&found.span, sentence_count)
-        .iter()
-        .take(MAX_TOKEN_DISTANCE)
-        .any(|token| token.is_any(categories))
-}
-
-/// Keeps the matches in storytelling, for phrases that are legitimate in exposition: those with a
-/// character or a past tense in the same or an adjacent sentence.
-pub(super) fn select_in_narrative(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
-    matches.retain(|found| {
-        let sentence_index = document.tokens[found.span.start].sentence_index;
-        let mut neighbours = document.sentences[sentence_index.saturating_sub(1)..]
-            .iter()
-            .take(3);
-        neighbours.any(|sentence| sentence.is_narrative)
-    });
-    matches
 }

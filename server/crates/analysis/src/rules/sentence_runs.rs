@@ -49,7 +49,7 @@ fn find_opening(document: &Document, sentence: &Sentence) -> Span {
     opening.start..last_noun_index.map_or(opening.end, |index| index + 1)
 }
 
-/// Whether at least half of the neighbours in `run` open with the same two words, which makes the
+/// Whether any two neighbours in `run` open with the same two words, which makes the
 /// repetition a deliberate figure.
 pub(super) fn is_anaphora(document: &Document, run: &[Sentence]) -> bool {
     let get_opening = |sentence: &Sentence| {
@@ -59,9 +59,6 @@ pub(super) fn is_anaphora(document: &Document, run: &[Sentence]) -> bool {
             .take(2)
             .map(|token| token.form)
     };
-    let repeat_count = run
-        .windows(2)
-        .filter(|pair| get_opening(&pair[0]).eq(get_opening(&pair[1])))
-        .count();
-    2 * repeat_count >= run.len() - 1
+    run.windows(2)
+        .any(|pair| get_opening(&pair[0]).eq(get_opening(&pair[1])))
 }

@@ -6,7 +6,7 @@ use crate::offsets::Utf16Offsets;
 use crate::report::RuleSet;
 
 const SUPPORT_RULE_ID: &str = "generic_mood_label";
-const SUPPORT_TEXT: &str = "An eerie light burned. A sinister figure waited.";
+const SUPPORT_TEXT: &str = "An eerie light burned.";
 
 #[track_caller]
 pub(super) fn assert_quotes(rule: &'static Rule, text: &str, expected_quotes: &[&str]) {
@@ -21,8 +21,8 @@ pub(super) fn assert_no_finding(rule: &'static Rule, text: &str) {
     assert_quotes(rule, text, &[]);
 }
 
-/// Like [`assert_quotes`], with enough faults of another rule before `text` to support a
-/// contextual match.
+/// Like [`assert_quotes`], with a fault of another rule before `text` to support a contextual
+/// match.
 #[track_caller]
 pub(super) fn assert_quotes_among_faults(
     rule: &'static Rule,

@@ -190,7 +190,7 @@ fn american_spelling_matches_the_same_rules() {
 #[test]
 fn older_british_spelling_matches_the_same_rules() {
     let list_rule_ids = |word: &str| -> Vec<&str> {
-        let findings = get_findings(&format!("It was a moment of genuine {word}."));
+        let findings = get_findings(&format!("It was a fragile {word}."));
         findings.iter().map(|finding| finding.rule_id).collect()
     };
 

@@ -11,9 +11,9 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Major,
     patterns: "
-        vehicle:@vehicle!whispers!echo of tenor:{@abstract|silence|unknown|mind|soul|moment|\
-            situation|story|presence|self}
-        vehicle:weight of ( it all / everything / what @word @word*5 $ / tenor:{word|year|world|\
+        vehicle:@vehicle!whispers!echo!facade!residue!well!embrace!pull of tenor:{@abstract|\
+            silence|unknown|mind|soul|moment|situation|story|presence|self}
+        vehicle:weight of ( it all / everything / what @word @word*5 $ / {word|year|world|\
             day|century|gaze|action|task|news|question|thing|event|conversation|generation|\
             decade|mistake|day|stare} )
         vehicle:weight @link|@adverb*3 lift|settle|press down|in? from|off|on|upon|in|onto|over|\
@@ -24,7 +24,6 @@ pub(super) static RULE: Rule = Rule {
         vehicle:void|hole|hollow|emptiness ( left by / in|inside|within @possessive heart|soul|\
             chest|life )
         fill the @adjective? vehicle:void
-        + vehicle:@faded_vehicle of tenor:{@abstract|silence|unknown|mind|soul|self}
         drown|drowning|adrift|trapped|suspended|lost in a @adjective? vehicle:sea|ocean|web|\
             cycle|fog|haze|bubble|world|maze|quicksand of {@noun!@concrete}
         be|become|@comma|@dash [ a @adjective? vehicle:lifeline|balm|battleground|minefield|void|\
@@ -36,7 +35,7 @@ pub(super) static RULE: Rule = Rule {
             @link|@adverb*3 fray|unravel|crumble|shatter|fracture
         cling to {hope|memory|past|belief|illusion|idea|dream|notion}
         tenor:@abstract|silence|word @link|@adverb*2 vehicle:cling to @object
-        tenor:@abstract|silence|presence|word|voice|laughter|mind|soul|heart|smile!time!lie \
+        @abstract|silence|presence|word|voice|laughter|mind|soul|heart|smile!time!lie \
             @link|become|@adverb*2 a @adjective|@gerund|@comma*3 vehicle:@vehicle|\
             @faded_vehicle!whisper!echo!mask!@adjective !@noun!@verb!@function
         feel [ the @adjective? vehicle:weight|pulse|pull of {@noun!@concrete!@person!@name} ] \
@@ -85,14 +84,12 @@ pub(super) static RULE: Rule = Rule {
         precarious|fragile|uneasy vehicle:balance|dance|equilibrium ] of|between
         leave a lasting|permanent vehicle:imprint|mark|scar ] on
         become one with the @noun!@person
-        @comma each @word*2 [ vehicle:stitching|weaving|bleeding|blurring a|into @word*8 ] $
         @abstract|silence|word @link|@adverb*2 vehicle:weigh heavy|heavily
         vehicle:fracture|fray|mend|salvage|sever @possessive|the @adjective? bond|connection
         @possessive [ vehicle:fractured|frayed|shattered|tangled bond|relationship|psyche|soul|\
             emotions|past|trust ]
         vehicle:armour|shield|bulwark|buffer against {@abstract|world|storm}
         vehicle:chip away at {@abstract|facade|armour}
-        vehicle:carve out a @adjective? space|place|life ] for
         vehicle:spark|ignite|kindle a @adjective? fire|flame|spark in|within|inside @object
         vehicle:window into {@abstract|soul|world|mind}
         tenor:@abstract|silence!time!life!lie @link|@adverb*2 vehicle:chip|eat|wear away at {@noun}
@@ -107,20 +104,57 @@ pub(super) static RULE: Rule = Rule {
         unravel the @adjective? vehicle:threads|knots|layers|tangle
         vehicle:piece together the @adjective? fragments|puzzle|pieces
         + vehicle:echo of tenor:{@abstract}
+        + vehicle:abyss|cloud|flame|fragment|sea|shadow|storm|veil|wall|depths|foundation|grip|\
+            current|rhythm|realm of tenor:{@abstract|silence|unknown|mind|soul|self!life!time}
+        a vehicle:sea|ocean|mountain|whirlwind|maze|labyrinth|patchwork|barrage|tangle|blur of \
+            @adjective? @plural!@concrete
+        a vehicle:bridge|thread|mirror|key|anchor|blanket|shield|spark|void ( between two? worlds|\
+            cultures|generations / that @word*6 @abstract )
+        emotional|mental|moral|ideological vehicle:@vehicle|@faded_vehicle|baggage|toll|territory|\
+            playground
+        vehicle:storm|fire|void|demons|war|tempest ( / brewing|raging ) inside|within of? @object $
+        vehicle:weight of {@noun!@concrete!@name!@person} @link|@adverb*2 press|settle|bear|sink|\
+            hang|crush
+        vehicle:fabric of {world|community|society|family|town|city|universe|day}
+        the very? vehicle:foundation|anchor|glue|thread|rock that|upon|on which? @word*3 hold|\
+            built|bind|keep @object?
+        @comma [ each @noun|one a @adjective|@past_participle*2 each:@vehicle|@faded_vehicle|\
+            @stock_vehicle ]
+        vehicle:@vehicle|@ornament of @adjective? @noun!@concrete and @adjective? tenor:@abstract
+        a vehicle:void that @word*4 could|would never? ever? fill
+        a|@possessive gilded vehicle:cage
+        + @comma|and|feel|let|under|beneath|with|by [ the vehicle:weight of \
+            {@noun!@concrete!@name!@person!@function} ]
+        + be|become|find|provide|offer [ a? @adjective? vehicle:sanctuary|refuge|haven from \
+            {@generality} ]
+        + the vehicle:depth|edges|remnant|confines|burden|cycle of {@abstract|self!life!time}
+        a @adjective? vehicle:dance|tango|waltz|ballet between|with {@generality|man|light} ( / \
+            and {@noun} )
+        a @adjective? vehicle:tango|waltz|ballet of {@generality}
+        become|be @possessive|the [ vehicle:lifeline|anchor|rock|compass ] $
+        a @adjective? vehicle:breeze on a summer 's? day
+        this|that|a @adjective|@comma*3 vehicle:chapter in|of @possessive life|lives
+        ripple effect
+        a @adjective? vehicle:weight that @word*2 not|never be there
+        + a @adjective|@gerund? vehicle:blanket|shroud|thread|mask|wedge|chasm|wall ( that @link|\
+            could*2 wrap|smother|snap|bind|separate|divide / tying|binding|driving|hiding @object )
+        vast|unbridgeable|growing|widening @comma? @adjective? vehicle:divide|chasm|gulf|rift $
+        years|decades of vehicle:baggage
     ",
     select_matches: select_all,
     reasons: &[
-        "{?tenor}“{quote}” gives an abstraction a ready-made shape. The figure is too familiar \
-         to be pictured, and what is not pictured is not felt. Let something in the scene carry \
-         the idea.",
-        "“{vehicle}” is only a figure of speech here, and it makes “{tenor}” no easier to see. \
+        "“{vehicle}” is only a figure of speech here, and it makes “{tenor}” no easier to picture. \
          The phrase sounds deep and stays general. Replace it with an act or an object.",
+        "{?tenor}“{quote}” is a figure of speech where the reader needs a fact. It has the sound \
+         of an image and none of the force. Drop it and let something literal carry the point.",
+        "{?each}“{quote}” hangs a metaphor on the end of the sentence to make each item momentous. \
+         The construction is a mannerism, and the strain shows. Stop at the comma.",
         "“{quote}” is a metaphor so worn that it calls up no picture. Dark fiction lives on the \
-         literal. Say what is actually happening.",
-        "“{quote}” states an idea through a familiar figure of speech. The reader takes the \
-         point and feels nothing. Put a fact in its place.",
-        "You do not mean “{quote}” literally, and it is too familiar to work as an image. What \
-         is left is only emphasis. Cut it and rely on concrete detail.",
+         literal. Say plainly what you mean by it.",
+        "“{quote}” leans on a familiar figure of speech. The reader takes the point and feels \
+         nothing. Put a fact in its place.",
+        "You do not mean “{quote}” literally, and it is too familiar to work as an image. What is \
+         left is only emphasis. Cut it and rely on concrete detail.",
     ],
 };
 
@@ -160,5 +194,14 @@ mod tests {
     #[test]
     fn accepts_literal_beacon() {
         assert_no_finding(&RULE, "The light that they saw was a beacon.");
+    }
+
+    #[test]
+    fn flags_abstraction_after_own() {
+        assert_quotes(
+            &RULE,
+            "He sank under the weight of his own expectations.",
+            &["weight of his own expectations"],
+        );
     }
 }

@@ -26,15 +26,12 @@ pub(super) static RULE: Rule = Rule {
         claim:palpable @abstract|@mood|silence|energy|presence|sense|weight|force
         mood:tension _*4 @copula @adverb? thick
         ~ @stock_degree? air|aura|atmosphere of @stock_degree? mood:@mood
-        atmosphere|mood ( / in|of the @location ) @link|@adverb*2 shift|darken|lighten|thicken|\
-            sour|change
         atmosphere ( / in|of the @location ) @copula @adverb? tense|heavy|oppressive|electric|\
             thick|charged|@mood_label
         tense|oppressive|charged|heavy|dark|electric atmosphere
-        @abstract|silence|comment|remark|contrast @link|@adverb*2 hang heavy|thick|@adverb? in the \
-            @adjective? air
+        @abstract|silence|comment|remark|contrast|suggestion|offer|challenge|feeling|sense @link|\
+            @adverb*3 hang heavy|thick|@adverb? in the @adjective? air
         @mood|silence|absence|word|secret @link|@adverb*2 hang|sit heavy|heavily
-        @adjective? mood:evil|danger|death|horror|malevolence @link|@adverb*2 lurk
         place|@location|air @adverb? feel @adverb? evil|wrong|haunted|hostile|oppressive|alive|\
             cursed
         bad|dark|negative|strange|weird energy|vibe|aura
@@ -43,7 +40,6 @@ pub(super) static RULE: Rule = Rule {
         ( / sense|air|aura|feeling of @stock_degree? ) mood:@mood @link|@adverb*2 emanate|\
             radiate|ooze|seep ] from
         aura of @stock_degree? mood:@mood|power|darkness
-        exude|radiate|emanate a|the? @adjective? sense|air|aura of @adjective? @noun
         air @copula|hang @adverb? thick|heavy|laden with @noun and mood:@abstract
         atmosphere|mood ( / in|at|of the? @location ) grow|become|turn @adverb? strained|tense|\
             heavy|sombre|oppressive|charged|grim
@@ -51,6 +47,17 @@ pub(super) static RULE: Rule = Rule {
             air|room
         fill the air|room|space with a? @adjective? mood:@mood|@emotion|tension|energy
         air|space between them|us @link|feel|@adverb*2 charged|thick|heavy|crackle|thicken|shift
+        air|night ( / in|inside the @concrete / between|around them|us|her|him|me ) @link|\
+            @adverb*2 grow|feel|turn|become|hang @adverb? heavy|thick|heavier|thicker|charged|\
+            electric !with
+        air ( in the @concrete / between|around them|us|her|him|me ) seem to vibrate|crackle|\
+            thicken|hum|shift
+        mood:tension between them|us @link|@adverb*2 palpable|grow|thicken|build|mount
+        room|house|air @link? fill with mood:warmth|@mood
+        radiate|ooze|emanate|exude pure? mood:evil|malice|menace|malevolence
+        atmosphere|mood ( / in|of the @location ) @link|@adverb*2 shift $
+        a @adjective? shift in the atmosphere|air
+        the @adjective|@gerund? mood:tension that @link*3 build|simmer|grow between them|us
     ",
     select_matches: select_all,
     reasons: &[

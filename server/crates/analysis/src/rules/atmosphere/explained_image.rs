@@ -1,7 +1,7 @@
 //! A detail is followed by a statement of what it stands for.
 
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_in_narrative;
+use crate::rules::context::select_in_narrative;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -16,75 +16,68 @@ pub(super) static RULE: Rule = Rule {
         @comma|@dash|as|become|@noun|each|one|also|but [ a gloss:reminder ( of {@noun} ] / ] of|\
             that )
         + be [ a gloss:reminder ( of {@noun} ] / ] of|that )
-        a @adjective|@gerund @adjective|@gerund|@comma*2 gloss:reminder ( of {@noun} / ] of|that )
-        @comma|@dash|be|as|become [ a @adjective|@gerund|@comma*3 \
-            gloss:@gloss_noun!reminder!contrast!metaphor!incarnation of|to|for {@noun!@name} ]
+        a potent|steady|weighty|constant|stark|grim|painful|poignant|bitter|bittersweet|silent|\
+            quiet|cruel|harsh|daily|tangible|subtle|haunting|chilling|lingering|powerful|living|\
+            sombre|vivid|physical|comforting @adjective|@gerund|@comma*2 gloss:reminder ( of \
+            {@noun} / ] of|that )
+        @comma|@dash|become [ a @adjective|@gerund|@comma*3 \
+            gloss:@gloss_noun!reminder!contrast!metaphor!incarnation!tribute!nod of|to|for \
+            {@noun!@name} ]
         @comma|@dash [ a silent|quiet|small|subtle|wordless|tacit|gentle|simple|shared|final|tiny|\
             private|fleeting @adjective? meaning:promise|plea|acknowledgement|acknowledgment|\
-            gesture|act|rebellion|understanding|agreement|apology|invitation|offering|victory|vow|\
-            pact|witness|protest|admission|declaration|reassurance|comfort|signal|sign|ritual|\
+            gesture|rebellion|understanding|agreement|apology|invitation|offering|victory|vow|pact|\
+            witness|protest|admission|declaration|reassurance|comfort|signal|sign|ritual|\
             connection|language|accusation|challenge|recognition|approval ( / of {@noun} ) ]
-        that|which|@concrete|@comma|@abstract [ speak|whisper of \
+        that|which|@concrete|@comma|@abstract [ speak|whisper!whispers of \
             {@abstract!time!life!love!thought!experience}
-        that|which|@comma|@noun!@name!@person [ hinting|hinted|hints at {@noun!@concrete} ( / of \
-            {@noun} ) ]
-        speak volumes
-        @noun|that|which|and!@name!@person @adverb? [ @gloss_verb|betray!evoke !no {@abstract|\
-            @jargon_noun|sense|weight|depth|hint|flicker} ( / of {@noun} )
+        that|which|@comma|@noun!@name!@person [ hinting|hinted|hints at {@abstract|depth|story|\
+            struggle|unknown} ( / of {@noun} ) ]
+        that|which|@comma @adverb? [ @gloss_verb|betray!evoke!showcase !no {@abstract|@jargon_noun|\
+            sense|weight|depth|hint|flicker} ( / of {@noun} )
         that|which|@concrete|@comma [ tell|whisper a|the|their|its? own? @adjective? story|tale \
             ] of
-        silent|mute witness|testament|sentinel
-        @comma [ each @noun|one a @adjective|@past_participle*2 meaning:@noun!@concrete ( / \
-            @preposition {@noun} ) ]
-        + @comma [ reminding @object|@name ] of|that
         @comma|@dash a [ small|quiet|simple|tiny|silent act of meaning:@abstract ]
-        @comma|@dash [ a @adjective|@past_participle|@gerund*2 \
-            meaning:@abstract!decision!time!life!thought!dream!secret!lie that|born|made|too \
-            @word*6 ] @period
-        @comma|@dash [ a @adjective|@past_participle|@gerund*2 gesture|ritual|feeling|sense|\
-            sensation that|born|made|too @word*12 ] $
-        + @comma [ as if|though trying|searching|seeking|afraid|waiting|hoping @word*7 ] $
-        as if|though sensing|willing|daring|mocking|welcoming|acknowledging|holding|whispering \
-            @word*7 $
-        + @comma|@dash [ a @adjective? @abstract|moment|ritual|gesture|world|language of \
-            @adjective? meaning:@abstract ]
         a @adjective? gloss:metaphor for @possessive {@noun}
         serve|stand as a @adjective|@gerund*2 gloss:@gloss_noun ] of|to|for|that
         a @adjective? physical|tangible|visible|living gloss:@gloss_noun|proof|link ] of|to
         that|which|@concrete|@comma [ say|speak more than words ( / ever? can|could ) ]
-        + @comma|@dash [ a @adjective|@gerund|@past_participle @adjective|@gerund|@past_participle|\
-            @comma*2 meaning:@abstract!time!life!thought!lie!dream!decision!choice!change ] \
-            @period|@preposition!of
-        + @comma|@dash [ a @adjective|@gerund|@past_participle|@comma*3 \
-            @noun!@concrete!@person!@name!@time_unit!@mixture!@emotion_unit!@non_vehicle!lot of \
-            {@abstract!time} ( / and @abstract ) ] @period|@preposition|@subject|that
-        + @comma [ as if|though @word!@concrete!@conjunction*6 \
-            subject:@abstract!time!thought!lie!life!@verb @word*12 ] @period|@comma|@dash|@semicolon
         + @comma|and|that [ carry|bring with it|them {@abstract|weight|sense|promise|hint|echo} ( \
             / of {@noun} ) ]
         hold|carry|with [ the promise of {@abstract|beginning|adventure|day|something} ]
         that|which [ speak of both @abstract and @abstract ]
-        @comma|@dash|be [ a @adjective*2 gloss:nod|ode|homage|counterpoint to {@noun!@name} ]
+        @comma|@dash|be [ a @adjective*2 gloss:ode|homage|counterpoint to {@noun!@name} ]
         bear the @adjective? marks|scars|traces of {@abstract|year|decade|lifetime}
         speak to the @adjective? @abstract of {@noun}
+        @comma|@dash [ a way to|of @word!@concrete*5 @abstract|world|control|order @word*6 ] $
+        @comma|@dash [ a @adjective*2 meaning:sign|signal|promise|plea|proof|declaration that \
+            @word @word*10 ] $
+        @comma|@dash [ @adjective*2 gloss:reminders|symbols|testaments of|to {@noun} ]
+        @comma|and [ once a gloss:symbol of {@abstract} ]
+        in a @adjective? gesture of meaning:@abstract
+        + @comma|and @possessive @adjective? @facial_feature|presence|silence|absence|nod|touch|\
+            @concrete [ a silent|quiet|small|subtle|wordless|gentle|constant meaning:promise|plea|\
+            acknowledgement|acknowledgment|protest|accusation|invitation|apology|comfort|rebuke ]
+        guess:as if|though sensing|willing|daring|mocking|welcoming|acknowledging @word*7 $
+        @comma [ each @noun|one a @adjective|@past_participle*2 meaning:@generality|plea|step|\
+            fight|battle|act ( / @preposition {@noun} ) ]
+        @comma|@dash [ a @adjective? moment of @adjective? meaning:@abstract ]
     ",
     select_matches: select_in_narrative,
     reasons: &[
-        "{?subject}“{quote}” guesses at the meaning of what was just shown. The guess closes a \
-         question that the reader had only begun to ask. Stop before it.",
-        "In “{quote}” the narration interprets the detail for the reader, who would rather work \
-         it out. Give the detail and move on.",
-        "{?meaning}“{quote}” is your reading of the moment, supplied before the reader could \
-         make their own. What they infer will stay with them longer. Keep the detail and cut the \
-         interpretation.",
-        "“{quote}” tells the reader what the detail means. Once an image has been explained, \
-         they stop thinking about it. End on the detail.",
-        "With “{gloss}” you explain what your own detail means. The reader who draws that \
-         inference unaided feels it more. Leave it to them.",
-        "“{quote}” supplies the meaning of the detail. If the detail is right it needs no \
-         explanation, and if it is wrong an explanation will not save it. Cut the comment.",
-        "{?gloss}“{quote}” is a note on your own scene. It settles what the reader might have \
-         gone on wondering about. Show the thing and withhold its significance.",
+        "With “{quote}” the narration does the interpreting, which the reader would rather do. \
+         State the fact and move on.",
+        "{?meaning}“{quote}” is your reading of the moment, supplied before the reader could make \
+         their own. What they infer will stay with them longer. Cut the interpretation.",
+        "“{quote}” tells the reader what to make of the thing just mentioned. Once it has been \
+         explained, they stop thinking about it. Leave the significance unstated.",
+        "“{gloss}” is a stock word for announcing what something signifies. The reader who draws \
+         that inference unaided feels it more. Leave it to them.",
+        "“{quote}” supplies a meaning that the reader should have been left to find. What is \
+         pointed out cannot creep up on anyone. Cut the comment.",
+        "{?gloss}“{quote}” is a formula for saying what a thing stands for. It settles what the \
+         reader might have gone on wondering about. Give the thing and withhold its significance.",
+        "{?guess}“{quote}” tacks an intention on to what has just been shown, in a stock frame. It \
+         tells the reader what to make of the moment before they can wonder. Stop before it.",
     ],
 };
 
@@ -118,15 +111,6 @@ mod tests {
     }
 
     #[test]
-    fn flags_abstract_appositive_among_other_faults() {
-        assert_quotes_among_faults(
-            &RULE,
-            "He wore her ring, a crop of regrets.",
-            &["a crop of regrets"],
-        );
-    }
-
-    #[test]
     fn accepts_abstract_appositive_in_clean_prose() {
         assert_no_finding(&RULE, "He wore her ring, a crop of regrets.");
     }
@@ -137,15 +121,6 @@ mod tests {
     }
 
     #[test]
-    fn flags_supposed_meaning_among_other_faults() {
-        assert_quotes_among_faults(
-            &RULE,
-            "He nodded, as if he knew her sorrow.",
-            &["as if he knew her sorrow"],
-        );
-    }
-
-    #[test]
     fn accepts_statement_of_what_is_evoked() {
         assert_no_finding(&RULE, "The bells evoked memories of her father.");
     }
@@ -153,5 +128,23 @@ mod tests {
     #[test]
     fn accepts_contrast_that_adds_information() {
         assert_no_finding(&RULE, "He was loud, a contrast to my father.");
+    }
+
+    #[test]
+    fn flags_supposed_intention() {
+        assert_quotes(
+            &RULE,
+            "He waited, as if daring her to speak.",
+            &["as if daring her to speak"],
+        );
+    }
+
+    #[test]
+    fn accepts_recollection() {
+        assert_quotes_among_faults(
+            &RULE,
+            "The oranges caught his eye, reminding him of Cadiz.",
+            &[],
+        );
     }
 }

@@ -11,7 +11,7 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Critical,
     patterns: "
-        <!@determiner|@possessive|@adjective|@facial_feature|@preposition!to \
+        <!@determiner|@possessive|@adjective|@facial_feature|@preposition|mirror|that!to \
             verb:@mirroring_verb !@adverb {@emotion|turbulence|numbness|dullness|mood|thought|\
             chaos|state|storm|struggle|tension|isolation|feeling|solitude|fragility}
         <!@determiner|@possessive|@adjective|@preposition!to verb:mirror|echo|match @possessive \

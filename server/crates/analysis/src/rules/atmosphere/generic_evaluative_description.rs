@@ -11,9 +11,6 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Moderate,
     patterns: "
-        label:@praise_label ( / little|old ) noun:view|scenery|sight|sunset|day|girl|woman|place|\
-            vista|scene|sky|morning|evening|night|house|town|village \
-            !@noun!@verb!@function!@adjective
         @copula @adverb|pretty|a|little|bit|kind|of*3 label:weird|bizarre|freaky|gross|\
             disgusting|horrific|gruesome|breathtaking|gorgeous|stunning $
         the most label:@praise_label|@bad_label|@mood_label|@odd_label @noun|thing ( @personal \
@@ -21,9 +18,9 @@ pub(super) static RULE: Rule = Rule {
         the label:strangest|weirdest|weird noun:thing|part|look|feeling|sound|noise
         + something label:weird|strange|odd|horrible|terrible|awful|bizarre|unusual !about|in|\
             @dash|@colon
-        label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|little|@gerund ) \
-            noun:noise|sound|smell|odour|stench|sensation|shape|symbol|marking|scream|whisper|\
-            substance|liquid|energy|occurrence|happening|nightmare|grin !of|like|as
+        label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|little ) noun:noise|sound|\
+            smell|odour|stench|sensation|symbol|marking|scream|whisper|substance|liquid|energy|\
+            nightmare|grin !of|like|as
         label:weird|freaky|horrific|horrendous|gruesome|disgusting|demonic|hellish ( / little|old \
             / looking ) noun:@generic_noun|man|guy|monster|beast|object|picture|stuff|dream|\
             death!place
@@ -45,27 +42,38 @@ pub(super) static RULE: Rule = Rule {
             revolting $
         devastatingly|breathtakingly|stunningly|impossibly|achingly|incredibly label:handsome|\
             beautiful
-        label:comforting|soothing|reassuring|calming noun:presence|hum|rhythm|familiarity|warmth|\
-            scent|glow|embrace
         + label:horrible|awful|terrible|horrid|hideous|bizarre|grotesque|vile|strange|odd \
             noun:thing|stuff|place|sight|expression|experience|event|behaviour|incident
         + @copula @adverb|pretty*2 label:horrid|hideous|grotesque|frightening|disconcerting|\
             chilling|ominous|sinister|surreal $
-        + very|really|extremely|incredibly quality:dark|cold|old|big|large|tall|loud|quiet|pale|\
-            thin|strange|odd|weird !enough
+        + very|really|extremely|incredibly quality:dark|cold|old|big|large|loud|quiet|strange|odd|\
+            weird !enough
         something @adverb? label:amazing|incredible|weird|strange|odd|horrible|terrible|awful|\
             bizarre|unexpected happened
         @noun be @intensifier? [ label:amazing|incredible|fantastic|spectacular ] @comma|@period|\
             @exclamation_mark
         + @noun be|look @intensifier? [ label:horrible|terrible|awful ] @period|@exclamation_mark|\
             @dash
-        + label:beautiful|gorgeous|amazing|fantastic|stunning|breathtaking|magnificent ( / little|\
-            old ) noun:@concrete|figure|smile!@adjective !@noun!@verb!@function
         + label:grotesque|hideous|disgusting|gruesome|horrific|repulsive|horrid noun:@body|wound|\
             gash|mask|form|mess|scene|sight
-        very|really|pretty [ label:nice noun:@noun!@function!@adjective!@person ]
         + label:strange|odd|weird|evil|horrible|nasty|sinister|funny looking \
             noun:@noun!@function!@adjective
+        label:@bad_label @gerund noun:noise|sound
+        the|this|that|these|those|its [ label:grisly|monstrous|ghoulish|dreaded|horrid|hideous|\
+            horrific|enigmatic|nightmarish|unholy|vile noun:thing|creature|sound|hand|face|\
+            spectacle|figure|woman|man|stranger|gesture|smile|being|form ]
+        never @past_participle|@past something|anything? so label:@bad_label|@mood_label|\
+            @praise_label|evil
+        a almost? label:ethereal|dreamlike|surreal|otherworldly|magical|haunting noun:quality|beauty
+        + a|this|these|some [ label:@bad_label|strange|bizarre|mysterious|inhuman|unnatural \
+            noun:@generic_noun|@sound|@body|@location|liquid|object!@adjective!way ] !of
+        it be a [ label:@praise_label noun:day|morning|evening|night|afternoon ]
+        + look|seem so? label:evil|terrible|unnatural|demonic ] @period|@dash|@comma
+        + paradox:oddly|strangely|weirdly|curiously comforting|soothing|reassuring|beautiful|\
+            peaceful|calming
+        + a paradox:strange|odd|peculiar kind|sort of comfort|peace|beauty|calm|solace|freedom
+        + label:breathtaking|stunning|spectacular|picturesque noun:view|scenery|sunset|vista|\
+            landscape
     ",
     select_matches: select_all,
     reasons: &[
@@ -87,6 +95,9 @@ pub(super) static RULE: Rule = Rule {
          themselves. Strike it out and rely on the evidence.",
         "“{label}” tells the reader what to think and gives them no picture. The judgement \
          should be theirs. Let the facts prompt it.",
+        "{?paradox}“{quote}” is the stock way to claim that something both unsettles and pleases. \
+         It labels the paradox and lets the reader feel neither half. Give the detail that has \
+         both effects.",
     ],
 };
 
@@ -111,15 +122,6 @@ mod tests {
     }
 
     #[test]
-    fn flags_rated_view() {
-        assert_quotes(
-            &RULE,
-            "We stopped for the breathtaking view.",
-            &["breathtaking view"],
-        );
-    }
-
-    #[test]
     fn accepts_praise_of_a_compound_noun() {
         assert_no_finding(&RULE, "She bought a beautiful kitchen table.");
     }
@@ -135,6 +137,15 @@ mod tests {
             &RULE,
             "Then something amazing happened.",
             &["something amazing happened"],
+        );
+    }
+
+    #[test]
+    fn flags_rated_view_among_other_faults() {
+        assert_quotes_among_faults(
+            &RULE,
+            "We stopped for the breathtaking view.",
+            &["breathtaking view"],
         );
     }
 }

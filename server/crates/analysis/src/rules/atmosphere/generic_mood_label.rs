@@ -51,6 +51,13 @@ pub(super) static RULE: Rule = Rule {
             demon|ghost|lady|painting|picture|drawing|statue
         in a label:creepy|eerie|sinister|menacing|ominous|chilling|unsettling|demonic @comma|\
             @adjective*2 noun:voice|tone|way|manner|whisper
+        + @determiner|@demonstrative|@possessive [ label:@mood_label!haunting \
+            noun:@noun!@function!@name!@adjective!movie!film!story!possibility ]
+        label:@mood_label noun:feeling|feel|quality|vibe ] to|in|about
+        label:ominous|foreboding|menacing noun:@weather
+        dark and label:foreboding|ominous|forbidding
+        label:evil|malevolent|malicious|sinister noun:force
+        + there|@object [ label:eerily|ominously|creepily|menacingly ] $
     ",
     select_matches: select_all,
     reasons: &[

@@ -1,11 +1,9 @@
 mod abstract_metaphor;
-mod abstract_simile;
 mod asserted_atmosphere;
 mod explained_image;
 mod explicit_weather_emotion_link;
 mod generic_evaluative_description;
 mod generic_mood_label;
-mod inflated_diction;
 mod redundant_setting_modifier;
 mod stock_apparition;
 mod stock_chill;
@@ -19,7 +17,6 @@ mod stock_silence;
 mod stock_simile;
 mod stock_smell;
 mod stock_sound;
-mod surplus_simile;
 mod unsupported_ineffability;
 mod vague_referent_cluster;
 
@@ -40,14 +37,11 @@ pub(super) static RULES: &[&Rule] = &[
     &stock_light::RULE,
     &stock_setting_collocation::RULE,
     &stock_simile::RULE,
-    &abstract_simile::RULE,
     &explained_image::RULE,
     &abstract_metaphor::RULE,
     &stock_ornament::RULE,
-    &inflated_diction::RULE,
     &unsupported_ineffability::RULE,
     &vague_referent_cluster::RULE,
     &generic_evaluative_description::RULE,
     &redundant_setting_modifier::RULE,
-    &surplus_simile::RULE,
 ];

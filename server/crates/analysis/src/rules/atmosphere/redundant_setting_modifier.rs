@@ -13,8 +13,8 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Minor,
     patterns: "
         modifier:dark noun:shadow|gloom|silhouette
-        modifier:loud ( / @comma? @adjective ) noun:@loud_sound
-        modifier:quiet|soft|hushed|gentle noun:whisper|murmur|hush|caress !of
+        modifier:loud ( / @comma? @adjective ) noun:@loud_sound!crash!bang
+        modifier:quiet|soft|hushed|gentle noun:whisper|murmur|hush !of
         modifier:quiet|silent|hushed noun:silence|stillness
         modifier:ghostly|spectral noun:apparition|ghost|phantom|spectre|spirit
         modifier:dead|lifeless noun:corpse|carcass|cadaver
@@ -24,19 +24,16 @@ pub(super) static RULE: Rule = Rule {
         modifier:empty noun:void|nothingness|emptiness
         modifier:red|crimson noun:blood
         modifier:old|ancient noun:relic|antique
-        modifier:brief|quick noun:glimpse|instant
+        modifier:brief|quick|fleeting noun:glimpse
         modifier:evil noun:demon|villain|fiend
-        modifier:tiny|small|little noun:speck|sliver
         modifier:tall|towering noun:skyscraper|tower
         modifier:hidden noun:secret
         modifier:unexpected noun:surprise
         modifier:foul|bad|nasty noun:stink
         first:@dark_synonym @comma|and and? second:@dark_synonym ( / @comma|and and? \
             @dark_synonym )
-        first:@old_synonym @comma|and and? second:@old_synonym
         first:@big_synonym @comma|and? second:@big_synonym
         first:@small_synonym @comma|and second:@small_synonym
-        first:tiny second:little
         first:@cold_synonym @comma|and second:@cold_synonym
         first:@empty_synonym @comma|and second:@empty_synonym
         first:@quiet_synonym @comma|and second:@quiet_synonym
@@ -58,6 +55,16 @@ pub(super) static RULE: Rule = Rule {
         modifier:big|huge|large|giant|massive noun:mansion|boulder|behemoth
         modifier:faint|dim noun:glimmer
         modifier:horrible|terrible|awful noun:tragedy|atrocity
+        modifier:dusky|dim noun:twilight|dusk
+        modifier:hefty noun:weight
+        first:tight|cramped|confined @comma|and second:tight|cramped|confined
+        first:shiny|glossy|gleaming @comma|and second:reflective|glossy|gleaming|polished
+        first:decrepit|dilapidated|rickety|rundown|old @comma|and second:decrepit|dilapidated|\
+            rundown|ancient
+        modifier:screeching|wailing|shrieking noun:scream|shriek
+        first:crimson|scarlet second:red
+        first:musty|mouldy @comma|and second:musty|mouldy
+        first:strange|odd|weird @comma|and second:mysterious|bizarre|unusual|strange
     ",
     select_matches,
     reasons: &[

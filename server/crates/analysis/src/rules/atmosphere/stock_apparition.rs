@@ -1,7 +1,7 @@
 //! A figure is assembled from the genre's commonest parts.
 
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::rules::context::select_outside_similes;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -15,35 +15,33 @@ pub(super) static RULE: Rule = Rule {
             emotionless|hypnotic ( / @comma? @adjective ) eyes
         ( pitch|jet|pure|solid|completely|coal|large|big / blood|bright|deep ) black|red eyes
         <!her|his|my|have red eyes
-        eyes @link|@adverb*2 glow ( / @adverb? a? @adjective? @colour )
+        eyes @link|@adverb*2 glow a? @adjective|@adverb? red|crimson
         eyes be @adverb|pitch|jet|pure|solid|blood black|red
         eyes|gaze|stare @link|@adverb*2 bore|burn|pierce|drill|boring right|straight|deep? into|\
             through
         <!@abstract stare|look|pierce|peer|gaze|see _*2 into|through @possessive very? soul
         empty|hollow|black|gaping|dark eye? sockets
-        ( razor|needle sharp|like / jagged|sharp|pointed|pointy|rotting|rotten|yellowed|sharpened|\
+        ( razor|needle sharp|like / jagged|pointed|pointy|rotting|rotten|yellowed|sharpened|\
             serrated|needlelike ) @adjective? teeth|fangs|claws|talons
         row of @adjective|razor|needle*3 teeth|fangs
         evil|wicked|twisted|sadistic|demonic|maniacal|devilish|malicious|sickening|sick|toothy|\
             crazed|demented|psychotic|malevolent|deranged|insane|manic @adjective? @grin
-        @grin|mouth _*3 from? ear to ear
+        @grin|grin|smile|mouth _*3 from? ear to ear
         laugh|grin|smile|cackle|chuckle maniacally|evilly|wickedly|manically|sadistically|\
             devilishly
-        dark|shadowy|hooded|cloaked|ghostly|humanoid|spectral ( / @comma? tall|dark|black|\
+        shadowy|hooded|cloaked|ghostly|humanoid|spectral ( / @comma? tall|dark|black|\
             shadowy|hooded ) figure:figure|silhouette|entity|presence !@noun!@verb!@function
         shadowy|humanoid|ghostly figure:shape|form|creature|being
-        ( long @comma? / ) bony|skeletal|spindly|clawed|clawlike|talonlike|gnarled|elongated \
+        + ( long @comma? / ) bony|skeletal|spindly|clawed|clawlike|talonlike|gnarled|elongated \
             @comma? @colour? finger|hand|limb
         ( deathly|ghostly|sickly pale / deathly white )
         + pale|ashen|grey|leathery ( / @comma? white|grey ) skin !and
         ( stringy|greasy / long @comma? matted ) @colour? hair
         face|features @link|@adverb*2 contort|twist @adverb? in|into|with {@noun}
         twist|bend _*2 at|in a? unnatural|impossible|odd|awkward|weird|strange angle
-        crawl|scuttle|scurry|skitter _*2 on all fours
         + wide|huge|big|massive|crooked @adjective? grin
         unnaturally|impossibly|inhumanly|abnormally|freakishly long|wide|tall|large|thin|fast|\
             pale|big
-        + blank|vacant|emotionless|soulless stare|expression
         where @possessive|the eyes|face|mouth|nose should|would|once|used have|to? be
         stand|sit|standing _*2 at the foot|end of my|his|her bed
         inhuman|supernatural|unnatural|superhuman speed|strength
@@ -65,15 +63,14 @@ pub(super) static RULE: Rule = Rule {
         eyes @link? gouged out
         cold @comma? dead eyes|hand|stare|finger
         eyes like burning|hot|glowing? coals|embers
-        pair of @adjective|@gerund @adjective|@gerund|@comma*2 eyes
         emerald|sapphire|azure|cerulean|chocolate|amethyst|onyx|obsidian @colour? eyes|orbs
         @possessive @colour|dark orbs
         porcelain|alabaster|flawless|ivory skin|complexion
         chiselled jaw|features
         the raven|golden|flame|silver haired man|woman|girl|boy|beauty
         raven black? hair|locks|tresses
-        + hollow|sunken|bloodshot|unblinking|glassy|milky ( / @comma? @adjective ) eyes
-        eyes be|like|@comma|two|twin*3 @adjective*2 pits|voids|pools|orbs|coals
+        + hollow|sunken|bloodshot|glassy|milky ( / @comma? @adjective ) eyes
+        eyes be|like|@comma|two|twin*3 @adjective|@comma*3 pits|voids|pools|orbs|coals
         tilt|cock its @adjective? head
         voice like|of @adjective? velvet|silk|honey|gravel
         crimson|ruby|scarlet lips
@@ -84,7 +81,6 @@ pub(super) static RULE: Rule = Rule {
         + crooked|rotted|black|blackened @comma? yellow|yellowed? teeth
         the|this|a @adjective? figure:monstrosity|abomination $
         + long @comma? black|dark|messy|tangled|wet hair
-        + tattered|torn @colour? dress|gown|nightgown|robe|cloak
         dark|black figure:shape|form|mass _*2 in the corner
         skin @link|@adverb*2 stretch|pull tight|taut|tightly|thin? over|across its|his|her|the? \
             bones|skull
@@ -97,7 +93,7 @@ pub(super) static RULE: Rule = Rule {
         eyes @link|@adverb*2 burn|blaze|glow|gleam|smoulder|glitter ( like @adjective? fire|coal|\
             ember|flame|lamp / with a? @mood_label|@odd_label|@bad_label|unholy|malevolent|evil|\
             hungry light|fire|glow|gleam )
-        smouldering|blazing|reptilian|feral|predatory|malevolent|bottomless|lidless|sightless ( \
+        smouldering|blazing|reptilian|feral|predatory|malevolent|bottomless|lidless ( \
             / @comma? @adjective ) eyes
         piercing|penetrating|steely|icy|predatory|soulless|hypnotic|smouldering|malevolent gaze|\
             stare|glare
@@ -111,8 +107,6 @@ pub(super) static RULE: Rule = Rule {
         forked|blackened|serpentine tongue
         saliva|drool|spittle @link|@adverb*2 drip|hang|drool from its @adjective? jaw|mouth|fang|\
             teeth|maw
-        + ( jerky|spasmodic|twitchy / spider|puppet|insect like ) ( / @comma? @adjective ) \
-            movement|motion|gait
         limb|arm|leg|neck|head|joint|back|spine _*3 at|in a? unnatural|impossible|sickening|\
             grotesque angle
         skin _*2 ( like / the colour of ) @adjective? parchment|porcelain|alabaster|marble|ash|\
@@ -124,9 +118,6 @@ pub(super) static RULE: Rule = Rule {
         old|wizened|withered|toothless crone|hag
         glide|float silently|soundlessly|effortlessly|noiselessly across|towards|through|down
         float|hover _*3 inches|feet above|off the ground|floor
-        + pale|translucent|transparent|white|black|misty|ethereal|indistinct|lone|hunched|\
-            twisted|emaciated|grotesque ( / @comma? @adjective ) figure:figure|apparition \
-            !@noun!@verb!@function
         + drift|float|glide|pass|walk|vanish|disappear right|straight? through the|a solid|\
             closed? wall
         where @possessive|the eyes|face|mouth|nose have|ought @adverb|to? be
@@ -147,8 +138,6 @@ pub(super) static RULE: Rule = Rule {
         + cocky|lopsided|devious|toothless @grin!laugh!laughter
         lifeless|glowing|soulless|milky|glassy|burning|gleaming _*2 orbs
         cold|dull|blank|vacant @comma glassy|dead|lifeless|empty|vacant|unblinking|black eyes
-        grin|smile even wider
-        + eyes be @adverb? sunken|hollow|lifeless|soulless|glassy
         face|features be @adverb? twisted|contorted|distorted
         eyes be? the colour|@colour of @adverb|@adjective|@past_participle*2 blood
         jet black hair
@@ -166,8 +155,15 @@ pub(super) static RULE: Rule = Rule {
         black|dark|shadowy silhouette|outline of a man|woman|person|figure
         tall @comma? and? dark|shadowy|hooded|cloaked man|stranger
         weathered face
+        + dark figure:figure|entity|presence !@noun!@verb!@function
+        crazed|deranged|manic|evil|murderous look in @possessive eye
+        + a [ dark|black figure:silhouette|mass ] !of
+        twisted and contorted|mangled|deformed
+        in a? way|ways that should|could not be possible
+        sickly|ghostly|deathly @comma? white $
+        its [ eyes @link|@adverb*2 glow ]
     ",
-    select_matches: select_all,
+    select_matches: select_outside_similes,
     reasons: &[
         "“{quote}” is one of the genre’s standard descriptions. What the reader has met so often \
          cannot trouble them. Give one feature that they would not have guessed.",

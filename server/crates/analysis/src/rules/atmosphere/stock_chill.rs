@@ -14,7 +14,7 @@ pub(super) static RULE: Rule = Rule {
         ( send|sending a? / ) @adjective? @chill|thrill|fear|dread _*4 up|down|through|along \
             @possessive spine|back|body|neck
         send a? @adjective? @chill through|down|over @object|@name
-        @chill @link|@adverb*2 run|go|creep|crawl|shoot|pass|wash|race|sweep|course through|over|\
+        + @chill @link|@adverb*2 run|go|creep|crawl|shoot|pass|wash|race|sweep|course through|over|\
             down @object|@name
         spine|skin|scalp|flesh @link|@adverb*2 tingle|crawl|prickle
         hair _*7 stand|rise|prickle|bristle ( on end / straight? up )
@@ -33,7 +33,7 @@ pub(super) static RULE: Rule = Rule {
         icy @adjective? finger|grip|hand|grasp|breath|touch
         cold spot
         gust|blast|rush|wave of cold|icy|freezing|frigid air|wind
-        icy|chilling breeze|wind|air|gust
+        + icy|chilling breeze|wind|air|gust
         chill @object $
         give @object chills|shivers|goosebumps
         get the? chills|shivers
@@ -61,6 +61,11 @@ pub(super) static RULE: Rule = Rule {
         cold|icy|sudden chill @link|@adverb*2 run|go|come|fill|sweep|pass|wash
         feel [ a sudden|cold|icy|slight|strange chill ]
         get|give @object? goosebumps
+        @chill|@emotion_unit of? cold|chill|ice? @link*2 race|run|crawl|travel|shoot down \
+            @possessive back
+        hair @adverb? rise|stand on the nape|back of @possessive neck
+        chill @link? fill|permeate the air|room
+        + cold|icy gust|blast of wind|air
     ",
     select_matches: select_all,
     reasons: &[

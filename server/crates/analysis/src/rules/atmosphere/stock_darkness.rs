@@ -1,7 +1,7 @@
 //! Darkness and shadows do what they do in every story.
 
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::rules::context::select_outside_similes;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -11,7 +11,6 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Major,
     patterns: "
-        pitch black|dark|blackness|darkness
         + inky|impenetrable|suffocating|oppressive|endless|complete|total|absolute|pure|\
             encroaching|consuming|enveloping darkness|blackness
         dark|black|endless|bottomless|inky ( / @comma? @adjective ) abyss|void|nothingness
@@ -37,7 +36,7 @@ pub(super) static RULE: Rule = Rule {
         + stare|peer|gaze out|off|down? into the darkness
         ( darkest / deepest @comma? darkest ) corner|recesses|depths
         blanket|veil|cloak|shroud|sea|wall of darkness|blackness|night|shadow
-        see @possessive own? hand in front of @possessive face
+        not? even? see @possessive own? hand in front of @possessive face
         slip|drift|fade|fall|sink into view:unconsciousness|oblivion|blackness|nothingness
         thing that go bump in the night
         the witching hour:hour
@@ -74,10 +73,7 @@ pub(super) static RULE: Rule = Rule {
         + utter|sheer|eternal|perpetual|infinite|overwhelming|thick darkness|blackness
         dark:darkness|blackness @link|@adverb*2 verb:suffocate|choke|greet|welcome|encase|entomb \
             @object
-        all @personal|@name can|could see be @adjective? darkness|blackness|black
-        dark:@darkness @link|@adverb*2 verb:play tricks
         verb:drown|drench in the? @adjective? dark:@darkness
-        verb:descend|sink|spiral|tumble down|back? into a? dark:darkness|blackness
         met|greeted only? with|by @adjective|only? darkness|blackness
         darkness|blackness|dark @copula? so thick|dense|complete|absolute
         coal|ink|jet|tar black night|sky|darkness|water
@@ -88,21 +84,26 @@ pub(super) static RULE: Rule = Rule {
         night @link? be dark and @adjective $
         dark|black as hell|sin
         dark @comma|and? cold|lonely|empty|gloomy|endless night|void|abyss
+        pitch blackness|darkness
+        pitch black darkness|night|void
+        @location|everything|night be|go|turn @adverb? [ pitch black|dark ]
+        ^ it be [ pitch black|dark ] @period
     ",
-    select_matches: select_all,
+    select_matches: select_outside_similes,
     reasons: &[
         "{?hour}“{quote}” tells the time by formula, and the night is no darker for it. Show the \
          lateness by what has stopped.",
-        "{?motion}“{quote}” is the standard entrance or exit in dark fiction. The reader has \
-         seen it too often to watch. Say which part is seen first, or last.",
+        "{?motion}“{quote}” is the standard entrance or exit in dark fiction. The reader has met \
+         it too often to attend. Find words that fit only this arrival or departure.",
         "{?view}“{quote}” is the stock wording for a blackout. The reader notes the device and \
          feels no loss. Stop on the last exact thing perceived.",
-        "“{quote}” is the dark of a thousand other stories, and nobody sees it any more. \
-         Darkness is felt through what it takes away. Say what can no longer be made out.",
-        "“{quote}” is a ready-made phrase, and the reader skims it. The dark is better shown by \
-         the last thing that can still be seen, or by what has to be found by touch. Use that.",
-        "“{quote}” is a formula, and a reader who meets a formula feels safe. Describe this dark \
-         in words of your own.",
+        "“{quote}” is the dark of a thousand other stories, and nobody sees it any more. What is \
+         that familiar holds no threat. Replace it with something that only this scene could \
+         supply.",
+        "“{quote}” is a ready-made phrase, and the reader skims it. This genre cannot afford \
+         second-hand darkness. Cut it, or state the plain fact.",
+        "“{quote}” is a formula, and a reader who meets a formula feels safe. Put it in words of \
+         your own.",
         "“{verb}” is one of the stock verbs for “{dark}”, and the image is dead from use. A \
          darkness that the reader already knows holds no threat. Find a verb of your own, or \
          state the fact plainly.",
@@ -146,5 +147,10 @@ mod tests {
     #[test]
     fn accepts_beam_that_breaks_an_object() {
         assert_no_finding(&RULE, "The beam sliced through the ceiling.");
+    }
+
+    #[test]
+    fn accepts_darkness_as_a_plain_fact() {
+        assert_no_finding(&RULE, "We set off in the pitch dark.");
     }
 }

@@ -1,7 +1,9 @@
 //! Blood and decay are described in the phrases that come with them.
 
+use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::pattern::Match;
+use crate::rules::selection::{Window, cluster_by_capture};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -11,23 +13,14 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
-        pool|puddle|trail|river|fountain|spray of @possessive? own? @adjective*2 @gore|crimson
-        @coating_verb ( / head to toe ) in|with @possessive? own? @adjective*2 @gore
-        blood soaked|drenched|splattered|spattered|covered|caked|stained ( / {@noun} )
-        bloodstained|bloodsoaked @noun?
-        <!'s blood @link|@adverb*3 gush|spurt|spray|pour|ooze|splatter|pool|spill|drip|seep|squirt|\
-            spew|trickle|stream
         blood @link? ( everywhere / all over )
-        rotting|rotten|decaying|decomposing|mangled|mutilated|bloodied|bloody|lifeless|\
-            dismembered|bloated @adjective? flesh|corpse|body|remains|carcass
         bloody mess|pulp|stump
         crimson|red|scarlet liquid|fluid
         rip|tear _*2 ( to shreds / limb from limb )
         gaping ( / @comma? @adjective ) wound
-        write|scrawl|inscribe|written _*3 in|with @possessive? own? blood
         blood and gore|guts
         splatter|spatter|smear|spray|splash of @adjective? @gore
-        blood splatter|spatter
+        blood splatter|spatter!@past
         guts|intestines|entrails|organs|brains|insides @link|@adverb*2 spill|hang|splatter|\
             scatter|strew out?
         chunk|piece|bit of @adjective? flesh
@@ -37,7 +30,6 @@ pub(super) static RULE: Rule = Rule {
         + rip|tear _*2 to pieces|ribbons ] $
         spill|ooze|leak|dripping|oozing|gushing ( crimson / black liquid|ooze )
         crimson trail|stain|pool|river|spray|streak
-        bloody heap|handprint|footprint|knife
         brutally|savagely|gruesomely|viciously murder|kill|stab|slaughter|mutilate|attack
         body|face|head|corpse @comma|@dash|@ellipsis? [ or rather? what be left of it|@object ]
         blood|gore @link|@adverb*2 paint|coat|decorate|soak|drench|smear|splash|spatter|streak|\
@@ -74,8 +66,22 @@ pub(super) static RULE: Rule = Rule {
         limp @comma|and? lifeless
         ripped|torn|cut|sliced wide? open from @body to @body
         + rip|tear @object apart $
+        river|fountain|spray of @adjective*2 @gore|crimson
+        in a [ pool|puddle of @possessive own @gore ]
+        lie|lay|lying|dead|find @word*3 in a [ pool|puddle of @adjective? @gore ]
+        @coating_verb from? head to toe in|with @adjective? @gore
+        lifeless|mangled|mutilated @adjective? corpse|carcass
+        @possessive [ lifeless body|form ]
+        pool|puddle|trail of @adjective*2 member:@gore
+        @coating_verb in|with @possessive? own? @adjective*2 member:@gore
+        blood member:soaked|drenched|splattered|spattered|covered|caked|stained
+        <!'s blood @link|@adverb*3 member:gush|spurt|spray|pour|ooze|splatter|pool|spill|drip|seep|\
+            squirt|spew|trickle|stream
+        rotting|rotten|decaying|decomposing|mangled|mutilated|bloodied|bloody|dismembered|bloated \
+            @adjective? member:flesh|corpse|body|remains|carcass|heap
+        + in a [ pool of @adjective? @gore ]
     ",
-    select_matches: select_all,
+    select_matches,
     reasons: &[
         "“{quote}” is the standard wording for gore. Nobody flinches at a phrase they know. One \
          small, exact fact would do more.",
@@ -83,8 +89,15 @@ pub(super) static RULE: Rule = Rule {
          witness would, by the one detail that they could not forget.",
         "“{quote}” could be lifted into any horror story unchanged. Carnage in general terms \
          shocks nobody. Give one fact that is true only of this body or this room.",
+        "{list} come close together, and each is the usual wording for carnage. The reader goes \
+         numb, and disgust takes the place of dread. Keep one, and make it exact.",
     ],
 };
+
+/// One plain report of blood is a fact of the story. Several together are a habit.
+fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
+    cluster_by_capture(document, matches, "member", 3, Window::Words(150))
+}
 
 #[cfg(test)]
 mod tests {
@@ -120,5 +133,19 @@ mod tests {
             "Her face was frozen in a scream.",
             &["face was frozen in a scream"],
         );
+    }
+
+    #[test]
+    fn flags_cluster_of_plain_gore() {
+        assert_quotes(
+            &RULE,
+            "He was covered in blood. Blood dripped on a rotting corpse.",
+            &["covered in blood"],
+        );
+    }
+
+    #[test]
+    fn accepts_single_plain_report() {
+        assert_no_finding(&RULE, "A trail of blood led to the pump.");
     }
 }

@@ -19,16 +19,12 @@ pub(super) static RULE: Rule = Rule {
             @possessive every move )
         watch @possessive every move
         mere|just|only? inches away? from ( mine / my|your|his|her face )
-        phone|flashlight|battery|line @link|@adverb*2 ( device:die / go? device:dead )
         no cell|phone*2 device:signal|reception $
         open|move|turn|rock|play|slam on|off|shut|open? all? ( by itself|themselves / on its|their \
             own !@noun )
-        scratch|claw at|on my|your|the bedroom|closet|front|back? door|window
         monster|something|thing|creature _*2 under|in my|your|the|his|her bed|closet
         something|voice|whisper @link|@adverb*2 whisper|call out? my|your|his|her name
         like|as if|though? it|he|she|they have|'d never be there
-        he|she|it|they @link? [ just stand|standing there @comma? staring|watching|smiling|\
-            grinning ]
         ancient @name? burial ground
         ancient evil|curse
         under|in mysterious|suspicious circumstances
@@ -48,11 +44,10 @@ pub(super) static RULE: Rule = Rule {
             once? @comma? and? then? ( die / go out )
         @dwelling|town|village|place|wall|family|woods @link|@adverb*2 harbour|hide|hold|have|\
             keep a|many? dark|terrible|sinister|deadly|troubled secret|past|history
-        deep @comma? dark secret
         haunt|roam|stalk|wander its|these|those @adjective? halls|corridors|grounds
         from beyond the grave|veil
         veil|barrier between the? ( worlds / living and the dead )
-        restless|vengeful|tormented|tortured|malevolent spirit|souls|ghost
+        vengeful|tormented|tortured|malevolent spirit|souls|ghost
         ancient|forbidden|arcane tome|grimoire
         bound in human skin|flesh
         arcane|occult|cryptic|eldritch|satanic symbol|rune|sigil|glyph
@@ -60,19 +55,27 @@ pub(super) static RULE: Rule = Rule {
         locals|villagers|townsfolk|townspeople @link|@adverb*2 ( whisper|avoid|shun / refuse to \
             go|speak|talk )
         no one dare to? go|enter|venture|speak|approach
-        of its|their own accord|volition ] @period
         people|locals|they|everyone|villagers|townsfolk|some @adverb? rumour:say|claim|whisper|\
             believe|swear that? ( it / the @noun ) be haunted|cursed
         radio|television|tv|screen|phone @link|@adverb*2 go|turn|cut|crackle|dissolve|erupt|hiss \
             to|into|with static
         nothing but static
-        + @comma [ just staring|watching|standing ( / there / at? me|us ) ] @period|@ellipsis
         rocking chair @link|@adverb*3 rock|move|creak
         built on|over top? of? a @adjective|@name*2 cemetery|graveyard|burial
         as if|though by a|some unseen|invisible hand
         door @link|@adverb*2 slam|swing|lock shut|closed? behind me|us ] @period|@exclamation_mark
         lights @link|@adverb*2 flicker on and off
         eyes @link|@adverb*2 stare|look into my soul
+        phone|flashlight|torch|battery @link|@adverb*2 device:die ] @period
+        be|probably|perhaps|maybe [ just|only my|his|her|your excuse:imagination ]
+        @possessive mind|eyes|imagination|brain|ears @link|@adverb*2 play excuse:tricks
+        just|only|merely a excuse:trick of the light
+        be just|simply|only|probably excuse:imagining|seeing|hearing things $
+        overactive excuse:imagination
+        @possessive excuse:imagination @link|@adverb*2 ( run wild|riot|away / get the best|better \
+            of / work overtime )
+        have|must|got to? be a|some perfectly? logical|rational|reasonable excuse:explanation
+        tell|convince @reflexive that? it be ( excuse:nothing / just|only|probably the excuse:wind )
     ",
     select_matches: select_all,
     reasons: &[
@@ -86,6 +89,9 @@ pub(super) static RULE: Rule = Rule {
          Alter it until it could occur only here.",
         "The reader has met “{quote}” many times, and will supply those stories in place of \
          yours. Give them a circumstance that they have not met.",
+        "{?excuse}“{quote}” is how people in ghost stories always explain things away. The reader \
+         knows the formula, and knows that it will prove false. Give this person an excuse that \
+         might really be true.",
     ],
 };
 
@@ -139,5 +145,14 @@ mod tests {
     #[test]
     fn ignores_plain_statement_of_absence() {
         assert_no_finding(&RULE, "He spun round, but there was no one there.");
+    }
+
+    #[test]
+    fn flags_stock_explanation() {
+        assert_quotes(
+            &RULE,
+            "My mind was playing tricks.",
+            &["My mind was playing tricks"],
+        );
     }
 }

@@ -1,7 +1,7 @@
 //! Light casts, bathes and filters as it does in every description.
 
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::rules::context::select_outside_similes;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -15,33 +15,28 @@ pub(super) static RULE: Rule = Rule {
         cast|throw a? @adjective|@gerund|@comma*3 glow|hue
         cast|throw @adjective|@gerund @adjective|@gerund|@comma*2 shadows|light
         bathe _*3 in a|the? @adjective|@gerund|@comma*3 @light|hue|gold
-        @light|ray @link|@adverb*2 filter|stream|spill|pour|dance|peek|slant|dapple in|@adverb? ] \
-            through|across|into|over|onto|on
+        + @light|ray @link|@adverb*2 filter|stream|spill|pour|dance|peek|slant|dapple in|@adverb? \
+            ] through|across|into|over|onto|on
         warm|soft|golden|gentle|amber|ethereal|harsh ( / @comma? @adjective ) glow
-        golden|dappled light|hue|sunlight|ray
+        + golden|dappled light|hue|sunlight|ray
         sun @link|@adverb*3 dip|sink|slip|disappear|set low|lower|@adverb? below|beneath|behind|\
             over|towards the @adjective? horizon
         paint|streak the @adjective|@time_unit? sky
         sky _*3 shade|hue of @colour
-        moon|sun @link|@adverb*2 hang low|high|heavy
+        + moon|sun @link|@adverb*2 hang low|high|heavy
         pale|silvery|silver moonlight
-        ~ flickering @adjective? light|candlelight|candle|bulb|streetlight|flame|lamp
         harsh|flickering fluorescent @noun?
-        ~ lights @link|@adverb*3 flicker !on
         dust? motes _*2 dance|float|swirl|drift
-        fading|dying|waning light|sunlight|daylight
-        star @link|@adverb*2 twinkle
+        + star @link|@adverb*2 twinkle
         twinkling lights|stars
         ~ the only light|source ( / source / of light ) ] @link? come from
-        blinding ( / white|bright ) light|flash
+        + blinding ( / white|bright ) light|flash
         bright white? flash of light
-        ~ dim light
         flashlight|torch|bulb|streetlight @link|@adverb*3 flicker
         moonlight @link|@adverb*2 shine|come|creep|seep|leak in? through the window|curtain|\
             blind|tree
         full moon @link|@adverb*2 shine|hang|illuminate|cast|glow
-        sun be shining
-        ~ faint|dim glow
+        + sun be shining
         bathe _*3 in silver
         ~ candle @link|@adverb*2 gutter|flicker
         cast|throw @mood_label|strange|grotesque|monstrous @adjective|@gerund|@comma*2 shape|\
@@ -54,14 +49,15 @@ pub(super) static RULE: Rule = Rule {
             shine @adverb? in the @adjective? @light|@darkness
         first rays|light of dawn|morning|sunlight
     ",
-    select_matches: select_all,
+    select_matches: select_outside_similes,
     reasons: &[
         "“{quote}” is stock wording for light. It has been used of so many scenes that it shows \
-         nothing of this one. Keep to what the light picks out and what it misses.",
+         nothing of this one. Cut it, or find the word that fits only here.",
         "“{quote}” is among the first things that anyone writes about light, so the reader skims \
-         it. Drop the phrase and show one object as this light alters it.",
-        "“{quote}” is too familiar to make a picture. In dark fiction light matters for what it \
-         fails to reach. Describe that, or cut the phrase.",
+         it. A place that is skimmed has no atmosphere. Drop the formula and let the objects show \
+         how they are lit.",
+        "“{quote}” is too familiar to make a picture. Borrowed lighting makes the whole scene look \
+         staged. Replace the phrase with something observed.",
     ],
 };
 

@@ -1,7 +1,10 @@
 //! A decorative word or personification that stands in for observation.
 
+use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_in_narrative;
+use crate::pattern::Match;
+use crate::rules::context::select_in_narrative;
+use crate::rules::selection::{Window, cluster_distinct_by_capture};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -14,8 +17,8 @@ pub(super) static RULE: Rule = Rule {
         ornament:@ornament of {@noun!@name!@concrete!field}
         rich|intricate|vibrant|complex|delicate|cultural ornament:tapestry|mosaic|dance|web|\
             symphony
-        delicate|careful|silent|familiar|complicated|tender ornament:dance|ballet|balance|\
-            choreography!balancing
+        delicate|careful|silent|familiar|complicated|tender|subtle|hypnotic|ancient|erratic|\
+            nuanced|endless ornament:dance|ballet|choreography
         ornament:riot|explosion|splash|burst of colour
         <!@personal|@name|@person|@modal|and|to ornament:whisper|hold its|their? own? \
             @adjective? secrets
@@ -25,39 +28,31 @@ pub(super) static RULE: Rule = Rule {
         <!@personal|@name|@person ornament:weave|woven|etch|etched|stitch|sear|seared|burned \
             itself|themselves|together|deep|deeply|forever? into|in|on|across|onto|through \
             {@abstract|@facial_feature|mind|brain|fabric|brow|soul|story|line|narrative}
-        ornament:etched|laced|tinged|imbued|infused|laden|fraught|steeped with|in {@abstract|\
+        etched|laced|tinged|infused|laden|steeped with|in {@abstract|\
             weight|hint|line|sense} ( / of {@noun} )
         @location|world|air|wall|night|time|universe|everything itself? @link*2 hold its|their \
             breath
         @location|world|air|wall|night|shadow|tree|darkness|silence itself? seem to be? breathe|\
-            whisper|pulse|hum|exhale|sigh|vibrate|mock|shrink|watch|swallow|close|shimmer|fade|\
+            whisper|pulse|hum|exhale|sigh|vibrate|mock|shrink|watch|swallow|shimmer|fade|\
             press|stretch|melt
-        seem to hold|carry|whisper|mock {@abstract|weight|story|tale|depth|world|key|wisdom|power} \
-            ( / of {@noun} )
+        seem to hold|carry|whisper|mock {secret|promise|mystery|memory|weight|story|tale|depth|\
+            world|key|wisdom} ( / of {@noun} )
         @location|night|world|air @link|@adverb*2 come ( alive / to life )
         ornament:pulse|hum|thrum|buzz|teem|brim|alive|vibrate @adverb? with {life|energy|\
             possibility|activity|history|excitement|anticipation}
         ornament:pulse|heartbeat|soul|lifeblood of the @location
         @location 's ornament:pulse|heartbeat|soul
         ebb and flow
-        wall @link|@adverb*3 ornament:close in
+        wall @link|@adverb*3 close in
         bygone era|age|time|day
-        days gone by
         + constant|silent companion $
-        @adjective? ornament:soundtrack|backdrop to|of|for @possessive @noun
-        gentle|steady|quiet|familiar|soothing|comforting|slow|easy ornament:rhythm|cadence|pulse|\
-            lull ] of|that
-        ~ gentle|steady|quiet|familiar|soothing|comforting beat:rhythm|cadence
         warm|cold|gentle|comforting|icy|dark|cool|familiar ornament:cocoon
         warm|cold|gentle|comforting|icy|dark|cool|familiar ornament:embrace ] of \
             {@noun!@person!@name!@body}
         its [ warm|cold|gentle|comforting|icy|dark|cool|familiar ornament:embrace ]
-        @abstract|story|scene|world|event|drama|evening|conversation|narrative|chapter @link|\
-            @adverb*2 ornament:unfold
         ornament:suspended in {@abstract|moment|limbo|silence|amber|state}
         shared|fragile|subtle|living|colourful|grand ornament:tapestry|mosaic
-        seem to ornament:permeate|mock|taunt ( @object / {@noun} )
-        seem to ornament:pulse|vibrate|echo|hum|thrum with {@noun} ( / of its|their own )
+        seem to pulse|vibrate|echo|hum|thrum with {@noun} ( / of its|their own )
         swallow @object whole
         @location|sea|wind|wall|river|tree @link? ornament:whisper|tell|sing ( of {@abstract} / \
             its|their? own? stories|tales|secrets )
@@ -68,7 +63,7 @@ pub(super) static RULE: Rule = Rule {
         for a fleeting moment|instant|second
         ornament:punctuated by {@abstract|moment|burst}
         ornament:tinged|laced|infused|imbued with a @adjective? @noun!@concrete of {@abstract}
-        ornament:bask in the @adjective? glow|warmth of {@noun!@concrete!@light}
+        bask in the @adjective? glow|warmth of {@noun!@concrete!@light}
         @location|wall|stone @link|@adverb*2 bear silent? witness
         take on a life of its|their own
         @location 's @adjective? ornament:rhythm|embrace|symphony|lifeblood|tapestry
@@ -78,8 +73,18 @@ pub(super) static RULE: Rule = Rule {
         treasure trove
         feast for the eyes|senses
         @location @link|@adverb*2 ornament:beckon
+        seem to mock|taunt ( @object $ / {@noun} )
+        permeate the very air
+        hold its|their collective breath
+        <!@personal|@name|@person|and whisper|murmur @possessive|a|some? @adjective? promises|\
+            secrets|warning ] @period|@comma|of|that
+        whispered dreams|promises|secrets|hopes
+        member:@inflated_word
+        seem to hold|carry a|the @adjective @emotion|meaning
+        provide|form|become|be|@comma [ a|the @adjective? ornament:soundtrack to|of|for \
+            @possessive @noun ]
     ",
-    select_matches: select_in_narrative,
+    select_matches,
     reasons: &[
         "In “{quote}”, “{ornament}” is a stock poetic word. It sounds like an image and calls up \
          none. Say plainly what you meant by it.",
@@ -91,10 +96,20 @@ pub(super) static RULE: Rule = Rule {
          comfortable. Say it plainly.",
         "“{quote}” is a stock literary phrase. It suggests depth and shows the reader nothing. \
          Say what can actually be observed.",
-        "{?beat}“{quote}” is the stock phrase for anything that repeats. It would fit a clock, a \
-         tide or a sleeper equally well. Say what this one is like.",
+        "{list} are grand words for plain things. The reader notices the vocabulary and loses \
+         sight of what it names. Use the ordinary words, and let the fact be the strange part.",
+        "You reach for a grand word {count} times in a few lines: {list}. The effort shows, and \
+         visible effort is never frightening. Keep one at most.",
+        "{list} sound gothic without making anything darker. Dread is more credible in a level \
+         voice. Say it as a witness would.",
     ],
 };
+
+/// One grand word may be chosen. Three different ones within a few lines are a habit.
+fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
+    let matches = select_in_narrative(document, matches);
+    cluster_distinct_by_capture(document, matches, "member", 3, Window::Words(150))
+}
 
 #[cfg(test)]
 mod tests {
@@ -132,5 +147,19 @@ mod tests {
     #[test]
     fn accepts_literal_embrace() {
         assert_no_finding(&RULE, "She held the boy in a comforting embrace.");
+    }
+
+    #[test]
+    fn flags_cluster_of_grand_words() {
+        assert_quotes(
+            &RULE,
+            "Her visage rose, ethereal, from the stygian pool.",
+            &["visage"],
+        );
+    }
+
+    #[test]
+    fn accepts_single_grand_word() {
+        assert_no_finding(&RULE, "Her face rose from the stygian pool.");
     }
 }

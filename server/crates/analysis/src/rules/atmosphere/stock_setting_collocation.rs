@@ -3,6 +3,7 @@
 use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
 use crate::pattern::{Capture, Match};
+use crate::rules::context::select_outside_similes;
 use crate::rules::selection::{Window, cluster_distinct_by_capture};
 use crate::rules::{Rule, Severity};
 
@@ -17,11 +18,10 @@ pub(super) static RULE: Rule = Rule {
         word:tendril|wisp|blanket|veil|shroud|finger|curtain|wall of @adjective? noun:@fog
         word:tendril of noun:smoke|darkness|shadow
         word:swirling|creeping|rolling|ghostly noun:@fog
-        shroud|cloak|blanket|veil|envelop|steep in|by a? @adjective? @fog|mystery|secrecy|\
-            history|tradition
+        shroud|cloak|blanket|veil|envelop|steep in|by a? @adjective? @fog
         noun:wind|breeze @link|@adverb*3 word:howl|wail|keened|keening|shriek|whisper|moan|whip|\
-            sigh|caress|rustle|scream
-        word:howling|biting|whispering noun:wind|breeze
+            sigh|caress|scream
+        word:howling|biting|whispering noun:wind|breeze|trees|pines|leaves
         noun:rain|raindrop @link|@adverb*3 word:lash|pelt|pound|patter|drum|hammer|batter|tap
         word:pouring|torrential|relentless noun:rain|downpour
         noun:thunder @link|@adverb*2 word:rumble|boom|crash|crack|roar
@@ -47,18 +47,15 @@ pub(super) static RULE: Rule = Rule {
         as far as the eye can|could see
         stand sentinel|sentry
         frozen|suspended in time
-        see better days
         vast|endless expanse
         old @comma? creaky|rickety|creepy|decrepit|dilapidated @location
         ~ word:abandoned noun:house|building|asylum|hospital|mansion|cabin|warehouse|factory|\
             school
         sleepy|quaint little? town|village
         small @comma? quiet town
-        bird @link|@adverb*2 chirping
         chill in the air
         cold|dark|rainy|stormy @comma|and? dark|cold|rainy|stormy|windy night
-        stormy night
-        thick? layer|coat|film|blanket of dust
+        + stormy night
         cover|coat|cake in @adjective? dust|cobwebs
         deep in|into|within the woods|forest
         rain @link|@adverb*2 pour|come down in sheets|buckets|torrents
@@ -73,7 +70,6 @@ pub(super) static RULE: Rule = Rule {
         windows _*2 like @adjective*2 eyes
         word:creaky noun:floorboard|door|stair|step
         choke|strangle with|by ivy|weeds|vines
-        heavy|massive oak|oaken door
         ~ crumbling|ancient|imposing manor|mansion|walls|castle
         ~ dust covered|coated @noun
         ravaged by time
@@ -156,7 +152,6 @@ pub(super) static RULE: Rule = Rule {
             keep silent watch|vigil ) ]
         @possessive former glory|grandeur
         be|become|like @adverb? a [ ghost town ]
-        charred|smouldering|smoking|blackened|skeletal remains|ruins|husk|shell ] of
         hustle and bustle
         word:bustling noun:city|town|market|metropolis
         word:lush|verdant green? noun:greenery|forest|vegetation|foliage|grass|garden|valley
@@ -210,6 +205,7 @@ fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
             .count()
             < MIN_THEME_COUNT
     });
+    let matches = select_outside_similes(document, matches);
     cluster_distinct_by_capture(document, matches, "prop", MIN_PROP_COUNT, Window::Words(60))
 }
 
@@ -282,5 +278,10 @@ mod tests {
     #[test]
     fn accepts_human_temper_in_a_person() {
         assert_no_finding(&RULE, "An angry farmer came over the ridge.");
+    }
+
+    #[test]
+    fn accepts_scenery_inside_a_simile() {
+        assert_no_finding(&RULE, "Her voice was like the howling wind.");
     }
 }

@@ -11,21 +11,18 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Major,
     patterns: "
-        deafening|oppressive|suffocating|heavy|pregnant|stunned|awkward|uncomfortable|\
-            comfortable|tense|thick|deathly|stony|uneasy|companionable|stifling|strained|\
-            crushing silence|stillness
-        pregnant|awkward pause
+        deafening|oppressive|suffocating|heavy|pregnant|stunned|tense|thick|deathly|stony|uneasy|\
+            companionable|stifling|crushing silence|stillness
+        pregnant pause
         silence|stillness|quiet _*4 @copula @adverb? deafening|oppressive|suffocating|heavy|\
             thick|palpable|unbearable|louder|heavier|stifling
-        silence|stillness|hush|quiet ( / between|around @object ) @link|@adverb*2 stretch|hang|\
+        silence|stillness|hush ( / between|around @object ) @link|@adverb*2 stretch|hang|\
             settle|descend|envelop|engulf|blanket|thicken|press|swallow|linger|fill|wrap|scream|\
             weigh
         silence|hush @link|@adverb*2 fall over|upon|across
         ~ break|shatter|pierce|puncture|punctuate|fill the @adjective? silence|stillness|quiet \
             !@noun!@function!@verb
         cut|slice|rip|tear through the @adjective? silence|stillness|quiet !@noun!@function!@verb
-        + silence|silent|quiet|stillness|hush @word*5 @comma? [ ( broken|punctuated|interrupted \
-            only / only broken|punctuated|interrupted ) by ]
         dead|deathly|deadly silent|quiet
         ~ the only sound ( be / the|@possessive|came / @comma )
         hear a pin drop
@@ -33,9 +30,7 @@ pub(super) static RULE: Rule = Rule {
         shatter|pierce the @adjective? silence|stillness|quiet !@noun!@function!@verb
         complete|total|absolute|pure silence
         everything|world|forest|woods|room|house @link|@adverb*2 go|fall @adverb? silent|quiet
-        ^ and? then @comma|@ellipsis? there? be? silence $
         nothing but silence
-        be almost|far|way? too quiet|silent ( $ / ] here|in|outside|out )
         unusually|strangely|oddly|unnaturally|uncomfortably|weirdly|painfully|suspiciously|\
             oppressively|deafeningly quiet|silent
         + dead silence
@@ -53,7 +48,6 @@ pub(super) static RULE: Rule = Rule {
         only silence answer|greet|reply|meet
         silence be the|@possessive only answer|reply|response|companion
         silence @link|@adverb*2 ring|roar|pound|buzz in @possessive ears
-        + perpetual|endless|utter|eternal|sudden silence
         + room|house|forest|woods|night|street|everything|all be completely|totally|perfectly|\
             utterly|absolutely silent|quiet|still
         silence|quiet be killing me
@@ -61,17 +55,23 @@ pub(super) static RULE: Rule = Rule {
             thought
         complete|total|absolute and utter|total silence
         not a single? sound can|could|to be heard
-        silence @link|@adverb*2 speak ( volumes / louder than words )
+        silence ( / between them|us ) @link|@adverb*2 grow|become|feel @adverb? thick|thicker|\
+            heavy|heavier|tangible|oppressive
+        blanket|veil|wall|shroud|cloak of quiet|silence|stillness
+        + silence|quiet|stillness|hush @word*5 @comma? [ frame:broken|punctuated only by ]
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is how quiet is usually written, and the reader no longer hears it. A silence \
-         is felt through small sounds and what people do in it. Drop the formula and rely on \
-         those.",
-        "“{quote}” is a ready-made phrase, and silence matters too much in this genre to be \
-         given one. Let the quiet show in what someone can hear, or will not say.",
-        "“{quote}” has been written too often to make a scene feel quiet. Cut the formula and \
-         give the sound, or the lack of it, in your own words.",
+        "“{quote}” is how quiet is usually written, and the reader no longer hears it. Silence \
+         matters too much in this genre to be had ready-made. Drop the formula and let what people \
+         do convey it.",
+        "“{quote}” is a set phrase, and a reader who meets one feels safe. Cut it, or describe \
+         this silence in words that would fit no other.",
+        "“{quote}” has been written too often to make a scene feel quiet. Cut the formula and give \
+         the sound, or the lack of it, in your own words.",
+        "{?frame}“{quote}” is the frame in which every writer sets a small sound against a \
+         silence. The reader hears the formula before the sound. Drop the frame and give the sound \
+         its own sentence.",
     ],
 };
 

@@ -1,4 +1,4 @@
-//! A comparison whose vehicle is the one that everybody uses.
+//! A comparison whose vehicle is the one that everybody uses, or is an abstraction.
 
 use crate::finding::{Dimension, EssayId};
 use crate::rules::selection::select_all;
@@ -22,24 +22,23 @@ pub(super) static RULE: Rule = Rule {
             tale}
         straight|right out of {movie|film|nightmare|story|novel}
         like|in a|some @adjective? horror movie|film
-        <!@subject|@modal|@negator|do|to|shaped|look|smell|taste|sound like a|some? @adjective|\
-            @gerund|@past_participle|rag|freight|jigsaw? vehicle:@stock_vehicle !@noun|\
+        <!@subject|@modal|@negator|do|to|shaped|look|smell|taste|sound|seem like a|some? \
+            @stock_modifier|@comma|rag|freight|jigsaw|life*3 vehicle:@stock_vehicle !@noun|\
             @possessive!@verb!@function!@adjective
         like a ton of bricks
         like a @adjective? punch|blow|slap|kick ( / to|in the gut|stomach|face|chest )
         like a second skin
         like a house of cards
-        like a old friend
         like a well oiled machine
         like a broken record
         like a fish out of water
         like a open book|wound
-        ~ <!@subject|@modal|@negator|do|to like a|some? @adjective|@past_participle? \
-            vehicle:snake|shadow|jewel|animal|smoke|rock|stone|star|dream|thunder !@noun|\
-            @possessive!@verb!@function!@adjective
+        + <!@subject|@modal|@negator|do|to|shaped|look|smell|taste|sound like a|some? \
+            @stock_modifier|@comma*3 vehicle:snake|shadow|jewel|animal|smoke|rock|stone|star|dream|\
+            thunder|rain|draught|river|mirror|mask|glass|storm|spotlight|curtain|veil|hornet|lead|\
+            fire|flame|echo|beast|top|thread !@noun|@possessive!@verb!@function!@adjective
         like a caged|wild|wounded|trapped|cornered|rabid animal|dog|beast
         like|if|though @possessive life depend on it
-        like crazy|mad $
         like a thousand|million @adjective? knives|needles|daggers|suns|voices|insects|pins
         like nail on a chalkboard|blackboard
         like a @adjective? knife through|into butter
@@ -47,14 +46,13 @@ pub(super) static RULE: Rule = Rule {
         like a bat out of hell
         like a moth to a? flame
         like a sack of @noun $
-        like a little|scared|frightened little? girl|kid|child ( $ / ] @gerund )
         like it be|happen only|just? yesterday
         like a ( siren 's call|song / held breath / spider 's web / rubber band / breath of \
             fresh air )
         <!@subject|@modal|@negator|do|to like a|the @adjective|@gerund*2 vehicle:thread|piece|\
-            wisp|ray|current|echo|ripple|lapping|pages of {puzzle|tapestry|quilt|smoke|sunlight|\
+            wisp|ray|echo|ripple|lapping of {puzzle|tapestry|quilt|smoke|sunlight|\
             sunshine|ocean|sea|river|wave|pond|book|sound|memory|fabric}
-        ~ cry|sob|weep|bawl [ like a child|baby ]
+        + cry|sob|weep|bawl [ like a child|baby ]
         big|wide|round|large as vehicle:saucer
         big|wide|round|large as dinner plates
         like a fallen|avenging angel
@@ -87,6 +85,35 @@ pub(super) static RULE: Rule = Rule {
         like a @adjective? dark|storm|black cloud !of
         like a second home|heartbeat
         like a slap|splash|bucket of cold|ice|icy water
+        like a living|physical @adjective? barrier|blow|thing|weight|presence|force|entity|\
+            creature|being
+        feel like @personal be drowning|suffocating|sinking ( / in {@vehicle|sea} of {@noun} )
+        feel @adverb? like coming home $
+        like a cruel|sick|twisted and? twisted? joke|trick
+        like trying to grasp|hold|catch|grab on|onto|to? @word*3 sand|water|smoke|air|wind|mist
+        like a @adjective? weight have? be? lift
+        like a @stock_modifier|revolving|ticking? ( revolving door / cat toying|playing with / man|\
+            woman walking a tightrope )
+        like @word*6 the edge of a cliff|precipice
+        like @word*4 ( well oiled machine / house of cards / on a canvas / in|on the wind / pieces \
+            of a puzzle )
+        @verb|@object|@concrete!@copula!@auxiliary!@modal!@subject [ like !@adverb|@demonstrative|\
+            @abstract abstraction:{@abstract|prayer|mantra|benediction|omen|challenge|reminder|\
+            melody|symphony|dance|curse!time!life!thought!eternity!shock!dream} ( / of {@noun} ) ] \
+            $
+        slip|run|pour through @possessive fingers [ like @stock_modifier? sand|water ]
+        feel @adverb? [ like a @stock_modifier? vehicle:prison|labyrinth|maze|mask|battlefield|\
+            minefield|blur|dream|lifeline ] $
+        + <!@personal|@name|@negator|what feel|seem|be|become @adverb? [ like a @adjective|\
+            @gerund? vehicle:chasm|weight|cage|prison|shield|drumbeat|undercurrent|shroud|noose|\
+            anchor|storm|fog|void|wall|dagger ] !of
+        + @seizing_verb|@engulfing_verb|@pervading_verb|press|lift|stick!@noun @object|down|up|in|\
+            over|around*3 @comma? [ like !the vehicle:{weight|shroud|blanket|fog|wave|tide|cloak|\
+            knot|stone|vice|shadow|storm} ]
+        + @noun|@past [ like a old friend ] @comma
+        like @word*4 a stone|pebble @past_participle in|into a pond|lake|well
+        like a gilded cage
+        cackle|laugh like a witch|hyena|maniac
     ",
     select_matches: select_all,
     reasons: &[
@@ -99,6 +126,9 @@ pub(super) static RULE: Rule = Rule {
          plainly unless you can make the reader see it anew.",
         "The eye slides over “{quote}” without forming an image. A borrowed simile slows the \
          sentence and adds no dread. Remove it.",
+        "Your comparison arrives at “{abstraction}”, which is no easier to picture than what you \
+         began with. It adds mood and nothing to be afraid of. Choose something that can be seen \
+         or handled.",
     ],
 };
 
@@ -129,5 +159,24 @@ mod tests {
     #[test]
     fn accepts_like_as_a_verb() {
         assert_no_finding(&RULE, "They like a fire in the evening.");
+    }
+
+    #[test]
+    fn flags_abstract_vehicle() {
+        assert_quotes(
+            &RULE,
+            "The lamp hung like a forgotten promise.",
+            &["like a forgotten promise"],
+        );
+    }
+
+    #[test]
+    fn accepts_statement_of_what_something_means() {
+        assert_no_finding(&RULE, "Selling the house felt like a betrayal.");
+    }
+
+    #[test]
+    fn accepts_stock_vehicle_with_a_particular_modifier() {
+        assert_no_finding(&RULE, "The glasshouse stood like a transparent fortress.");
     }
 }

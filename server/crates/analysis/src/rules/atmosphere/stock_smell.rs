@@ -15,7 +15,7 @@ pub(super) static RULE: Rule = Rule {
             decomposition!@gerund
         @smell_noun of @word*6 [ fill|hang|cling|linger|permeate heavy|thick|@adverb? in|to? the \
             @adjective? air|room ]
-        ~ air @link|@adverb*2 thick|heavy|filled|fill|rich|alive with the @adjective? @smell_noun
+        + air @link|hang|@adverb*2 thick|heavy|alive with the @adjective? @smell_noun
         fill|assault|hit|invade|sting|burn|flood @possessive nostrils|nose
         metallic|coppery tang|taste|smell|scent
         putrid|foul|rancid|overpowering|overwhelming|sickening|nauseating|pungent|acrid \
@@ -36,12 +36,10 @@ pub(super) static RULE: Rule = Rule {
         @smell_noun|smell|reek of sulphur and brimstone
         @smell_noun @link|@adverb*2 ( make @possessive eyes water / turn @possessive stomach )
         assail|attack|reach|meet|permeate @possessive nostrils
-        assault|assail|overwhelm @possessive senses
         smell|reek|stink|@smell_noun of @noun @comma? @noun? and source:death|decay|despair|fear|\
             neglect|misery|evil!@gerund
         wave|blast|wall|gust of @foul_adjective|foul|putrid|rancid|stale|musty|rotten air|breath
         + rancid|putrid|fetid|foul|rotten breath
-        + stale|musty|dank|stagnant air
         @smell_noun ( / of @word @word*3 ) @link|@adverb*2 waft @adverb? through|in|into|on the \
             @adjective? air
         smell|stench|odour be so bad|strong|foul|awful|horrible ] that|@personal

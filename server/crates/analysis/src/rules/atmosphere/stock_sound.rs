@@ -3,6 +3,7 @@
 use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
 use crate::pattern::Match;
+use crate::rules::context::select_outside_similes;
 use crate::rules::selection::{Window, cluster_by_capture};
 use crate::rules::{Rule, Severity};
 
@@ -17,20 +18,19 @@ pub(super) static RULE: Rule = Rule {
             gut wrenching ) @noun?
         piercing|deafening|guttural|thunderous|agonizing|bloody scream|shriek|screech|roar|growl|\
             wail|howl|crash|moan|sound|noise|boom
-        sickening|resounding|dull thud|crunch|crack|snap|thump|squelch|sound
+        + sickening|resounding|dull thud|crunch|crack|snap|thump|squelch|sound
         footstep|footfall|scream|laughter|laugh|sound|cry|shot|gunshot|step @link|@adverb!be*2 \
             echo|reverberate|resonate ] @adverb? through|throughout|off|down|in|across|around
         echoing footstep|footfall
         @cry|sound|siren @link|@adverb*2 pierce|split|fill|shatter|rend|rip|tear|cut|slice \
             through? the @adjective|night? air|night|room|darkness
         + scream|shot|gunshot|voice|laughter ring out
-        soft|gentle|quiet|steady|constant|familiar|muted hum|buzz|thrum|drone
-        hum|buzz|thrum|drone of {refrigerator|fridge|city|light|conversation|life|activity}
+        + soft|gentle|quiet|low|steady|distant? hum of {refrigerator|fridge|conversation|activity}
         fluorescent light @link|@adverb*2 hum|buzz
         floorboard|floor|stair @link|@adverb*2 creak|groan ] @adverb? under|beneath
         creak|groan|scream|squeal|screech|shriek|whine @adverb? in protest
-        door @link|@adverb*2 creak open
-        creaking floorboard|door|stair|step
+        door @link? slowly creak open
+        + creaking floorboard|door|stair|step
         ~ clink|clinking|clatter of {glass|cutlery|silverware|dish|plate|cup}
         padding:let out a @adjective|@comma*3 scream|shriek|screech|gasp|groan|moan|growl|yelp|cry|\
             howl|roar|whimper|wail !of
@@ -38,7 +38,6 @@ pub(super) static RULE: Rule = Rule {
         raspy|gravelly|demonic|booming|guttural|distorted|disembodied ( / @comma? @adjective ) \
             voice:voice|whisper|laugh|breathing !like
         + low|deep ( / @comma? @adjective|@gerund ) growl
-        high pitched scream|screech|shriek|squeal|wail
         + ragged|laboured breathing
         scream|cry|shriek of agony
         door @link|@adverb*2 slam shut
@@ -48,11 +47,9 @@ pub(super) static RULE: Rule = Rule {
         creak|creaking of the|a @adjective? floorboard|stair
         rustle|rustling in the bushes|leaves|trees|undergrowth
         scream|cry|shriek|howl|wail|moan out? in agony
-        clap|crack|crash|boom of thunder
         owl|wolf|dog|coyote|crow @link? hoot|howl|bark|caw somewhere? in the distance
         creak|groan|squeal|screech on its|their? rusty|rusted hinges
         lightning flash and thunder roar|boom|crash|roll|rumble
-        ~ low|distant|faint|dull|rhythmic|monotonous|mechanical hum|buzz|thrum|drone
         door @link|@adverb*2 groan|creak|swing slowly open
         door slowly open|swing open? $
         ^ [ noise:bang|thud|thump|crash|boom|crack|creak|slam|crunch ] @exclamation_mark
@@ -70,14 +67,12 @@ pub(super) static RULE: Rule = Rule {
         voice|words|tone @link? drip|ooze with? venom|malice|sarcasm|menace|contempt|poison
         tick|ticking of the|a @adjective|grandfather*2 clock ] echo|fill|seem
         + wet|meaty|nauseating|ominous|hollow thud|thump|crunch|squelch|smack
-        peal|rumble|roll of distant thunder
         bell @link? toll mournfully|ominously
         floorboard|board|floor|stair|step|wood @link|@adverb*2 creak|groan|moan|protest under|\
             beneath @possessive weight
         + ghostly|phantom|spectral|mournful|disembodied|unearthly|agonized weeping|sobbing|\
             wailing|moaning|singing|chanting|whispering|laughter|footsteps|howl|cry
         + low|dark|throaty|menacing|raspy|cold|humourless ( / @comma? @adjective ) chuckle|cackle
-        ( let loose / unleash|emit|release ) a @adjective|@comma|ear|blood|@gerund*3 @cry
         + voice|whisper @copula? @adverb? a @adjective|@comma*3 purr|rasp|growl|hiss|rumble
         + hoarse|harsh|strangled|choked whisper|sob|gasp|cry|scream
         + rattle|rattling|clank|clanking of chains
@@ -90,6 +85,9 @@ pub(super) static RULE: Rule = Rule {
         deep @comma? dark|demonic|evil|booming|menacing|raspy|guttural voice|laugh|growl
         pitter patter
         bump in the night
+        sickening thud|crunch|crack|snap|thump|squelch
+        laughter ( / and @noun ) @link? ( fill|saturate the air|room|home|house / mingle with )
+        + loud ( / @comma? @adjective ) crash|bang
     ",
     select_matches,
     reasons: &[
@@ -111,6 +109,7 @@ pub(super) static RULE: Rule = Rule {
 
 /// A noise that is written out several times in a row is one fault.
 fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
+    let matches = select_outside_similes(document, matches);
     cluster_by_capture(document, matches, "noise", 1, Window::Words(100))
 }
 

@@ -4,7 +4,7 @@ use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
 use crate::pattern::Match;
-use crate::rules::selection::is_followed_by;
+use crate::rules::context::is_followed_by;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -14,20 +14,17 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Major,
     patterns: "
-        indescribable|unimaginable|unexplainable|unfathomable|incomprehensible|unspeakable|\
-            unnameable|inexplicable @adjective? @abstract|@generic_noun|weight|urge|force|act|\
-            monster|stench!look!air!way!manner
+        indescribable|unimaginable|unspeakable|unnameable @adjective? @fear|evil|pain|agony|\
+            @generic_noun|force|act|monster|stench!look!air!way!manner
         be @adverb? indescribable|unimaginable
         indescribably|unimaginably @adjective
         beyond words|description|comprehension|imagination|imagining
         ( word|words can|could not / no words can|could|to ) @adverb|begin|to*3 describe|express|\
             capture|explain|convey
-        can|could not @adverb|begin|to*3 describe|articulate
+        can|could not @adverb|begin|to*3 describe
         can|could not quite|exactly|really name|place|explain|identify|define|pinpoint !it|@object|\
             @determiner|@possessive
-        can|could not name|place|pinpoint $
-        can|could not @adverb? put ( @possessive|a finger on it? / it? into words )
-        hard|impossible|difficult to describe|explain
+        can|could not @adverb? put it? into words
         ( like nothing / unlike anything ) @personal have|'d ever? see|hear|feel|experience|\
             encounter|know
         nameless dread|horror|terror|fear|evil

@@ -20,33 +20,28 @@ pub(super) static RULE: Rule = Rule {
         vague:something ( / far|much|even|altogether / else @comma something ) deeper|darker|\
             larger|bigger|greater|older|primal|profound|intangible|unnamed|ancient|sinister|evil|\
             fundamental|essential|raw !than
-        <!say|eat|want|know vague:something ( more $ / else entirely / more profound|sinister|\
+        <!say|eat|want|know vague:something ( else entirely / more profound|sinister|\
             complex|primal|meaningful )
         vague:something about|in the way
         there be just? [ vague:something @adverb? @odd_label|different|off ] about
         ^ vague:something about {@noun}
-        vague:something deep? in|inside|within of? @object|@name have|@adverb*2 break|snap|stir|\
-            click|crack|die
+        vague:something deep? in|inside|within of? @object|@name have|@adverb*2 stir|awaken
         + hear a|some|this? loud|faint|small|slight|soft|little? sound:noise !of|like|as|that|which
-        + there be just? [ vague:something about {@noun} ]
         + see|hear|notice vague:something move|moving
-        unknown|unseen|invisible force|entity|substance|liquid
         black|dark|thick|sticky|strange|unknown|viscous ( / @comma? @adjective ) substance
         + what i can|could only describe as
         member:something|somewhere|somehow|someone|thing|stuff
         loud|faint sound:noise|sound !of|like|as|that|which
-        + number:countless @noun!@function!time
-        vague:something in @possessive @facial_feature|manner|demeanour
-        see|hear|wear|carry|with|in [ some kind|sort|type of {@noun!@abstract} ]
         vague:something akin|close to @abstract
-        + vague:something big|large|huge|dark|bad|different|new|horrible|terrible $
         start|begin|keep to? [ hear sound:noises|sounds ] !of|like|as
-        number:countless @time_unit|times!time
+        some|a|by [ unknown|unseen|invisible force|entity|horror ]
+        feel [ vague:something stir|shift|change|loosen ] within|inside|in|between
+        the [ unknown|unseen|nameless horror|terror|evil ]
+        + @copula [ different|wrong|off somehow ] $
+        for some strange|odd|unknown|weird reason
     ",
     select_matches,
     reasons: &[
-        "“{number}” is a stock exaggeration, and gives the reader no quantity to imagine. One \
-         instance, or a real number, would be believed. Use that.",
         "{list} crowd into a few words, and none of them can be pictured. One unknown is a \
          threat, but {count} are a blur. Make all but one of them exact.",
         "“{sound}” is the most general word for what was heard, and the reader cannot hear it. \

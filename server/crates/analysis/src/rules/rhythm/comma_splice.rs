@@ -15,9 +15,8 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Moderate,
     patterns: "
-        + @comma subject:i|he|she|we|they|it|you @adverb? @past|@third_person|@base_form|\
-            @modal!@reporting_verb!@speech_verb @function*3 \
-            @word!@function!@reporting_verb!sure!certain @word*12 $
+        + @comma he|she|they|it|this @adverb? @past!@reporting_verb!@speech_verb @function*3 \
+            @word!@function!@reporting_verb!sure!certain @word*12 ] @period
     ",
     select_matches,
     reasons: &[
@@ -107,15 +106,6 @@ mod tests {
     use crate::rules::testing::{assert_no_finding, assert_quotes_among_faults};
 
     #[test]
-    fn flags_splice_among_other_faults() {
-        assert_quotes_among_faults(
-            &RULE,
-            "The door was open, I crossed the hall.",
-            &["The door was open, I crossed the hall"],
-        );
-    }
-
-    #[test]
     fn accepts_splice_in_clean_prose() {
         assert_no_finding(&RULE, "The door was open, I crossed the hall.");
     }
@@ -152,5 +142,28 @@ mod tests {
     #[test]
     fn ignores_result_clause_after_so() {
         assert_quotes_among_faults(&RULE, "The room was so cold, I kept my coat on.", &[]);
+    }
+
+    #[test]
+    fn flags_splice_among_other_faults() {
+        assert_quotes_among_faults(
+            &RULE,
+            "The door was open, she crossed the hall.",
+            &["The door was open, she crossed the hall"],
+        );
+    }
+
+    #[test]
+    fn accepts_series_closed_by_a_conjunction() {
+        assert_quotes_among_faults(
+            &RULE,
+            "The door was open, she crossed the hall, and the dog followed.",
+            &[],
+        );
+    }
+
+    #[test]
+    fn accepts_splice_in_a_first_person_voice() {
+        assert_quotes_among_faults(&RULE, "The door was open, I crossed the hall.", &[]);
     }
 }

@@ -1,5 +1,4 @@
 mod comma_splice;
-mod connective_chain;
 mod fragment_run;
 mod pause_punctuation_density;
 mod proximate_word_repetition;
@@ -15,7 +14,6 @@ use super::Rule;
 pub(super) static RULES: &[&Rule] = &[
     &uniform_sentence_length::RULE,
     &repeated_sentence_opener::RULE,
-    &connective_chain::RULE,
     &fragment_run::RULE,
     &comma_splice::RULE,
     &short_paragraph_density::RULE,

@@ -25,11 +25,11 @@ pub(super) static RULE: Rule = Rule {
         "{?last}The stacked marks in “{quote}” raise the narrator’s voice. Volume is the \
          opposite of dread, and the reader steps back from it. Use one, and put the force in the \
          words.",
-        "“{quote}” is the first of {count} places in a short stretch where the narration trails \
-         into dots. The mark asks for a suspense that only words can make. End the sentences and \
-         let the facts hang.",
-        "The narration trails off {count} times from “{quote}” onward. A pause that is typed out \
-         is not felt. Use full stops.",
+        "“{quote}” is the first of {count} places in a short stretch where the narration pauses on \
+         dots. The mark asks for a suspense that only words can make. End the sentences and let \
+         the facts hang.",
+        "The narration breaks into dots {count} times from “{quote}” onward. A pause that is typed \
+         out is not felt. Use full stops.",
         "Starting at “{quote}”, the narration uses {count} ellipses close together. Repeated, \
          the pause becomes a mannerism and stops creating suspense. Keep one at most.",
     ],

@@ -3,7 +3,7 @@
 use crate::document::{Document, Token};
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::{Category, LEXICON};
-use crate::pattern::Match;
+use crate::pattern::{Evidence, Match};
 use crate::rules::selection::{Window, select_clusters};
 use crate::rules::{Rule, Severity};
 
@@ -30,7 +30,7 @@ const MODIFIER_WINDOW: Window = Window::Words(25);
 /// A filler adverb is heard across a longer stretch than a word that describes something.
 const FILLER_WINDOW: Window = Window::Words(120);
 /// A passage has to name its topic, so a noun may recur more often than a modifier.
-const MIN_NOUN_USE_COUNT: usize = 4;
+const MIN_NOUN_USE_COUNT: usize = 5;
 const NOUN_WINDOW: Window = Window::Words(60);
 /// Uses this close together, as in "down, down, down", are a deliberate figure.
 const MAX_FIGURE_DISTANCE: usize = 4;
@@ -54,10 +54,31 @@ fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
             token if token.is(Category::Concrete) => (MIN_NOUN_USE_COUNT, NOUN_WINDOW),
             _ => (MIN_USE_COUNT, MODIFIER_WINDOW),
         };
-        clusters.extend(select_clusters(document, &uses, min_count, window));
+        let evidence = get_evidence(tokens, group);
+        clusters.extend(
+            select_clusters(document, &uses, min_count, window)
+                .into_iter()
+                .map(|cluster| Match {
+                    evidence,
+                    ..cluster
+                }),
+        );
     }
     clusters.sort_by_key(|cluster| cluster.span.start);
     clusters
+}
+
+/// One form that is repeated exactly may be deliberate, so it counts only among other faults.
+fn get_evidence(tokens: &[Token], indexes: &[usize]) -> Evidence {
+    let first_form = tokens[indexes[0]].form;
+    if indexes
+        .iter()
+        .all(|&index| tokens[index].form == first_form)
+    {
+        Evidence::Contextual
+    } else {
+        Evidence::Sufficient
+    }
 }
 
 /// Whether the token at `index` is a narrated concrete noun after a determiner or a possessive.
@@ -92,7 +113,7 @@ fn is_figure(tokens: &[Token], first_index: usize, second_index: usize) -> bool 
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_accidental_echo() {
@@ -124,12 +145,21 @@ mod tests {
     }
 
     #[test]
-    fn flags_repeated_noun() {
-        assert_quotes(
+    fn flags_repeated_noun_among_other_faults() {
+        assert_quotes_among_faults(
             &RULE,
             "I ran to the door and then I shook the door. It was no use, for the door held, so I \
-             kicked the door twice.",
+             kicked the door twice. Nobody ever came to the door at night.",
             &["door"],
+        );
+    }
+
+    #[test]
+    fn accepts_exact_repetition_in_prose_without_other_faults() {
+        assert_no_finding(
+            &RULE,
+            "She said she was dizzy, and he asked who else was dizzy today, and nobody had been \
+             dizzy since May.",
         );
     }
 }

@@ -19,6 +19,7 @@ pub(super) static RULE: Rule = Rule {
             @word!@honorific*9 ] @period
         @comma [ pivot:but @subject ] @word*14 @period
         ^ existential:there be !@negator {@noun}
+        ^ and|but? [ link:then @comma? @personal|@name|it ]
     ",
     select_matches,
     reasons: &[
@@ -34,12 +35,21 @@ pub(super) static RULE: Rule = Rule {
          statements stand.",
         "{count} sentences close together open on “{existential}” and a verb that does nothing: \
          {list}. The scene is being inventoried. Let the things act.",
+        "{count} sentences in a short stretch open on “{link}”. The story starts to sound like a \
+         statement to the police, in which nothing can startle. Drop the links, since the order is \
+         already plain.",
     ],
 };
 
 /// The capture that identifies each shape, and the number of sentences within which three of that
 /// shape are audible.
-const SHAPES: [(&str, usize); 4] = [("opener", 6), ("tail", 3), ("pivot", 4), ("existential", 4)];
+const SHAPES: [(&str, usize); 5] = [
+    ("opener", 6),
+    ("link", 10),
+    ("tail", 3),
+    ("pivot", 4),
+    ("existential", 4),
+];
 
 fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
     SHAPES
@@ -111,7 +121,8 @@ mod tests {
     fn ignores_coordinate_participles() {
         assert_no_finding(
             &RULE,
-            "It was a living, breathing thing. It had a dripping, reeking hide. It gave a wheezing, bubbling cough.",
+            "It was a living, breathing thing. It had a dripping, reeking hide. It gave a \
+             wheezing, bubbling cough.",
         );
     }
 }

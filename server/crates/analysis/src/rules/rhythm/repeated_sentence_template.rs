@@ -4,7 +4,8 @@ use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
 use crate::pattern::Match;
-use crate::rules::selection::{Window, cluster_by_capture, select_in_narrative};
+use crate::rules::context::select_in_narrative;
+use crate::rules::selection::{Window, cluster_by_capture};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -15,22 +16,21 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Moderate,
     patterns: "
         not just ( about @word @word*6 ] @comma|@dash? / a @word @word*6 ] @comma|@dash ) but
-        ~ not just @word @word*7 ] @comma|@dash but
-        not because|about @word @word*14 ] @comma|@dash but because|about|rather
+        not about @word @word*14 ] @comma|@dash? but about|rather|a
         be not just|only|merely a|about @word @word*6 ] @comma|@semicolon|@dash it|they|she|he be
         ~ be not just|only|merely @word @word*6 ] @comma|@semicolon|@dash it|they|she|he be
         be not about @word @word*6 ] @comma|@semicolon|@dash it be about
-        more than just|mere {@noun!friend}
-        less about|like|a @word @word*10 ] and more about|like|a
+        be|become [ more than just|mere {@noun!friend!@gerund} ] @comma|@dash|@semicolon
+        less about @word @word*10 ] and more about
         pair:both a @adjective? @noun and a @adjective? @noun ( / of {@noun} )
-        + <!@dash pair:both @adjective|@gerund and @adjective|@gerund $
-        + not with|from|as|for|out|through @word @word*7 ] @comma|@dash but with|from|as|for|out|\
-            through|rather
+        + <!@dash|@object pair:both @adjective|@gerund and @adjective|@gerund $
         ^ denial:it|this be not @word @word*5 ] @period
         + at pair:once @adjective|@gerund and @adverb? @adjective|@gerund
         + @adjective!@noun pair:yet @adverb? @adjective!@noun!@verb
-        + be not a|the @word!@concrete*2 @abstract|destination|sign|end @word*4 ] @comma|@dash but \
-            rather? a|the
+        + be|as|feel|like [ not a|the @word!@concrete @word!@concrete*4 @comma|@dash? but rather? \
+            {@noun!@concrete!@person!@name} ]
+        + [ not as|through|with|out @word!@concrete @word!@concrete*5 @comma|@dash? but as|through|\
+            with|out of? {@generality} ]
     ",
     select_matches,
     reasons: &[

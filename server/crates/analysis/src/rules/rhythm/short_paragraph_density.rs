@@ -46,7 +46,7 @@ fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
         document,
         &paragraphs,
         MIN_PARAGRAPH_COUNT,
-        Window::Words(500),
+        Window::Words(150),
     )
 }
 
@@ -58,7 +58,7 @@ fn has_habitual_breaks(document: &Document) -> bool {
         .filter(|sentence| !sentence.has_speech && sentence.word_count > MAX_WORD_COUNT);
     let paragraph_count = long_sentences
         .clone()
-        .filter(|sentence| sentence.is_whole_paragraph)
+        .filter(|sentence| sentence.is_whole_paragraph())
         .count();
     2 * paragraph_count >= long_sentences.count()
 }
@@ -67,7 +67,7 @@ fn has_habitual_breaks(document: &Document) -> bool {
 fn is_short_paragraph(document: &Document, sentence: &Sentence) -> bool {
     let tokens = document.get_tokens(&sentence.tokens);
     let previous = document.tokens[..sentence.tokens.start].last();
-    sentence.is_whole_paragraph
+    sentence.is_whole_paragraph()
         && !previous.is_some_and(|mark| mark.is(Category::Colon))
         && sentence.word_count <= MAX_WORD_COUNT
         && tokens

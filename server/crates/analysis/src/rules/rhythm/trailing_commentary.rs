@@ -3,7 +3,7 @@
 use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
 use crate::pattern::Match;
-use crate::rules::selection::select_in_narrative;
+use crate::rules::context::select_in_narrative;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -13,11 +13,9 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Moderate,
     patterns: "
-        + @comma [ participle:sensing|contemplating|pondering @word @word*10 ] $
+        + @comma [ participle:contemplating|pondering @word @word*10 ] $
         @comma [ @adverb? participle:@comment_participle @word*6 @abstract|@emotion_adjective|\
             sense|uncertain|world!time!helpless!miserable @word*5 ] $
-        @comma [ participle:leaving|making @object|@name to? feel|wonder|question|ponder @word*8 \
-            ] $
         @comma [ participle:wondering|unsure if|whether @word*4 ever|truly|really|always @word*8 \
             ] $
         @comma [ participle:knowing|sensing|understanding that @word @word*11 ] $
@@ -25,6 +23,8 @@ pub(super) static RULE: Rule = Rule {
             @gerund|@past_participle|@adjective!@past @word*8 ] $
         @comma [ @possessive @adjective? feeling:@emotion|tension|resolve|confidence @adverb? \
             @past_participle by|with @word*7 ] $
+        @comma [ participle:leaving|making @object|@name to? wonder|question|ponder!@gerund \
+            @word*8 ] $
     ",
     select_matches,
     reasons: &[

@@ -30,7 +30,7 @@ const MIN_WORD_COUNT: usize = 7;
 /// Longer sentences are heard as clauses, so their equal lengths are inaudible.
 const MAX_WORD_COUNT: usize = 14;
 /// The most by which the longest sentence of a run may exceed the shortest.
-const MAX_SPREAD: usize = 2;
+const MAX_SPREAD: usize = 1;
 
 fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
     let mut matches = Vec::new();

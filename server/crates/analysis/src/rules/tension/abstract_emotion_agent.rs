@@ -27,13 +27,11 @@ pub(super) static RULE: Rule = Rule {
             surge|flare|welled|welling|mount|coil|churn|fester|swirl|bloom|ripple|flicker
         <!@preposition!of feeling:@emotion|adrenaline @link|@adverb*3 verb:grip|seize|flood|\
             consume|overwhelm|engulf|overtake|paralyse|fill @name !'s
-        ~ verb:overcome|overwhelmed|consumed|gripped|seized|paralyse|filled|wracked|racked|\
+        + verb:overcome|overwhelmed|consumed|gripped|seized|paralyse|filled|wracked|racked|\
             flooded|frozen|stricken|engulfed with|by a? @stock_degree? ( / @emotion_unit of ) \
             feeling:@emotion
         ~ verb:fill @object|@name with a? @stock_degree? ( / @emotion_unit of ) feeling:@emotion
-        feeling:curiosity @link|@adverb*2 get the best|better of @object
-        verb:gnaw|nag at @object|@name
-        verb:wash over @object|@name!you
+        feeling:@emotion|nerves|temper @link|@adverb*2 get the best|better of @object
         verb:paralyse|frozen|consumed|gripped|wracked|racked|riddled|plagued|crippled with|by \
             @stock_degree? feeling:@emotion
         @possessive @adjective? feeling:@emotion @link|@adverb*2 ( verb:melt|dissolve|evaporate|\
@@ -46,6 +44,14 @@ pub(super) static RULE: Rule = Rule {
         feeling:@emotion @link|@adverb*2 verb:root|pin|freeze|glue @object to|in
         + feeling:@emotion @link|@adverb*2 verb:stir|rise up? in|within|inside ( @object / \
             @possessive @body )
+        + <!@preposition feeling:@emotion!love!alarm!concern ( / of {@noun} ) @link|@adverb*2 \
+            verb:overtake|overcome|paralyse|consume|numb|cloud|choke|haunt|plague|grip|engulf|\
+            envelop ( @object $ / {@noun} )
+        feeling:@emotion @link? come verb:rushing|flooding|charging|crashing|creeping back
+        verb:gnaw at @object|@name
+        @generality|realisation|relief @word!@concrete*5 [ verb:wash over @object|@name!you ]
+        + feeling:@emotion @word*5 [ give way to @adjective? @emotion ]
+        + replaced by a @adjective? sense|feeling of @adjective? @generality
     ",
     select_matches: select_all,
     reasons: &[
@@ -53,12 +59,12 @@ pub(super) static RULE: Rule = Rule {
          not pass it to the reader. Let it show in what the person does.",
         "“{verb}” is one of the stock verbs for what a feeling does, and “{feeling}” is still \
          only named. Cut the report and rely on a thought or act that betrays it.",
-        "“{quote}” reports a feeling with a stock verb. The sentence seems active, but the \
-         reader is only being told. Stay with what causes the feeling.",
+        "“{quote}” reports a feeling in stock terms. The sentence seems active, but the reader is \
+         only being told. Stay with what causes the feeling.",
         "“{quote}” reports the character’s state in the usual words. Tension drops while the \
          story stops to say so. Keep the reader’s eye on the cause.",
-        "“{quote}” could describe anyone’s reaction. People under strain do odd, exact things. \
-         Use one of those.",
+        "“{quote}” could describe anyone’s reaction, so it raises no tension. Real feeling makes \
+         people do odd, exact things. Use one of those.",
     ],
 };
 

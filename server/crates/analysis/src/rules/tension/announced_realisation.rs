@@ -11,22 +11,19 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Major,
     patterns: "
-        @personal|@name!you ( suddenly|finally|then|quickly|slowly / have? come|begin|start to ) \
-            realise
-        it be just|only? ( then / in|at that|those|these moment ) that @personal|@name \
-            realise|understand|know
-        the|a|this ( @adjective realisation|epiphany / realisation|epiphany ] have|@adverb*2 that|\
-            hit|dawn|strike )
+        @personal|@name!you suddenly realise|understand|know
+        it be just|only? ( then / in|at that|those|these moment ) that @personal|@name realise|\
+            understand|know
+        the|a|this ( sudden|horrible|terrible|chilling|sickening|startling|profound|quiet|dawning \
+            realisation|epiphany / realisation|epiphany have|@adverb*2 hit|dawn|strike|wash|creep|\
+            settle|sink )
         it @adverb|@link*3 dawn on|upon @object|@name
         ( then|suddenly|when [ it / truth|reality ) @adverb? hit @object|@name ] $
-        it all? @adverb? click $
         it|everything all? finally|suddenly? made sense
         piece|everything @link|@adverb*3 fall|click into place
         @personal|@name finally|suddenly understand
         ~ i|he|she|@name understand|know then|now
         in that|this moment|instant @comma? @personal|@name @adverb? know|understand|realise|see
-        @personal|@name know deep down
-        deep down @comma? @personal|@name know
         see _*3 in a new|different light
         + <!more|that|until|before|if|once @personal|@name!you @adverb|@link*3 lesson:realised|\
             realises that @word!@concrete*8 @abstract|true|truly!time @word|@comma*16 ] @period|\
@@ -34,6 +31,16 @@ pub(super) static RULE: Rule = Rule {
         + @comma [ lesson:realising @word!@concrete*8 @abstract|true|truly!time @word|@comma*16 ] \
             @period|@dash|@semicolon
         reality|realisation @link|@adverb*3 set|sink in !@determiner|@possessive
+        then|suddenly|when|finally [ it all? @adverb? click ] $
+        realisation|understanding|recognition|comprehension @link? dawn
+        it strike|hit @object|@name then
+        the? reality|truth of {situation} @link? hit|strike|sink
+        and? then|suddenly @comma? @personal realise|notice something $
+        a shift in @possessive perspective
+        @possessive perspective @link*2 shift
+        ^ suddenly @comma? @personal|@name realise
+        + struck|hit|come|with by? [ the|a @adjective|@gerund? realisation ] that
+        + ^ and|but? @comma? [ cue:in that @adjective? moment|instant ] @comma
     ",
     select_matches: select_all,
     reasons: &[
@@ -48,6 +55,8 @@ pub(super) static RULE: Rule = Rule {
          does.",
         "{?lesson}In “{quote}” the story explains its own meaning. The reader should get there \
          first, and wish they had not. Cut the statement and trust the scene.",
+        "{?cue}“{quote}” is a stock signal that something significant is coming. A reader who has \
+         been signalled is not surprised. Cut the phrase and let the event be judged.",
     ],
 };
 

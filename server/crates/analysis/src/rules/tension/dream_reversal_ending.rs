@@ -4,7 +4,7 @@ use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
 use crate::pattern::Match;
-use crate::rules::selection::is_followed_by;
+use crate::rules::context::is_followed_by;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {

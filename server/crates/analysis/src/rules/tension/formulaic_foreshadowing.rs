@@ -27,7 +27,7 @@ pub(super) static RULE: Rule = Rule {
         be only|just the beginning
         worst|best be yet|still to come
         nothing could have? prepare @object
-        what @personal? happen|see|come|find|do next ] will|would|still|change|make|be
+        what @personal? happen|see|come|find|do next ] will|would|still|change|make
         haunt @object|@possessive _*2 ( forever / for the rest of @possessive life|days / to \
             this day / until the day @personal die )
         ( i|we will / @personal would|'d ) never ever? forget
@@ -58,7 +58,6 @@ pub(super) static RULE: Rule = Rule {
         i wish i could say
         if i have|'d know ( then? what i know now / what )
         nothing could be further from the truth
-        ^ but? i was wrong ] @period
         be about to find out
         be never quite? the same ( ] after|since / $ )
         @personal be sadly|sorely|gravely mistaken
@@ -82,15 +81,45 @@ pub(super) static RULE: Rule = Rule {
         take|carry _*2 to my grave
         that be @possessive first|biggest mistake
         i have not sleep @adverb? since
+        it be a|just [ a? perfectly|completely|pretty? lull:normal|typical|ordinary @name? \
+            @time_unit ]
+        start|begin out|off? ( as a lull:normal|ordinary|typical|regular @noun / like any \
+            lull:normal|ordinary|other @noun )
+        a day|night|morning|evening like any lull:other
+        a perfectly|completely lull:normal|ordinary life
+        @personal|@name think lull:nothing of it
+        but all of? that change
+        but tonight|today be different
+        life|forest|night|sea|house|weather have other plans
+        this be no ordinary @noun
+        mark a turning point
+        alter|change the course of {life|marriage|relationship|history|future}
+        be about to ( change forever|irrevocably / be turn upside down )
+        change @word*2 irrevocably
+        irrevocably change|alter
+        unaware|oblivious of|to what @word*3 await|come
+        what could possibly go wrong
+        the unthinkable happen
+        @personal would soon find out
+        things be about to get much|far|even? worse
+        worse than anything @personal could? have? ever? imagine
+        i be just a lull:normal|ordinary|regular|average @person
+        against @possessive better judgement
+        + look back @comma? i should have
+        seemingly hint:innocuous|ordinary|mundane|innocent|harmless
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is a stock phrase that tells the reader how much the events matter. A reader \
-         who has been told is prepared, and so is safe. Let the events show it.",
+        "{?lull}“{quote}” is the calm that every horror story announces before the trouble. The \
+         reader hears the formula and braces. Cut it and let everyday detail do the lulling.",
+        "“{quote}” is a stock phrase that tells the reader how to take the events. A reader who \
+         has been told is prepared, and so is safe. Let the events show it.",
         "With “{quote}” the narrator advertises the story from outside it. Dread comes from what \
          the reader notices unaided. Cut the announcement.",
-        "“{quote}” is a storyteller’s formula that every reader has heard before. It claims \
-         drama and creates no unease. Tell what happens and claim nothing for it.",
+        "“{quote}” is a storyteller’s formula that every reader has heard before. It creates no \
+         unease. Tell what happens, without the flourish.",
+        "{?hint}“{quote}” is a stock hint that the thing matters more than it appears to. The hint \
+         gives the turn away. Present the thing straight and let the reader find out.",
     ],
 };
 
@@ -116,5 +145,14 @@ mod tests {
     #[test]
     fn accepts_first_person_regret() {
         assert_no_finding(&RULE, "How little did I dream of it.");
+    }
+
+    #[test]
+    fn flags_announced_lull() {
+        assert_quotes(
+            &RULE,
+            "It started like any other morning.",
+            &["started like any other morning"],
+        );
     }
 }

@@ -13,10 +13,12 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Minor,
     patterns: "
-        onset:begin|start @adverb? ( to \
-            @base_form!realise!notice!understand!see!find!wonder!think!suspect / @gerund )
-        ~ proceed to @base_form!@noun
-        onset:find @reflexive @gerund
+        onset:begin|start @adverb? ( to @base_form!@gradual_verb / @gerund!@gradual_verb )
+        + @personal|@name|and then? [ proceed to @base_form!@noun!do ]
+        + @personal|@name|and @adverb? [ decide to decision:go|walk|run|look|head|check|\
+            investigate|follow|explore|open|take ]
+        + take a quick|small|little|brief? noun:look|glance|peek
+        + pause for a moment|second
         onset:make @possessive way
         ~ can|could not help but @base_form
     ",
@@ -32,17 +34,21 @@ pub(super) static RULE: Rule = Rule {
          introduced. Cut to the verb.",
         "“{quote}” pads the one word that matters. Strike out the rest and the sentence will \
          move.",
+        "{?decision}“{quote}” reports a decision where the act itself would prove it. The story \
+         idles for a beat, and tension leaks in such gaps. Let the character simply do it.",
+        "“{quote}” spends several words on what “{noun}” would do alone as a verb. Slack of this \
+         kind tells the reader that nothing is urgent. Use the verb.",
     ],
 };
 
 fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
-    cluster_by_capture(document, matches, "onset", 3, Window::Words(200))
+    cluster_by_capture(document, matches, "onset", 3, Window::Words(120))
 }
 
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_cluster_of_beginnings() {
@@ -50,15 +56,6 @@ mod tests {
             &RULE,
             "She began to turn. He started to shout. It began to rise.",
             &["began to turn"],
-        );
-    }
-
-    #[test]
-    fn flags_periphrasis() {
-        assert_quotes(
-            &RULE,
-            "She proceeded to kneel and began to pray.",
-            &["proceeded to kneel"],
         );
     }
 
@@ -77,6 +74,23 @@ mod tests {
         assert_no_finding(
             &RULE,
             "She began to see why. He began to wonder. They began to understand.",
+        );
+    }
+
+    #[test]
+    fn flags_periphrasis_among_other_faults() {
+        assert_quotes_among_faults(
+            &RULE,
+            "She proceeded to kneel and began to pray.",
+            &["proceeded to kneel"],
+        );
+    }
+
+    #[test]
+    fn accepts_gradual_changes() {
+        assert_no_finding(
+            &RULE,
+            "She began to learn the names. She started to doubt him. She began to lose weight.",
         );
     }
 }

@@ -1,5 +1,6 @@
 mod abstract_emotion_agent;
 mod announced_realisation;
+mod closing_summary;
 mod dream_reversal_ending;
 mod expository_dialogue_formula;
 mod formulaic_foreshadowing;
@@ -7,7 +8,6 @@ mod inceptive_verb_cluster;
 mod rhetorical_question_cluster;
 mod somatic_cliche;
 mod stated_moral;
-mod stock_dismissal;
 mod stock_suspense_formula;
 mod surprise_marker_repetition;
 mod unspoken_significance;
@@ -25,9 +25,9 @@ pub(super) static RULES: &[&Rule] = &[
     &announced_realisation::RULE,
     &stated_moral::RULE,
     &unspoken_significance::RULE,
-    &stock_dismissal::RULE,
     &stock_suspense_formula::RULE,
     &expository_dialogue_formula::RULE,
+    &closing_summary::RULE,
     &rhetorical_question_cluster::RULE,
     &inceptive_verb_cluster::RULE,
 ];

@@ -3,7 +3,7 @@
 use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
-use crate::pattern::Match;
+use crate::pattern::{Evidence, Match};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -13,13 +13,13 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
-        @pulse @link|@adverb*3 ( @pulse_verb!beat!tighten / beat faster|wildly|rapidly|furiously|\
-            harder / beat so fast|hard|loud ) ( / a beat / in|against|out of? @possessive chest|\
-            ribs|ears|throat|ribcage )
+        @pulse @link|@adverb*3 ( @pulse_verb!beat!throb!tighten / beat faster|wildly|rapidly|\
+            furiously|harder / beat so fast|hard|loud ) ( / a beat / in|against|out of? \
+            @possessive chest|ribs|ears|throat|ribcage )
         pounding|racing|hammering|thudding|thumping @pulse
         heart @link? in @possessive throat|mouth
         heart @adverb? stop $
-        heart @link? heavy
+        + heart @link? heavy
         blood @link|@adverb*2 ( run|go|turn ice|icy? cold / turn to ice / freeze|boil|curdle )
         blood|colour @link|@adverb*2 drain ( from / out of ) @possessive face|cheeks
         blood|pulse @link|@adverb*2 pound|rush|roar @adverb? in|through @possessive ears
@@ -36,18 +36,15 @@ pub(super) static RULE: Rule = Rule {
             at )
         breath @personal do|have not @adverb? know|realise ( / @personal @link|'d*2 holding )
         breath|breathing come in @adjective|@comma*3 gasp|burst
-        ~ hold my|his|her|their|our|your breath
         knees|legs @link|@adverb*3 ( buckle|wobble / go|feel|grow|turn to|like? weak|jelly|lead|\
             rubber / give out )
         ~ hand|finger|lip|voice|body @link|@adverb*3 tremble|quiver|shaking ( $ / slightly|\
             uncontrollably|violently / ] as )
-        ~ trembling|shaking|shaky|sweaty|clammy hands|fingers|palms|breath
         palms @link|@adverb|grow*2 sweat|sweaty|slick|clammy
         shake|tremble|sob|shiver|cry uncontrollably
         cold sweat
         ~ bead of sweat
         sweat @link|@adverb*3 bead|drip|trickle|pour|roll|run @adverb? on|down|from
-        sweat profusely
         knuckles @link|turn|go*2 white|whiten
         tear @link|@adverb*3 stream|roll|well|prick|sting|spill|slide|trickle|pour|run|blur|fill ( \
             @adverb? down|up|in|at? @possessive @adjective? face|cheek|eyes|vision / up )
@@ -60,31 +57,28 @@ pub(super) static RULE: Rule = Rule {
         adrenaline @link|@adverb*2 pump|course|surge|rush
         rush|surge|burst|shot of adrenaline
         course through @possessive veins
-        every fibre of @possessive being
         searing|blinding|excruciating|shooting pain
         + pain @link|@adverb*2 shoot|sear|rip|explode|surge through|up|in @possessive|@object @body?
         face @link|@adverb*2 ( drain of colour|blood / go|turn white|pale )
         heart @link|feel|like|as|if|it|going|about|ready*7 explode
-        burst|break down? into tears
+        + burst|break down? into tears
         break down crying|sobbing
-        mouth|jaw @link? agape
         stop @possessive heart $
         heart @link|@adverb|nearly*3 ( beat|leap|jump|burst out of @possessive chest / beat a \
             mile a minute )
         @possessive whole|entire body @link|@adverb*2 shake|tremble|tense|freeze
-        ~ shake|tremble|shiver violently
-        eyes @link|@adverb*2 fill with tears
-        with tears in @possessive eyes
+        + shake|tremble|shiver violently
+        + eyes @link|@adverb*2 fill with tears
+        + with tears in @possessive eyes
         ~ shaky legs|voice
         scream|word|voice|cry|sob @link|@adverb*2 catch|die|stick in @possessive throat
         heart @link|try|@adverb|about*4 escape|burst|break|tear|hammer|punch free|out? from|\
             through|of? @possessive chest|ribs|ribcage
         icy|cold|invisible hand|fist|finger|claw ( / of @emotion ) @link|@adverb*2 grip|clutch|\
             squeeze|close|seize|wrap at|around? @possessive heart|throat|stomach|insides|gut
-        blood @link|@adverb*2 ( chill / thunder|sing|throb|drum in @possessive ears|temples )
+        + blood @link|@adverb*2 ( chill / thunder|sing|throb|drum in @possessive ears|temples )
         hear|feel @possessive own? heartbeat|pulse in @possessive ears|throat
         breath|breathing come in @adjective|@comma*3 pant|gulp|huff|rasp|sob|spurt
-        breath|breathing @link|come|grow|become|turn|@adverb*2 shallow|ragged
         air|breath|wind @link|@adverb*2 knock|rush|drive|leave|suck|whoosh ( out of / from / ) \
             @possessive lungs
         knock the wind|breath|air out of @object
@@ -96,10 +90,10 @@ pub(super) static RULE: Rule = Rule {
         bite|choke|hold back a scream|sob|gasp|cry
         sob|tremor|shudder|shiver @link|@adverb*2 rack|wrack|shake @possessive @adjective? body|\
             frame
-        hot|salty|silent tears
+        + hot|salty|silent tears
         tear @link|@adverb*2 ( burn|cloud|flood|spring at|to|behind|in? @possessive eyes|vision \
             / threaten to spill|fall )
-        tear stained|streaked face|cheek
+        + tear stained|streaked face|cheek
         legs|muscles|calves|thighs @link|@adverb*2 scream|burn $
         every muscle|nerve|cell|bone in @possessive body
         nerves @link|@adverb*2 fray|jangle|scream|shot|taut
@@ -109,14 +103,23 @@ pub(super) static RULE: Rule = Rule {
         eyes @link|@adverb*2 bulge|pop out? of|from @possessive head|skull|socket
         sheets|shirt|pyjamas @link? soaked|drenched in|with sweat
         bile @link|@adverb*2 burn|sting|fill|creep|climb|surge|flood
-        heat|warmth|colour|blood|blush @link|@adverb*2 flood|rush|creep|rise|bloom|flare to|into|\
+        + heat|warmth|colour|blood|blush @link|@adverb*2 flood|rush|creep|rise|bloom|flare to|into|\
             up|in? @possessive cheeks|face|neck
         hardly|barely|scarcely|not dare to breathe
-        + throat|mouth @link|feel|@adverb*2 dry|parched $
         + head|vision @link|@adverb*2 swim
-        + muscles|body @link|@adverb*2 ( tense|stiffen|lock up? $ / go rigid|numb|limp|cold )
         legs|limbs|feet @link|feel|@adverb*2 ( like / made of / heavy as ) lead|jelly|concrete|\
             rubber
+        + make @possessive blood run cold
+        freeze the|@possessive blood right? in the|@possessive veins
+        pounding|hammering|racing|thudding of @possessive heart
+        bring a lump to @possessive|@name 's? throat
+        pain @link|@adverb*2 rack|wrack @possessive @adjective? body
+        wake|awake up? drenched|soaked|covered in sweat
+        tear @link? slide|slip|roll down @name 's cheek
+        + heartrate|heartbeat increase
+        + heart rate increase|quicken|spike
+        heart @link|@adverb*2 beat right out of @possessive chest
+        heart @link? go|beat|race a million|hundred|thousand miles a hour|minute
     ",
     select_matches,
     reasons: &[
@@ -131,15 +134,15 @@ pub(super) static RULE: Rule = Rule {
     ],
 };
 
-/// A first-person narrator is a witness and may report one symptom in plain words.
-fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
-    if let [only] = matches.as_slice()
+/// A first-person witness whose prose is otherwise sound may report one symptom in plain words.
+fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
+    if let [only] = matches.as_mut_slice()
         && document.has_category(&only.span, Category::PlainSymptom)
         && document.tokens[..only.span.start]
             .last()
             .is_some_and(|owner| owner.is(Category::FirstPerson))
     {
-        return Vec::new();
+        only.evidence = Evidence::Contextual;
     }
     matches
 }

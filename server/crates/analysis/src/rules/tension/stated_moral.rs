@@ -1,22 +1,20 @@
 //! The narration sums up what events mean, in the set phrases of consolation or resolve.
 
+use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_in_narrative;
+use crate::pattern::Match;
+use crate::rules::context::{select_asserted, select_in_narrative};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
     id: "stated_moral",
     dimension: Dimension::Tension,
-    title: "The lesson spelled out",
+    title: "A ready-made sentiment",
     essay_id: EssayId::Complicity,
     severity: Severity::Major,
     patterns: "
-        ( ^ / and|but|@comma|@adjective|@abstract|@adverb|@verb ) [ for the turn:first time in ( a \
-            long? while|time / years|months|weeks|days|ages|decades|forever / what feel|seem like \
-            a? @time_unit|forever|eternity )
         maybe|perhaps @comma? just maybe|perhaps
         and|but|now|somehow|maybe|perhaps|@comma [ that|it would? be enough ] @period
-        ~ ^ and|but|yet? @comma? [ in that|those|these @adjective? cue:moment ]
         if only for a @adjective? moment|while|second|instant|night
         realise|learn|know|understand|reminder|remind|@object that [ sometimes @comma? @word \
             @word*12 ] $
@@ -26,17 +24,11 @@ pub(super) static RULE: Rule = Rule {
             uncertainty|future|unknown|possibility|task that lie ) ahead
         ready to face ( whatever / anything / the world|day|future|unknown|challenge )
         ( new chapter|beginning / next chapter of|in @possessive life )
-        fresh start
         glimmer|spark|flicker|ray|sliver|beacon of hope
-        ~ find|seek|take a? @adjective? consolation:solace|comfort|peace|strength|beauty|meaning \
-            ] in
-        come to terms with
         make peace with
         let go of {@abstract}
         what truly|really matter
-        what it mean|means to be
         part of something bigger|larger|greater
-        in|by|of|to|from|against [ a world that|where @word*7 ] $
         @possessive place in the world
         the person|woman|man|girl @personal ( once|truly be / used to be / have|'d become / be \
             meant )
@@ -48,14 +40,11 @@ pub(super) static RULE: Rule = Rule {
         @abstract have a way of @gerund
         lost|broken|shattered|forgotten|deferred|faded dreams|innocence
         of|about|for [ what could|might have be ] $
-        the|those|these small|little|simple|quiet @comma? everyday? things|joys|victories|\
-            pleasures
         in a? way|ways @personal @auxiliary|never|not*3 ( expect|imagine|anticipate / thought \
             possible )
         @personal do|have not know @personal need|have $
         some things|doors|secrets|questions|places be better|best left @word
         no matter what happen|come|lie ahead|next?
-        find the strength|courage to @base_form
         that be what|all that? @adverb? matter $
         a @adjective? step towards @gerund|@abstract
         learn to ( let go $ / embrace {@noun} )
@@ -83,14 +72,12 @@ pub(super) static RULE: Rule = Rule {
         beauty in the ordinary|mundane|everyday|chaos|small
         would stay|linger|remain with @object ( forever / ] long after )
         the fleeting|fragile|transient nature of {@abstract}
-        ~ the passage of time
         @personal have|'d not feel|experience|know in ( years|months|ages|decades / a long time|\
             while )
         some things|doors|secrets|questions|places be not|never meant to be @past_participle
         some things|doors|secrets should never|stay|remain be? @past_participle
         the real|true monster be
         be careful what you wish for
-        we|they|@personal always? find a way $
         something worth fighting|living for
         a? renewed sense of purpose|hope
         would|could? never let go of the past
@@ -103,37 +90,69 @@ pub(super) static RULE: Rule = Rule {
         leave the past behind
         come full circle
         @personal be exactly where @personal ( need / be meant|supposed ) to be
+        for the turn:first time in ( a long? while|time / years|months|ages|forever / what feel|\
+            seem like a? @time_unit|forever|eternity ) ] @comma? @personal|@name @adverb? feel|\
+            understand|allow|see|smile|laugh
+        + find|seek consolation:solace
+        the true|real|enduring|transformative|healing power|magic|beauty|essence|wealth|strength|\
+            gift ( of {@noun!@concrete} / lie|lay ] in|not )
+        some @plural!@concrete!@person @modal never|not|forever? @base_form @word*5 ] @period
+        one @adjective @word*3 at a time
+        make a difference $
+        step|venture|burst|leap out? into the unknown $
+        be all? in this|it together $
+        a|the? path|road not taken
+        love @comma loss @comma and @word*3 $
+        + this|that|the|these|those experience|period|moment|ordeal @adverb? teach @object|@name
+        + a newfound|new|deeper|renewed appreciation for
+        + only @personal could see|hear|understand $
+        + would not have it any other way
+        + in|to|against|navigate [ a world that|where @word*7 ] @period
+        + allow|let @reflexive to? be truly|fully? seen|known|vulnerable|present
+        truly|really seen|known $
+        + the beauty in|of imperfection|brokenness
+        + in all its @adjective @comma? @adjective? glory|beauty
+        + the? complexity|richness|fragility|messiness of life|existence
+        + the|our|their? human spirit|condition ] $
+        + our|their shared humanity
+        the start|beginning of something more|new|bigger|special $
+        + the importance of embracing|living|letting|listening|accepting @word?
+        what it @adverb? mean to belong|love|live|heal
+        even in the? darkness|turmoil|chaos|tragedy ] @comma
+        the greatest gift
+        a lesson in humility|patience|resilience|love|loss
+        the person|woman|man @personal have|'d always want|aspire|dream to|of be
+        @possessive own version of happiness|success|freedom
+        give @object|@name a @adjective? sense of purpose|belonging
+        + in the quiet moments|spaces ] @comma|that|between
+        + and sometimes @comma? that|it be @adverb? enough
+        search for something @comma|@dash? or someone
     ",
-    select_matches: select_in_narrative,
+    select_matches,
     reasons: &[
-        "{?cue}“{quote}” is a stock signal that something significant is coming. The \
-         significance should come from the event. Cut the phrase and let the event be judged.",
-        "{?consolation}“{quote}” sums up a consolation in a stock phrase. The reader gets the \
-         outcome and does not share the experience. Let it show in what the person does.",
-        "“{quote}” is a ready-made phrase for summing up a feeling or a lesson. Once the point \
-         is stated, the reader stops thinking about it. Put an act or an image in its place.",
-        "With “{quote}” you step back from the scene to sum it up, in words that would suit any \
-         other. Cut the summary and trust what happened.",
-        "“{quote}” tidies the experience into a sentiment. What has been tidied cannot go on \
-         troubling anyone. Leave the matter open.",
+        "{?consolation}“{quote}” reports a consolation in the stock phrase for one. The reader \
+         gets the outcome and does not share the experience. Let it show in what the person does.",
         "{?turn}“{quote}” is the stock way to mark a turning point. It tells the reader that the \
          moment is a breakthrough before they can judge. Cut it and let the change show.",
+        "“{quote}” is a ready-made sentiment, and could be lifted into any story. What the reader \
+         has heard so often cannot trouble them. Put something particular to this person in its \
+         place.",
+        "“{quote}” reaches for significance in words that many have used before. The reader \
+         recognises the sentiment and stops attending. Cut it, or say the exact thing that you \
+         mean.",
+        "“{quote}” is a stock way to make a moment sound meaningful. It makes the experience \
+         everyone’s, and dark fiction needs it to be one person’s. Do without it.",
     ],
 };
+
+fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
+    select_asserted(document, select_in_narrative(document, matches))
+}
 
 #[cfg(test)]
 mod tests {
     use super::RULE;
     use crate::rules::testing::{assert_no_finding, assert_quotes};
-
-    #[test]
-    fn flags_consoling_formula() {
-        assert_quotes(
-            &RULE,
-            "For the first time in years, she slept.",
-            &["For the first time in years"],
-        );
-    }
 
     #[test]
     fn accepts_ending_on_an_act() {
@@ -157,5 +176,24 @@ mod tests {
     #[test]
     fn accepts_literal_recovery_of_speech() {
         assert_no_finding(&RULE, "When I found my voice, I called the dog.");
+    }
+
+    #[test]
+    fn flags_announced_turning_point() {
+        assert_quotes(
+            &RULE,
+            "For the first time in years, she smiled.",
+            &["For the first time in years"],
+        );
+    }
+
+    #[test]
+    fn accepts_interval_as_a_plain_fact() {
+        assert_no_finding(&RULE, "For the first time in years, she bought coal.");
+    }
+
+    #[test]
+    fn accepts_reported_platitude() {
+        assert_no_finding(&RULE, "He told her that it was a new chapter.");
     }
 }

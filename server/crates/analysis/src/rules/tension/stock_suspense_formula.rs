@@ -16,7 +16,6 @@ pub(super) static RULE: Rule = Rule {
         seem|feel|last|stretch like|into|for a? time:eternity|hours|forever|lifetime
         time:time itself? @link|@adverb*3 ( stand still / stop|freeze|slow|stretch|crawl|blur \
             !@determiner|@possessive|@object )
-        in slow motion
         time:seconds|minutes|hours|days|weeks @link*2 tick|drag|crawl|blur|bleed by|on|past|\
             together|into
         time:seconds|minutes|hours|days|weeks|months turn|stretch into|to minutes|hours|days|\
@@ -26,32 +25,28 @@ pub(super) static RULE: Rule = Rule {
             melt|blur|narrow|shrink ( away / $ )
         freeze|frozen|root|rooted|glued _*1 ( in place / to|on the spot )
         stop|freeze dead? in @possessive tracks
-        @personal|@name freeze $
-        ~ stand|sit|lie frozen|paralyse|transfixed
-        ~ run|sprint|drive|race|bolt|scream|yell|shout|swim|pedal|climb|crawl|leave|get _*5 [ as \
-            fast|loud|loudly as @personal possibly? could|can ]
+        @personal|@name freeze ] @period|when|as
+        + stand|sit|lie frozen|paralyse|transfixed
         as fast as @possessive legs|feet
-        + run|fight for @possessive life
+        + run|fight for @possessive life|lives
         for dear life
         at the top of @possessive lungs
         scream bloody murder
         jump|leap out of @possessive skin
         ( out of / from / in ) the corner of @possessive eye
-        could have? swear
+        + could have? swear
         muster|gather|summon|work|build up? the|@possessive|enough|all last|of|the|@possessive*3 \
             courage|nerve|strength
-        ~ with all of? @possessive might|strength
-        ~ it be already? too late $
-        vanishing:never to? be? seen|heard ( / or heard ) from? again
+        with all of? @possessive might|strength
+        + it be already? too late $
+        + vanishing:never to? be? seen|heard ( / or heard ) from? again
         vanishing:without a trace
         into vanishing:thin air
-        jolt|shoot|jerk|snap|bolted upright|awake
         eyes shoot|snap|fly open
         seem to take|last time:forever
         catch a glimpse|flash of movement|something
-        the last thing @personal remember|see|hear
         wake up? in a cold sweat
-        ~ as quickly|suddenly as it have? come|appear|start|begin
+        + as quickly|suddenly as it have? come|appear|start|begin
         try to scream @comma? but
         ( nothing / no sound|words ) @modal? come out $
         nearly|almost have|give @object? a heart attack
@@ -76,7 +71,7 @@ pub(super) static RULE: Rule = Rule {
         pull the|@possessive covers|blanket|sheet up? over @possessive head
         squeeze @possessive eyes shut
         stop @object dead? in @possessive tracks
-        it all? happen so fast|quickly
+        it|everything all? happen so fast|quickly
         open @possessive mouth to scream
         wake|awake|awaken up? ( with a gasp|scream / gasping )
         rooted|glued|nailed|frozen to the|@possessive floor|ground|bed|seat|chair ] @period|\
@@ -84,8 +79,6 @@ pub(super) static RULE: Rule = Rule {
         time:second|minute|moment @link|@adverb*2 ( feel|seem|pass|drag by? like / stretch into \
             ) a? hour|day|year|eternity|lifetime|age
         time:time @link|@adverb*2 ( lose all? meaning / cease to exist|matter )
-        dare not? to? look back|behind
-        not dare to? look back|behind
         hot on @possessive heels|trail|tail
         trip|stumble over|on a @adjective|tree? root
         run faster than @personal have|'d ever
@@ -104,6 +97,16 @@ pub(super) static RULE: Rule = Rule {
         slowly @comma ever? so slowly
         inch by agonizing|painful inch
         + every step|second|breath @link|feel*2 ( agony|torture / heavier|longer than the last )
+        time:moment|seconds|minutes @link|@adverb*2 stretch out|on|unbearably|endlessly? $
+        can|could not take it|this? any more|longer? $
+        can|could not take it|this? anymore
+        before it be too late $
+        wait for the perfect|right moment to strike
+        something @comma|@dash anything @comma|@dash? ] to|that
+        can|could not tear @possessive eyes|gaze away|from
+        @comma [ and @base_form|out*2 fast ] @period
+        + run|sprint|drive|race|bolt _*4 [ as fast as @personal possibly? could|can ]
+        ^ what the? hell? be happening|going on? to? me|him|her? ] @question_mark
     ",
     select_matches: select_all,
     reasons: &[

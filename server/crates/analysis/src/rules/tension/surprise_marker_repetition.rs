@@ -17,14 +17,16 @@ pub(super) static RULE: Rule = Rule {
         all of a|the sudden
         ( ^ / then|when|and|but|@comma|appear|come ) [ out of nowhere ]
         out of the blue
-        ^ without any? warning
-        ^ and|but? [ that be pointer:when ]
+        ^ and|but? [ that be pointer:when @personal @adverb? see|hear|notice|realise|feel|know ]
         before @personal know it
         before @personal|anyone could even? react
         the next thing @personal know
         in the blink of a eye
         then|when @comma? suddenly ] @comma
         ^ and|but? [ pointer:then @comma? @personal see|hear it ] @period|@ellipsis|@colon|@dash
+        + ^ and|but? [ then|when @comma? suddenly ]
+        + ^ [ suddenly ] @comma a|the|@possessive|there|something
+        ^ it be pointer:then that @personal notice|see|hear
     ",
     select_matches,
     reasons: &[
@@ -45,13 +47,13 @@ pub(super) static RULE: Rule = Rule {
 
 /// A single "suddenly" is ordinary narration. The set phrases are faults on their own.
 fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
-    cluster_by_capture(document, matches, "marker", 2, Window::Words(200))
+    cluster_by_capture(document, matches, "marker", 2, Window::Words(100))
 }
 
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_repeated_marker() {
@@ -88,5 +90,10 @@ mod tests {
             "Then she saw it. A hand lay on the sill.",
             &["Then she saw it"],
         );
+    }
+
+    #[test]
+    fn flags_single_suddenly_among_other_faults() {
+        assert_quotes_among_faults(&RULE, "Suddenly, the latch lifted.", &["Suddenly"]);
     }
 }

@@ -1,7 +1,7 @@
 //! The narration points out that something meaningful is going unsaid.
 
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_in_narrative;
+use crate::rules::context::select_in_narrative;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -11,35 +11,35 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Major,
     patterns: "
-        label:unspoken|unsaid|unvoiced|unasked|unexpressed|unacknowledged|wordless @adjective? \
-            @noun!@function!@name!rule!code
+        label:unspoken|unsaid|unvoiced|unexpressed|unacknowledged @adjective? @emotion|@mood|word|\
+            question|understanding|truth|thought|promise|bond|connection|weight|history|secret|\
+            accusation|apology|language|acknowledgement|acknowledgment|feeling|thing|story|memory|\
+            pain|meaning
         leave|remain|go|hang|thing|word omission:unsaid|unspoken
-        label:silent|tacit|shared|quiet understanding|agreement|acknowledgement|acknowledgment|\
-            pact|plea|conversation|communication|language|question|accusation|apology|vow|exchange|\
-            recognition !of
+        label:silent|tacit|wordless understanding|acknowledgement|acknowledgment|pact|plea|\
+            language|accusation|apology|vow|recognition !of
         label:knowing|meaningful look|glance|smile|nod|smirk|grin|wink
         something|understanding|look|recognition @link|@adverb*2 pass between them|us
         space|silence|pause between the|their|our|her|his? words
         more|louder than any? words
         without a need for words
         no words be needed|necessary
-        untold|buried @adjective? story|@emotion|dream|tension|conflict|trauma|history|meaning|\
-            depths
-        expression|face @copula? label:unreadable|inscrutable
-        label:unreadable|enigmatic expression|smile|look
         the things|words @personal can|could|have not|never say|said $
         silence @link? ( say|speak more|everything|louder / speak for itself )
         heavy|thick|loaded|charged|pregnant with meaning|significance|implication
+        speak volumes
+        words feel|seem|be|become no? longer? unnecessary|inadequate|superfluous|necessary $
+        do not need words|to speak? ] @period|@semicolon|further
     ",
     select_matches: select_in_narrative,
     reasons: &[
-        "{?label}“{quote}” tells the reader that there is a meaning under the surface, and so \
-         brings it to the surface. What goes unsaid has force only while the narrator leaves it \
-         alone. Let words and gestures imply it.",
+        "{?label}“{quote}” is the stock way to signal a meaning under the surface, and signalling \
+         it brings it to the surface. What goes unsaid has force only while the narrator leaves it \
+         alone. Cut the label and let the reader sense it.",
         "“{quote}” claims a depth that the scene has to supply. Put something ordinary in the \
          foreground and let the reader notice what it hides.",
-        "With “{quote}” the narration names what the characters leave unsaid. The reader loses \
-         the chance to sense it. Show the behaviour and do not name it.",
+        "“{quote}” is a worn formula for significance that is not put into words. The reader has \
+         met it too often to lean closer. Do without it.",
         "“{quote}” assures the reader that something significant is there, and asks to be taken \
          on trust. Give the gesture exactly and drop the assurance.",
         "{?omission}“{quote}” is a stock phrase for what people keep back. It points to a \

@@ -1,7 +1,7 @@
 //! The narration asserts that something is wrong, in place of showing what.
 
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::rules::context::select_asserted;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -13,18 +13,19 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         can|could not @adverb? shake off? the|this|that|a @adjective? hunch:feeling|sense|\
             sensation|thought|image|suspicion|unease|notion
-        <!do|say something ( @link|feel|@adverb @link|@adverb|feel*2 @comma? @adverb? ) wrong|\
-            off|amiss !with|@determiner|@possessive
+        <!do|say something ( @link|feel|@adverb @link|@adverb|feel*2 @comma? @adverb? ) wrong|off|\
+            amiss !with|@determiner|@possessive
+        something be very|terribly|horribly|seriously @comma? very? wrong ] with
+        bad feeling about this|it $
         something @adverb? @auxiliary @adverb? not feel|seem|sit|look? quite? right
-        ~ not quite right
+        + not quite right
         feel|feeling|sense|sensation _*1 like|that|as|of if|though? @personal? be*2 watched|\
             followed
         feel watched
         feel|feeling|sense like|that|as if|though? someone|something|somebody be watch|follow|\
             stare
-        + feel _*2 eyes|gaze on|upon|boring|burning @object|into
         + know|realise|feel|feeling|sense like|that? [ @personal was|were not alone ] $
-        bad|sinking|gut|nagging|funny feeling
+        sinking hunch:feeling
         impending doom
         instinct|gut @auxiliary|@adverb*2 tell|scream at? @object ] !to
         something tell me|her|him
@@ -44,15 +45,19 @@ pub(super) static RULE: Rule = Rule {
         sense|smell danger $
         something about ( @object|it|@name / {@noun} ) @adverb? be|feel|seem @adverb? wrong|off $
         + terrible|horrible|awful|sick|dreadful hunch:feeling ] about|that|in
+        unable to shake off? the hunch:feeling|sense
+        something be not @ellipsis right
+        there be something @adverb? wrong|off about
+        + @comma [ @personal was|were not alone ] @period
     ",
-    select_matches: select_all,
+    select_matches: select_asserted,
     reasons: &[
         "{?hunch}“{quote}” is the stock phrase for a misgiving. The reader has met it too often \
          to share the unease. Cut it and state the thought or the fact directly.",
         "“{quote}” tells the reader to be uneasy, in the usual words. Unease is stronger when \
          they find it in the details for themselves. Cut the announcement and let the details \
          work.",
-        "“{quote}” is one of the genre’s oldest ways of announcing a threat. The reader should \
+        "“{quote}” is one of fiction’s oldest ways of announcing trouble. The reader should \
          reach that thought before the character does. Cut the conclusion and rely on the \
          evidence.",
         "With “{quote}” you report an intuition in a stock phrase. It warns the reader, and a \

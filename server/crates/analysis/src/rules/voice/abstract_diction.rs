@@ -1,7 +1,7 @@
 //! Experience is summarised in the abstract terms of a review or a case note.
 
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_in_narrative;
+use crate::rules::context::select_in_narrative;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -11,34 +11,22 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        term:@jargon_verb with? {@abstract|@jargon_noun|challenge|sense|feeling|unknown|world|role|\
-            situation} ( / of {@noun} )
-        <!the|@possessive struggle to term:reconcile|comprehend|process|articulate|maintain|\
-            balance|connect
-        term:@jargon_noun of {@noun!@concrete!@name!@person!language!dialect}
-        term:@softener ( / @comma? @adjective ) noun:@abstract|intensity|presence|shift|power|\
-            energy|appreciation|truce!routine!time!life!thought!lie!secret!dream
+        + term:@jargon_verb with? {@abstract|@jargon_noun|challenge|sense|feeling|unknown|world|\
+            role|situation} ( / of {@noun} )
+        term:@jargon_noun of {@generality|family|emotion|culture|situation|identity}
+        term:@softener!quiet ( / @comma? @adjective ) noun:@virtue
+        + term:quiet noun:strength|resolve|desperation|resilience|reverence|dignity
+        term:fragile|tenuous|fleeting|bittersweet|unbreakable|newfound noun:hope|truce|beauty|bond|\
+            connection|freedom|clarity|respect|understanding
         term:inner noun:turmoil|peace|demon|strength|struggle|conflict|world|landscape|baggage|\
             toll|distance|weight
-        term:human noun:connection|experience|condition|spirit
-        @abstract|simmer|bubble|lurk|brew|lie|hide _*2 [ beneath|below the term:surface ] $
-        term:shared noun:history|memory|pain|grief|humanity|struggle|past|moment|loss|solitude
         + @abstract @comma @abstract @comma? and @adjective? @abstract
-        torn|caught|trapped|suspended|oscillate between {@abstract} and {@noun}
-        daunting|overwhelming task|prospect|challenge
-        moment|display of @adjective? noun:vulnerability|connection|clarity|desperation|weakness|\
-            intimacy|understanding|recognition|peace
-        in the face of {@abstract|unknown|challenge|death}
-        piece|part of @reflexive
+        + in the face of {@abstract|unknown|challenge|death}
         driven by {@abstract|need|sense}
-        acutely|painfully|keenly aware
         sense of self|identity|belonging|community
-        semblance of {@abstract|control|order!life}
-        @abstract!time!life!thought of @adjective? @abstract!time!thought and @adjective? \
+        + @abstract!time!life!thought of @adjective? @abstract!time!thought and @adjective? \
             @abstract!time!thought !of
         hopes and dreams
-        ~ into|of|face|embrace [ the unknown ] $
-        + term:subtle|gentle|profound|silent noun:@abstract!time!life!thought!change!relationship
         term:renewed|deeper|profound noun:purpose|appreciation|resolve|determination|\
             understanding|connection
         term:conflicting|mixed|complex|raw noun:emotions|feelings
@@ -51,44 +39,40 @@ pub(super) static RULE: Rule = Rule {
         sense of normalcy|normality|closure|agency|worth|wholeness
         on a deeper|profound|fundamental|emotional|visceral level
         resonate ( deeply with|within / deep within ) @object
+        + family|power|group|social|shifting|new|easy|subtle 's? term:dynamic|dynamics
+        + a @adjective? shift in {@jargon_noun|dynamic|demeanour|energy|relationship|mood}
+        + deep seated @abstract|need|sense
+        + @jargon_adjective ( / @comma? @adjective ) @abstract|@jargon_noun|perspective|approach|\
+            need|norm|struggle|growth|depth|\
+            divide!time!life!thought!choice!pain!history!manipulation
+        torn|caught|trapped|suspended|oscillate dilemma:between {@abstract|urge|need} @word*7 and \
+            {@noun} ( / of|to @word @word*3 ) $
+        + <!the|@possessive struggle to reconcile
+        the enormity of {@noun!@concrete}
+        + display|moment of @adjective? vulnerability|connection|clarity|tenderness|intimacy
     ",
     select_matches: select_in_narrative,
     reasons: &[
         "“{noun}” is a general term, and “{term}” does not make it a particular one. The reader \
-         cannot feel a generality. Replace it with the instance that you had in mind.",
+         cannot feel a generality. Let an instance do the work, and drop the label.",
+        "“{term}” makes “{noun}” sound closely observed, but the pair could be said of almost \
+         anyone. A voice earns trust by being exact. Cut the phrase or make it particular.",
         "“{quote}” is the wording of a summary. It tells the reader about an experience without \
          letting them have it. Come down to what was said, touched or done.",
-        "“{term}” makes “{noun}” sound closely observed, but the phrase is still a summary. The \
-         reader cannot see it. Let a particular act or detail stand for it.",
-        "“{quote}” is abstract wording, and it keeps the reader at a distance from the scene. \
-         They get a summary of the experience. Say what actually happens.",
-        "With “{quote}” the voice stops telling a story and starts discussing one. Replace the \
-         general term with one instance of it.",
+        "“{quote}” is abstract wording, and it holds the reader at a distance, where they are \
+         safe. Use words for things that can be seen or done.",
+        "“{quote}” is a general formula, and would fit countless other lives. Nobody is frightened \
+         or moved at that level. Say it as the person concerned would.",
+        "{?dilemma}“{quote}” sets the conflict out as a tidy diagram, in a stock frame. The reader \
+         understands it and feels no pull. Let the character hesitate over something that they \
+         must do.",
     ],
 };
 
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
-
-    #[test]
-    fn flags_case_note_diction() {
-        assert_quotes(
-            &RULE,
-            "She had to navigate her grief.",
-            &["navigate her grief"],
-        );
-    }
-
-    #[test]
-    fn flags_softened_abstraction() {
-        assert_quotes(
-            &RULE,
-            "He spoke with quiet determination.",
-            &["quiet determination"],
-        );
-    }
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn accepts_concrete_statement() {
@@ -101,11 +85,29 @@ mod tests {
     }
 
     #[test]
-    fn flags_chain_of_abstractions() {
-        assert_quotes(
+    fn flags_case_note_diction_among_other_faults() {
+        assert_quotes_among_faults(
+            &RULE,
+            "She had to reframe her grief.",
+            &["reframe her grief"],
+        );
+    }
+
+    #[test]
+    fn flags_chain_of_abstractions_among_other_faults() {
+        assert_quotes_among_faults(
             &RULE,
             "She learned the meaning of loyalty and forgiveness.",
             &["meaning of loyalty and forgiveness"],
+        );
+    }
+
+    #[test]
+    fn flags_certified_virtue() {
+        assert_quotes(
+            &RULE,
+            "He spoke with steely determination.",
+            &["steely determination"],
         );
     }
 }

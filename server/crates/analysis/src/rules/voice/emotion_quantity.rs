@@ -1,7 +1,7 @@
 //! A feeling is served in a stock unit, or as a blend of two.
 
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::rules::context::select_asserted;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -11,26 +11,28 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Major,
     patterns: "
-        @mixture of @adjective? first:@emotion @comma? and|@abstract @comma? and? @adjective|a|\
-            something*2 second:@noun !@noun!@verb!@function
-        unit:@mixture of {@emotion|feeling} ( / and {@noun|hurt} / and something else? )
+        @mixture of @adjective? first:@emotion and @adjective|a*2 second:@noun \
+            !@noun!@verb!@function
+        unit:@mixture of {@emotion|feeling} ( / and {@noun|hurt}  )
         @mixture of @adjective? @noun and @adjective? @emotion
-        equal unit:parts first:@word and second:@word
-        @stock_degree? unit:@emotion_unit!sense of @stock_degree? feeling:@emotion|calm|peace|\
-            recognition|nausea|understanding|warmth|loss|connection|mischief|familiarity|clarity|\
-            disconnection|resolve|tension|trust|reassurance
+        @stock_degree? unit:@emotion_unit!sense!shred of @stock_degree? feeling:@emotion|calm|\
+            peace|recognition|nausea|understanding|warmth|loss|connection|mischief|familiarity|\
+            clarity|disconnection|resolve|tension|trust|reassurance
         + @stock_degree unit:sense of feeling:@abstract
-        a [ unit:pang|twinge|flicker|surge|glimmer of something|@abstract ]
-        + feel|with|by [ a @stock_degree? frame:sense|feeling of @stock_degree? @abstract ]
-        ~ unit:sense|feeling|note|touch|trace|thrill|flush|gleam|edge|flash of @stock_degree? \
-            feeling:@emotion|calm|peace|urgency
+        a [ unit:pang|twinge|flicker|surge|glimmer of @abstract ]
+        + feel [ a @stock_degree? frame:sense|feeling of @stock_degree? @abstract ]
         unit:sense|feeling of @stock_degree? feeling:dread|unease|foreboding|panic|doom
         unit:sense|feeling of both first:@abstract and second:@noun
-        + feel [ a @stock_degree? pang|twinge|spark|flicker|surge|rush|stirring|thrill|flutter|\
-            tug ] !of|on|at
         + feel [ a @adjective? unit:@emotion_unit of @adjective? feeling:@abstract ]
+        unit:@mixture of both? @adjective? @emotion @comma @word*3 @comma? and @word @word*4 $
+        + a unit:sense of @stock_degree? feeling:@emotion|camaraderie|calm|disconnection|\
+            detachment|isolation|urgency|disorientation @link|@adverb*2 @seizing_verb|grow
+        + feel|with|by|into [ a @stock_degree? frame:sense|feeling of @adjective|@past_participle? \
+            @emotion|urgency|ease|loss|purpose|disorientation|displacement ]
+        + unit:@mixture of both? @adjective? @noun and @adjective*2 @emotion
+        + unit:flash|flashes|note|touch|trace|edge of @stock_degree? feeling:@emotion ] in
     ",
-    select_matches: select_all,
+    select_matches: select_asserted,
     reasons: &[
         "You list “{first}” and “{second}” as if feelings came labelled. A list informs the \
          reader and does not move them. Let one show in what is said and the other in what is \
@@ -39,8 +41,8 @@ pub(super) static RULE: Rule = Rule {
          Mixed feeling shows as contradiction in what someone does. Write the contradiction.",
         "“{quote}” names a feeling in a stock frame. “{unit}” does not make “{feeling}” any less \
          of a label. Show what the feeling makes this person notice or do.",
-        "“{quote}” names the emotion in a stock phrase. The reader learns of it and does not \
-         feel it. Replace the name with the thought behind it.",
+        "“{quote}” names the emotion in a stock phrase. The reader learns of it and does not feel \
+         it. Replace the name with a sign that they can read for themselves.",
         "In “{quote}”, “{unit}” is a stock word for introducing a feeling that is then simply \
          named. A voice convinces by what it lets slip. Cut the phrase and let the feeling show.",
         "With “{quote}” the narrator diagnoses what the reader ought to catch. Withhold the \

@@ -14,15 +14,17 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Minor,
     patterns: "
         intensifier:@strong_intensifier word:@absolute_adjective
-        ~ intensifier:literally word:@verb!@auxiliary
-        ~ intensifier:completely|totally|absolutely word:@adjective!@function!different!sure
+        + intensifier:literally word:@verb!@auxiliary
+        ~ intensifier:completely|totally|absolutely \
+            word:@adjective!@function!@colour!different!sure!empty!dark
         <!the|this|that|@possessive [ member:@intensifier ] @adjective|@adverb|@past_participle|\
             @verb
-        intensifier:insanely|super|unbelievably|ridiculously word:@adjective
         completely|totally and utterly|totally|completely @adjective|@past_participle
         really @comma? really @adjective|@verb
         ~ intensifier:really word:@adjective!@function!@noun!sure !@noun!@function
         ~ intensifier:extremely|incredibly word:@adjective
+        + @copula [ intensifier:extremely|incredibly|really|absolutely \
+            word:@adjective!@function!sure!important!different ] $
     ",
     select_matches,
     reasons: &[
@@ -58,8 +60,8 @@ mod tests {
     fn flags_intensified_absolute() {
         assert_quotes(
             &RULE,
-            "The church was completely empty.",
-            &["completely empty"],
+            "The church was completely deserted.",
+            &["completely deserted"],
         );
     }
 

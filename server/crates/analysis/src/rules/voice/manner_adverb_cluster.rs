@@ -14,21 +14,28 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Minor,
     patterns: "
         <!be|have|more|most|so|very member:@manner_adverb|@emotion_adverb @verb!@auxiliary!believe
+        + @personal|and [ adverb:quickly|hurriedly|swiftly|hastily verb:@generic_verb!look ]
+        ^ member:@manner_adverb|@emotion_adverb ] @comma
     ",
     select_matches,
     reasons: &[
         "{list} come close together, and in each an adverb announces the verb. The reader is \
          told how before they are shown what. Find verbs that need no help.",
-        "You put an adverb in front of an action {count} times in a short stretch: {list}. They \
-         read as stage directions, and the acts lose their force. Cut every one that the scene \
-         already implies.",
+        "You put an adverb ahead of an action {count} times in a short stretch: {list}. They read \
+         as stage directions, and the acts lose their force. Cut every one that the scene already \
+         implies.",
         "In {list} the adverbs have become a habit of the voice. A bare verb is quicker and \
          colder. Keep an adverb only where it contradicts what the reader expects.",
+        "“{adverb}” is a stage direction for “{verb}”, and one of the commonest. It gives no \
+         picture, so the moment gains no tension. Cut it, or find a verb or a detail that shows \
+         the manner.",
+        "{?adverb}“{quote}” tells the reader how the thing was done without letting them see it. A \
+         bare, exact verb is quicker and colder. Choose one that needs no adverb.",
     ],
 };
 
 fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
-    cluster_distinct_by_capture(document, matches, "member", 3, Window::Words(200))
+    cluster_distinct_by_capture(document, matches, "member", 3, Window::Words(100))
 }
 
 #[cfg(test)]

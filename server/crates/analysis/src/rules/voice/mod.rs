@@ -1,6 +1,6 @@
 mod abstract_diction;
+mod dead_metaphor_verb;
 mod emotion_quantity;
-mod hedge_cluster;
 mod intensifier_cluster;
 mod manner_adverb_cluster;
 mod named_emotion;
@@ -22,13 +22,13 @@ pub(super) static RULES: &[&Rule] = &[
     &redundant_emotion_explanation::RULE,
     &stock_gesture::RULE,
     &stock_thought::RULE,
+    &dead_metaphor_verb::RULE,
     &abstract_diction::RULE,
     &stock_idiom::RULE,
     &narrator_aside::RULE,
     &perception_filter_cluster::RULE,
     &redundant_dialogue_adverb::RULE,
     &intensifier_cluster::RULE,
-    &hedge_cluster::RULE,
     &redundant_action::RULE,
     &manner_adverb_cluster::RULE,
     &narrative_tense_inconsistency::RULE,

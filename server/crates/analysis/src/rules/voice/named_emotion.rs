@@ -1,7 +1,7 @@
 //! A character's feeling is stated outright.
 
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::rules::context::select_asserted;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -11,29 +11,20 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        <!when|because|if|what|that|until|suppose|say|them|him|her @personal|@name have? be|get|\
-            become @adverb|beyond!@hedge!always*3 \
+        <!when|because|if|what|that|until|suppose|say|them|him|her|even|first @personal|@name \
+            have? be|get|become @adverb|beyond!@hedge!always!also*3 \
             feeling:@acute_emotion!confused!excited!relieved!intrigued!nervous !of|to|that|at|by|\
             with|about|for|enough|shitless|stiff|@determiner|@possessive|@subject !@noun!@function
-        <!to|@modal feel @adverb|both!@hedge!pretty!more*3 \
-            feeling:@emotion_adjective!relieved!puzzled !@noun!@function
+        + @personal|@name!you @adverb? [ feel @adverb|both|a|bit|little!more*3 \
+            feeling:@emotion_adjective!relieved!puzzled ] !@noun!@function
         @personal|@name|@object|@comma [ feel @adverb|more|both!@hedge!pretty*2 \
             feeling:@felt_state!crushed!torn ] !@noun!@function
-        <!from feel a|the? @stock_degree*2 feeling:@emotion|kinship|connection|peace|lightness|\
-            calm|ache|pull|urge|warmth !of
+        + <!from|to feel a @stock_degree @stock_degree? feeling:@emotion|kinship|connection|\
+            lightness|ache|warmth !of
         ^ feeling:@emotion_adjective ( / and @emotion_adjective|@past_participle ) ] @comma \
             @personal|@name
-        feeling:scared|frightened|terrified|bored|worried ( to death / out of @possessive mind|\
-            wits / shitless|stiff|sick )
-        scare|freak|creep ( the _ out of @object / @object out )
-        freak out
         ^ it|this|that @adverb? terrify|scare|unnerve|unsettle|horrify me|her|him
-        ~ <!to|@modal ( grow / leave @object|@name ) @adverb? feeling:@emotion_adjective \
-            !@noun!@function
         @possessive|a [ growing|mounting|rising|creeping|lingering feeling:@emotion ]
-        <!when|because|if|what|that|until @personal|@name be|get so|really|pretty|extremely|\
-            incredibly|super|kinda|beyond feeling:@emotion_adjective !of|to|that|as|at|by|with|\
-            @subject
         @personal|@name be in feeling:shock|disbelief|awe $
         @personal|@name ( start|begin to feeling:panic / feeling:panicked ) $
         be @adverb|more|so*2 feeling:@emotion_adjective in @possessive entire|whole? life
@@ -45,20 +36,44 @@ pub(super) static RULE: Rule = Rule {
             !@noun!@function
         never be|feel so|more|this|that feeling:@emotion_adjective ( $ / in @possessive entire|\
             whole? life )
-        @personal|@name be @adverb|pretty|a|little*3 feeling:shaken|rattled up? $
         feel sick|numb|weak with feeling:@emotion
-        + @personal|@name @adverb? [ feel @adverb? \
-            feeling:@past_participle!tired!@base_form!@noun!@auxiliary ] $
         feeling:@emotion ( like|as / unlike any|anything ) @personal have|'d never|ever know|\
             feel|experience
         never have? @personal? know|feel|experience such feeling:@emotion
         to say @personal be feeling:@emotion_adjective @word*3 understatement
         pure|sheer @comma? unadulterated feeling:@emotion
-        i|he|she|we [ grow feeling:scared|frightened|terrified|nervous|anxious ] $
         + he|she|they|@name [ look @intensifier? feeling:angry|worried|terrified|scared|frightened|\
             sad|horrified|nervous|shocked ] $
+        + begin|start to feel|grow|get|become @adverb|more|and*3 feeling:@emotion_adjective|tense
+        + grow|become|get|growing ( increasingly / more and more / a little / visibly ) \
+            feeling:@emotion_adjective|tense
+        + stand|sit|lie|watch|stare|wait there|@object? @comma? [ feeling:terrified|horrified|\
+            petrified|stunned|dumbfounded ] $
+        + ^ still|slightly|visibly|now more? feeling:@emotion_adjective|surprised|shaken ] @comma
+        + ^ feeling:@emotion_adjective|surprised by this|that ] @comma
+        + with growing|mounting|great|grim|weary|barely @past_participle? feeling:@emotion $
+        + both @adverb? feeling:@emotion_adjective|@acute_emotion|fascinated|humbled|comforted and \
+            @adverb? @adjective|@past_participle
+        + @possessive feeling:@emotion barely contained|concealed|hidden
+        + add to @possessive @adjective? feeling:@emotion $
+        + fill @object|@name with @stock_degree? feeling:@emotion $
+        + <!what|that|which|to|@modal|@auxiliary [ feeling:@stimulus_verb!@gerund me|her|him|us ] $
+        + <!when|because|if|what|that|until @personal|@name was|were so|slightly|somewhat|a|little|\
+            bit|still|pretty|very*2 feeling:confused|surprised|puzzled|amazed|curious|nervous|\
+            excited|relieved|annoyed $
+        + much? to @possessive @stock_degree? feeling:horror|dismay|disbelief|shock ] @comma
+        + realise with @stock_degree? feeling:horror|dread
+        + pure|sheer|utter|absolute|complete @comma? utter? feeling:terror|panic|horror|fear|shock|\
+            dread
+        beyond feeling:terrified|scared|horrified|frightened
+        + @personal be really|very|extremely|incredibly feeling:scared|frightened|nervous|afraid|\
+            worried|shocked !of|that
+        <!to|@modal feel very|really|extremely|incredibly|terribly|unbearably \
+            feeling:@emotion_adjective !@noun!@function
+        ^ he|she|they|@name [ feel feeling:afraid|scared|frightened|terrified|sad|angry|lonely|\
+            anxious|nervous ] @period
     ",
-    select_matches: select_all,
+    select_matches: select_asserted,
     reasons: &[
         "“{feeling}” is a conclusion that the reader should have been left to reach. Stated \
          outright, it is only information. Show what this person does that they would not \
@@ -126,5 +141,15 @@ mod tests {
     #[test]
     fn ignores_mild_feeling() {
         assert_no_finding(&RULE, "I never wrote back, and I feel pretty guilty.");
+    }
+
+    #[test]
+    fn accepts_feeling_in_a_question() {
+        assert_no_finding(&RULE, "Did she feel trapped?");
+    }
+
+    #[test]
+    fn accepts_reported_feeling() {
+        assert_no_finding(&RULE, "He told the doctor he felt trapped.");
     }
 }

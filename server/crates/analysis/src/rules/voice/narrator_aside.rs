@@ -11,14 +11,13 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        let me ( tell you / explain|clarify|start|begin|preface / back up )
-        i know what you be thinking
+        aside:let me ( explain|clarify|start|begin|preface / back up )
+        i know what aside:you be thinking
         i know how? this|it|that ( all? sounds / may|might|will|must all? sound / be going to \
             sound )
         you ( will|would not / will|would never / may|might|probably will? not / be not going to \
-            ) believe me|this
+            ) believe me|this|what
         you @modal|@adverb*2 think i be crazy|insane|lying|nuts
-        i be not crazy|insane
         believe it or not
         + ^ but|so|well? @comma? [ anyway|anyways|anyhow ]
         i digress
@@ -26,14 +25,11 @@ pub(super) static RULE: Rule = Rule {
         long story short
         needless to say
         <!@verb|@adjective to be honest|fair $
-        ^ truth be told
+        ^ truth be!is!was told
         i ( guess|suppose i / ) should probably? mention|clarify|explain|note|add
         ( like i said|mentioned before|earlier? / as i said|mentioned before|earlier ) ] @comma
-        do not get me wrong
-        you may|might be wondering|asking|thinking
         a little|bit of? background|backstory|context
         for the record
-        ^ now|but|and? @comma? [ keep|bear in mind ]
         ~ ^ you see ] @comma
         i do not @adverb? know where to start|begin
         ~ here be the thing
@@ -43,14 +39,10 @@ pub(super) static RULE: Rule = Rule {
         ~ ^ i mean ] @comma
         ^ okay|alright @comma? so
         fast forward
-        if you know what i mean
         this be a true story
         a little back story
-        to sum it? up
         call me crazy
-        now that i think about|of it
         what i be about to tell you about?
-        ( as you can|may|might probably? / you can probably ) imagine|guess $
         i know it|this|that sound crazy|insane|stupid|ridiculous|silly|weird|strange
         i kid you not
         ~ mind you $
@@ -60,14 +52,13 @@ pub(super) static RULE: Rule = Rule {
         sorry for the? rambling|dragging|length on?
         here be what happen
         back to the story
-        bear with me
+        aside:bear with me
         i be getting ahead of myself
         ~ ^ the thing be ] @comma
         let us just say
         ( no one / nobody ) will|would ever? believe me
         you have|need|got to believe me
         i need|have to get this off my chest
-        if that make any? sense
         where be i ] @question_mark
         for context|reference ] @comma
         for those of you
@@ -75,15 +66,18 @@ pub(super) static RULE: Rule = Rule {
         i be not much of a writer|storyteller
         more on that later
         you get the idea|picture|point
+        + @noun [ or whatever ] @period
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is the narrator stepping outside the story. Each such aside reminds the \
+        "{?aside}“{quote}” is the narrator stepping outside the story. Each such aside reminds the \
          reader that someone is safe enough to chat. Delete it and go on.",
-        "“{quote}” is about the telling and adds nothing to the tale. A voice gains authority by \
-         assuming that it will be heard. Go straight to the fact.",
+        "“{quote}” adds nothing to the tale. A voice gains authority by wasting no words, and \
+         dread depends on that authority. Go straight to the fact.",
         "“{quote}” is conversational filler, and it lets the tension drop. The story loses \
          nothing without it. Cut it.",
+        "With “{quote}” the narrator is only marking time. A teller with leisure to ramble does \
+         not sound endangered. Delete it and go on.",
     ],
 };
 

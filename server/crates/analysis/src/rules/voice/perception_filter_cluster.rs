@@ -13,18 +13,15 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Minor,
     patterns: "
-        @personal|@name can|could? @adverb? verb:hear the sound|noise ] of
+        + @personal|@name can|could @adverb? verb:hear the sound|noise ] of
         <!think|when|if|until [ @personal can|could? filter:@perception_verb!feel ] @determiner|\
             @possessive|something|someone!no
-        ~ ( @personal watch / @name watched|watches ) as
-        + <!to|@modal relay:feel a|the @adjective|@gerund? \
-            @noun!@concrete!@person!@name!@function!@adjective!bit!need!way!lot @base_form|\
-            @gerund!@function
+        + <!think|when|if|until|that|where|so [ @personal could relay:see|hear|feel ] {@noun} \
+            @gerund
+        + @noun [ could be passive:heard ]
     ",
     select_matches,
     reasons: &[
-        "“{quote}” passes the sensation through “{relay}”, and it arrives as a report. The \
-         reader already knows who is feeling it. Make the thing itself the subject.",
         "{list} come close together, each putting an observer between the reader and the event. \
          The reader ends up watching someone watch. State what happens.",
         "You report the act of perceiving {count} times in a few lines: {list}. The point of \
@@ -33,8 +30,11 @@ pub(super) static RULE: Rule = Rule {
          step from it, where it is safe. Let the event be the subject of the sentence.",
         "“{quote}” spends its words on the act of hearing before the noise has arrived. Whatever \
          is narrated has been perceived, so “{verb}” can go. Start with what makes the noise.",
-        "“{quote}” makes the reader watch someone watching. The point of view is already \
-         established. Cut the phrase and state what happens.",
+        "{?relay}“{quote}” stands an observer between the reader and what is happening. The point \
+         of view is already established, and the filter keeps the threat a step away. Cut it and \
+         make the thing itself the subject.",
+        "{?passive}“{quote}” reports a sound as if nobody were there to hear it. The passive \
+         drains it of threat. Give the noise an active verb.",
     ],
 };
 
@@ -60,15 +60,6 @@ mod tests {
     }
 
     #[test]
-    fn flags_hearing_a_sound() {
-        assert_quotes(
-            &RULE,
-            "I could hear the sound of oars.",
-            &["I could hear the sound"],
-        );
-    }
-
-    #[test]
     fn accepts_direct_events() {
         assert_no_finding(&RULE, "The gate stood open. A bell rang.");
     }
@@ -87,11 +78,20 @@ mod tests {
     }
 
     #[test]
-    fn flags_relayed_sensation_among_other_faults() {
+    fn flags_hearing_a_sound_among_other_faults() {
         assert_quotes_among_faults(
             &RULE,
-            "She felt the warmth spread along her arm.",
-            &["felt the warmth spread"],
+            "I could hear the sound of oars.",
+            &["I could hear the sound"],
+        );
+    }
+
+    #[test]
+    fn flags_relayed_action_among_other_faults() {
+        assert_quotes_among_faults(
+            &RULE,
+            "She could see the boat drifting.",
+            &["She could see"],
         );
     }
 }

@@ -12,12 +12,13 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Minor,
     patterns: "
         verb:nod @possessive extra:head
-        ~ verb:shrug @possessive extra:shoulders
+        + verb:shrug @possessive extra:shoulders
         verb:blink|squint @possessive extra:eyes
         think|wonder to inward:@reflexive
-        extra:quickly|swiftly|hurriedly|rapidly|hastily verb:@fast_verb|snatch|scramble|glance|flee
+        extra:quickly|swiftly|hurriedly|rapidly|hastily verb:@fast_verb|snatch|scramble|glance|\
+            flee|jump|gulp|grab|spin|whip
         verb:@fast_verb|glance extra:quickly|swiftly|hurriedly
-        extra:slowly verb:@slow_verb|shuffle|drift
+        extra:slowly verb:@slow_verb|shuffle|drift!crawl
         verb:@slow_verb extra:slowly
         extra:quietly|silently verb:creep|sneak|tiptoe|whisper
         verb:creep|sneak|tiptoe extra:quietly|silently
@@ -25,11 +26,10 @@ pub(super) static RULE: Rule = Rule {
         extra:tightly verb:clutch|grip|clench
         verb:slam|bang|crash _*2 extra:loudly
         extra:gently|softly verb:caress
-        verb:stare|focus extra:intently
         extra:completely|totally verb:destroy|vanish|disappear|engulf
         verb:return|retreat|revert|reply extra:back
         verb:repeat _? extra:again
-        verb:pause extra:momentarily|briefly
+        verb:pause|hesitate extra:momentarily|briefly
         verb:rise|raise|lift|ascend extra:upward
         verb:smile|grin extra:happily
         verb:descend|kneel|crouch extra:downward
@@ -38,19 +38,32 @@ pub(super) static RULE: Rule = Rule {
         verb:slam|smash|yank|shove|thrash|hurl _*2 extra:violently|forcefully
         extra:violently|forcefully verb:slam|smash|yank|shove|thrash|hurl
         extra:suddenly|abruptly verb:jerk|jolt|burst|snap|lunge
+        verb:freeze extra:instantly
+        extra:silently verb:wonder|think
+        verb:fidget extra:impatiently|restlessly
+        verb:creep up? on|upon? @object? extra:gradually
+        mutter|mumble under @possessive breath
+        @colour in colour
+        @big_synonym|@small_synonym in size
+        cautiously|carefully tiptoe
+        kneel down? on @possessive knees
+        stand up on @possessive feet
+        begin to start
+        verb:repeat @word*3 over and over extra:again
+        with @possessive own two eyes
     ",
     select_matches: select_all,
     reasons: &[
         "“{verb}” already implies “{extra}”. The spare word slackens the sentence. Let the verb \
          stand alone.",
         "“{quote}” says the same thing twice. A reader who finds slack in a sentence stops \
-         expecting every word to matter. Keep the verb alone.",
+         expecting every word to matter. Keep only the part that carries the meaning.",
         "“{extra}” adds nothing that “{verb}” had not said. Delete it, or use the space for \
          something that the verb does not imply.",
         "{?inward}“{quote}” spells out what needs no saying, since nobody thinks to anyone else. \
          The spare words slacken the sentence. Keep the verb alone.",
-        "“{quote}” uses more words than the act needs. The verb already carries the meaning. Cut \
-         the rest.",
+        "“{quote}” uses more words than the sense needs. Padding slows a scene that should be \
+         tightening. Cut what is already implied.",
     ],
 };
 

@@ -13,10 +13,14 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         whisper|murmur|mutter|mumble @intensifier? adverb:quietly|softly
         shout|yell|scream|bellow|roar|exclaim|shriek out|@intensifier? adverb:loudly
-        @speech_verb!@gerund!laugh @object|@name? adverb:@emotion_adverb|@tag_adverb !of|about|that
+        + @speech_verb!@gerund!laugh @object|@name|@comma? adverb:@emotion_adverb|@tag_adverb !of|\
+            about|that
         @double_quote|@single_quote [ @personal|@name tag:@ornate_tag ] !@determiner|@possessive|\
             @object
         @comma @double_quote|@single_quote [ @personal|@name tag:@mute_tag ] @period
+        shout|yell|snap|snarl|growl|roar|bellow adverb:angrily|furiously
+        + @speech_verb in|with a @adjective|@comma*2 manner:@emotion_adjective @adjective|@gerund|\
+            @comma*2 voice|tone
     ",
     select_matches: select_all,
     reasons: &[
@@ -28,6 +32,8 @@ pub(super) static RULE: Rule = Rule {
          which is its use. Let the line do the work.",
         "“{quote}” works harder than a tag should. The reader hears the author and loses the \
          speaker. Use the plainest verb, or none.",
+        "“{manner}” tells the reader how to hear the line. A feeling that comes labelled disturbs \
+         nobody. Let the words carry it, and keep the tag flat.",
     ],
 };
 

@@ -18,33 +18,29 @@ pub(super) static RULE: Rule = Rule {
         gesture:@shaking_verb|frown|furrow|blink|flush|redden|contort!jump @adverb|out|back? in|\
             with @stock_degree? \
             feeling:@emotion!@adjective!emotions!hope!love!agony!exhaustion!sympathy!derision
-        @facial_feature @link|@adverb*2 fill|full|wide|heavy|thick|tight|bright|alight|shine|\
+        + @facial_feature @link|@adverb*2 fill|full|wide|heavy|thick|tight|bright|alight|shine|\
             sparkle|gleam|glint|burn|blaze|flash|brim|twinkle|drip|cloud|tremble|crack|dance|light|\
             soft|dark|glisten|glitter|glow|smoulder|darken|soften|quiver|waver|twist|contort|\
-            crease up? with|of|in feeling:{@abstract}
-        ~ gesture:look|expression|sigh|tear|scream|cry|gasp|smile of @stock_degree? \
-            feeling:@emotion|pain
-        ~ feeling:@emotion|pain @link|@adverb*2 evident|written|etched|clear|visible|apparent|\
-            plain? in|on|across @possessive eyes|voice|face|tone|features
-        ~ feeling:@emotion_adjective|concerned gesture:look|expression|glance|sigh|smile|laugh|\
-            frown|chuckle|grin|tone
-        much? to @possessive @stock_degree? feeling:horror|dismay|relief|shock|disgust|delight
-        + gesture:smile|grin|laugh|stare|look|glance|gaze|nod|sigh|dart|pace|tap|fidget|squeal|\
-            chuckle|giggle|wait|watch|shift|chatter|search|wave @object|around|up|down|back? \
-            feeling:@emotion_adverb
+            crease up? with|of|in feeling:{@emotion|@virtue|mischief|pain|warmth!exhaustion}
         feeling:@emotion_adverb gesture:smile|grin|laugh|stare|look|glance|gaze|nod|sigh|pace|\
             tap|fidget|chuckle|wait|watch|search|wave|check
-        gesture:sigh of feeling:relief
         gesture:look of pure|sheer|utter|absolute? feeling:horror|terror|fear|shock|disbelief|\
             concern|confusion
         eyes|gaze|voice|smile|face|expression @adverb? hold|carry|reflect|reveal|convey \
             feeling:{@abstract}
-        ~ sick|numb|pale|white|weak|rigid|stiff|dizzy with feeling:@fear|worry!@adjective
+        + sick|numb|pale|white|weak|rigid|stiff|dizzy with feeling:@fear|worry!@adjective
+        + @personal|@name|and [ feeling:@emotion_adverb!desperately gesture:@verb!@auxiliary ]
+        + gesture:look|stare|jump|step|watch|hug|back|shake|lock @word!@verb*5 in|with \
+            @stock_degree? feeling:@fear|shock|disbelief|disgust|confusion|awe $
+        + gesture:@action_verb|@shaking_verb|@sound|grin|gaze|pace|tap|fidget|chuckle|giggle|wait|\
+            watch|shift|search|dart!@speech_verb @object|around|up|down|back? \
+            feeling:@emotion_adverb!sympathetically!furiously !@adjective
+        eyes|voice|face @adverb? betray !no feeling:{@emotion}
     ",
     select_matches: select_all,
     reasons: &[
-        "“{gesture}” shows the reaction and “{feeling}” explains it. The reader who is given \
-         both has nothing to infer. Make the gesture exact and drop the explanation.",
+        "“{gesture}” is the act and “{feeling}” is its label. The reader who is given both has \
+         nothing to infer. Make the act exact and drop the label.",
         "“{quote}” attaches the name of a feeling to its outward sign. The reader would rather \
          infer it. Make the sign exact and lose “{feeling}”.",
         "With “{feeling}” you tell the reader how to read the moment. A feeling that comes \

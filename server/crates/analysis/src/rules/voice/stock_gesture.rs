@@ -11,7 +11,6 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Moderate,
     patterns: "
-        ~ take|draw a ( / long|slow @comma? ) deep|shaky|steadying|ragged|shuddering breath
         let out a @adjective|@comma*3 sigh|breath
         swallow hard
         ~ brow|forehead @link|@adverb*2 furrow|crease|knit
@@ -24,14 +23,11 @@ pub(super) static RULE: Rule = Rule {
         barely ( above / more than ) a whisper
         with practised ease|precision|efficiency
         ~ roll @possessive eyes
-        ~ bite|chew @possessive lower|bottom? lip
-        ~ clench|grit @possessive jaw|teeth|fist
         ~ jaw|fist @link|@adverb*2 clench|tighten
         ~ shoulders @link|@adverb*2 slump|sag
         ~ square @possessive shoulders
         ~ steel @reflexive
         ~ shift uncomfortably
-        ~ sigh|exhale deeply|heavily|slowly|sharply
         ~ eyes|face light up
         ~ force|offer|manage|flash|muster|plaster on|@object? a @adjective|@comma*3 smile|grin
         stare blankly
@@ -51,23 +47,27 @@ pub(super) static RULE: Rule = Rule {
         ~ rub the back of @possessive neck
         ~ wring @possessive hands
         ~ narrow @possessive eyes
-        ~ tuck _*5 behind @possessive ear
         glint|twinkle|sparkle in @possessive eye
         eyes @link? crinkle at the corners
         offer @object|@name? a small|gentle|tight|weak|faint|reassuring|tentative|wan smile
         search @possessive face|eyes for {@abstract|sign|answer|clue|hint|trace}
         voice @link|@adverb*2 trail off
         voice barely audible
-        eyes @link|@adverb*2 dart @adverb? around|about the @location
+        breathe|heave a @adjective? sigh of relief
+        eyes|gaze @link|@adverb*2 lock onto
+        eyes @link? cloud over
+        voice barely|just rising? above a whisper
+        expression|face @copula? unreadable
+        smile @link? ghost @possessive lips
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” could be given to any character in any book. It fills a pause and reveals \
-         nobody. Find a habit that is this person’s own, or leave the pause empty.",
-        "“{quote}” is one of fiction’s stock mannerisms. The reader passes over it without \
-         seeing anyone. Give the character something that only this scene would prompt.",
-        "“{quote}” is what writers reach for when a scene needs a pause. A borrowed gesture \
-         makes the person borrowed too. Cut it or observe a better one.",
+        "“{quote}” could be given to any character in any book. A borrowed mannerism makes the \
+         person seem borrowed too. Find one that is theirs alone, or do without.",
+        "“{quote}” is one of fiction’s stock mannerisms. The reader passes over it without seeing \
+         anyone. Give the character something that only this scene would prompt.",
+        "The reader has met “{quote}” too often to learn anything from it. Nobody fears for a \
+         person made of such parts. Cut it or observe something better.",
     ],
 };
 

@@ -1,7 +1,7 @@
 //! The narration uses a figure of speech that has lost its figure.
 
 use crate::finding::{Dimension, EssayId};
-use crate::rules::selection::select_all;
+use crate::rules::context::select_in_narrative;
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -11,7 +11,7 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Moderate,
     patterns: include_str!("../../../lexicon/idioms.txt"),
-    select_matches: select_all,
+    select_matches: select_in_narrative,
     reasons: &[
         "“{quote}” is a ready-made phrase. It makes the narrator sound like anybody. Say what \
          you mean in this narrator’s own words.",
@@ -28,11 +28,6 @@ mod tests {
     use crate::rules::testing::{assert_no_finding, assert_quotes};
 
     #[test]
-    fn flags_dead_figure() {
-        assert_quotes(&RULE, "I made a beeline for the door.", &["made a beeline"]);
-    }
-
-    #[test]
     fn accepts_plain_statement() {
         assert_no_finding(&RULE, "I went straight to the door.");
     }
@@ -40,5 +35,14 @@ mod tests {
     #[test]
     fn accepts_literal_words_of_an_idiom() {
         assert_no_finding(&RULE, "He drew the last nail from the coffin.");
+    }
+
+    #[test]
+    fn flags_dead_figure() {
+        assert_quotes(
+            &RULE,
+            "I threw caution to the wind.",
+            &["threw caution to the wind"],
+        );
     }
 }

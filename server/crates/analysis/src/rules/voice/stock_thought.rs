@@ -11,27 +11,22 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        @mind @link|@adverb*3 race|reel|spin|swirl|whirl|churn|spiral|buzz
-        ~ mind|thought @link|@adverb*3 wander|drift
+        @mind @link|@adverb*3 race|reel|spin|swirl|whirl|churn|spiral
         mind go blank
         mind a @adjective? jumble|whirlwind|blur|maze|tangle|whirlpool|storm|mess
         memory|image|emotion|thought|question|it ( / of {@noun} ) @link|@adverb|all|come*3 flood|\
             rush back|in
-        memory|image|thought|question|word|possibility|doubt|idea|scenario|voice @link|@adverb*3 \
-            flood|swirl|race|flash|run|echo|linger|replay|ring|dance|spin|tumble|play|whirl|churn|\
-            swarm|ricochet|reverberate|rattle @adverb? through|in|into|around? @possessive mind|\
-            head|brain|ears
+        memory|image|thought|question|word|warning|possibility|doubt|idea|scenario|voice @link|\
+            @adverb*3 flood|swirl|race|run|echo|linger|replay|ring|dance|spin|tumble|play|whirl|\
+            churn|swarm|ricochet|reverberate|rattle @adverb? through|in|into|around? @possessive \
+            mind|head|brain|ears
         memory @link|@adverb*3 surface|resurface|linger|haunt|stir|wash
         lost in ( thought / @possessive own? thought|world|memory )
         the back|recesses|corners of @possessive mind
         rack|wrack @possessive brain
         wrap @possessive head|mind around
-        ~ replay _*4 in @possessive mind|head
         burn|sear|etch|engrave _*2 in|into @possessive mind|memory|brain|retina
         transport @object|@name? back
-        ~ a? small? part of me|her|him @adverb? want|wish|know|wonder|hope|feel|long|fear
-        push|shove|brush the|that|those|these|@possessive @adjective? thought|feeling|memory|\
-            @emotion away|aside|down
         head @link|@adverb*2 spin|swirl|buzz|reel ] with
         flood|rush|torrent of memories
         ~ bring|trigger|stir back|up? @adjective? memories !of
@@ -46,12 +41,12 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is a stock way to say that thinking is going on. A voice is made of what it \
-         thinks. Drop the report and keep to the thought itself.",
+        "“{quote}” is stock wording for what goes on in a head. It would do for any character, so \
+         it brings the reader no closer to this one. Cut it, or find words that are theirs.",
         "“{quote}” describes an inner life in standard words. It keeps the reader outside the \
-         character’s head. Go straight to what is thought or remembered.",
-        "“{quote}” is a worn formula for what a mind does. The reader needs no notice that a \
-         character is thinking. Cut it and let the thought stand.",
+         character, where nothing can reach them. Replace it with something particular.",
+        "“{quote}” is a worn formula for what a mind does. The reader skims it, and the voice \
+         loses their ear. Do without it.",
     ],
 };
 
