@@ -12,22 +12,24 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Major,
     patterns: "
         vehicle:@vehicle!whispers!echo!facade!residue!well!embrace!pull of tenor:{@abstract|\
-            silence|unknown|mind|soul|moment|situation|story|presence|self}
+            @intangible|unknown|years|decades|moment|situation|story|self|\
+            heart!voice!word!music!distance!melody!disease!cancer}
         vehicle:weight of ( it all / everything / what @word @word*5 $ / {word|year|world|\
             day|century|gaze|action|task|news|question|thing|event|conversation|generation|\
             decade|mistake|day|stare} )
         vehicle:weight @link|@adverb*3 lift|settle|press down|in? from|off|on|upon|in|onto|over|\
             against of? ( @object / @possessive shoulders|chest|heart|mind|stomach )
-        vehicle:chasm|gulf|rift|distance|gap|wall|void @link|@adverb*3 grow|widen|open|form|\
-            stretch between @object
+        vehicle:chasm|gulf|rift|distance|gap|wall|void|divide ( @link|@adverb*4 grow|widen|open|\
+            form|stretch|yawn up? between @object / between them|us @link|@adverb*3 grow|widen|\
+            deepen|yawn|stretch )
         vehicle:bridge the @adjective? gap|divide|distance|chasm|gulf !with
         vehicle:void|hole|hollow|emptiness ( left by / in|inside|within @possessive heart|soul|\
             chest|life )
         fill the @adjective? vehicle:void
         drown|drowning|adrift|trapped|suspended|lost in a @adjective? vehicle:sea|ocean|web|\
             cycle|fog|haze|bubble|world|maze|quicksand of {@noun!@concrete}
-        be|become|@comma|@dash [ a @adjective? vehicle:lifeline|balm|battleground|minefield|void|\
-            chasm|tether|crucible|catalyst|cocoon|whirlwind|blur ( / of {@noun} ) ]
+        be|become|@comma|@dash @adverb!just!only? [ a @adjective|@gerund|@comma*3 \
+            vehicle:@figurative_vehicle|blur ( / of|against {@noun} ) ]
         become|@comma|@dash [ a @adjective? vehicle:anchor|beacon|sanctuary|battlefield|cage|\
             prison ]
         vehicle:facade|mask|armour|veneer|composure @link|@adverb*2 crack|crumble|slip
@@ -35,9 +37,9 @@ pub(super) static RULE: Rule = Rule {
             @link|@adverb*3 fray|unravel|crumble|shatter|fracture
         cling to {hope|memory|past|belief|illusion|idea|dream|notion}
         tenor:@abstract|silence|word @link|@adverb*2 vehicle:cling to @object
-        @abstract|silence|presence|word|voice|laughter|mind|soul|heart|smile!time!lie \
+        @abstract|silence|presence|word|voice|laughter|mind|soul|heart|smile|grip|gaze!time!lie \
             @link|become|@adverb*2 a @adjective|@gerund|@comma*3 vehicle:@vehicle|\
-            @faded_vehicle!whisper!echo!mask!@adjective !@noun!@verb!@function
+            @faded_vehicle!whisper!echo!mask!@adjective ( !@noun!@verb!@function / of {@noun} )
         feel [ the @adjective? vehicle:weight|pulse|pull of {@noun!@concrete!@person!@name} ] \
             !@single_quote
         carry|hold|bear a|the|its own? @adjective? vehicle:weight ( $ / ] that )
@@ -56,15 +58,17 @@ pub(super) static RULE: Rule = Rule {
         tenor:death|night|darkness|sleep 's sweet|cold|icy|dark? vehicle:embrace|grip|grasp|kiss
         invisible|unseen|fragile|tenuous|delicate vehicle:thread|tether|barrier|wall|weight ] \
             that|between|of|connecting
-        vehicle:thread that? bind|connect|tie|hold|tether them|us
-        vehicle:wall|barrier @personal have|'d @adverb*2 build|erect|construct up? ( around \
-            @reflexive / around @possessive heart / between them|us )
+        vehicle:thread|tether that? @adverb|have*2 bind|connect|tie|hold|tether|link @object ( \
+            together? / to {@noun} )
+        vehicle:wall|barrier|dam|shell|fortress|armour|defences that? @personal|@name have|'d ( \
+            @adverb*2 / spend @word*3 ) build|erect|construct up? ( around @reflexive / around \
+            @possessive heart / between them|us )
         vehicle:crack in @possessive|the @adjective|@adverb|@past_participle*2 facade|armour|\
             composure|veneer|relationship|marriage|resolve
         growing|widening|unbridgeable|emotional vehicle:chasm|rift|gulf|distance|divide ] \
             between them|us
-        vehicle:storm|war|battle|fire|tempest @link|@adverb*2 rage|brew|burn ( within|inside of? \
-            @object / in @possessive mind|heart|soul|chest )
+        vehicle:storm|war|battle|fire|tempest ( / of {@abstract} ) @link|@adverb*2 rage|brew|burn \
+            ( within|inside of? @object / in @possessive mind|heart|soul|chest|eyes )
         vehicle:anchor|tether|ground @object to|in ( reality / the present|moment|past )
         tenor:@abstract|silence|word!time!life @link|@adverb*2 vehicle:press|bear down? on|upon|\
             against @object $
@@ -89,7 +93,7 @@ pub(super) static RULE: Rule = Rule {
         @possessive [ vehicle:fractured|frayed|shattered|tangled bond|relationship|psyche|soul|\
             emotions|past|trust ]
         vehicle:armour|shield|bulwark|buffer against {@abstract|world|storm}
-        vehicle:chip away at {@abstract|facade|armour}
+        vehicle:chip away at {@abstract|@intangible|facade|armour|defences|spirit|sense}
         vehicle:spark|ignite|kindle a @adjective? fire|flame|spark in|within|inside @object
         vehicle:window into {@abstract|soul|world|mind}
         tenor:@abstract|silence!time!life!lie @link|@adverb*2 vehicle:chip|eat|wear away at {@noun}
@@ -97,7 +101,8 @@ pub(super) static RULE: Rule = Rule {
         carry|shoulder|bear the @adjective? vehicle:burden|scars of {@noun!@concrete!@person}
         vehicle:cracks|fissures @link|@adverb*2 show|appear|form|widen in @possessive|the \
             {@abstract|facade|armour|marriage}
-        @possessive [ vehicle:walls|defences @link|@adverb*2 crumble ]
+        @possessive!its!'s [ @adverb? @past_participle? vehicle:walls|defences|armour|facade|mask \
+            @link|@adverb*3 ( crumble|dissolve|melt / fall away ) ]
         vehicle:gulf|chasm|rift between them|us
         tenor:@abstract|silence!time!life!lie @link|@adverb*2 vehicle:wrap|coil itself? around \
             @object
@@ -105,7 +110,8 @@ pub(super) static RULE: Rule = Rule {
         vehicle:piece together the @adjective? fragments|puzzle|pieces
         + vehicle:echo of tenor:{@abstract}
         + vehicle:abyss|cloud|flame|fragment|sea|shadow|storm|veil|wall|depths|foundation|grip|\
-            current|rhythm|realm of tenor:{@abstract|silence|unknown|mind|soul|self!life!time}
+            current|rhythm|realm|ashes|ruins|chain|corners|gulf|torrent|geography of \
+            tenor:{@abstract|silence|unknown|mind|soul|self|marriage!life!time}
         a vehicle:sea|ocean|mountain|whirlwind|maze|labyrinth|patchwork|barrage|tangle|blur of \
             @adjective? @plural!@concrete
         a vehicle:bridge|thread|mirror|key|anchor|blanket|shield|spark|void ( between two? worlds|\
@@ -118,8 +124,9 @@ pub(super) static RULE: Rule = Rule {
         vehicle:fabric of {world|community|society|family|town|city|universe|day}
         the very? vehicle:foundation|anchor|glue|thread|rock that|upon|on which? @word*3 hold|\
             built|bind|keep @object?
-        @comma [ each @noun|one a @adjective|@past_participle*2 each:@vehicle|@faded_vehicle|\
-            @stock_vehicle ]
+        @comma [ each @adjective? @noun|one ( / @preposition {@noun} ) a @adjective|\
+            @past_participle|@comma*3 each:@vehicle|@faded_vehicle|@stock_vehicle|@plain_vehicle ( \
+            / of {@noun} ) ]
         vehicle:@vehicle|@ornament of @adjective? @noun!@concrete and @adjective? tenor:@abstract
         a vehicle:void that @word*4 could|would never? ever? fill
         a|@possessive gilded vehicle:cage
@@ -131,7 +138,8 @@ pub(super) static RULE: Rule = Rule {
         a @adjective? vehicle:dance|tango|waltz|ballet between|with {@generality|man|light} ( / \
             and {@noun} )
         a @adjective? vehicle:tango|waltz|ballet of {@generality}
-        become|be @possessive|the [ vehicle:lifeline|anchor|rock|compass ] $
+        become|be @adverb? @possessive [ safe|guiding|north|only? vehicle:lifeline|anchor|rock|\
+            compass|harbour|oxygen|lighthouse|lodestar|sanctuary|armour ] ( $ / in|through|against )
         a @adjective? vehicle:breeze on a summer 's? day
         this|that|a @adjective|@comma*3 vehicle:chapter in|of @possessive life|lives
         ripple effect
@@ -140,6 +148,50 @@ pub(super) static RULE: Rule = Rule {
             could*2 wrap|smother|snap|bind|separate|divide / tying|binding|driving|hiding @object )
         vast|unbridgeable|growing|widening @comma? @adjective? vehicle:divide|chasm|gulf|rift $
         years|decades of vehicle:baggage
+        <!@preposition|@determiner|@possessive|@adjective !that tenor:{@abstract|@intangible|\
+            heart!diagnosis!secret!dream!memory!time!lie!thought!choice!word} ( / between them|us \
+            ) have|would|@adverb*2 be|become @adverb? a|@possessive @adjective|@gerund|@comma*3 \
+            vehicle:@vehicle|shadow|wall|flame|cloud|chain|thief|wound|thorn|weapon|drum!whisper ( \
+            !@noun!@verb!@function / of {@noun} )
+        tenor:face|hand|body|skin|eye|wrinkle|palm have|@adverb*2 be|become? @adverb? a \
+            @adjective? vehicle:map|roadmap|canvas|landscape|battlefield|prison|cage|traitor|\
+            fortress|ledger|atlas|storm|ocean|well ( $ / of {@noun!@name} )
+        be|become|@comma @adverb? [ the @adjective? vehicle:rock|anchor|pillar|glue|backbone|\
+            heartbeat|bedrock|cornerstone|light|heart|currency|language of @possessive @adjective? \
+            family|life|home|household|marriage|world|soul|love|childhood ]
+        be|become|@comma|@dash [ a @adjective? vehicle:wound|scar that @word*3 heal|close|reopen|\
+            fade|fester ]
+        be|become|@comma|@dash [ a @adjective*2 vehicle:bridge|thread|tether|door|window|portal|\
+            doorway between|to|into|across {@abstract|world|generation|year} ( / and {@noun} ) ]
+        + @comma|@dash [ a @adjective|@gerund|@comma*3 \
+            vehicle:@vehicle!@concrete!whisper!echo!ghost!layer!crack!@weather ( of|against|in|\
+            amid {@abstract|@intangible|@darkness|world} / ] @period ) ]
+        broken|shattered|scattered|missing|jagged|sharp|raw|frayed|tattered|charred vehicle:piece|\
+            edge|shard|fragment|remains|remnant|skeleton of tenor:{@abstract|@intangible|heart|\
+            self!music}
+        @adjective? vehicle:corner|chamber|recess of @possessive tenor:heart|soul|memory
+        tenor:@abstract|@intangible!time ( / between them|us ) @link|@adverb*3 harden|calcify|\
+            crystallise|solidify|grow|turn|thicken|widen into a @adjective? vehicle:@vehicle|wall|\
+            stone|knot|weapon
+        vehicle:road|path to|towards tenor:recovery|healing|reconciliation|forgiveness|redemption|\
+            acceptance
+        ( a blank vehicle:canvas|slate ] waiting|on|upon / the beating vehicle:heart of \
+            {@noun!@person} )
+        + @comma [ @possessive @adjective|@noun? @noun!@past a @adjective|@gerund|@comma*3 \
+            vehicle:@collective_vehicle|@figurative_vehicle|shield|anchor|beacon|barrier|fortress|\
+            sanctuary|bridge|weight|dagger|mask|veil|thread|knot|map|stone|chorus|shadow|net ( $ / \
+            of|to|against|in|amid|over {@noun} ) ]
+        hollow|empty|pale|mere? vehicle:shell|shadow|ghost|husk|echo of the @adjective|@comma*3 \
+            @person @personal ( have|'d? @adverb? be|know / used to be|know )
+        the very? vehicle:core|essence|fibre|marrow of @possessive tenor:being|identity|soul
+        + vehicle:@collective_vehicle of {@noun!@concrete!@name!@person!@colour!@weather!@light}
+        vehicle:@vehicle|@faded_vehicle!@concrete!language!portrait!relic of the|a|@possessive \
+            @adjective|@past_participle? tenor:past !@noun|@number|few!@past
+        + <!@preposition|@determiner|@possessive|@adjective !that tenor:{@emotion|@intangible|\
+            heart|absence|\
+            trust!@fear!worry!concern!hope!passion!surprise!diagnosis!illness!disease} have? be|\
+            become? a @adjective|@comma*3 vehicle:@plain_vehicle !@noun!@verb!@function
+        vehicle:walls|facade @personal have|'d so? carefully build|construct @link*2 crumble|crack
     ",
     select_matches: select_all,
     reasons: &[
@@ -187,7 +239,7 @@ mod tests {
         assert_quotes(
             &RULE,
             "The silence was a heavy blanket.",
-            &["silence was a heavy blanket"],
+            &["The silence was a heavy blanket"],
         );
     }
 
@@ -203,5 +255,15 @@ mod tests {
             "He sank under the weight of his own expectations.",
             &["weight of his own expectations"],
         );
+    }
+
+    #[test]
+    fn flags_abstraction_equated_with_an_everyday_thing() {
+        assert_quotes(&RULE, "Illness was a thief.", &["Illness was a thief"]);
+    }
+
+    #[test]
+    fn accepts_inverted_sentence_of_location() {
+        assert_no_finding(&RULE, "In the distance was a lighthouse.");
     }
 }

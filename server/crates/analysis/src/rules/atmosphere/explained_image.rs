@@ -13,16 +13,16 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         a @adjective|@gerund|@comma!new!old*3 gloss:testament to {@noun!fact} ( / of {@noun} )
         a @adjective|@gerund|@comma!new!old*3 gloss:testament ] to
-        @comma|@dash|as|become|@noun|each|one|also|but [ a gloss:reminder ( of {@noun} ] / ] of|\
-            that )
+        @comma|@dash|as|become|@noun|each|one|also|but [ a @adjective!final!second!written? \
+            gloss:reminder ( of {@noun} ] / ] of|that )
         + be [ a gloss:reminder ( of {@noun} ] / ] of|that )
         a potent|steady|weighty|constant|stark|grim|painful|poignant|bitter|bittersweet|silent|\
             quiet|cruel|harsh|daily|tangible|subtle|haunting|chilling|lingering|powerful|living|\
             sombre|vivid|physical|comforting @adjective|@gerund|@comma*2 gloss:reminder ( of \
             {@noun} / ] of|that )
-        @comma|@dash|become [ a @adjective|@gerund|@comma*3 \
-            gloss:@gloss_noun!reminder!contrast!metaphor!incarnation!tribute!nod of|to|for \
-            {@noun!@name} ]
+        ( @comma|@dash|become / @comma @possessive @adjective? @noun ) [ a @adjective|@gerund|\
+            @comma*3 gloss:@gloss_noun!reminder!contrast!metaphor!incarnation!tribute!nod of|to|\
+            for {@noun!@name} ]
         @comma|@dash [ a silent|quiet|small|subtle|wordless|tacit|gentle|simple|shared|final|tiny|\
             private|fleeting @adjective? meaning:promise|plea|acknowledgement|acknowledgment|\
             gesture|rebellion|understanding|agreement|apology|invitation|offering|victory|vow|pact|\
@@ -58,9 +58,29 @@ pub(super) static RULE: Rule = Rule {
             @concrete [ a silent|quiet|small|subtle|wordless|gentle|constant meaning:promise|plea|\
             acknowledgement|acknowledgment|protest|accusation|invitation|apology|comfort|rebuke ]
         guess:as if|though sensing|willing|daring|mocking|welcoming|acknowledging @word*7 $
-        @comma [ each @noun|one a @adjective|@past_participle*2 meaning:@generality|plea|step|\
-            fight|battle|act ( / @preposition {@noun} ) ]
+        @comma [ each @adjective? @noun|one ( / @preposition {@noun} ) a @adjective|\
+            @past_participle|@comma*3 meaning:@generality|@gloss_noun|goodbye|story|prayer|plea|\
+            step|fight|battle ( / @preposition {@noun} ) ]
         @comma|@dash [ a @adjective? moment of @adjective? meaning:@abstract ]
+        each|every @adjective? @noun!@person @adverb? tell|hold|carry|whisper a|its own? \
+            @adjective? story|tale|memory|history ( / of {@noun} )
+        @gesture_noun|@utterance|syllable|@concrete @adverb? [ hold|carry|contain a lifetime|world|\
+            universe of meaning:{@abstract|word|story} ]
+        @gesture_noun|@body [ speak|tell of {@abstract} ( / and @abstract ) ]
+        + @comma|@dash|be [ a|the|@possessive @adjective*2 act|expression|gesture|declaration|form|\
+            language of @possessive? meaning:love|defiance|faith|devotion|rebellion|hope|surrender|\
+            grace|forgiveness|resistance ]
+        @comma|@dash [ a tangible|fragile|final|last|tenuous|small|living meaning:link|piece|\
+            connection|tie to|of {@abstract|home|@person|world} ]
+        @comma|@dash|be [ @possessive|a @adjective*2 way of meaning:saying|telling @word*3 what|\
+            goodbye|love|sorry @word*7 ] $
+        @comma|@dash [ living|quiet|silent? meaning:proof that @abstract|even @word @word*10 ] $
+        @gesture_noun|movement|word @adverb? [ carry|hold|contain the @adjective? @abstract|\
+            enormity|weight of everything|all @word*6 ] $
+        + each|every @adjective? @noun be|become a @adjective meaning:@abstract|@gloss_noun|battle \
+            ( $ / of|to|against {@noun} )
+        + @comma|@dash [ a @adjective*2 meaning:gesture ( both @word and / that @verb ) @word \
+            @word*9 ] $
     ",
     select_matches: select_in_narrative,
     reasons: &[

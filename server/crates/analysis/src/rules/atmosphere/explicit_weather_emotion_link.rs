@@ -21,6 +21,11 @@ pub(super) static RULE: Rule = Rule {
         @weather|heaven|firmament @link*2 verb:weep|mourn|grieve
         verb:mirroring|mirrored @possessive own|inner|internal @noun
         seem to verb:mirror {@noun!@concrete}
+        @weather|@location|@darkness|landscape @word|@comma*4 [ a @adjective? verb:reflection|\
+            mirror|echo of|for|to {@emotion|mood|heart|soul|marriage|relationship|state|chaos} ]
+        verb:mirroring|matching|echoing|mirrored|matched|echoed the @adjective? @noun|@gerund|one \
+            ( in|of @possessive own? heart|soul|chest|mind|marriage|life / inside|within|between \
+            @object )
     ",
     select_matches: select_all,
     reasons: &[

@@ -28,18 +28,17 @@ pub(super) static RULE: Rule = Rule {
         <!@personal|@name|@person ornament:weave|woven|etch|etched|stitch|sear|seared|burned \
             itself|themselves|together|deep|deeply|forever? into|in|on|across|onto|through \
             {@abstract|@facial_feature|mind|brain|fabric|brow|soul|story|line|narrative}
-        etched|laced|tinged|infused|laden|steeped with|in {@abstract|\
-            weight|hint|line|sense} ( / of {@noun} )
+        etched|laced|tinged|infused|laden|steeped|ripe|suffused|edged with|in {@abstract|weight|\
+            hint|line|sense} ( / of {@noun} )
         @location|world|air|wall|night|time|universe|everything itself? @link*2 hold its|their \
             breath
-        @location|world|air|wall|night|shadow|tree|darkness|silence itself? seem to be? breathe|\
-            whisper|pulse|hum|exhale|sigh|vibrate|mock|shrink|watch|swallow|shimmer|fade|\
-            press|stretch|melt
+        @location|world|air|wall|night|shadow|tree|darkness|silence itself? seem to be? pulse|\
+            vibrate|shrink|swallow|shimmer|fade|press|stretch|melt
         seem to hold|carry|whisper|mock {secret|promise|mystery|memory|weight|story|tale|depth|\
             world|key|wisdom} ( / of {@noun} )
         @location|night|world|air @link|@adverb*2 come ( alive / to life )
-        ornament:pulse|hum|thrum|buzz|teem|brim|alive|vibrate @adverb? with {life|energy|\
-            possibility|activity|history|excitement|anticipation}
+        ornament:pulse|hum|thrum|buzz|teem|brim|alive|vibrate|shimmer|crackle @adverb? with \
+            {promise|memory|life|energy|possibility|activity|history|excitement|anticipation}
         ornament:pulse|heartbeat|soul|lifeblood of the @location
         @location 's ornament:pulse|heartbeat|soul
         ebb and flow
@@ -83,6 +82,24 @@ pub(super) static RULE: Rule = Rule {
         seem to hold|carry a|the @adjective @emotion|meaning
         provide|form|become|be|@comma [ a|the @adjective? ornament:soundtrack to|of|for \
             @possessive @noun ]
+        thing:@location|@weather|world|air|night|shadow|darkness|silence|universe|wall|tree|stone|\
+            clock|floorboard|wave itself|themselves|@adverb? seem to be? @personifying_verb ( / \
+            @object $ / {@noun} )
+        thing:@location|wall|land|stone|tree|wheat|wave|clock|photograph|letter|page|chair|\
+            envelope|mirror|screen|calendar itself|@adverb? ( mock|taunt|accuse|embrace|cradle|\
+            beckon @object $ / stare|glare back|up|accusingly at @object / whisper|murmur|sigh its|\
+            their @noun )
+        @concrete!@body @word*5 @comma [ mocking|taunting ( @object $ / {@abstract} )
+        + <!@preposition the @adjective? thing:house|land|wall|city|earth|sea|river|room|kitchen|\
+            body itself|@adverb? remember|sigh|exhale|breathe|mourn|weep|slumber|forgive
+        thing:@location|@weather|world|sun|star|moon|clock|traffic|refrigerator|life @word|\
+            @comma!@personal!@name!@person*9 [ indifferent|oblivious to {@abstract|drama|plight} ]
+        thing:sun|sunlight|breeze|wind|light|moonlight @adverb? kiss|caress {@body}
+        + ornament:heavy|thick|raw|pregnant with {@abstract!time!fatigue}
+        thing:wall|house|room|corner|floorboard have|@adverb*2 absorb|witness|cradle|echo with? ( \
+            @number? years|decades of / the @noun of / ) {@abstract|laughter|ghost}
+        thing:dawn|morning|sun|light|dusk|cold|winter|night|@emotion @adverb? @verb its @adjective|\
+            @comma*3 fingers|hand|arms|tendrils
     ",
     select_matches,
     reasons: &[
@@ -90,6 +107,8 @@ pub(super) static RULE: Rule = Rule {
          none. Say plainly what you meant by it.",
         "“{ornament}” is here for its literary sound. The figure is too familiar to show the \
          reader anything. Say what is actually present.",
+        "“{quote}” gives “{thing}” a life of its own, in a stock personification. The reader \
+         takes it as decoration and is not unsettled. Say what can be seen or heard.",
         "“{quote}” is a flourish that many writers have used. It draws attention to the prose \
          and away from the scene. Be plain, and be exact.",
         "“{quote}” is second-hand decoration. Ornament of this kind keeps the reader \
@@ -161,5 +180,10 @@ mod tests {
     #[test]
     fn accepts_single_grand_word() {
         assert_no_finding(&RULE, "Her face rose from the stygian pool.");
+    }
+
+    #[test]
+    fn flags_personified_object() {
+        assert_quotes(&RULE, "The clock mocked her.", &["clock mocked her"]);
     }
 }

@@ -23,8 +23,8 @@ pub(super) static RULE: Rule = Rule {
         straight|right out of {movie|film|nightmare|story|novel}
         like|in a|some @adjective? horror movie|film
         <!@subject|@modal|@negator|do|to|shaped|look|smell|taste|sound|seem like a|some? \
-            @stock_modifier|@comma|rag|freight|jigsaw|life*3 vehicle:@stock_vehicle !@noun|\
-            @possessive!@verb!@function!@adjective
+            @stock_modifier|@stock_participle|@comma|rag|freight|jigsaw|life*3 \
+            vehicle:@stock_vehicle !'s !@noun!@verb!@function!@adjective
         like a ton of bricks
         like a @adjective? punch|blow|slap|kick ( / to|in the gut|stomach|face|chest )
         like a second skin
@@ -33,10 +33,9 @@ pub(super) static RULE: Rule = Rule {
         like a broken record
         like a fish out of water
         like a open book|wound
-        + <!@subject|@modal|@negator|do|to|shaped|look|smell|taste|sound like a|some? \
-            @stock_modifier|@comma*3 vehicle:snake|shadow|jewel|animal|smoke|rock|stone|star|dream|\
-            thunder|rain|draught|river|mirror|mask|glass|storm|spotlight|curtain|veil|hornet|lead|\
-            fire|flame|echo|beast|top|thread !@noun|@possessive!@verb!@function!@adjective
+        + <!@subject|@person|@modal|@negator|be|do|to|shaped|look|smell|taste|sound|thing|material \
+            like a|some? @stock_modifier|@stock_participle|@comma*3 vehicle:@plain_simile_vehicle|\
+            draught|hornet|top ( $ / of {@noun} / ] @preposition @object|@possessive )
         like a caged|wild|wounded|trapped|cornered|rabid animal|dog|beast
         like|if|though @possessive life depend on it
         like a thousand|million @adjective? knives|needles|daggers|suns|voices|insects|pins
@@ -81,7 +80,6 @@ pub(super) static RULE: Rule = Rule {
         feel like a [ outsider|impostor|stranger|intruder|prisoner in @possessive own @noun ]
         like a @adjective? ( weight on @possessive chest|shoulders / pebble|stone _*3 pond / ship \
             _*2 storm|night|sea / thief in the night / coiled spring / kid in a candy store )
-        like sand|water through @possessive? fingers
         like a @adjective? dark|storm|black cloud !of
         like a second home|heartbeat
         like a slap|splash|bucket of cold|ice|icy water
@@ -114,6 +112,23 @@ pub(super) static RULE: Rule = Rule {
         like @word*4 a stone|pebble @past_participle in|into a pond|lake|well
         like a gilded cage
         cackle|laugh like a witch|hyena|maniac
+        <!@subject|@modal|@negator|do|to like a|the|two? @stock_modifier|@stock_participle*2 \
+            vehicle:@stock_vehicle|@plain_simile_vehicle|tree|fish @gerund|@past_participle|\
+            adrift? @preposition!of!with {@vehicle_setting}
+        @dissolving_verb|@seizing_verb|vanish|fade|scatter|crumple|cut|fall|drift|cling|hang|sit|\
+            lie|wear|glitter|sparkle|shine|stretch|slip|spill|pour|land|break \
+            @word!@copula!@subject*5 [ like a? @stock_modifier|@stock_participle*2 \
+            vehicle:@plain_simile_vehicle ] $
+        + as? fragile|delicate|light|soft|gentle|sharp|thin|brittle|heavy|steady|solid|vast|deep|\
+            bright|radiant|warm|gently|softly|familiar|natural|easy|thick|sweet|cold as a|the? \
+            @stock_modifier|@stock_participle|spun? vehicle:@stock_vehicle|@plain_simile_vehicle|\
+            sigh|breath|breathing|heartbeat $
+        <!@subject|@modal|@negator|@copula|do|to|something|more|less|almost|much|anything like a \
+            @adjective? abstraction:accusation|reproach|promise|prayer|benediction|secret|\
+            confession|apology|blessing|verdict|sigh|caress|offering|sacrament $
+        like a @stock_modifier? shaft|ray|beam|drop|swarm|flock|bolt|shard|wisp|puff|blanket|\
+            carpet|sea|string of light|sunlight|sunshine|rain|bees|birds|electricity|glass|ice|\
+            smoke|jewels|stars|diamonds|pearls
     ",
     select_matches: select_all,
     reasons: &[

@@ -49,9 +49,23 @@ pub(super) static RULE: Rule = Rule {
             envelop ( @object $ / {@noun} )
         feeling:@emotion @link? come verb:rushing|flooding|charging|crashing|creeping back
         verb:gnaw at @object|@name
-        @generality|realisation|relief @word!@concrete*5 [ verb:wash over @object|@name!you ]
+        @generality|@intangible|story @word!@concrete*5 [ verb:wash over @object|@name!you ]
         + feeling:@emotion @word*5 [ give way to @adjective? @emotion ]
         + replaced by a @adjective? sense|feeling of @adjective? @generality
+        feeling:@emotion|duty and @possessive? @emotion|duty|pain @link|@adverb*2 verb:war|wrestle|\
+            battle|mingle|collide|tangle|fight|compete|swirl|twist|churn|intertwine|jostle ( / \
+            within|inside|in @object $ / in|on|across @possessive @body )
+        feeling:@emotion @comma @adjective and @adjective|@gerund @comma verb:@seizing_verb ( / \
+            @preposition @object $ / @adverb? @preposition {@body} / in the pit of {@body} )
+        feeling:@emotion|warmth|numbness|ache @link|@adverb*2 verb:pour|sit|lie|open|press|rest|\
+            nestle|roll|move|run|rush|spread|flood|bloom|blossom|unfurl|settle|burn @adverb|heavy|\
+            hot|up? ( through|inside|within @object $ / in|on|through|against|behind|beneath \
+            @possessive chest|stomach|gut|ribs|throat|cheeks|veins|belly )
+        + <!@preposition feeling:@emotion have|@adverb*2 verb:tiptoe|bleed|whisper|knock|stalk|\
+            perch|crouch|pounce|nibble|tug|creep|sneak ( back|in|out|up $ / back|out? @preposition \
+            {@noun} )
+        feeling:@emotion @link|@adverb*2 verb:clog|close|tighten|thicken|colour|cloud|lace|etch|\
+            crease|darken|soften {throat|chest|@facial_feature}
     ",
     select_matches: select_all,
     reasons: &[

@@ -14,7 +14,8 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Major,
     patterns: "
         maybe|perhaps @comma? just maybe|perhaps
-        and|but|now|somehow|maybe|perhaps|@comma [ that|it would? be enough ] @period
+        and|but|now|somehow|maybe|perhaps|@comma [ that|it ( would? / would have to ) be enough ] \
+            @period
         if only for a @adjective? moment|while|second|instant|night
         realise|learn|know|understand|reminder|remind|@object that [ sometimes @comma? @word \
             @word*12 ] $
@@ -23,7 +24,7 @@ pub(super) static RULE: Rule = Rule {
         ( challenge|journey|uncertainty|future|unknown|possibility / challenge|journey|road|path|\
             uncertainty|future|unknown|possibility|task that lie ) ahead
         ready to face ( whatever / anything / the world|day|future|unknown|challenge )
-        ( new chapter|beginning / next chapter of|in @possessive life )
+        ( new chapter|beginning / next chapter of|in @possessive life|story )
         glimmer|spark|flicker|ray|sliver|beacon of hope
         make peace with
         let go of {@abstract}
@@ -84,8 +85,7 @@ pub(super) static RULE: Rule = Rule {
         face _*2 head on
         a new sense of? purpose|hope|clarity
         path|way|road forward ] @period|@comma|be
-        whatever the future may|might? hold|bring
-        whatever life|tomorrow may|might? bring|throw
+        whatever ( the future / life|tomorrow ) may|might|would? hold|bring|throw
         what the future may|might? hold
         leave the past behind
         come full circle
@@ -127,6 +127,38 @@ pub(super) static RULE: Rule = Rule {
         + in the quiet moments|spaces ] @comma|that|between
         + and sometimes @comma? that|it be @adverb? enough
         search for something @comma|@dash? or someone
+        + ^ but|and|yet? [ true|real|some? lesson:@abstract|home|family|healing!time @comma ( \
+            @personal|@name @auxiliary|@adverb|come|begin|to*4 @insight_verb|think|reflect|believe|\
+            decide @word*2 / it turn out ) @comma @word @word @word @word*14 ] $
+        + @insight_verb!see then|now|@comma*2 that [ true|real? lesson:love|grief|home|family|\
+            healing|strength|courage|forgiveness|happiness|hope|beauty|freedom|success|belonging \
+            is|was|does|did|means|meant|comes|lives !@past_participle|@gerund|@number @word \
+            @word*14 ] $
+        ^ but|and|yet|perhaps|maybe*2 [ true|real? lesson:love|grief|home|family|healing|strength|\
+            courage|forgiveness|happiness|recovery|grace ( be not|never just|only? a|about|\
+            something|always / do not|never always? mean|require|come ) @word @word*12 ] $
+        + would|do not have? to? ( face|walk it|this / carry|bear this|the burden ) alone
+        would|will face|weather|navigate it|this|them together
+        + a? part|piece of @object would|will always remain|belong|love|long @word*5 $
+        would|will always be a? part of @object|who @personal? be? $
+        not a|the end|ending @word*2 @comma|@dash? but a|the new? beginning
+        never really|truly leave us|you $
+        ^ [ some people|things|wounds|bonds|loves|losses @adverb? ( be @adverb|not? meant to / \
+            come into our lives / never @adverb? heal|fade|die|break ) @word*8 ] $
+        a|@possessive brighter|uncertain future|tomorrow
+        heart|step|soul|chest feel|be? lighter than it|they have be|feel? in @time_unit
+        find @possessive way back to ( each other / one another / @reflexive )
+        + ( dare|allow|let @reflexive? to? hope $ / a fresh start / anything be possible / on \
+            @possessive own terms / only time would|will tell / worthy of love / make every moment \
+            count )
+        + ( nothing else matter / forever changed / know @possessive worth ) $
+        take the|@possessive first step towards|into {@abstract|healing|unknown}
+        ^ but|and|yet? [ lesson:sometimes @comma? ( it take / all it take / the most? @adjective \
+            @noun @word*3 is|are / you|we have|need to ) @word @word*14 ] $
+        + @comma [ but it be mine|hers|his|theirs|ours|home ] @period
+        + be its own kind|form|sort of lesson:@abstract|healing|prayer|language|answer
+        + there be a? @adjective? strength|beauty|solace|grace|freedom|dignity in {@abstract|\
+            surrender}
     ",
     select_matches,
     reasons: &[
@@ -134,6 +166,8 @@ pub(super) static RULE: Rule = Rule {
          gets the outcome and does not share the experience. Let it show in what the person does.",
         "{?turn}“{quote}” is the stock way to mark a turning point. It tells the reader that the \
          moment is a breakthrough before they can judge. Cut it and let the change show.",
+        "{?lesson}“{quote}” turns the scene into a general truth. A reader who is given the moral \
+         has nothing left to work out. Cut it and keep what happened.",
         "“{quote}” is a ready-made sentiment, and could be lifted into any story. What the reader \
          has heard so often cannot trouble them. Put something particular to this person in its \
          place.",

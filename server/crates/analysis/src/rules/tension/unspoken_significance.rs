@@ -19,9 +19,10 @@ pub(super) static RULE: Rule = Rule {
         label:silent|tacit|wordless understanding|acknowledgement|acknowledgment|pact|plea|\
             language|accusation|apology|vow|recognition !of
         label:knowing|meaningful look|glance|smile|nod|smirk|grin|wink
-        something|understanding|look|recognition @link|@adverb*2 pass between them|us
+        something|understanding|look|recognition|current|lifetime @link|@adverb*2 pass between \
+            them|us
         space|silence|pause between the|their|our|her|his? words
-        more|louder than any? words
+        more|louder|older|deeper than ( any? / a thousand ) words
         without a need for words
         no words be needed|necessary
         the things|words @personal can|could|have not|never say|said $
@@ -30,6 +31,14 @@ pub(super) static RULE: Rule = Rule {
         speak volumes
         words feel|seem|be|become no? longer? unnecessary|inadequate|superfluous|necessary $
         do not need words|to speak? ] @period|@semicolon|further
+        @gesture_noun|hand|face|it|that @adverb? say|convey|tell|speak|express|communicate \
+            @object? everything|all|what ( that? @word*3 can|could|would not|never say|express? $ \
+            / that? need to be said )
+        @gesture_noun @adverb? say|convey|tell @object? ( everything / it all ) $
+        @gesture_noun @link|say|speak|convey*2 louder|more eloquent? than any @noun
+        everything|all|things|words that? they|we have|'d|could never|not say|speak|voice aloud? $
+        + a|@possessive label:silent|wordless|mute promise|question|agreement|conversation|\
+            communion|exchange|goodbye|farewell|prayer
     ",
     select_matches: select_in_narrative,
     reasons: &[

@@ -50,6 +50,65 @@ pub(super) static RULE: Rule = Rule {
         seep into every pore|corner|aspect|fibre of {@generality|being}
         + that [ verb:border on {@abstract} ]
         strike fear|terror|awe into @possessive heart
+        + ground|earth @link|@adverb*3 verb:shift|tilt|drop|fall out|away? from? beneath|under \
+            @possessive feet
+        world|universe|life @link|@adverb*3 verb:shift|tilt|spin on|off its axis
+        @possessive [ idea:heart|world|soul @link|@adverb*3 verb:crack|break|shatter|splinter|\
+            bleed|crumble|collapse|split ( wide? open / apart / in two / into @word*2 pieces ) ]
+        something deep? in|inside|within|between ( of? @object|@name / @possessive chest ) @link|\
+            @adverb*2 verb:@dissolving_verb|give|unclench|uncoil|unfurl|loosen open|way? $
+        idea:years|decades ( / between them|us ) @link|@adverb*3 verb:fall|melt|peel|drop|dissolve \
+            away
+        + ice|wall|barrier|distance ( between them|us / around @possessive heart ) @link|@adverb*3 \
+            verb:@dissolving_verb|break
+        idea:@utterance|news|truth|remark|diagnosis|memory|betrayal|image @link|@adverb*2 ( \
+            verb:cut|slice deep|deeper / verb:cut|slice|pierce|stab|rip|tear through|into @object \
+            $ / verb:pierce|stab @possessive heart )
+        idea:@utterance|lie|victory|success @link|@adverb*2 verb:taste|turn|crumble like|of|to ash|\
+            dust ( / in|on @possessive mouth|tongue )
+        idea:@abstract|@intangible @link|@adverb*3 ( verb:take up residence / verb:make a|its home \
+            / verb:bear fruit / verb:gather dust / verb:go up in smoke / verb:lie|lay in ruins|\
+            tatters )
+        @abstract|@intangible|debt|winter @word|@comma*7 [ verb:loosen|tighten|release its|their \
+            grip|hold ]
+        + <!@preposition|'s idea:@abstract|@intangible|age|years!thought!voice!smile have|\
+            @adverb*2 verb:steal|rob|carve|etch|hollow|erode|devour|swallow|dim|poison|sculpt ( \
+            @object out? $ / {@noun} )
+        time|years|age|@abstract|illness have|@adverb*2 verb:carve|etch|write|leave ( itself|\
+            themselves / its|their|deep? lines|mark|fingerprints|signature ) into|on|across|around|\
+            in|at {@body|@facial_feature}
+        verb:pour all? of? idea:{@abstract|self|soul} into {@noun}
+        verb:carry|wear|wield idea:{@abstract|silence} like {@vehicle|@plain_vehicle|badge|coat}
+        @emotion|feeling|memory @word*6 [ verb:rush|bubble|rise|boil|claw back|up? to the surface ]
+        verb:wash|chase|melt|strip|peel away ( years of / ) idea:{@abstract|shadow|darkness|\
+            year!sin}
+        verb:stitch|knit|piece|glue|sew ( @reflexive|me|us / {@abstract|family|heart|marriage} ) \
+            back together
+        verb:dance|tiptoe|skirt|circle around idea:{@abstract|subject|topic|issue|question}
+        verb:seep|settle|burrow|ring|echo deep? into|through|in @possessive @adjective? idea:soul|\
+            heart|being
+        floodgates @link|@adverb*2 verb:open|burst|break
+        idea:bond|friendship|love|strength|resolve be? verb:forged|tempered in|by|through {@noun}
+        + verb:ring hollow
+        <!@preposition idea:@abstract|@intangible|@utterance|news|\
+            moment!@emotion!time!life!lie!name!voice!smile!pain!cancer!disease!illness ( / of it \
+            all? / of {@noun} ) @link|@adverb*3 verb:settle|press|sit|lodge|seep|hang|coil|bloom|\
+            unfurl|course|ripple|gnaw|claw @adverb|heavy|deep|down? ( over|through|inside|within|\
+            between|at @object !@noun|@adjective / in|on|against|into|at|through @possessive chest|\
+            ribs|bones|gut|stomach|heart|soul|shoulders|conscience )
+        idea:@utterance|truth|story!name @link|@adverb*2 ( verb:spill|tumble out|forth !of / \
+            verb:spill|tumble from @possessive lips|mouth / verb:die|wither on @possessive lips|\
+            tongue )
+        verb:tug|pull|stir|touch at? something deep? in|inside|within @object
+        idea:@abstract|@intangible|word|idea!@emotion @link|@adverb*3 verb:take root
+        @abstract|years @word|@comma*8 [ come verb:rushing|flooding|roaring|crashing back ]
+        light|spark|fire|warmth @link|@adverb*2 ( verb:drain|fade|go from|out of? / verb:leave / \
+            verb:die|dim in / verb:return to ) @possessive eyes
+        @abstract|@intangible|@reflexive|family|world @link|@adverb*3 [ ( verb:come apart / \
+            verb:fray|unravel ) at|around the seams|edges ]
+        + verb:cut|slice|pierce|break through? the @adjective? idea:numbness|tension|facade
+        + verb:soften|dull|blunt|smooth the @adjective? edges of {@abstract|@intangible|everything}
+        + verb:seep|creep|bleed into {corner|crack|crevice|aspect|fabric} of {@abstract|@intangible}
     ",
     select_matches: select_in_narrative,
     reasons: &[
@@ -96,5 +155,10 @@ mod tests {
     #[test]
     fn accepts_animated_abstraction_in_prose_without_other_faults() {
         assert_no_finding(&RULE, "Her resentment blossomed.");
+    }
+
+    #[test]
+    fn flags_abstraction_with_a_bodily_location() {
+        assert_quotes(&RULE, "Truth sat in my gut.", &["Truth sat in my gut"]);
     }
 }
