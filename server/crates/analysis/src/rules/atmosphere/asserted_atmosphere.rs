@@ -32,13 +32,13 @@ pub(super) static RULE: Rule = Rule {
         @abstract|silence|comment|remark|contrast|suggestion|offer|challenge|feeling|sense @link|\
             @adverb*3 hang heavy|thick|@adverb? in the @adjective? air
         @mood|silence|absence|word|secret @link|@adverb*2 hang|sit heavy|heavily
-        place|@location|air @adverb? feel @adverb? evil|wrong|haunted|hostile|oppressive|alive|\
-            cursed
-        bad|dark|negative|strange|weird energy|vibe|aura
+        place|@location|air @adverb? feel @adverb? ( ominous|sinister|evil|wrong|haunted|hostile|\
+            oppressive|alive|cursed / @adjective and evil|wrong|oppressive )
+        bad|dark|negative|@odd_label energy|vibe|aura
         air @link|@adverb*2 grow|get|turn|become|feel @adverb? heavy|thick|heavier|thicker ] \
-            @period|@comma|around|as
-        ( / sense|air|aura|feeling of @stock_degree? ) mood:@mood @link|@adverb*2 emanate|\
-            radiate|ooze|seep ] from
+            @period|@comma|around|as|and
+        ( / sense|air|aura|feeling of @stock_degree? ) mood:@mood @link|@adverb*2 ( emanate|\
+            radiate|ooze|seep ] from|off / come|roll|pour ] off )
         aura of @stock_degree? mood:@mood|power|darkness
         air @copula|hang @adverb? thick|heavy|laden with @noun and mood:@abstract
         atmosphere|mood ( / in|at|of the? @location ) grow|become|turn @adverb? strained|tense|\
@@ -58,6 +58,12 @@ pub(super) static RULE: Rule = Rule {
         atmosphere|mood ( / in|of the @location ) @link|@adverb*2 shift $
         a @adjective? shift in the atmosphere|air
         the @adjective|@gerund? mood:tension that @link*3 build|simmer|grow between them|us
+        air @copula|turn @adverb? ( thick|heavy and thick|heavy|oppressive|suffocating / cold|\
+            still|colder and thick|heavy|heavier ) !with
+        feel|sense|be the|a? @adjective? [ mood:@mood|@fear in the air ]
+        place|@location|air @link|@adverb*2 scream|ooze|radiate mood:danger|death|evil|@fear
+        @odd_label|@bad_label|heavy|dark|evil|uneasy|tense feeling|energy in the air
+        dark|heavy|oppressive @comma|and dark|heavy|oppressive feeling|presence|energy
     ",
     select_matches: select_all,
     reasons: &[

@@ -11,35 +11,37 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Moderate,
     patterns: "
-        @copula @adverb|pretty|a|little|bit|kind|of*3 label:weird|bizarre|freaky|gross|\
-            disgusting|horrific|gruesome|breathtaking|gorgeous|stunning $
-        the most label:@praise_label|@bad_label|@mood_label|@odd_label @noun|thing ( @personal \
-            have|'d ever @past_participle? / imaginable )
+        @copula ( @adverb|pretty|kind|of|beyond*3 / @adverb? a little|bit bit? ) label:weird|\
+            bizarre|freaky|gross|disgusting|horrific|gruesome|sickening|revolting|horrendous|\
+            breathtaking|gorgeous|stunning ( $ / ] @personal|to )
+        the ( most label:@praise_label|@bad_label|@mood_label|@odd_label / label:ugliest|grossest|\
+            weirdest|nastiest ) @noun? @noun|thing ( that? the? @personal|@person|police have|'d? \
+            ever @past_participle|@past / imaginable|possible )
         the label:strangest|weirdest|weird noun:thing|part|look|feeling|sound|noise
-        + something label:weird|strange|odd|horrible|terrible|awful|bizarre|unusual !about|in|\
-            @dash|@colon
-        label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|little ) noun:noise|sound|\
-            smell|odour|stench|sensation|symbol|marking|scream|whisper|substance|liquid|energy|\
-            nightmare|grin !of|like|as
+        + something @intensifier? label:@odd_label|@bad_label|monstrous|unusual !about|in|@dash|\
+            @colon
+        <!@copula label:@odd_label|@bad_label ( / @comma? @adjective|@noise @adjective|looking*2 ) \
+            noun:noise|sound|smell|odour|stench|sensation|symbol|marking|scream|screech|shriek|\
+            whisper|substance|liquid|energy|nightmare|grin!@past !of|like|as
         label:weird|freaky|horrific|horrendous|gruesome|disgusting|demonic|hellish ( / little|old \
             / looking ) noun:@generic_noun|man|guy|monster|beast|object|picture|stuff|dream|\
             death!place
-        label:mysterious|strange noun:figure|stranger|force|entity
-        + label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|little|old / looking ) \
-            noun:feeling|creature|figure|face|look|voice|dream|light|object|monster|scene|image|\
-            smile|laugh|beast|man|pain!looking !of|like|as|that
+        label:mysterious|strange @figure_adjective? noun:figure|stranger|force|entity
+        + label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|@figure_adjective|@colour|\
+            little|old|bloody|twisted|glowing / looking ) noun:feeling|@apparition|face|look|voice|\
+            dream|light|glow|object|scene|image|man|pain!looking !of|like|as|that
         + label:strange|weird|odd noun:things|stuff @link*2 happen
         + first:@generic_adjective @comma|and? second:@generic_adjective ( / @comma? \
             @generic_adjective ) setting:@location|place!town
         about|around|roughly|approximately|maybe|least|over|nearly|almost|easily [ @number ( / \
             and a half / or|to @number ) measure:@measure_unit tall ]
-        noun:sound|noise|sight|creature|face|thing|scene|scream be @adverb? label:horrible|\
-            hideous|awful|grotesque|horrendous|revolting $
+        noun:sound|noise|sight|@apparition|face|thing|scene|@cry|voice|smile be @adverb? \
+            label:@bad_label|inhuman|unnatural ( $ / ] that|@personal )
         be a [ label:horrible|terrible|awful|gruesome|hideous|grisly noun:sight ]
         + label:weird|freaky ( / little|old|looking ) \
             noun:@noun!@function!@name!@adjective!@body!@person
-        smell|taste|sound|look @adverb? label:horrible|awful|disgusting|horrid|hideous|nasty|\
-            revolting $
+        smell|taste|sound|look @adverb? label:demonic|horrible|awful|disgusting|horrid|hideous|\
+            nasty|revolting $
         devastatingly|breathtakingly|stunningly|impossibly|achingly|incredibly label:handsome|\
             beautiful
         + label:horrible|awful|terrible|horrid|hideous|bizarre|grotesque|vile|strange|odd \
@@ -56,24 +58,33 @@ pub(super) static RULE: Rule = Rule {
             @dash
         + label:grotesque|hideous|disgusting|gruesome|horrific|repulsive|horrid noun:@body|wound|\
             gash|mask|form|mess|scene|sight
-        + label:strange|odd|weird|evil|horrible|nasty|sinister|funny looking \
+        + label:@odd_label|@bad_label|evil|sinister|funny looking|sounding @adjective? \
             noun:@noun!@function!@adjective
-        label:@bad_label @gerund noun:noise|sound
+        + <!@copula|so|how|something label:@odd_label|@bad_label ( / @comma? @adjective|@noise|\
+            @past_participle ) noun:@noise|@cry|@grin|squeal|creak|music|footage|video!@past !of|\
+            like|as|@determiner|@possessive
         the|this|that|these|those|its [ label:grisly|monstrous|ghoulish|dreaded|horrid|hideous|\
             horrific|enigmatic|nightmarish|unholy|vile noun:thing|creature|sound|hand|face|\
             spectacle|figure|woman|man|stranger|gesture|smile|being|form ]
         never @past_participle|@past something|anything? so label:@bad_label|@mood_label|\
             @praise_label|evil
         a almost? label:ethereal|dreamlike|surreal|otherworldly|magical|haunting noun:quality|beauty
-        + a|this|these|some [ label:@bad_label|strange|bizarre|mysterious|inhuman|unnatural \
-            noun:@generic_noun|@sound|@body|@location|liquid|object!@adjective!way ] !of
+        + a|this|these|some|its|those [ label:@bad_label|strange|bizarre|mysterious|inhuman|\
+            unnatural noun:@generic_noun|@sound|@body|@location|@depiction|liquid|\
+            object!@adjective!way ] !of
         it be a [ label:@praise_label noun:day|morning|evening|night|afternoon ]
-        + look|seem so? label:evil|terrible|unnatural|demonic ] @period|@dash|@comma
+        + look|seem|sound @adverb? label:@evil_label|terrible|unnatural|inhuman ] ( $ / in )
         + paradox:oddly|strangely|weirdly|curiously comforting|soothing|reassuring|beautiful|\
             peaceful|calming
         + a paradox:strange|odd|peculiar kind|sort of comfort|peace|beauty|calm|solace|freedom
         + label:breathtaking|stunning|spectacular|picturesque noun:view|scenery|sunset|vista|\
             landscape
+        + label:@bad_label noun:ways|things|@depiction|@slime !of|that
+        + movement|smile|voice|face|eyes @copula @adverb? @adjective|@past_participle and more? [ \
+            label:unnatural|inhuman|demonic|evil|wrong|@bad_label ] $
+        + a|the|this [ label:mysterious old? noun:@person ]
+        drop dead label:gorgeous
+        + die a [ label:@bad_label ( / @comma|and @adjective ) noun:death ]
     ",
     select_matches: select_all,
     reasons: &[

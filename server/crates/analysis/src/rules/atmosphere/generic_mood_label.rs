@@ -11,53 +11,70 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Critical,
     patterns: "
-        label:@mood_label ( / @comma? @adjective!@noun / red|green|blue|white|dark ) \
-            noun:@generic_noun|@location|@sound|man|woman|guy|doll|clown!@adjective \
-            !@noun!@verb!@function!@adjective
+        <!bone|spine|be label:@mood_label ( / @comma|and? @adjective|@noise|looking|sounding \
+            @adjective|looking*2 ) noun:@generic_noun|@location|@sound|@apparition|@grin|@cry|\
+            @depiction|man|woman|guy|doll|clown|mask|eyes|teeth|ghost|lady|statue|stare|\
+            gaze!@adjective!hear!listen !@noun!@verb!@function!@adjective
+        <!@copula|bone|spine label:@mood_label|@evil_label|ghastly ( / @comma? @adjective \
+            @adjective? ) noun:@cry|@noise|@depiction|feeling|building|setting|warning \
+            !@noun!@verb!@function
         label:eerie|ominous|unsettling|unnerving|creepy noun:calm|quiet|light|cold
-        label:eerie|creepy|spooky ( / @comma? @adjective / looking ) \
-            noun:@noun!@function!@name!@adjective!story!movie!film
-        label:@mood_adverb @adjective|@past_participle!@function
-        + @verb!@auxiliary!@copula label:eerily|ominously|creepily|menacingly|spookily
-        @copula|something @adverb|pretty|a|little|bit|kind|of*3 label:creepy|eerie|spooky|\
-            unsettling|unnerving|terrifying|horrifying|disturbing|nightmarish !@determiner|\
+        label:eerie|creepy|spooky looking|sounding? ( / @comma? @adjective @adjective? ) ( \
+            noun:@noun!@function!@name!@adjective!story!movie!film / @concrete!@plural noun:mask|\
+            eyes|smile|face|voice|doll|statue|@depiction|tape|music|song!@third_person!@past )
+        label:@mood_adverb ( @adjective|@past_participle!@function / still )
+        + @verb!@auxiliary!@copula label:unnaturally|eerily|ominously|creepily|menacingly|spookily
+        @copula|something|all|both ( @adverb|pretty|kind|sort|of|more|most|beyond|plain*4 / \
+            @adverb? a little|bit bit|more|too? ) label:creepy|eerie|spooky|unsettling|unnerving|\
+            terrifying|horrifying|disturbing|nightmarish looking|sounding? !@determiner|\
             @possessive|@object|@noun
         give @object the label:creeps|chills|willies
-        the label:scariest|creepiest|eeriest|spookiest noun:@noun
-        the most label:@mood_label noun:thing|part|sight|sound|moment|experience
+        the|@comma|and [ label:scariest|creepiest|eeriest|spookiest|freakiest looking|@adjective? \
+            noun:@noun!@function
         label:creepy|scary|spooky|eerie as hell|shit|fuck
-        label:evil|demonic|hellish|ghostly|ghastly|ghoulish|malevolent noun:glow|aura|energy|\
-            atmosphere|light|whisper|wail|moan|laugh|laughter|voice|glint|glare|feeling
-        + label:scary|disturbing|terrifying|horrifying|unsettling|unnerving|chilling \
-            noun:@noun!@concrete!@function!@name!@person!@adjective!movie!film!story!possibility \
-            !@noun!@verb!@function
-        @copula @adverb? @adjective @comma|and and? more? [ label:menacing|ominous|sinister|creepy|\
-            eerie|spooky|terrifying ] $
-        eyes|face|voice|smile|look|seem|sound @adverb|more? [ label:menacing|ominous|sinister|evil \
-            ] @comma|@period
-        downright|absolutely|truly|utterly|plain label:terrifying|horrifying|creepy|scary|\
-            eerie|chilling $
-        label:macabre|ghastly|grisly|harrowing noun:sight|scene|spectacle|discovery|display|tableau
+        label:@evil_label|ghostly ( / looking|sounding / @comma? @adjective ) noun:glow|aura|\
+            energy|whistle|atmosphere|light|whisper|wail|moan|laugh|laughter|voice|glint|glare|\
+            feeling|expression|look|stare|tone|appearance|gleam|twinkle!looking
+        + <!bone|spine label:scary|disturbing|terrifying|horrifying|unsettling|unnerving|chilling \
+            noun:@noun!kind!sort!@concrete!@function!@name!@person!@adjective!movie!film!story!\
+            possibility !@noun!@verb!@function
+        @copula|@comma|stand @adverb|@adjective|@comma|and*4 @adjective @comma|and|but and? more|\
+            kind|sort|of|@adverb*2 [ label:@mood_label!haunting!chilling ] ( $ / at|in )
+        eyes|face|voice|smile|look|seem|sound|turn|grow|become @adverb|more|kind|of*3 [ \
+            label:menacing|ominous|sinister|evil ] ( $ / @preposition|as|now )
+        downright|absolutely|truly|utterly|plain label:@mood_label|evil $
+        label:macabre|ghastly|grisly|harrowing noun:glow|glare|light|whisper|voice|sight|scene|\
+            spectacle|discovery|display|tableau
         + label:evil|malevolent|sinister|menacing|ominous noun:creature|place|being|man|face|\
             building|shape|tone|air
-        label:uncanny|uneasy|oppressive|threatening|dreadful noun:atmosphere|vibe|aura
-        was|were|got|looked|sounded|seemed @adverb|pretty*2 label:scary !@determiner|@possessive|\
-            @object|@noun
-        the most label:@mood_label noun:@noun
-        even|more|so more? [ label:unsettling|unnerving|disturbing|terrifying|horrifying ] $
-        give off? @object? a? @adverb? label:creepy|weird|strange|eerie|bad|odd|uneasy vibe|feeling
+        label:uncanny|uneasy|oppressive|threatening|dreadful noun:atmosphere|vibe|aura|presence
+        was|were|get|been|looked|sounded|seemed ( @adverb|pretty|kind|sort|of*3 / a little|bit \
+            bit? ) label:scary looking|sounding? !@determiner|@possessive|@object|@noun
+        the most label:@mood_label ( / @comma|and @adjective ) noun:@noun
+        even|more|so [ label:unsettling|unnerving|disturbing|terrifying|horrifying ] $
+        give off? @object? a|this|such|some*2 @adverb? label:@mood_label|weird|strange|bad|odd|\
+            uneasy|haunted vibe|feeling
         label:creepiness|eeriness|spookiness
-        label:terrifying|horrifying|nightmarish|scary looking? noun:monster|beast|mask|eyes|teeth|\
-            demon|ghost|lady|painting|picture|drawing|statue
         in a label:creepy|eerie|sinister|menacing|ominous|chilling|unsettling|demonic @comma|\
             @adjective*2 noun:voice|tone|way|manner|whisper
-        + @determiner|@demonstrative|@possessive [ label:@mood_label!haunting \
-            noun:@noun!@function!@name!@adjective!movie!film!story!possibility ]
-        label:@mood_label noun:feeling|feel|quality|vibe ] to|in|about
+        + @determiner|@demonstrative|@possessive|with @adverb? ( / @adjective @comma|and? ) [ \
+            label:@mood_label!haunting ( / @comma? @adjective ) noun:@noun|\
+            @base_form!kind!sort!@function!@name!@adjective!movie!film!story!possibility ]
         label:ominous|foreboding|menacing noun:@weather
-        dark and label:foreboding|ominous|forbidding
+        dark and label:foreboding|ominous|forbidding|threatening|menacing|scary|sinister
         label:evil|malevolent|malicious|sinister noun:force
         + there|@object [ label:eerily|ominously|creepily|menacingly ] $
+        @copula|@object|it|things|everything|and|the|even @adverb|much|way|a|lot|all|the*3 [ \
+            label:@mood_comparative ]
+        make|find it|things|everything|this|@object @adverb|more|pretty|kind|of|a|bit|little*3 [ \
+            label:@mood_label ] ( $ / that|how )
+        @copula @adverb|much|far*2 more label:@mood_label ] than !@adjective
+        label:@mood_label|evil kind|sort of noun:{@noun}
+        + something @adverb|far|much|more*3 label:sinister|scary|ominous|menacing|chilling|\
+            frightening !@determiner|@possessive|@object|@noun
+        and|even|far|much|time|so more [ label:@mood_label|@evil_label ] !@noun
+        glow|turn a [ label:@mood_label noun:@colour ] $
+        @copula @adverb|pretty*2 label:chilling|frightening|scary ] to see|hear|watch|look
     ",
     select_matches: select_all,
     reasons: &[
@@ -95,5 +112,37 @@ mod tests {
     #[test]
     fn accepts_literal_sense() {
         assert_no_finding(&RULE, "The shield bore a bend sinister.");
+    }
+
+    #[test]
+    fn flags_label_before_other_modifiers() {
+        assert_quotes(
+            &RULE,
+            "An ominous, low humming filled the shaft.",
+            &["ominous, low humming"],
+        );
+    }
+
+    #[test]
+    fn flags_comparative_label() {
+        assert_quotes(
+            &RULE,
+            "The lane got creepier after the ford.",
+            &["creepier"],
+        );
+    }
+
+    #[test]
+    fn quotes_attributive_label_with_its_noun() {
+        assert_quotes(
+            &RULE,
+            "There was an unsettling scraping noise.",
+            &["unsettling scraping noise"],
+        );
+    }
+
+    #[test]
+    fn accepts_label_used_as_a_verb() {
+        assert_no_finding(&RULE, "The ghost was haunting old houses.");
     }
 }

@@ -17,12 +17,12 @@ pub(super) static RULE: Rule = Rule {
         modifier:quiet|soft|hushed|gentle noun:whisper|murmur|hush !of
         modifier:quiet|silent|hushed noun:silence|stillness
         modifier:ghostly|spectral noun:apparition|ghost|phantom|spectre|spirit
-        modifier:dead|lifeless noun:corpse|carcass|cadaver
+        modifier:dead|lifeless ( / @comma? rotting ) noun:corpse|carcass|cadaver
         modifier:cold|frozen|freezing noun:ice|frost
         modifier:hot|burning|fiery noun:flame|inferno
         modifier:wet noun:rain|water
         modifier:empty noun:void|nothingness|emptiness
-        modifier:red|crimson noun:blood
+        <!dark|bright|deep modifier:red|crimson|scarlet noun:blood
         modifier:old|ancient noun:relic|antique
         modifier:brief|quick|fleeting noun:glimpse
         modifier:evil noun:demon|villain|fiend
@@ -34,11 +34,11 @@ pub(super) static RULE: Rule = Rule {
             @dark_synonym )
         first:@big_synonym @comma|and? second:@big_synonym
         first:@small_synonym @comma|and second:@small_synonym
-        first:@cold_synonym @comma|and second:@cold_synonym
+        first:@cold_synonym @comma|and almost? second:@cold_synonym
         first:@empty_synonym @comma|and second:@empty_synonym
         first:@quiet_synonym @comma|and second:@quiet_synonym
         first:@gentle_synonym @comma|and second:@gentle_synonym
-        first:@thin_synonym @comma|and second:@thin_synonym
+        first:@thin_synonym @comma|and almost? second:@thin_synonym
         first:@dirty_synonym @comma|and second:@dirty_synonym
         first:@mood_label|@bad_label @comma|and second:@mood_label|@bad_label
         first:complete|total|pure and second:utter|total|absolute
@@ -65,6 +65,15 @@ pub(super) static RULE: Rule = Rule {
         first:crimson|scarlet second:red
         first:musty|mouldy @comma|and second:musty|mouldy
         first:strange|odd|weird @comma|and second:mysterious|bizarre|unusual|strange
+        first:sharp @comma|and second:pointy|pointed
+        first:tiny|small @comma? second:tiny|small
+        first:twisted|deformed|mangled|distorted @comma|and second:deformed|disfigured|distorted|\
+            mutilated|misshapen
+        first:loud @comma|and second:deafening|booming|thunderous
+        first:rotting|rotten @comma|and second:decaying|decayed|decomposing
+        first:evil|sinister|wicked @comma|and second:evil|sinister|wicked|malicious|malevolent
+        modifier:peaceful noun:calm
+        modifier:icy|freezing|cold noun:coldness
     ",
     select_matches,
     reasons: &[

@@ -11,56 +11,68 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Major,
     patterns: "
-        glowing|burning|piercing|beady|soulless|lifeless|dead|demonic|evil|fiery|empty|\
-            emotionless|hypnotic ( / @comma? @adjective ) eyes
+        @eye_adjective ( / looking / @comma? @adjective @colour? ) eyes
         ( pitch|jet|pure|solid|completely|coal|large|big / blood|bright|deep ) black|red eyes
         <!her|his|my|have red eyes
-        eyes @link|@adverb*2 glow a? @adjective|@adverb? red|crimson
-        eyes be @adverb|pitch|jet|pure|solid|blood black|red
+        eyes @link|@adverb*3 glow|flash|burn|shine a? @adjective|@adverb|@comma|blood*3 ( / shade \
+            of ) red|crimson|yellow
+        eyes @link|@adverb*2 ( be a? @adverb|pitch|jet|pure|solid|blood|bright|deep|milky|cloudy / \
+            turn|go|become a? @adverb|pitch|jet|pure|solid|blood|bright|deep ) black|red|white|\
+            crimson !with|from
         eyes|gaze|stare @link|@adverb*2 bore|burn|pierce|drill|boring right|straight|deep? into|\
             through
         <!@abstract stare|look|pierce|peer|gaze|see _*2 into|through @possessive very? soul
         empty|hollow|black|gaping|dark eye? sockets
-        ( razor|needle sharp|like / jagged|pointed|pointy|rotting|rotten|yellowed|sharpened|\
-            serrated|needlelike ) @adjective? teeth|fangs|claws|talons
-        row of @adjective|razor|needle*3 teeth|fangs
-        evil|wicked|twisted|sadistic|demonic|maniacal|devilish|malicious|sickening|sick|toothy|\
-            crazed|demented|psychotic|malevolent|deranged|insane|manic @adjective? @grin
-        @grin|grin|smile|mouth _*3 from? ear to ear
-        laugh|grin|smile|cackle|chuckle maniacally|evilly|wickedly|manically|sadistically|\
-            devilishly
+        ( razor|needle|knife|dagger|shark sharp|like / jagged|pointed|pointy|rotting|rotten|\
+            yellowed|sharpened|serrated|needlelike ) ( / @comma? @adjective ) teeth|fangs|claws|\
+            talons
+        mouth|@grin|reveal|show|bare|expose @link|full|filled|lined|of|with|its*3 @adjective|\
+            @comma*2 [ sharp ( / @comma? @adjective ) teeth|fangs ]
+        its @adjective|@comma*2 [ sharp ( / @comma? @adjective ) teeth|fangs|claws|talons ]
+        ( / rows and|upon ) row of @adjective|@comma|razor|needle|like*5 teeth|fangs
+        teeth|nails|claws|fingernails be @adverb? ( razor sharp / @adjective and razor? sharp|\
+            jagged|pointed|pointy / sharp|jagged|pointed and @adjective ) $
+        @smile_adjective ( / looking|sounding / @comma|and? @adjective|@past_participle ) @grin
+        @grin|grin|smile|mouth that? _*3 ( from? ear to ear / from one ear to the other )
+        laugh|grin|smile|cackle|chuckle|giggle|smirk ( / at @object ) maniacally|evilly|wickedly|\
+            manically|sadistically|devilishly|insanely|maliciously|demonically|psychotically
         shadowy|hooded|cloaked|ghostly|humanoid|spectral ( / @comma? tall|dark|black|\
             shadowy|hooded ) figure:figure|silhouette|entity|presence !@noun!@verb!@function
         shadowy|humanoid|ghostly figure:shape|form|creature|being
-        + ( long @comma? / ) bony|skeletal|spindly|clawed|clawlike|talonlike|gnarled|elongated \
-            @comma? @colour? finger|hand|limb
-        ( deathly|ghostly|sickly pale / deathly white )
+        + ( long @comma? / ) ( bony|skeletal|spindly|spidery|clawed|clawlike|talonlike|gnarled|\
+            elongated / claw|talon|spider like ) @comma? @colour? finger|hand|limb
+        fingers|arms|limbs be @adverb? long and bony|spindly|twisted|skeletal|thin|skinny|sharp $
+        ( deathly|ghostly|sickly pale / deathly white|thin / ghostly|ghost|pale|chalk white face|\
+            skin )
         + pale|ashen|grey|leathery ( / @comma? white|grey ) skin !and
         ( stringy|greasy / long @comma? matted ) @colour? hair
         face|features @link|@adverb*2 contort|twist @adverb? in|into|with {@noun}
-        twist|bend _*2 at|in a? unnatural|impossible|odd|awkward|weird|strange angle
-        + wide|huge|big|massive|crooked @adjective? grin
-        unnaturally|impossibly|inhumanly|abnormally|freakishly long|wide|tall|large|thin|fast|\
-            pale|big
+        twist|bend _*2 at|in a? @odd_label|@bad_label|impossible|awkward angle
+        + wide|@big_synonym|crooked ( / @comma? @adjective ) grin
+        unnaturally|impossibly|inhumanly|abnormally|freakishly long|wide|tall|large|@thin_synonym|\
+            fast|pale|big|strong
         where @possessive|the eyes|face|mouth|nose should|would|once|used have|to? be
-        stand|sit|standing _*2 at the foot|end of my|his|her bed
-        inhuman|supernatural|unnatural|superhuman speed|strength
+        stand|sit|standing|figure _*2 at the foot|end of my|his|her bed
+        inhuman|supernatural|unnatural|superhuman|impossible|ungodly speed|strength
         + pure evil|hatred|malice
         from the depths|pits|bowels of hell
-        long ( / @comma? @adjective ) claws|fangs|talons
-        tall @comma? dark|black|thin|slender|pale|shadowy|skinny|lanky figure:figure|silhouette|\
-            shape|creature
+        long @adjective|@comma*4 claw|fangs|talons
+        @figure_adjective @comma|and? pitch? @figure_adjective @comma|@adjective*2 \
+            figure:@apparition|shape|mass|shadow !of
         hair @link? cover|obscure|hide|hang over? her|its face
         little girl in a white dress|nightgown
-        @grin @link|@adverb*2 too wide
-        @grin @link|@adverb*2 ( widen / grow|get|stretch even? wider )
-        mouth|lips|face @link|@adverb*2 twist|curl|stretch|contort|split up|@adverb? into a \
-            @adjective|@comma*3 @grin|snarl|grimace
+        @grin|smile|grin @link|@adverb|@comma|@dash|stretch|wide|a|little|bit|far|much|way*5 too \
+            wide|widely|big|large
+        @grin @link|@adverb*3 ( widen / grow|get|stretch|spread even? wider|bigger )
+        mouth|lips|face @link|@adverb*2 twist|curl|curve|stretch|contort|split|spread up|@adverb? \
+            into a @adjective|@comma*3 @grin|snarl|grimace
         dress|clad ( all|entirely|completely in / in all ) black
-        horribly|hideously|grotesquely deformed|disfigured|mutilated|twisted|distorted
-        twisted|distorted|disfigured|deformed|contorted|featureless face|features
-        eyes @link|@adverb*2 roll back
-        eyes @link? gouged out
+        horribly|hideously|grotesquely deformed|disfigured|mutilated|twisted|distorted|mangled|\
+            burned
+        twisted|distorted|disfigured|deformed|contorted|featureless|eyeless ( / @comma @adjective \
+            ) face|features
+        eyes @link|@adverb*2 roll ( back / into|to the back of @possessive head|skull )
+        eyes|mouth|lips @link|@adverb*3 ( gouged out / sewn|stitched shut )
         cold @comma? dead eyes|hand|stare|finger
         eyes like burning|hot|glowing? coals|embers
         emerald|sapphire|azure|cerulean|chocolate|amethyst|onyx|obsidian @colour? eyes|orbs
@@ -70,38 +82,38 @@ pub(super) static RULE: Rule = Rule {
         the raven|golden|flame|silver haired man|woman|girl|boy|beauty
         raven black? hair|locks|tresses
         + hollow|sunken|bloodshot|glassy|milky ( / @comma? @adjective ) eyes
-        eyes be|like|@comma|two|twin*3 @adjective|@comma*3 pits|voids|pools|orbs|coals
+        eyes be|like|@comma|two|twin|just|now|only|replaced|by|with|nothing|more|than*4 @adjective|\
+            @comma*3 pits|voids|pools|orbs|coals|holes
         tilt|cock its @adjective? head
         voice like|of @adjective? velvet|silk|honey|gravel
-        crimson|ruby|scarlet lips
+        crimson|ruby|scarlet red? lips
         gaping ( / @comma? @adjective ) maw|mouth|jaws
         @grin @link? plastered on|across @possessive face
-        horribly|horrifically|sickeningly|grotesquely|disturbingly wide|long|thin @noun?
-        arms|limbs|fingers|neck @copula|far|much|way|@comma|just*4 too long $
+        horribly|horrifically|sickeningly|grotesquely|disturbingly wide|long|thin @body|@grin?
+        arms|limbs|fingers|neck @copula|far|much|way|@comma|just|that|a|little|bit*5 too long ( $ \
+            / ] for )
         + crooked|rotted|black|blackened @comma? yellow|yellowed? teeth
         the|this|a @adjective? figure:monstrosity|abomination $
-        + long @comma? black|dark|messy|tangled|wet hair
+        + long ( / @comma? @adjective ) @comma? black|dark|messy|tangled|wet hair
         dark|black figure:shape|form|mass _*2 in the corner
         skin @link|@adverb*2 stretch|pull tight|taut|tightly|thin? over|across its|his|her|the? \
-            bones|skull
+            bones|skull|skeleton|ribs|frame
         insatiable|unquenchable|unholy hunger|thirst
         far|way? too many teeth
-        flowing|billowing white gown|dress|robe|nightgown
+        flowing|billowing|tattered|torn|ragged|bloody|dirty @comma? white gown|dress|robe|nightgown
         ashen|leathery|pallid|papery|waxy|pasty ( / @comma? @colour ) skin
         hulking|looming|towering|skeletal|wraithlike|shrouded|misshapen|monstrous|amorphous ( / \
             @comma? @adjective ) figure:figure|shape|form|silhouette !@noun!@verb!@function
         eyes @link|@adverb*2 burn|blaze|glow|gleam|smoulder|glitter ( like @adjective? fire|coal|\
             ember|flame|lamp / with a? @mood_label|@odd_label|@bad_label|unholy|malevolent|evil|\
             hungry light|fire|glow|gleam )
-        smouldering|blazing|reptilian|feral|predatory|malevolent|bottomless|lidless ( \
-            / @comma? @adjective ) eyes
+        eyes @link|@adverb|@copula*2 @copula|go|turn|stay @adverb? ( / _ @comma|and and? ) dead|\
+            empty|lifeless|soulless|emotionless|hollow|inhuman|sunken looking? $
         piercing|penetrating|steely|icy|predatory|soulless|hypnotic|smouldering|malevolent gaze|\
             stare|glare
         evil|wicked|malicious|murderous|predatory|hungry|mischievous|manic glint|gleam
         lips @link|@adverb*2 peel|pull|curl|draw back ] to|in|revealing|from|over|@comma
         bare its|their @adjective? fangs
-        cruel|predatory|wolfish|feral|fiendish|ghastly|ghoulish|grotesque|diabolical|unhinged|\
-            rictus|mirthless ( / @comma? @adjective ) @grin
         @grin @link|@adverb*2 split|twist @possessive face|features
         jaw @link|@adverb*2 unhinge|distend
         forked|blackened|serpentine tongue
@@ -121,11 +133,11 @@ pub(super) static RULE: Rule = Rule {
         + drift|float|glide|pass|walk|vanish|disappear right|straight? through the|a solid|\
             closed? wall
         where @possessive|the eyes|face|mouth|nose have|ought @adverb|to? be
-        black|dark|empty|gaping|bottomless holes|pits|voids ( for eyes / ] where )
+        black|dark|empty|gaping|bottomless holes|pits|voids ( for eyes / instead of eyes / ] where )
         no face|eyes|features @comma|@dash just|only
-        head @link|@adverb*2 ( snap|swivel|whip ] towards|around|round|up / twist|turn|rotate \
-            _*2 @number degrees )
-        + writhing|slimy|thrashing|slithering tentacle|tendril|appendage
+        head @link|@adverb*2 ( snap|swivel|whip ] towards|around|round|up|in / twist|turn|rotate|\
+            spin _*2 @number degrees / twist|turn|rotate|spin all the way around )
+        + writhing|slimy|thrashing|slithering @colour? tentacle|tendril|appendage
         + gleaming|glistening|dripping|bared|wicked|curved|elongated fangs|talons|claws
         fangs @link|@adverb*2 gleam|glint|glisten|flash
         + matted|mangy @colour? fur
@@ -137,31 +149,70 @@ pub(super) static RULE: Rule = Rule {
         + lick its|his lips|chops
         + cocky|lopsided|devious|toothless @grin!laugh!laughter
         lifeless|glowing|soulless|milky|glassy|burning|gleaming _*2 orbs
-        cold|dull|blank|vacant @comma glassy|dead|lifeless|empty|vacant|unblinking|black eyes
+        cold|dull|blank|vacant @comma? glassy|dead|lifeless|empty|vacant|unblinking|black|dark eyes
         face|features be @adverb? twisted|contorted|distorted
         eyes be? the colour|@colour of @adverb|@adjective|@past_participle*2 blood
         jet black hair
         gaunt|emaciated|spindly|lanky figure:figure !@noun!@verb!@function
-        @grin @link|@adverb*2 stretch|spread|creep @adverb? across its @adjective? face
+        @grin|mouth @link|@adverb*2 stretch|spread|creep|cover|take @adverb|all|the|way*3 across|\
+            up? ( its @adjective? / @possessive entire|whole ) face
+        grin|smile|mouth @word*4 reach|touch|stretch all|the|way|up|to|past*5 @possessive ears
+        @grin @link*2 carved|cut|stitched|sewn into|onto|across @possessive face|cheeks
         stare|look|gaze right|straight through me $
         eyes be @adverb? ( pitch|jet|coal black / as? black as / nothing but {@noun} )
-        skin|face be @adverb? deathly|ghostly|sickly|paper|bone|chalk|snow pale|white
+        skin|face be|turn @adverb|a? deathly|ghostly|sickly|paper|bone|chalk|snow|ghost|pale pale|\
+            white|grey colour?
         teeth|nails|claws|fangs be? as? sharp as @adjective? razor|knife|needle|blade
         skin|face @link? be? devoid of all|any? colour|emotion|life|features|expression
         eyes @comma|be? devoid|empty of all|any? emotion|life|soul|humanity
-        eyes @link|@adverb*2 full|filled|burn of|with pure? hate|hatred|evil|malice
+        eyes @link|@adverb*2 full|filled|burn|gleam|glint of|with pure? hate|hatred|evil|malice|\
+            madness|insanity|hunger
         sickening|unnatural|inhuman|impossible|horrible|hideous|permanent @adjective? grin|smile
         grin|smile like a|the cheshire cat
-        black|dark|shadowy silhouette|outline of a man|woman|person|figure
-        tall @comma? and? dark|shadowy|hooded|cloaked man|stranger
+        black|dark|shadowy|ghostly silhouette|outline of a man|woman|person|figure
+        tall @comma? and? dark|shadowy|hooded|cloaked|faceless man|stranger
         weathered face
         + dark figure:figure|entity|presence !@noun!@verb!@function
-        crazed|deranged|manic|evil|murderous look in @possessive eye
+        @smile_adjective|mad|dead look|glint|gleam|twinkle in @possessive eye
         + a [ dark|black figure:silhouette|mass ] !of
-        twisted and contorted|mangled|deformed
-        in a? way|ways that should|could not be possible
+        twist and contort|mangled|deformed
+        in a? way|ways that? ( should|could not be possible / no human|body|person @noun? should|\
+            could )
+        twist|contort|bend|move|jerk _*2 in a? @adjective|@comma*2 unnatural|impossible|inhuman \
+            way|direction|position|manner|motion|movement
         sickly|ghostly|deathly @comma? white $
         its [ eyes @link|@adverb*2 glow ]
+        @adjective|@adverb than should|be|have*3 humanly possible
+        wider|further|farther|longer than any|a human|normal|mouth|smile @noun? should|could
+        + look|sound|be ( human @comma|@dash|@ellipsis? but not quite / barely human / no longer \
+            human / not quite|entirely human ) $
+        + ( do not / barely / no longer ) @adverb? look|sound @adverb? human $
+        faceless|eyeless figure:@apparition|man|woman
+        two @adjective|@comma*2 glowing @colour? dots|orbs|pinpricks|pinpoints
+        two @adjective|@comma*2 black|bottomless|empty|dark|gaping pits|voids
+        instead of eyes @word|@comma*4 [ black|empty|dark|gaping holes ]
+        black @adjective? @slime|liquid @link|@adverb*2 drip|ooze|pour|leak|seep ] from|out of? \
+            @possessive mouth|eyes
+        + rotting|rotten|decaying|decayed ( / @comma? @colour ) skin|face
+        + jerky|twitchy @comma|and ( unnatural $ / @adjective movement|motion )
+        + nothing but skin and bone
+        + wide|big|huge @comma|and? unblinking|staring eyes
+        + long @comma? thin|pale|black|cold|sharp|slender|skinny|grey|filthy|dirty|yellow @comma|\
+            @adjective*2 finger|fingernail|nails|limbs
+        arms @link|@adverb*2 hang|reach|dangle|drag down|well? ( past|below @possessive knees / on|\
+            along|to? the floor|ground )
+        eyes be a? piercing @colour
+        mouth that? @copula|open|stretch @adverb|much|far|way? too wide|big|large
+        grin|smile|laugh like a maniac|madman|lunatic
+        + crawl|scuttle|scurry|skitter|charge @adverb? towards|at|after @object|@name on all fours
+        hate filled eyes
+        eyes be a? @adjective? glowing @colour
+        black|dark|shadowy tendrils|tentacles !of
+        + blank|vacant|empty|emotionless|dead|lifeless stare
+        eyes @link|@adverb*2 ( turn|go|become all? / be all / be @adjective and completely|pitch|\
+            pure ) black $
+        face @link|@adverb*2 hidden|obscured|concealed by|under|beneath a|@possessive @adjective? \
+            hood
     ",
     select_matches: select_outside_similes,
     reasons: &[
@@ -218,5 +269,28 @@ mod tests {
     #[test]
     fn accepts_single_sign_of_illness() {
         assert_no_finding(&RULE, "The fever had left him with sunken eyes.");
+    }
+
+    #[test]
+    fn flags_figure_with_stacked_modifiers() {
+        assert_quotes(
+            &RULE,
+            "A pale, hairless creature sat up.",
+            &["pale, hairless creature"],
+        );
+    }
+
+    #[test]
+    fn flags_stock_eyes_in_a_predicate() {
+        assert_quotes(
+            &RULE,
+            "His eyes were cold and empty.",
+            &["eyes were cold and empty"],
+        );
+    }
+
+    #[test]
+    fn accepts_eyes_reddened_by_crying() {
+        assert_no_finding(&RULE, "My eyes were all red and puffy.");
     }
 }

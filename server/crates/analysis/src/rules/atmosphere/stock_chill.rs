@@ -12,7 +12,7 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Major,
     patterns: "
         ( send|sending a? / ) @adjective? @chill|thrill|fear|dread _*4 up|down|through|along \
-            @possessive spine|back|body|neck
+            @possessive entire|whole? spine|back|body|neck
         send a? @adjective? @chill through|down|over @object|@name
         + @chill @link|@adverb*2 run|go|creep|crawl|shoot|pass|wash|race|sweep|course through|over|\
             down @object|@name
@@ -24,11 +24,14 @@ pub(super) static RULE: Rule = Rule {
         chill|cold|freeze @object? to the|@possessive very? bone|core|marrow
         bone|spine|heart|blood chilling|tingling
         temperature _*4 drop|plummet
-        room|air @link|@adverb*2 grow|get|turn|become|go @adverb|ice? cold|colder|icy|frigid
+        air|room|house|hallway|bedroom|bathroom ( / around @object / in the room ) @link|@adverb*3 \
+            ( grow|get|turn|become|go @adverb|ice|much|freezing*2 cold|colder|icy|frigid|freezing \
+            / feel much? colder / turn to ice )
         ~ cold|icy|sudden chill
         seep|creep|settle|sink deep? into @possessive very? bones
-        cold|hot|icy|warm breath on|against|down the? back? of? @possessive neck
-        ice|freezing|icy|stone cold $
+        cold|hot|icy|warm ( / @comma @adjective ) breath on|against|down the? back? of? \
+            @possessive neck|ear
+        ice|freezing|icy|stone cold ( $ / arm|hand|finger|grip|breath|touch )
         cold|icy|freezing to the touch
         icy @adjective? finger|grip|hand|grasp|breath|touch
         cold spot
@@ -36,16 +39,17 @@ pub(super) static RULE: Rule = Rule {
         + icy|chilling breeze|wind|air|gust
         chill @object $
         give @object chills|shivers|goosebumps
-        get the? chills|shivers
-        cold|icy|chill|chilly wind|breeze @link*2 blow|sweep ] through
+        get|have the? chills|shivers
+        @cold_synonym|chill|sudden ( wind|breeze|draught / gust of wind ) @link|@adverb*2 blow|\
+            sweep|rush|brush ] through|past
         ice _*2 through|in @possessive veins
         @chill|ice|cold _*4 along|up|down|across|over @possessive nerves|skin|arms|scalp|flesh
         hair on @possessive arm|neck|nape @link|@adverb*2 rise|prickle|bristle|lift|stir
         raise the hair on @possessive arm|neck|nape
         my|your hackles @link? rise
         nape|neck @link|@adverb*2 prickle|tingle
-        unnatural|unearthly|deathly|otherworldly|supernatural|ghostly|inexplicable|arctic|\
-            glacial cold|chill|coldness !@noun!@verb!@function
+        unnatural|unearthly|deathly|otherworldly|supernatural|ghostly|inexplicable|unexplainable|\
+            arctic|glacial cold|chill|coldness !@noun!@verb!@function
         bone deep|numbing cold|chill
         chill|cold|coldness @link|@adverb*2 seep|creep|settle|descend|sweep|wash|fall into|over|\
             on|upon|through ( the room|air|house / @object $ )
@@ -54,18 +58,21 @@ pub(super) static RULE: Rule = Rule {
         involuntary shiver|shudder
         shiver|shudder despite the heat|warmth
         temperature _*3 plunge|dive|nosedive
-        @location @link|@adverb|feel*3 @number|several degrees colder
+        @location @link|@adverb|feel*3 @number|several degrees|times colder
         + cold|icy|clammy ( / @comma? clammy|dead|bony ) hand|finger @link|@adverb*2 grab|grip|\
             close|wrap|brush|touch|clamp|caress
         + biting|bitter|numbing|piercing cold|chill $
-        cold|icy|sudden chill @link|@adverb*2 run|go|come|fill|sweep|pass|wash
+        cold|icy|sudden chill|coldness @link|@adverb*2 run|go|come|fill|sweep|pass|wash
         feel [ a sudden|cold|icy|slight|strange chill ]
         get|give @object? goosebumps
         @chill|@emotion_unit of? cold|chill|ice? @link*2 race|run|crawl|travel|shoot down \
             @possessive back
         hair @adverb? rise|stand on the nape|back of @possessive neck
-        chill @link? fill|permeate the air|room
+        chill|cold|coldness @link? fill|permeate the air|room
         + cold|icy gust|blast of wind|air
+        sudden drop in temperature
+        + can|could @adverb? [ see my|your|his|her own? breath ]
+        warmth|heat @link|@adverb*2 drain|suck|leave from|out|of*2 the room|air
     ",
     select_matches: select_all,
     reasons: &[

@@ -15,27 +15,29 @@ pub(super) static RULE: Rule = Rule {
             encroaching|consuming|enveloping darkness|blackness
         dark|black|endless|bottomless|inky ( / @comma? @adjective ) abyss|void|nothingness
         dark:@darkness|night @link|@adverb*3 verb:@engulfing_verb!cloaks!blankets!shrouds
-        dark:@darkness @link|@adverb*3 close|press|creep in !@determiner|@possessive
+        dark:@darkness ( / feel|seem like it ) @link|@adverb*3 close|press|creep in !@determiner|\
+            @possessive
         verb:@engulfing_verb|plunge|bathe|wrap|drape @object? up? by|in|into the? @adjective? \
             dark:@darkness
         dark:shadows @link|@adverb*3 verb:dance|creep|loom|lurk|crawl|slither|writhe|flicker|\
             play|stretch|lengthen
         dancing|creeping|looming|lurking|flickering dark:shadows
         lurk|hide|wait _*2 in|within the @adjective? shadows
-        lurk _*2 in|within the darkness|dark
+        lurk _*2 in|within the darkness|dark corner?
         motion:emerge|step|melt|slip|disappear|vanish|fade|retreat|blend back? ( from / into / \
             out of ) the shadows
         motion:disappear|vanish|melt|fade into the night
         view:everything|world|vision|all @link|@adverb*2 ( go|turn / fade to ) black
         dead of the? hour:night
         under the? cover of darkness|night
-        darker|blacker than the? dark|black|night|darkest|blackest
-        nothing but darkness|blackness
+        darker|blacker than the? darkness|dark|black|night|darkest|blackest
+        nothing there? but @adjective? ( darkness|blackness / black $ )
         view:vision @link|@adverb*2 ( fade|darken / go black|dark )
         stare|peer|gaze out|off|down? into the void|abyss|blackness|nothingness
         + stare|peer|gaze out|off|down? into the darkness
         ( darkest / deepest @comma? darkest ) corner|recesses|depths
-        blanket|veil|cloak|shroud|sea|wall of darkness|blackness|night|shadow
+        blanket|veil|cloak|shroud|sea|wall|ocean|abyss of ( darkness|blackness|night|shadow / \
+            black $ )
         not? even? see @possessive own? hand in front of @possessive face
         slip|drift|fade|fall|sink into view:unconsciousness|oblivion|blackness|nothingness
         thing that go bump in the night
@@ -43,8 +45,10 @@ pub(super) static RULE: Rule = Rule {
         + moonless night
         dark:darkness|blackness @copula @adverb|to|be*3 suffocating|oppressive|alive|absolute|\
             endless|consuming|overwhelming
-        dark:shadows seem to verb:move|shift|reach|grow|come|breathe
-        inky|suffocating|oppressive|endless|encroaching|consuming|enveloping darkness|blackness
+        dark:shadows seem to ( verb:move|shift|reach|grow|come|breathe|follow|watch / be alive|\
+            moving )
+        inky|suffocating|oppressive|endless|encroaching|consuming|enveloping ( / @comma? \
+            @adjective|@gerund ) darkness|blackness
         dark:darkness|blackness @link|@adverb*2 verb:claim|take|overtake @object $
         dark:shadow @link|@adverb*2 verb:dart|flit
         @light|beam|flashlight|torch|headlight|lantern @link|@adverb*3 ( cut|slice|stab through \
@@ -76,18 +80,23 @@ pub(super) static RULE: Rule = Rule {
         verb:drown|drench in the? @adjective? dark:@darkness
         met|greeted only? with|by @adjective|only? darkness|blackness
         darkness|blackness|dark @copula? so thick|dense|complete|absolute
-        coal|ink|jet|tar black night|sky|darkness|water
+        ( coal|ink|jet|tar black night|sky|darkness|water / inky black )
         darkness|blackness @link|@adverb*2 verb:surround|fill ( @object / the room )
         surround by the? @adjective? darkness|blackness
         complete|total|absolute and utter|total darkness|blackness
         @dwelling|room|street|hallway|everything|it be completely|totally|utterly black $
-        night @link? be dark and @adjective $
+        night @link? be ( dark and @adjective / cold and dark ) $
         dark|black as hell|sin
         dark @comma|and? cold|lonely|empty|gloomy|endless night|void|abyss
         pitch blackness|darkness
         pitch black darkness|night|void
-        @location|everything|night be|go|turn @adverb? [ pitch black|dark ]
-        ^ it be [ pitch black|dark ] @period
+        @location|everything|night|sky|outside|inside|place|world @link|@adverb*2 be|go|turn|\
+            become @adverb? [ pitch black|dark ]
+        it be|go|get @adverb? [ pitch black|dark ] ( $ / outside|inside|out|in|down|except )
+        pitch black|dark @location|sky|abyss
+        + drag|pull @object|@name? back|down|away|off? [ motion:into the darkness|shadows|abyss|\
+            void ] $
+        + then there be only|just? darkness|blackness $
     ",
     select_matches: select_outside_similes,
     reasons: &[

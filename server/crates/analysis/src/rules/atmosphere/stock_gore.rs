@@ -13,20 +13,21 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
-        blood @link? ( everywhere / all over )
+        blood ( / and @noun ) @link*2 spray|splatter|spatter|gush|spurt|squirt|splash|smear|fly|\
+            go? ( everywhere / all over {@noun} )
         bloody mess|pulp|stump
         crimson|red|scarlet liquid|fluid
         rip|tear _*2 ( to shreds / limb from limb )
-        gaping ( / @comma? @adjective ) wound
+        gaping ( / @comma? @adjective ) ( wound / hole in @possessive chest|stomach|head )
         blood and gore|guts
         splatter|spatter|smear|spray|splash of @adjective? @gore
         blood splatter|spatter!@past
-        guts|intestines|entrails|organs|brains|insides @link|@adverb*2 spill|hang|splatter|\
-            scatter|strew out?
+        ( guts|intestines|entrails|organs|brains|insides|innards / body parts ) @link|@adverb*3 \
+            spill|hang|splatter|scatter|strew|litter|ripped|torn out?
         chunk|piece|bit of @adjective? flesh
         drip|ooze with @adjective? @gore
         dripping|oozing|gushing blood
-        so much blood
+        so much blood|gore
         + rip|tear _*2 to pieces|ribbons ] $
         spill|ooze|leak|dripping|oozing|gushing ( crimson / black liquid|ooze )
         crimson trail|stain|pool|river|spray|streak
@@ -43,12 +44,12 @@ pub(super) static RULE: Rule = Rule {
             shreds / from|off @possessive|the bone|skull )
         sink @possessive @adjective? teeth|fangs|claws deep? into @possessive|the @adjective? \
             flesh|neck|throat
-        crawl|writhe|teem|squirm with maggots
+        crawl|writhe|teem|squirm with ( / @noun and ) maggots
         writhing|squirming|wriggling mass|maggots
         putrid|putrefying|festering|desiccated|disembowelled|eviscerated|butchered|shredded \
             @adjective? flesh|corpse|body|remains|carcass
-        face|mouth|features @link|@adverb*3 frozen|locked|twisted|fixed|open|stretched in a \
-            @adjective? scream|mask|rictus
+        face|mouth|features @link|@adverb*3 frozen|locked|twisted|fixed|open|stretched|stuck in a \
+            @adjective? ( scream|mask|rictus / look|expression of @adjective? @fear|agony )
         silent|soundless scream
         eyes @link|@adverb*2 stare ( sightlessly|lifelessly|vacantly / blankly? at|into nothing|\
             nothingness )
@@ -59,10 +60,12 @@ pub(super) static RULE: Rule = Rule {
         + warm|hot|thick|sticky|fresh @comma|and? warm|hot|sticky|red|crimson|dark blood|liquid
         + tear|rip|slice|cut|sink through|into @possessive? @adjective? flesh
         mass|mess|heap|pile|tangle of @adjective|@past_participle*2 flesh|gore|limbs
-        blood @link|@adverb*2 run|flow down|from @possessive|the wall|face|eyes|mouth|chin
+        blood @link|@adverb*2 ( run|flow down|from @possessive|the wall|face|eyes|mouth|chin / \
+            drip|pour|ooze|leak|come|stream from|out of? @possessive @adjective|@comma*3 eyes|\
+            sockets|teeth|fangs|claws )
         covered|soaked|drenched|stained|painted|coated in|with? crimson|red ( $ / liquid )
         lie|lay @adverb? lifeless|motionless in a pool
-        cold @comma|and? lifeless body|corpse|hand
+        cold @comma|and? lifeless|dead body|corpse|hand
         limp @comma|and? lifeless
         ripped|torn|cut|sliced wide? open from @body to @body
         + rip|tear @object apart $
@@ -71,7 +74,7 @@ pub(super) static RULE: Rule = Rule {
         lie|lay|lying|dead|find @word*3 in a [ pool|puddle of @adjective? @gore ]
         @coating_verb from? head to toe in|with @adjective? @gore
         lifeless|mangled|mutilated @adjective? corpse|carcass
-        @possessive [ lifeless body|form ]
+        @possessive @adjective|@comma*2 [ lifeless|mangled|mutilated body|form ]
         pool|puddle|trail of @adjective*2 member:@gore
         @coating_verb in|with @possessive? own? @adjective*2 member:@gore
         blood member:soaked|drenched|splattered|spattered|covered|caked|stained
@@ -80,6 +83,17 @@ pub(super) static RULE: Rule = Rule {
         rotting|rotten|decaying|decomposing|mangled|mutilated|bloodied|bloody|dismembered|bloated \
             @adjective? member:flesh|corpse|body|remains|carcass|heap
         + in a [ pool of @adjective? @gore ]
+        ( tears of / cry|weep ) blood !@noun
+        written|scrawled|scribbled|drawn ( / on the wall|mirror ) in @possessive|own|@adjective*2 \
+            blood !red
+        + wall @link|@adverb*3 @coating_verb in|with @adjective|dried? @gore
+        flesh|skin @link|@adverb*2 ( / rot and ) fall|rot|melt off|from of? @possessive|the bone|\
+            skull
+        maggots @link? crawl|wriggle|squirm|writhe ] out|from|in
+        + sound of ( bones|flesh @link? crack|snap|crunch|tear|rip / tearing|ripping|cracking|\
+            crunching flesh|bones )
+        stain|paint _*2 a? deep|dark? crimson $
+        + something warm|wet and wet|sticky|warm
     ",
     select_matches,
     reasons: &[
@@ -147,5 +161,14 @@ mod tests {
     #[test]
     fn accepts_single_plain_report() {
         assert_no_finding(&RULE, "A trail of blood led to the pump.");
+    }
+
+    #[test]
+    fn flags_message_written_in_blood() {
+        assert_quotes(
+            &RULE,
+            "Her name was written in blood.",
+            &["written in blood"],
+        );
     }
 }

@@ -11,40 +11,44 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Major,
     patterns: "
-        rumour:legend|rumour have it
+        ( rumour:legend|rumour have it / ^ the? rumour:legend|rumour say )
         rumour:legend|story go ] that
         rumour:rumoured|said|supposed|supposedly|believed|reputed to? be? haunted|cursed
-        no one|body? who _*4 ever ( come out|back / return )
-        eyes @link|seeming|@adverb*3 follow ( @object $ / @object ] wherever|everywhere|around / \
+        ( no one|body? / nobody|anyone|everyone|those ) who|that _*4 ever|never ( come out|back / \
+            return )
+        eyes @link|seeming|@adverb*4 follow ( @object $ / @object ] wherever|everywhere|around / \
             @possessive every move )
         watch @possessive every move
-        mere|just|only? inches away? from ( mine / my|your|his|her face )
-        no cell|phone*2 device:signal|reception $
-        open|move|turn|rock|play|slam on|off|shut|open? all? ( by itself|themselves / on its|their \
-            own !@noun )
+        mere|just|only? ( inches / a inch ) away? from ( mine / my|your|his|her face )
+        no cell|phone*2 device:signal|reception|service $
+        open|close|shut|lock|move|turn|rock|play|slam|spin|swing|switch|type|start on|off|up|shut|\
+            open|back|and|forth|slowly*3 all? ( by itself|themselves / on its|their own !@noun )
         monster|something|thing|creature _*2 under|in my|your|the|his|her bed|closet
         something|voice|whisper @link|@adverb*2 whisper|call out? my|your|his|her name
         like|as if|though? it|he|she|they have|'d never be there
         ancient @name? burial ground
         ancient evil|curse
         under|in mysterious|suspicious circumstances
-        mysteriously disappear|vanish|die
+        ( mysteriously disappear|vanish|die / disappear|vanish|die mysteriously / mysteriously go \
+            missing )
         body|remains be never found|recovered
-        move|dart|flit _*3 ( edge|corner of @possessive vision / peripheral vision )
-        clock @link|@adverb*2 strike|chime midnight
+        move|dart|flit|shapes|figures|shadows _*3 ( edge|corner of @possessive vision / peripheral \
+            vision )
+        ( clock @link|@adverb*2 strike|chime / the stroke of ) midnight
         wake|awake up? at exactly @number
         if you be reading this
         do not look behind you $
         feel its @adjective? breath on|against @possessive neck|face|cheek|ear
         never find @possessive|the body $
-        dog @link|@adverb*2 bark|growl at nothing
+        dog|cat @link|@adverb*2 bark|growl|hiss|stare at nothing
         doorknob|knob|handle @link|@adverb*3 [ slowly @link*2 turn ]
-        doorknob|knob|handle @link|@adverb*2 ( turn slowly / jiggle )
+        doorknob|knob|handle @link|@adverb*2 ( turn slowly / jiggle / rattle violently )
         candle|light|flame|lamp|bulb|flashlight|torch @link|@adverb*2 flicker|sputter|gutter \
             once? @comma? and? then? ( die / go out )
-        @dwelling|town|village|place|wall|family|woods @link|@adverb*2 harbour|hide|hold|have|\
-            keep a|many? dark|terrible|sinister|deadly|troubled secret|past|history
-        haunt|roam|stalk|wander its|these|those @adjective? halls|corridors|grounds
+        @dwelling|town|village|place|wall|family|woods|school|hotel|it @link|@adverb*2 harbour|\
+            hide|hold|have|keep a|many? dark|terrible|sinister|deadly|troubled secret|past|history
+        ( haunt|roam|stalk|wander its|these|those / still haunt|roam|wander the ) @adjective? \
+            halls|corridors|grounds|woods
         from beyond the grave|veil
         veil|barrier between the? ( worlds / living and the dead )
         vengeful|tormented|tortured|malevolent spirit|souls|ghost
@@ -57,11 +61,11 @@ pub(super) static RULE: Rule = Rule {
         no one dare to? go|enter|venture|speak|approach
         people|locals|they|everyone|villagers|townsfolk|some @adverb? rumour:say|claim|whisper|\
             believe|swear that? ( it / the @noun ) be haunted|cursed
-        radio|television|tv|screen|phone @link|@adverb*2 go|turn|cut|crackle|dissolve|erupt|hiss \
-            to|into|with static
+        radio|television|tv|screen|phone @link|@adverb*2 go|turn|cut|crackle|burst|switch|fill|\
+            dissolve|erupt|hiss to|into|with static
         nothing but static
         rocking chair @link|@adverb*3 rock|move|creak
-        built on|over top? of? a @adjective|@name*2 cemetery|graveyard|burial
+        built _*2 on|over top? of? a @adjective|@name*2 cemetery|graveyard|burial
         as if|though by a|some unseen|invisible hand
         door @link|@adverb*2 slam|swing|lock shut|closed? behind me|us ] @period|@exclamation_mark
         lights @link|@adverb*2 flicker on and off
@@ -75,7 +79,24 @@ pub(super) static RULE: Rule = Rule {
         @possessive excuse:imagination @link|@adverb*2 ( run wild|riot|away / get the best|better \
             of / work overtime )
         have|must|got to? be a|some perfectly? logical|rational|reasonable excuse:explanation
-        tell|convince @reflexive that? it be ( excuse:nothing / just|only|probably the excuse:wind )
+        tell|convince @reflexive that? it be ( excuse:nothing / just|only|probably the excuse:wind \
+            / all|just in @possessive excuse:head )
+        spirit|ghost|soul ( still linger / @link|@adverb|said*4 haunt|roam|wander the|this|these \
+            @adjective? @location|place )
+        can still rumour:hear @possessive|the @adjective? screams|cries|screaming|crying|laughter
+        if you listen closely|carefully @comma? you can|will still? rumour:hear
+        just|only|probably the old? house excuse:settling
+        + lights ( / above @object ) @link|@adverb*3 flicker
+        candle @link|@adverb|all*3 blow|go out ( all? at once / by itself|themselves / on its|\
+            their own )
+        ( hyper realistic / hyperrealistic ) blood|eyes|gore?
+        blood|dripping red letters|text|writing
+        walls @link|@adverb*3 bleed $
+        + @possessive reflection @link|@adverb*3 smile|grin|wink|blink !back
+        voice that? be not ( @possessive own / his|hers|mine ) $
+        chant|whisper|mutter|speak something? in some|a @adjective|@comma*2 ancient|unknown|\
+            strange language
+        search|look|wait|hunt for @possessive next victim
     ",
     select_matches: select_all,
     reasons: &[

@@ -13,7 +13,8 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         dimly|poorly|softly lit
         cast|throw a? @adjective|@gerund|@comma*3 glow|hue
-        cast|throw @adjective|@gerund @adjective|@gerund|@comma*2 shadows|light
+        ( cast|throw @adjective|@gerund / cast a pale|dim|faint|soft|sickly ) @adjective|@gerund|\
+            @comma*2 shadows|light
         bathe _*3 in a|the? @adjective|@gerund|@comma*3 @light|hue|gold
         + @light|ray @link|@adverb*2 filter|stream|spill|pour|dance|peek|slant|dapple in|@adverb? \
             ] through|across|into|over|onto|on
@@ -41,7 +42,7 @@ pub(super) static RULE: Rule = Rule {
         ~ candle @link|@adverb*2 gutter|flicker
         cast|throw @mood_label|strange|grotesque|monstrous @adjective|@gerund|@comma*2 shape|\
             pattern|pall
-        + single|lone|solitary @comma? bare|naked|flickering light? bulb|lightbulb
+        + single|lone|solitary @comma? bare|naked|flickering|dim light? bulb|lightbulb
         + sickly ( / yellow|green|orange ) glow|light|hue
         + sliver|shaft|beam|pool of @adjective? moonlight
         + silvery|pale|spectral|unearthly|feeble glow

@@ -25,8 +25,8 @@ pub(super) static RULE: Rule = Rule {
         noun:rain|raindrop @link|@adverb*3 word:lash|pelt|pound|patter|drum|hammer|batter|tap
         word:pouring|torrential|relentless noun:rain|downpour
         noun:thunder @link|@adverb*2 word:rumble|boom|crash|crack|roar
-        noun:lightning @link|@adverb*2 word:split|illuminate|streak|light up|across? the night? \
-            sky
+        noun:lightning @link|@adverb*2 word:split|illuminate|streak|light|flash up|across? the \
+            night|dark? sky
         noun:storm @link|@adverb*2 word:rage|brew
         dark and? stormy
         word:gnarled|skeletal|twisted|towering ( / @comma? @adjective ) noun:tree|branch|oak|\
@@ -42,21 +42,22 @@ pub(super) static RULE: Rule = Rule {
         word:rolling noun:hill
         noun:building|mountain|trees|forest @link|@adverb*2 word:loom
         ~ word:peeling noun:paint|wallpaper
-        old ( / @comma ) abandoned @location
         middle of nowhere
         as far as the eye can|could see
         stand sentinel|sentry
         frozen|suspended in time
         vast|endless expanse
-        old @comma? creaky|rickety|creepy|decrepit|dilapidated @location
+        old @comma|and? ( @derelict_adjective|creepy / run|broken down ) looking|wooden? @location
+        @derelict_adjective @comma? old @location
         ~ word:abandoned noun:house|building|asylum|hospital|mansion|cabin|warehouse|factory|\
             school
         sleepy|quaint little? town|village
-        small @comma? quiet town
+        small @comma? quiet little? town
         chill in the air
-        cold|dark|rainy|stormy @comma|and? dark|cold|rainy|stormy|windy night
+        cold|dark|rainy|stormy|foggy|gloomy @comma|and? dark|cold|rainy|stormy|windy|foggy|gloomy|\
+            dreary|moonless @name|winter|autumn? night
         + stormy night
-        cover|coat|cake in @adjective? dust|cobwebs
+        cover|coat|cake in ( @adjective? / a thick layer of ) dust|cobwebs
         deep in|into|within the woods|forest
         rain @link|@adverb*2 pour|come down in sheets|buckets|torrents
         dark|storm|ominous|black clouds @link|@adverb*2 gather|loom|roll
@@ -68,7 +69,7 @@ pub(super) static RULE: Rule = Rule {
         cobwebs @link? hang|cling|drape from|in|to the|every ceiling|corner|rafter
         velvet|velvety|inky|starry|starless @colour? sky|night
         windows _*2 like @adjective*2 eyes
-        word:creaky noun:floorboard|door|stair|step
+        word:creaky old|wooden|porch*2 noun:floorboard|floor|door|stair|staircase|step
         choke|strangle with|by ivy|weeds|vines
         ~ crumbling|ancient|imposing manor|mansion|walls|castle
         ~ dust covered|coated @noun
@@ -86,11 +87,11 @@ pub(super) static RULE: Rule = Rule {
         nestle @adverb? in|among|between|amid|within {valley|hill|mountain|woods|forest|tree|\
             pine|countryside|heart}
         ( @location|place that? time have? forget / forgotten|untouched|abandoned by time ) $
-        cloud @link|@adverb*2 ( blot out / obscure|swallow|smother / scud|race across ) the moon|\
-            stars
+        cloud @link|@adverb*2 ( blot out / cover|obscure|swallow|smother / scud|race across ) the \
+            moon|stars
         moon @link|@adverb*2 peek|peep|peer out? ( from? behind / through / between ) the? \
             @adjective? cloud|tree|branch
-        blood red moon|sky|sunset
+        ( blood red moon|sky|sunset / moon|sky be|turn a? blood red )
         noun:lightning @link|@adverb*2 word:tear|rend|rip|fork|slash|pierce|crack open|through|\
             across? the @adjective|night? sky|darkness|heavens|night
         jagged fork|bolt|streak of lightning
@@ -103,8 +104,8 @@ pub(super) static RULE: Rule = Rule {
             @adjective? skin|face|cheek|flesh|bone|coat
         noun:branch|bough|tree @link|@adverb*2 word:reach|grasp|clutch|snatch|stretch out|up|\
             down? ] like|for|at
-        branch @link|@adverb*2 ( scrape|scratch|tap at|against|on the|@possessive window|glass|\
-            pane / whip|lash at? @possessive face )
+        branch ( / of {@noun} ) @link|@adverb*2 ( scrape|scratch|tap at|against|on the|@possessive \
+            window|glass|pane / whip|lash at? @possessive face )
         word:grasping|clawing|gnarly noun:branch|bough|tree|root|vine
         noun:ivy|vine|weed|bramble @link|@adverb*2 word:choke|strangle|smother|snake
         nature|forest @link|@adverb*3 reclaim
@@ -114,7 +115,8 @@ pub(super) static RULE: Rule = Rule {
         pea soup fog
         noun:@fog @word*2 thick as pea? word:soup
         noun:@fog @copula? so word:thick ] that|@personal
-        stale|musty|dank @comma|and stale|musty|dank|damp air
+        ( stale|musty|dank @comma|and stale|musty|dank|damp air / air inside? be stale|musty|dank|\
+            damp and stale|musty|dank|heavy )
         dark|damp|cold @comma|and dank
         windswept|desolate|bleak|barren moor|heath|wasteland
         + word:leaden|bruised|roiling|churning|swollen|threatening|lowering|billowing|boiling|\
@@ -132,7 +134,7 @@ pub(super) static RULE: Rule = Rule {
             boughs|oaks
         + word:dense|tangled|impenetrable noun:undergrowth|underbrush|foliage
         + word:jagged|craggy|treacherous noun:rocks|cliff|peak|crag
-        + word:lonely|desolate stretch|of|country|dirt|mountain*2 noun:road|highway
+        + word:lonely|desolate stretch|of|country|dirt|mountain|@comma|deserted*2 noun:road|highway
         + word:rickety|rotting|rotted|groaning old|wooden*2 noun:stair|staircase|floorboard|\
             porch|bridge|steps
         + word:rusty|rusted noun:hinges|chains
@@ -161,9 +163,15 @@ pub(super) static RULE: Rule = Rule {
         noun:sun @link|@adverb*2 word:beat|blaze down
         word:scorching|blistering|sweltering|blazing summer|desert? noun:sun|heat
         + @adjective? [ miles from anywhere|civilisation ]
-        old @comma? run down @location
         dead|bare|leafless @comma? twisted|gnarled tree|branch
         cut off from the rest|outside of? the? world|civilisation
+        + word:thick|dense|cold ( / layer of ) noun:@fog @link|@adverb*2 cover|surround|fill|\
+            settle|hang
+        + noun:trees @link|@adverb*2 word:tower ] over|above
+        hallway|hall|corridor|tunnel|road|forest|woods|stairs|path|trees|maze @link|@adverb*3 go|\
+            stretch on? ( forever|endlessly / for ever )
+        seemingly endless|infinite @location|maze
+        noun:trees|forest|woods @link|@adverb*3 close in ] on|around
     ",
     select_matches,
     reasons: &[

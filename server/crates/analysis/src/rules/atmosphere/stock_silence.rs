@@ -14,8 +14,8 @@ pub(super) static RULE: Rule = Rule {
         deafening|oppressive|suffocating|heavy|pregnant|stunned|tense|thick|deathly|stony|uneasy|\
             companionable|stifling|crushing silence|stillness
         pregnant pause
-        silence|stillness|quiet _*4 @copula @adverb? deafening|oppressive|suffocating|heavy|\
-            thick|palpable|unbearable|louder|heavier|stifling
+        silence|stillness|quiet _*4 @copula @adverb? unnatural|deafening|oppressive|suffocating|\
+            heavy|thick|palpable|unbearable|louder|heavier|stifling
         silence|stillness|hush ( / between|around @object ) @link|@adverb*2 stretch|hang|\
             settle|descend|envelop|engulf|blanket|thicken|press|swallow|linger|fill|wrap|scream|\
             weigh
@@ -32,8 +32,8 @@ pub(super) static RULE: Rule = Rule {
         everything|world|forest|woods|room|house @link|@adverb*2 go|fall @adverb? silent|quiet
         nothing but silence
         unusually|strangely|oddly|unnaturally|uncomfortably|weirdly|painfully|suspiciously|\
-            oppressively|deafeningly quiet|silent
-        + dead silence
+            oppressively|deafeningly|abnormally quiet|silent|still
+        + dead|awful|horrible|uncomfortable silence
         met|greeted with|by silence
         silence have? be @adverb? broken|shattered|pierced
         not even the|a cricket|bird|insect|wind ] @link|@past|@period
@@ -46,11 +46,12 @@ pub(super) static RULE: Rule = Rule {
         + silence|stillness @link|@adverb*2 reign|roar|deafen
         + silence|stillness|quiet @copula? so thick|heavy|complete|loud|deep|absolute|profound
         only silence answer|greet|reply|meet
-        silence be the|@possessive only answer|reply|response|companion
+        ( silence be the|@possessive only answer|reply|response|companion / only answer|reply|\
+            response be silence )
         silence @link|@adverb*2 ring|roar|pound|buzz in @possessive ears
         + room|house|forest|woods|night|street|everything|all be completely|totally|perfectly|\
             utterly|absolutely silent|quiet|still
-        silence|quiet be killing me
+        silence|quiet be ( killing @object / driving @object crazy|insane|mad )
         so quiet|silent that? @personal can|could hear @possessive own? heart|heartbeat|breathing|\
             thought
         complete|total|absolute and utter|total silence
@@ -59,6 +60,11 @@ pub(super) static RULE: Rule = Rule {
             heavy|heavier|tangible|oppressive
         blanket|veil|wall|shroud|cloak of quiet|silence|stillness
         + silence|quiet|stillness|hush @word*5 @comma? [ frame:broken|punctuated only by ]
+        ^ almost|way|a|little|bit*3 too quiet|silent @period|@ellipsis
+        no birds|crickets|insects|animals|wind @gerund? @comma no birds|crickets|insects|wind|\
+            animals
+        + the crickets|birds|insects|frogs @link|@adverb|all*3 ( stop chirping|singing / stop $ / \
+            go|fall silent|quiet )
     ",
     select_matches: select_all,
     reasons: &[

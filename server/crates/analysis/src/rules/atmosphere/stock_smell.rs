@@ -18,27 +18,26 @@ pub(super) static RULE: Rule = Rule {
         + air @link|hang|@adverb*2 thick|heavy|alive with the @adjective? @smell_noun
         fill|assault|hit|invade|sting|burn|flood @possessive nostrils|nose
         metallic|coppery tang|taste|smell|scent
-        putrid|foul|rancid|overpowering|overwhelming|sickening|nauseating|pungent|acrid \
-            @smell_noun
-        sickly|sickeningly sweet
+        sickly|sickeningly sweet !voice|tone|smile
         smell|reek|stink like|of source:death|decay!@gerund
         @smell_noun|smell|reek of|like rotting|rotten|decaying|burning|burnt flesh|meat|eggs
-        musty smell|odour|scent !of
+        musty ( / @comma? @adjective ) smell|odour|scent !of
         + horrible|awful|terrible|horrid|disgusting|vile smell|stench|odour
         ~ @smell_noun ( / of @word @word*3 ) @link|@adverb*2 waft|assault
-        @smell_noun @copula @adverb? unbearable|overpowering|overwhelming|horrible|awful|\
-            horrendous|nauseating|sickening
-        @smell_noun @link|@adverb*2 ( make @object want? to? gag|retch|vomit / hit @object )
-        @foul_adjective ( / @comma? @foul_adjective ) @smell_noun!perfume!fragrance
+        @smell_noun ( / inside / of|in @word @word? ) @copula @adverb? @foul_adjective|@bad_label|\
+            unbelievable
+        @smell_noun @link|@adverb*2 ( make @object|@name want? to? gag|retch|vomit / make @object \
+            want to throw up / hit @object|@name )
+        @foul_adjective|rotten|rotting ( / @comma? @adjective ) @smell_noun!perfume!fragrance
         metallic|coppery|iron stench|odour|reek|stink
         smell|reek|stink @adverb? like|of source:rot|evil|fear|despair|corruption|neglect!@gerund
-        smell|reek|stink like|as if|though? something have? die
+        smell|reek|stink|@smell_noun like|as|of if|though? something have? die|dead
         @smell_noun|smell|reek of sulphur and brimstone
         @smell_noun @link|@adverb*2 ( make @possessive eyes water / turn @possessive stomach )
         assail|attack|reach|meet|permeate @possessive nostrils
-        smell|reek|stink|@smell_noun of @noun @comma? @noun? and source:death|decay|despair|fear|\
-            neglect|misery|evil!@gerund
-        wave|blast|wall|gust of @foul_adjective|foul|putrid|rancid|stale|musty|rotten air|breath
+        smell|reek|stink|@smell_noun of|like @adjective? @noun @comma? @noun? and source:death|\
+            decay|rot|despair|fear|neglect|misery|evil!@gerund
+        wave|blast|wall|gust of @foul_adjective|stale|musty|rotten air|breath
         + rancid|putrid|fetid|foul|rotten breath
         @smell_noun ( / of @word @word*3 ) @link|@adverb*2 waft @adverb? through|in|into|on the \
             @adjective? air

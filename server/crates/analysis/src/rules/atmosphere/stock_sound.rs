@@ -17,17 +17,18 @@ pub(super) static RULE: Rule = Rule {
         ( blood curdling / bloodcurdling / ear piercing|splitting|shattering / earsplitting / \
             gut wrenching ) @noun?
         piercing|deafening|guttural|thunderous|agonizing|bloody scream|shriek|screech|roar|growl|\
-            wail|howl|crash|moan|sound|noise|boom
+            wail|howl|crash|bang|moan|sound|noise|boom
         + sickening|resounding|dull thud|crunch|crack|snap|thump|squelch|sound
-        footstep|footfall|scream|laughter|laugh|sound|cry|shot|gunshot|step @link|@adverb!be*2 \
-            echo|reverberate|resonate ] @adverb? through|throughout|off|down|in|across|around
+        footstep|footfall|@cry|@grin|sound|shot|gunshot|step|bang|knock @link|@adverb!be*2 echo|\
+            reverberate|resonate ] @adverb? through|throughout|off|down|in|across|around
         echoing footstep|footfall
         @cry|sound|siren @link|@adverb*2 pierce|split|fill|shatter|rend|rip|tear|cut|slice \
             through? the @adjective|night? air|night|room|darkness
         + scream|shot|gunshot|voice|laughter ring out
         + soft|gentle|quiet|low|steady|distant? hum of {refrigerator|fridge|conversation|activity}
         fluorescent light @link|@adverb*2 hum|buzz
-        floorboard|floor|stair @link|@adverb*2 creak|groan ] @adverb? under|beneath
+        floorboard|floor|stair @link|@adverb*2 creak|groan ] @adverb? ( under|beneath / with every|\
+            each )
         creak|groan|scream|squeal|screech|shriek|whine @adverb? in protest
         door @link? slowly creak open
         + creaking floorboard|door|stair|step
@@ -35,13 +36,13 @@ pub(super) static RULE: Rule = Rule {
         padding:let out a @adjective|@comma*3 scream|shriek|screech|gasp|groan|moan|growl|yelp|cry|\
             howl|roar|whimper|wail !of
         nail on a chalkboard|blackboard
-        raspy|gravelly|demonic|booming|guttural|distorted|disembodied ( / @comma? @adjective ) \
-            voice:voice|whisper|laugh|breathing !like
+        raspy|scratchy|gravelly|demonic|booming|guttural|distorted|disembodied ( / @comma? \
+            @adjective ) voice:voice|whisper|laugh|breathing !like
         + low|deep ( / @comma? @adjective|@gerund ) growl
-        + ragged|laboured breathing
+        + ( ragged|laboured breathing / raspy|rasping breath )
         scream|cry|shriek of agony
-        door @link|@adverb*2 slam shut
-        door @link|@adverb*2 creak $
+        door ( / behind @object ) @link|@adverb|all*2 slam|bang shut
+        door @link|@adverb*2 creak loudly? $
         twig|branch @link? snap $
         + snap|snapping|crack of a twig
         creak|creaking of the|a @adjective? floorboard|stair
@@ -50,12 +51,12 @@ pub(super) static RULE: Rule = Rule {
         owl|wolf|dog|coyote|crow @link? hoot|howl|bark|caw somewhere? in the distance
         creak|groan|squeal|screech on its|their? rusty|rusted hinges
         lightning flash and thunder roar|boom|crash|roll|rumble
-        door @link|@adverb*2 groan|creak|swing slowly open
+        door @link|@adverb*2 ( groan|creak|swing slowly / groan|squeak ) open
         door slowly open|swing open? $
         ^ [ noise:bang|thud|thump|crash|boom|crack|creak|slam|crunch ] @exclamation_mark
         creak slowly? open
         maniacal|demonic|sinister|evil laughter
-        scream|shriek|cry of pure|sheer terror|pain|horror
+        scream|shriek|cry of pure|sheer @fear|pain|agony
         inhuman|unearthly|ungodly|unholy scream|shriek|screech|howl|wail|roar|growl
         @cry_adjective ( / @comma? @cry_adjective ) @cry
         @cry|gasp|sob|whimper @link|@adverb*2 ( escape from? / tear|rip|erupt|burst itself? from \
@@ -80,14 +81,21 @@ pub(super) static RULE: Rule = Rule {
         + loud @comma? @adjective? thud|thump
         scream|shriek|cry|howl|screech @link|@adverb*2 ring in @possessive ears
         ear|bone rattling|shaking|jarring|crunching|crushing|bleeding @sound
-        voice @copula? @adverb? cold and emotionless|flat|dead|empty|lifeless
-        cold @comma emotionless|dead|lifeless voice|tone
-        deep @comma? dark|demonic|evil|booming|menacing|raspy|guttural voice|laugh|growl
+        voice:voice that? @copula? @adverb? @voice_adjective|low|flat and more? @voice_adjective|\
+            empty
+        @voice_adjective|low|flat @comma|and? @voice_adjective voice:voice|tone|laugh|whisper
+        sickly|sickeningly sweet voice:voice|tone
         pitter patter
         bump in the night
-        sickening thud|crunch|crack|snap|thump|squelch
+        sickening ( / @comma? wet ) thud|crunch|crack|snap|thump|squelch|pop|splat|rip|tearing \
+            sound|noise?
         laughter ( / and @noun ) @link? ( fill|saturate the air|room|home|house / mingle with )
         + loud ( / @comma? @adjective ) crash|bang
+        open with a @adjective @adjective|@comma*2 creak|groan
+        animal like @cry
+        + slow @comma|and? heavy|deliberate|dragging footsteps
+        chuckle|laugh darkly
+        + sound|noise|@cry be @adverb? deafening
     ",
     select_matches,
     reasons: &[
@@ -151,6 +159,15 @@ mod tests {
             &RULE,
             "An anguished wail came from the loft.",
             &["anguished wail"],
+        );
+    }
+
+    #[test]
+    fn flags_stock_voice_in_a_predicate() {
+        assert_quotes(
+            &RULE,
+            "Its voice was deep and distorted.",
+            &["voice was deep and distorted"],
         );
     }
 }

@@ -14,8 +14,8 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Major,
     patterns: "
-        indescribable|unimaginable|unspeakable|unnameable @adjective? @fear|evil|pain|agony|\
-            @generic_noun|force|act|monster|stench!look!air!way!manner
+        indescribable|unimaginable|unspeakable|unnameable|unexplainable @adjective? @fear|evil|\
+            pain|agony|@generic_noun|force|act|monster|stench!look!air!way!manner
         be @adverb? indescribable|unimaginable
         indescribably|unimaginably @adjective
         beyond words|description|comprehension|imagination|imagining
@@ -26,13 +26,19 @@ pub(super) static RULE: Rule = Rule {
             @determiner|@possessive
         can|could not @adverb? put it? into words
         ( like nothing / unlike anything ) @personal have|'d ever? see|hear|feel|experience|\
-            encounter|know
+            encounter|know|smell
         nameless dread|horror|terror|fear|evil
         defy all? description|explanation|comprehension|logic|reason
-        too @bad_label|@mood_label|dreadful ( to describe|name|imagine|contemplate / for words )
+        too @bad_label|@mood_label|dreadful ( to even? describe|name|imagine|contemplate|\
+            comprehend / for words / to put into words )
         unspeakable|unthinkable|unutterable|untold things|horror|terror|evil|atrocity
         words fail me
         no human|mortal mind|tongue|language can|could
+        @mood_label|@bad_label beyond belief
+        like nothing ( on|of this earth|world / human )
+        not like any|anything @noun? @personal have|'d ever see|hear|feel|experience|smell
+        unlike any @noun @personal have|'d ever? see|hear|feel|experience|smell
+        do not even? know how to @adverb|begin|to*3 describe
     ",
     select_matches,
     reasons: &[

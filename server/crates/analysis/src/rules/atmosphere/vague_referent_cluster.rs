@@ -38,7 +38,7 @@ pub(super) static RULE: Rule = Rule {
         feel [ vague:something stir|shift|change|loosen ] within|inside|in|between
         the [ unknown|unseen|nameless horror|terror|evil ]
         + @copula [ different|wrong|off somehow ] $
-        for some strange|odd|unknown|weird reason
+        for some @odd_label|unknown|inexplicable reason
     ",
     select_matches,
     reasons: &[
