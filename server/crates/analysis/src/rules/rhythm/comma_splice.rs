@@ -17,6 +17,10 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         + @comma he|she|they|it|this @adverb? @past!@reporting_verb!@speech_verb @function*3 \
             @word!@function!@reporting_verb!sure!certain @word*12 ] @period
+        + @comma !whose ( there|nobody|nothing / no one / {@noun!@name} ) @adverb? was|were|did \
+            @word @word*11 ] @period
+        + @comma he|she|they|it would|could @function*3 \
+            @word!@function!@reporting_verb!@speech_verb @word*12 ] @period
     ",
     select_matches,
     reasons: &[
@@ -46,17 +50,24 @@ fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
     matches
 }
 
-/// Returns the tokens of the sentence before `span`, without an opening conjunction, or `None` if
+/// Returns the tokens of the sentence before `span`, without an opening connective, or `None` if
 /// their number is outside `CLAUSE_TOKEN_COUNTS`.
 fn find_clause_before<'a>(document: &'a Document, span: &Span) -> Option<&'a [Token]> {
     let sentence_start = document.get_sentence(span).words.start;
     let clause = match document.tokens.get(sentence_start..span.start)? {
-        [first, rest @ ..] if first.is(Category::Conjunction) => rest,
+        [first, rest @ ..] if is_connective(document, first) => rest,
         tokens => tokens,
     };
     CLAUSE_TOKEN_COUNTS
         .contains(&clause.len())
         .then_some(clause)
+}
+
+/// Whether `token` is a conjunction, "then" or an adverb that cannot open a subordinate clause.
+fn is_connective(document: &Document, token: &Token) -> bool {
+    token.is(Category::Conjunction)
+        || token.is(Category::Adverb) && !token.is_any(&[Category::Function, Category::Adjective])
+        || document.text[token.start..token.end].eq_ignore_ascii_case("then")
 }
 
 /// Whether `tokens` start with a subject and a finite verb, and do not open a further clause.
@@ -80,7 +91,13 @@ fn is_main_clause(tokens: &[Token]) -> bool {
         token.is_any(&[Category::Conjunction, Category::Subordinator])
             && !next.is_any(&[Category::Subject, Category::Noun, Category::Past])
     });
-    verb.is_some_and(Token::can_be_finite_verb) && !has_boundary && !has_fronted_phrase
+    let lacks_complement = tokens
+        .last()
+        .is_some_and(|token| token.is(Category::Auxiliary));
+    let may_be_absolute = tokens[0].is(Category::Possessive)
+        && verb.is_some_and(|verb| verb.is(Category::PastParticiple));
+    verb.is_some_and(Token::can_be_finite_verb)
+        && !(has_boundary || has_fronted_phrase || lacks_complement || may_be_absolute)
 }
 
 /// Whether `clause` contains "so" or "such", after which a comma stands for an omitted "that".
@@ -91,12 +108,14 @@ fn introduces_result(document: &Document, clause: &[Token]) -> bool {
     })
 }
 
-/// Whether both clauses open with the same two words, which makes the splice a deliberate figure.
+/// Whether both clauses open with the same pronoun and next word, or with the same determiner,
+/// which makes the splice a deliberate figure.
 fn is_parallel(clause: &[Token], next_clause: &[Token]) -> bool {
+    let prefix_length = 1 + usize::from(clause[0].is(Category::Subject));
     clause
         .iter()
         .zip(next_clause)
-        .take(2)
+        .take(prefix_length)
         .all(|(token, other)| token.form == other.form)
 }
 
@@ -165,5 +184,16 @@ mod tests {
     #[test]
     fn accepts_splice_in_a_first_person_voice() {
         assert_quotes_among_faults(&RULE, "The door was open, I crossed the hall.", &[]);
+    }
+
+    #[test]
+    fn flags_second_clause_with_a_noun_subject() {
+        let splice = "Then he ran up the stairs, her bed was empty";
+        assert_quotes_among_faults(&RULE, &format!("{splice}."), &[splice]);
+    }
+
+    #[test]
+    fn accepts_complement_after_a_comma() {
+        assert_quotes_among_faults(&RULE, "The odd thing was, her bed was empty.", &[]);
     }
 }

@@ -14,20 +14,33 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Major,
     patterns: "
-        <!@auxiliary he|she|@name @adverb? [ first:@past!@base_form!@auxiliary!@reporting_verb \
+        <!@auxiliary [ he|she|@name @adverb? first:@past!@base_form!@auxiliary!@reporting_verb \
             @word!@verb!@subordinator!@subject!@conjunction*4 and then? \
             second:@third_person!@noun!@auxiliary ]
-        he|she|@name @adverb? [ first:@third_person!@auxiliary!@copula!@reporting_verb \
+        he|she|@name @adverb? first:@third_person!@auxiliary!@copula!@reporting_verb \
             @word!@verb!@subordinator!@subject!@conjunction!@adjective*4 and then? \
             second:@past!@base_form!@auxiliary!@adjective!@noun ] @determiner|@possessive|@object
         ( ^ / @comma|then|so|and|but|as ) [ i|he|she|we|they \
             @adverb!always!never!often!usually!sometimes!still!now!once!just? \
             act:@action_verb!@gerund ]
-        <!@auxiliary i|we|they @adverb? [ \
+        <!@auxiliary [ i|we|they @adverb? \
             first:@past!@base_form!@auxiliary!@reporting_verb!make!let!watch!help \
             @word!@verb!@subordinator!@subject!@conjunction*4 @comma? and then? \
             second:@action_verb!@past!@past_participle!@gerund!@third_person ] @determiner|\
             @possessive|@object|back|up|down|out|around
+        ( ^ / then|so|and|but ) [ i|we|they @adverb!always!never!often!usually!sometimes!still? \
+            first:@action_verb|go|take!@past!@past_participle!@gerund!@third_person!sit!wake \
+            @word!@verb!@subordinator!@subject!@conjunction*4 and then? second:@action_verb|went|\
+            took|saw!@base_form!@third_person!@gerund!@adjective ] @determiner|@possessive|@object|\
+            it|@preposition|back!by!with!in
+        ( ^ / then|so|and|but ) [ ( he|she|it / {@person|@name} ) @adverb? \
+            first:@third_person!@auxiliary!@copula!@reporting_verb!sit!stand!lie!hang!stay \
+            @word!@verb!@subordinator!@subject!@conjunction!@adjective*4 and then? \
+            second:@action_verb!@base_form!@third_person!@gerund!@adjective ] @determiner|\
+            @possessive|@object|it|@preposition!by!with!in
+        <!@auxiliary [ he|she|it|@name @adverb? first:@past!@base_form!@auxiliary!@reporting_verb \
+            @preposition|@object|@adverb*3 and then? \
+            second:@action_verb!@past!@past_participle!@gerund!@base_form ] !@past|@auxiliary|of
     ",
     select_matches,
     reasons: &[
@@ -76,7 +89,7 @@ mod tests {
         assert_quotes(
             &RULE,
             "She crossed the yard and opens the gate.",
-            &["crossed the yard and opens"],
+            &["She crossed the yard and opens"],
         );
     }
 
@@ -112,7 +125,12 @@ mod tests {
         assert_quotes(
             &RULE,
             "I crossed the yard and open the gate.",
-            &["crossed the yard and open"],
+            &["I crossed the yard and open"],
         );
+    }
+
+    #[test]
+    fn flags_change_from_present_to_past() {
+        assert_quotes(&RULE, "I turn and grabbed it.", &["I turn and grabbed"]);
     }
 }
