@@ -12,8 +12,8 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Major,
     patterns: "
         @personal|@name!you suddenly realise|understand|know
-        it be just|only? ( then / in|at that|those|these moment ) that @personal|@name realise|\
-            understand|know
+        it be just|only? ( then / in|at that|this|those|these very|exact? moment ) that|when? \
+            @personal|@name realise|understand|know
         the|a|this ( sudden|horrible|terrible|chilling|sickening|startling|profound|quiet|dawning \
             realisation|epiphany / realisation|epiphany have|@adverb*2 hit|dawn|strike|wash|creep|\
             settle|sink )
@@ -23,24 +23,31 @@ pub(super) static RULE: Rule = Rule {
         piece|everything @link|@adverb*3 fall|click into place
         @personal|@name finally|suddenly understand
         ~ i|he|she|@name understand|know then|now
-        in that|this moment|instant @comma? @personal|@name @adverb? know|understand|realise|see
+        in that|this very|exact? moment|instant @comma? @personal|@name @adverb? know|understand|\
+            realise|see
         see _*3 in a new|different light
         + <!more|that|until|before|if|once @personal|@name!you @adverb|@link*3 lesson:realised|\
             realises that @word!@concrete*8 @abstract|true|truly!time @word|@comma*16 ] @period|\
             @dash|@semicolon
         + @comma [ lesson:realising @word!@concrete*8 @abstract|true|truly!time @word|@comma*16 ] \
             @period|@dash|@semicolon
-        reality|realisation @link|@adverb*3 set|sink in !@determiner|@possessive
+        reality|realisation|truth @link|@adverb*3 set|sink in !@determiner|@possessive
         then|suddenly|when|finally [ it all? @adverb? click ] $
-        realisation|understanding|recognition|comprehension @link? dawn
+        realisation|understanding|recognition|comprehension @link|@adverb? ( dawn / hit|strike \
+            @object|@name )
         it strike|hit @object|@name then
         the? reality|truth of {situation} @link? hit|strike|sink
-        and? then|suddenly @comma? @personal realise|notice something $
+        and? then|suddenly @comma? @personal|@name realise|notice|remember something @mood_label|\
+            @bad_label? $
         a shift in @possessive perspective
         @possessive perspective @link*2 shift
         ^ suddenly @comma? @personal|@name realise
         + struck|hit|come|with by? [ the|a @adjective|@gerund? realisation ] that
         + ^ and|but? @comma? [ cue:in that @adjective? moment|instant ] @comma
+        realise something @mood_label|@bad_label
+        realise|discover|learn the @bad_label|@mood_label truth
+        + at that very|exact? moment @comma? @personal|@name @adverb? realise|know !not
+        + @personal|@name know|realise in that moment|instant
     ",
     select_matches: select_all,
     reasons: &[

@@ -11,30 +11,37 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Critical,
     patterns: "
-        little do @subject|@name|anyone|the @person? know|suspect|realise
-        if only @personal have|'d? know
-        @personal have no idea ( what be about|coming|waiting / how wrong / what lay|awaited )
-        or so @personal|@name think
+        little do ( @subject|anyone / any|either of us|them / {@person|@name} ) know|suspect|realise
+        if only @personal have|'d? ( know / listened )
+        @personal|@name have no idea|clue ( what be coming|waiting / what be about|going? to \
+            happen|come / what be in store / how wrong / what lay|awaited )
+        or ( so / at least @comma? so / at least @comma? that be what|how ) ( @personal|@name \
+            think / it seem $ )
         ( how|boy|oh @comma? wrong @personal be / be @personal wrong $ / @personal be so|dead|\
             very wrong $ )
-        could not have be more wrong
-        never|nothing @modal? ever? be the same ( again / $ )
+        could not have|of be more wrong|mistaken
+        never|nothing @modal|have? ever? be the same ( again|since / $ )
         change _*2 life|everything|world forever
         life @link*2 change forever
         everything @adverb|@link*2 change $
         that|this|it be when everything|things|it all? @link*2 change|happen|start|begin|go
         then it happen $
-        be only|just the beginning
+        ( be only|just the beginning / that|this|it be only|just the start $ )
         worst|best be yet|still to come
-        nothing could have? prepare @object
+        nothing ( / in the world / in @possessive life ) @modal|have ever? have|of? prepare \
+            @object|@name
         what @personal? happen|see|come|find|do next ] will|would|still|change|make
-        haunt @object|@possessive _*2 ( forever / for the rest of @possessive life|days / to \
-            this day / until the day @personal die )
-        ( i|we will / @personal would|'d ) never ever? forget
+        haunt|scar|regret @object|@possessive|it|this _*2 ( forever / for life / for the rest of \
+            @possessive life|days / to this day / until|till the day @personal die / for as long \
+            as @personal live )
+        ( i|we will / @personal|@name would|'d ) never ever? ( / be able to ) forget
         unbeknownst to
-        biggest|worst mistake of @possessive life
-        things @link*2 take a turn
-        things @link|@adverb*3 get @adverb? weird|strange|worse|creepy|scary|weirder|stranger
+        biggest|worst|last mistake|decision ( of @possessive entire|whole? life / ever $ / \
+            @personal @auxiliary*2 ever have? make )
+        things|everything @link|@adverb*2 ( take a @adjective? turn / take a turn for the worse|\
+            worst )
+        things @link|@adverb*3 get @adverb|a|little|bit*3 weird|strange|worse|creepy|scary|weirder|\
+            stranger
         it all start|begin
         set off|in motion? a chain|series of events
         calm before the storm
@@ -43,18 +50,19 @@ pub(super) static RULE: Rule = Rule {
         it|that all change
         all of? that change $
         be only going to get worse
-        still haunt me
+        still haunt ( me / my dreams|nightmares )
         that be not the worst|scariest|creepiest|strangest|weirdest part|thing
-        here|this be|come ( where it|things get / the ) weird|strange|scary|creepy part?
-        i wish i have|'d never
-        i should have? know|listen|leave|run ( better / then / $ )
+        here|this be|come ( where it|things @link*2 get / the ) @adverb? weird|strange|scary|\
+            creepy part?
+        i wish i ( have|'d never / have not ] @period )
+        i should have|of? know|listen|leave|run ( better / then / $ )
         ^ that be @comma? until
         ^ until now|today|tonight|yesterday $
-        ^ until one|that @adjective? day|night
-        that be the last time i|we|anyone ever? see|hear
-        ~ never speak|talk of|about it again
-        ~ to this day ] @comma? i|we|no|nobody
-        still have nightmares
+        ^ until ( one|that @adjective? / last ) day|night
+        that be the last time? @personal|anyone ever? see|hear of|from? ( @object|it / {@noun} )
+        ~ never speak|talk of|about ( it / that day|night ) ever? again
+        ~ to|till this very? day ] @comma? i|we|no|nobody
+        still ( have|get / give me ) nightmares
         i wish i could say
         if i have|'d know ( then? what i know now / what )
         nothing could be further from the truth
@@ -65,12 +73,13 @@ pub(super) static RULE: Rule = Rule {
         @personal have no clue|idea ( what @personal be getting / just? how bad / of the whole? \
             truth )
         the part|thing that really|still|truly chill|scare|terrify|haunt|get|freak|disturb me
-        what @personal see|find|hear next? ] @adverb? chill|shock|terrify|horrify|haunt|freeze
+        what @personal|@name see|find|hear next? @modal|@adverb*2 chill|shock|terrify|horrify|\
+            haunt|freeze|scar @object|@possessive @word*6 $
         ^ but|and|then*2 [ it gets|got even? worse ] @period
         that|everything|life be all? about to change
         fate|doom @link|@adverb*3 sealed
         nightmare|horror|terror|ordeal @link|@adverb*3 ( just begin / far from over )
-        what @personal do|could not know ] be|@comma|then|yet
+        what @personal|@name do|could not know|realise ] be|@comma|then|yet
         @personal would soon come? to? regret|discover|learn
         @personal would live|come to regret
         would|will prove to? be @possessive last|undoing|downfall
@@ -79,7 +88,8 @@ pub(super) static RULE: Rule = Rule {
         will|would stay|be|remain|live with me ( forever / until i die / for the rest of my life|\
             days )
         take|carry _*2 to my grave
-        that be @possessive first|biggest mistake
+        that|this ( be / should have|of be ) @possessive first|biggest ( mistake|clue|warning / \
+            red flag )
         i have not sleep @adverb? since
         it be a|just [ a? perfectly|completely|pretty? lull:normal|typical|ordinary @name? \
             @time_unit ]
@@ -87,9 +97,11 @@ pub(super) static RULE: Rule = Rule {
             lull:normal|ordinary|other @noun )
         a day|night|morning|evening like any lull:other
         a perfectly|completely lull:normal|ordinary life
-        @personal|@name think lull:nothing of it
+        ( @personal|@name|but|and think dismissal:nothing of it / @personal|@name do not @adverb? \
+            think too? dismissal:much|anything of it / ^ not? thinking too? dismissal:much|nothing|\
+            anything of it )
         but all of? that change
-        but tonight|today be different
+        but ( tonight|today / this|that|last night|day ) be different
         life|forest|night|sea|house|weather have other plans
         this be no ordinary @noun
         mark a turning point
@@ -97,7 +109,7 @@ pub(super) static RULE: Rule = Rule {
         be about to ( change forever|irrevocably / be turn upside down )
         change @word*2 irrevocably
         irrevocably change|alter
-        unaware|oblivious of|to what @word*3 await|come
+        unaware|oblivious of|to what @word*3 await|come|wait|happen|lurk
         what could possibly go wrong
         the unthinkable happen
         @personal would soon find out
@@ -107,6 +119,26 @@ pub(super) static RULE: Rule = Rule {
         against @possessive better judgement
         + look back @comma? i should have
         seemingly hint:innocuous|ordinary|mundane|innocent|harmless
+        + ( dismissal:brush|shrug|laugh it|this off / dismissal:dismiss it|this ) as just? {@noun} $
+        + dismissal:brush|shrug ( it / the feeling|thought ) off at first
+        + dismissal:chalk it up to {@noun}
+        ^ big|huge|bad mistake ] @period|@exclamation_mark
+        + ( turn out / prove ) to be a big|huge|terrible|horrible|fatal|grave mistake
+        + ^ but? [ i|we was|were wrong ] @period|@ellipsis
+        ^ or be|do|have @subject ] @question_mark
+        @personal have not|never be the same person? since
+        + everything|things be|seem|look going? @adverb? lull:normal|fine|great|well|perfect ( at \
+            first / ] @comma|@ellipsis? until )
+        + it be supposed to be a lull:fun|normal|simple|relaxing|harmless @adjective? @noun $
+        + ^ and|but? [ the worst|scariest|creepiest|strangest|weirdest part|thing ] @question_mark
+        + immediately|instantly ( regret it / wish @personal have|do not ) $
+        a decision|mistake|choice that? ( @personal would @adverb? regret / would cost|haunt \
+            @object )
+        what be the worst that could happen
+        + @personal|@name be not prepared|ready for what @personal? see|find|come|happen next? $
+        + @comma [ not knowing that? @subject|this would ( never / be the|@possessive last ) \
+            @word*8 ] $
+        + think|hope|figure [ that|this|it would? be the end of it ] $
     ",
     select_matches: select_all,
     reasons: &[
@@ -120,6 +152,10 @@ pub(super) static RULE: Rule = Rule {
          unease. Tell what happens, without the flourish.",
         "{?hint}“{quote}” is a stock hint that the thing matters more than it appears to. The hint \
          gives the turn away. Present the thing straight and let the reader find out.",
+        "{?dismissal}“{quote}” is the stock way for a character to wave off a warning. The reader \
+         knows the move and takes it as a promise of trouble. Show the character carrying on.",
+        "{?dismissal}With “{quote}” the story points at a detail by having someone dismiss it. \
+         The hint gives the turn away. Leave the detail without comment.",
     ],
 };
 
@@ -153,6 +189,15 @@ mod tests {
             &RULE,
             "It started like any other morning.",
             &["started like any other morning"],
+        );
+    }
+
+    #[test]
+    fn flags_dismissed_warning() {
+        assert_quotes(
+            &RULE,
+            "I didn’t think much of it.",
+            &["I didn’t think much of it"],
         );
     }
 }

@@ -18,7 +18,7 @@ pub(super) static RULE: Rule = Rule {
         + @personal|@name|and @adverb? [ decide to decision:go|walk|run|look|head|check|\
             investigate|follow|explore|open|take ]
         + take a quick|small|little|brief? noun:look|glance|peek
-        + pause for a moment|second
+        + pause for a brief|short? moment|second
         onset:make @possessive way
         ~ can|could not help but @base_form
     ",

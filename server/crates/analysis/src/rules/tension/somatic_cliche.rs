@@ -13,72 +13,84 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
-        @pulse @link|@adverb*3 ( @pulse_verb!beat!throb!tighten / beat faster|wildly|rapidly|\
-            furiously|harder / beat so fast|hard|loud ) ( / a beat / in|against|out of? \
-            @possessive chest|ribs|ears|throat|ribcage )
+        @pulse ( / feel like it ) @link|@adverb|about*3 ( @pulse_verb!beat!throb!tighten / go|pump|\
+            @pulse_verb so|even|a|little|bit|much|@intensifier*3 @pulse_manner / @pulse_verb \
+            @pulse_manner and @pulse_manner / @pulse_verb like crazy|mad ) ( / a beat / in|inside|\
+            into|to|from|against|through|out of? @possessive chest|ribs|ears|throat|ribcage|\
+            stomach|feet )
         pounding|racing|hammering|thudding|thumping @pulse
-        heart @link? in @possessive throat|mouth
-        heart @adverb? stop $
+        heart @link|beat|stuck|lodged*2 in @possessive throat|mouth|ears
+        heart ( / feel like it have? ) @adverb|about|all|but*2 stop ( beating|dead|cold? $ / ] \
+            when|as|for )
         + heart @link? heavy
-        blood @link|@adverb*2 ( run|go|turn ice|icy? cold / turn to ice / freeze|boil|curdle )
-        blood|colour @link|@adverb*2 drain ( from / out of ) @possessive face|cheeks
-        blood|pulse @link|@adverb*2 pound|rush|roar @adverb? in|through @possessive ears
+        blood ( / in @possessive body|veins ) @link|@adverb*2 ( run|go|turn|grow ice|icy? cold / \
+            turn to|into ice / freeze|boil|curdle )
+        blood|colour @link|@adverb*2 ( drain|rush from / drain|rush|go out of / leave ) {face|\
+            cheeks}
+        blood|pulse @link|@adverb*2 pound|rush|roar|pump @adverb? in|through|to @possessive ears
         stomach|gut|insides @link|@adverb*3 @gut_verb
         turn|churn @possessive stomach
-        heart|stomach|gut give a @adjective|@comma*3 lurch|flip|flutter|twist|jolt
+        heart|stomach|gut @link? give|do a? @adjective|@comma*3 flip? @gut_motion
         knot|pit|butterflies|lump|tightness|ache|weight|flutter|hollow _*2 in|of @possessive \
             stomach|throat|gut|chest
         sick to @possessive stomach
         ~ throat|chest @link|@adverb*2 tighten|constrict|clench|tight|ache|heave
         mouth|throat @link|@adverb*2 go|turn|run @adverb|bone? dry
-        bile @link*2 rise
-        breath @link|@adverb*2 catch|hitch|quicken ( $ / in @possessive throat|chest / ] as|when|\
-            at )
+        bile|vomit @link*2 rise ( / up? in|to|into? @possessive throat )
+        breath @link|@adverb|get*2 catch|hitch|quicken|stuck ( $ / in @possessive throat|chest / ] \
+            as|when|at )
         breath @personal do|have not @adverb? know|realise ( / @personal @link|'d*2 holding )
-        breath|breathing come in @adjective|@comma*3 gasp|burst
-        knees|legs @link|@adverb*3 ( buckle|wobble / go|feel|grow|turn to|like? weak|jelly|lead|\
-            rubber / give out )
-        ~ hand|finger|lip|voice|body @link|@adverb*3 tremble|quiver|shaking ( $ / slightly|\
-            uncontrollably|violently / ] as )
-        palms @link|@adverb|grow*2 sweat|sweaty|slick|clammy
-        shake|tremble|sob|shiver|cry uncontrollably
-        cold sweat
+        breath|breathing @link? come out? in @adjective|@comma|and*3 gasp|burst|pant|gulp|huff|\
+            rasp|sob|spurt
+        knees|legs @link|@adverb*3 ( buckle|wobble / go|feel|grow|turn to|into|like? weak|\
+            @limb_substance / give out )
+        ~ hand|finger|lip|voice|body @link|@adverb*3 tremble|quiver|shaking ( $ / slightly / so? \
+            @symptom_degree / so bad|hard|much / ] as )
+        ( palms @link|@adverb|grow|get|become*3 sweat|sweaty|slick|clammy / hands @link|@adverb|\
+            grow|get|become*3 sweating|sweaty / hands be? slick with sweat )
+        shake|tremble|sob|shiver|cry|weep|sweat @symptom_degree!badly!violently
+        ( cold sweat / break out in|into a cold? sweat )
         ~ bead of sweat
-        sweat @link|@adverb*3 bead|drip|trickle|pour|roll|run @adverb? on|down|from
+        sweat @link|@adverb*3 bead|drip|trickle|pour|roll|run|form|slide|stream @adverb? on|down|\
+            from ( {@body} / $ )
         knuckles @link|turn|go*2 white|whiten
-        tear @link|@adverb*3 stream|roll|well|prick|sting|spill|slide|trickle|pour|run|blur|fill ( \
-            @adverb? down|up|in|at? @possessive @adjective? face|cheek|eyes|vision / up )
+        tear @link|@adverb*3 stream|roll|well|prick|sting|spill|slide|slip|trickle|pour|run|blur|\
+            fill|form|fall|flow|drip|build|pool|swell|escape|leak ( @adverb|up|out? down|up|in|at|\
+            from|of? the|corner|side|of*3 @name? @possessive @adjective? face|cheek|eyes|vision / \
+            up )
         eyes @link|@adverb*2 well|brim|glisten|sting ( up / with @adjective|unshed? tears )
         single tear
         unshed tears
         blink|fight|choke|hold back the? tears
-        eyes @link|@adverb*2 ( widen / go|grow wide )
-        jaw|mouth @link|@adverb*2 ( drop / hang|fall open )
+        eyes @link|@adverb*2 ( widen / go|grow|get|become @adverb? wide|wider|big|huge )
+        jaw|mouth @link|@adverb*2 ( drop / hang|fall open / hit the floor )
         adrenaline @link|@adverb*2 pump|course|surge|rush
         rush|surge|burst|shot of adrenaline
         course through @possessive veins
         searing|blinding|excruciating|shooting pain
         + pain @link|@adverb*2 shoot|sear|rip|explode|surge through|up|in @possessive|@object @body?
-        face @link|@adverb*2 ( drain of colour|blood / go|turn white|pale )
-        heart @link|feel|like|as|if|it|going|about|ready*7 explode
-        + burst|break down? into tears
-        break down crying|sobbing
+        face @link|@adverb*2 ( drain of all? colour|blood / lose all its? colour / go|turn \
+            completely|ghost|sheet|paper? white|pale )
+        heart @link|@modal|@adverb|feel|like|as|if|though|it|going|about|ready*8 ( explode $ / to|\
+            would|might burst $ / beat|leap|jump|burst|pop|explode right? out|through of? \
+            @possessive chest )
+        + ( burst|break down? in|into tears / burst out crying )
+        break down ( crying|sobbing / and cry|sob )
         stop @possessive heart $
-        heart @link|@adverb|nearly*3 ( beat|leap|jump|burst out of @possessive chest / beat a \
-            mile a minute )
-        @possessive whole|entire body @link|@adverb*2 shake|tremble|tense|freeze
-        + shake|tremble|shiver violently
-        + eyes @link|@adverb*2 fill with tears
+        @possessive whole|entire body @link|@adverb*3 ( shake|tremble|tense|freeze / go numb|cold|\
+            stiff|rigid )
+        + shake|tremble|shiver ( so? violently / from head to toe / in @possessive boots )
+        + eyes @link|@adverb*2 fill up? with tears
         + with tears in @possessive eyes
-        ~ shaky legs|voice
-        scream|word|voice|cry|sob @link|@adverb*2 catch|die|stick in @possessive throat
+        ~ shaky|wobbly legs|voice|breath
+        scream|word|voice|cry|sob|laugh|laughter @link|@adverb|get*2 catch|die|stick|lodge|trapped|\
+            build|rise up? in @possessive throat
         heart @link|try|@adverb|about*4 escape|burst|break|tear|hammer|punch free|out? from|\
             through|of? @possessive chest|ribs|ribcage
         icy|cold|invisible hand|fist|finger|claw ( / of @emotion ) @link|@adverb*2 grip|clutch|\
             squeeze|close|seize|wrap at|around? @possessive heart|throat|stomach|insides|gut
         + blood @link|@adverb*2 ( chill / thunder|sing|throb|drum in @possessive ears|temples )
         hear|feel @possessive own? heartbeat|pulse in @possessive ears|throat
-        breath|breathing come in @adjective|@comma*3 pant|gulp|huff|rasp|sob|spurt
         air|breath|wind @link|@adverb*2 knock|rush|drive|leave|suck|whoosh ( out of / from / ) \
             @possessive lungs
         knock the wind|breath|air out of @object
@@ -107,19 +119,33 @@ pub(super) static RULE: Rule = Rule {
             up|in? @possessive cheeks|face|neck
         hardly|barely|scarcely|not dare to breathe
         + head|vision @link|@adverb*2 swim
-        legs|limbs|feet @link|feel|@adverb*2 ( like / made of / heavy as ) lead|jelly|concrete|\
-            rubber
+        legs|limbs|feet @link|feel|@adverb*2 ( like / made of / heavy as ) concrete|@limb_substance
         + make @possessive blood run cold
         freeze the|@possessive blood right? in the|@possessive veins
         pounding|hammering|racing|thudding of @possessive heart
         bring a lump to @possessive|@name 's? throat
         pain @link|@adverb*2 rack|wrack @possessive @adjective? body
-        wake|awake up? drenched|soaked|covered in sweat
-        tear @link? slide|slip|roll down @name 's cheek
-        + heartrate|heartbeat increase
-        + heart rate increase|quicken|spike
-        heart @link|@adverb*2 beat right out of @possessive chest
-        heart @link? go|beat|race a million|hundred|thousand miles a hour|minute
+        wake|awake @word|@comma*7 [ drenched|soaked|covered|dripping in|with sweat ]
+        + ( @pulse!heart / heart rate|beat ) @link|@adverb*2 ( increase|quicken|spike|accelerate / \
+            speed|pick|go|shoot up )
+        stomach|gut|insides @link|@adverb*2 tie|twist|tied? itself? in|into knots
+        + with ( shaking|trembling|shaky hands|fingers / a shaking|shaky hand|finger )
+        + breathing|breaths @link|@adverb*2 ( quicken|hitch / speed|pick up / get|grow|become|turn \
+            @adverb? heavy|heavier|fast|faster|quick|short|shallow|rapid|ragged|erratic ) ( / and \
+            @adjective )
+        + feel like|as if|though? @personal ( be going|about to / @modal ) ( throw up / be sick / \
+            vomit|faint / pass out )
+        + on the verge|brink|edge of ( tears / a panic attack )
+        + tears begin|start|threaten to? fall|flow|stream|pour|form $
+        cry|sob|bawl @possessive eyes|heart out
+        sweat bullets
+        + eyes @link|@adverb*2 dart ( around the? @location? / back and forth / from side to side )
+        @pulse rate? @link|@adverb*3 go|beat|race|pound at? ( a? @number? mile|times|beats a|per \
+            hour|minute|second / crazy|wild / out of control / through the roof )
+        feel like|as if|though? @personal|someone @auxiliary|just|get*3 punch|kick @object? in the \
+            stomach|gut|chest
+        + hands|legs|knees @link|@adverb*2 ( not stop shaking|trembling / shake|tremble so hard|\
+            much|bad|badly )
     ",
     select_matches,
     reasons: &[
@@ -188,5 +214,14 @@ mod tests {
     #[test]
     fn flags_suppressed_cry() {
         assert_quotes(&RULE, "She stifled a scream.", &["stifled a scream"]);
+    }
+
+    #[test]
+    fn flags_symptom_with_a_named_possessor() {
+        assert_quotes(
+            &RULE,
+            "Colour left Ada’s face.",
+            &["Colour left Ada’s face"],
+        );
     }
 }

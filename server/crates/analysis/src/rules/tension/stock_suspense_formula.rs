@@ -11,8 +11,8 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
-        what seem|feel ( like / to be ) a? time:eternity|hours|forever|ages|lifetime|years|days|\
-            minutes
+        what have? seem|feel ( like / to be ) a? entire|whole|good? time:eternity|hour|forever|\
+            ages|lifetime|years|days|minutes
         seem|feel|last|stretch like|into|for a? time:eternity|hours|forever|lifetime
         time:time itself? @link|@adverb*3 ( stand still / stop|freeze|slow|stretch|crawl|blur \
             !@determiner|@possessive|@object )
@@ -25,68 +25,71 @@ pub(super) static RULE: Rule = Rule {
             melt|blur|narrow|shrink ( away / $ )
         freeze|frozen|root|rooted|glued _*1 ( in place / to|on the spot )
         stop|freeze dead? in @possessive tracks
-        @personal|@name freeze ] @period|when|as
-        + stand|sit|lie frozen|paralyse|transfixed
-        as fast as @possessive legs|feet
+        @personal|@name @adverb|all|both? freeze up? ] @period|@comma|when|as
+        + stand|sit|lie|lay there? @adverb? frozen|paralyse|transfixed
+        as fast as @possessive @adjective? legs|feet ( / @modal go / @modal carry|take @object )
         + run|fight for @possessive life|lives
         for dear life
         at the top of @possessive lungs
         scream bloody murder
-        jump|leap out of @possessive skin
+        jump|leap out of @possessive skin|boots
         ( out of / from / in ) the corner of @possessive eye
-        + could have? swear
-        muster|gather|summon|work|build up? the|@possessive|enough|all last|of|the|@possessive*3 \
-            courage|nerve|strength
+        + could have|of? swear
+        muster|gather|summon|work|build up? the|@possessive|enough|all|every|what|whatever last|of|\
+            the|bit|little|@possessive*3 courage|nerve|strength|guts|bravery
         with all of? @possessive might|strength
         + it be already? too late $
-        + vanishing:never to? be? seen|heard ( / or heard ) from? again
+        + vanishing:never to? be? seen|heard ( / or heard ) from|of? ever? again
         vanishing:without a trace
         into vanishing:thin air
-        eyes shoot|snap|fly open
-        seem to take|last time:forever
+        eyes shoot|snap|fly wide? open
+        ( seem to / feel like it ) ( take|last / go on ) for? time:forever
         catch a glimpse|flash of movement|something
         wake up? in a cold sweat
         + as quickly|suddenly as it have? come|appear|start|begin
-        try to scream @comma? but
-        ( nothing / no sound|words ) @modal? come out $
-        nearly|almost have|give @object? a heart attack
-        never|without look back $
+        try|want to scream|yell ( / for help / out ) @comma? but ( @personal can|could not $ / \
+            nothing|no sound|noise|words? @modal? come|escape out? / ] @possessive )
+        ( nothing / no sound|words|noise ) @modal? come out ( $ / of @possessive mouth )
+        nearly|almost|about|practically have|give @object? a heart attack
+        ( never|without once? / not|never dare to? ) look back $
         cry @reflexive to sleep
         hope and pray
         ~ gasp for air|breath
         heart stopping
-        run like hell
+        run like ( hell / the wind )
         ~ scramble to @possessive feet
         wake up? screaming
-        pace:slowly ( turn around / back away / open the door / make @possessive way )
-        feet|legs|body ( would|will not / refuse to ) move|obey|budge|cooperate
-        try to move|run|speak @comma? but @personal can|could not
-        lungs @link? burn|scream
+        pace:slowly ( / @comma? @personal|@name ) ( turn around / back away / open the door / make \
+            @possessive way )
+        feet|legs|body @adverb? ( would|will not / refuse to ) ( move|obey|budge|cooperate|listen \
+            / work $ / let @object $ )
+        try|want to move|run|speak @comma? but @personal can|could not $
+        lungs @link? ( burn|scream / on fire / beg for air / feel @word*6 burst|explode )
         for a small? time:eternity $
-        the longest time:@time_unit of @possessive life
-        the longest @number|few time:@time_unit of @possessive life
-        scream @possessive head off
-        ~ wake|awake|awaken up? with a start|jolt
+        the longest @number|few? time:@time_unit of @possessive entire|whole? life
+        scream @possessive ( head off / lungs out )
+        ~ ( wake|awake|awaken up? with a start|jolt / jolt|jerk awake )
         ~ sit bolt upright
         pull the|@possessive covers|blanket|sheet up? over @possessive head
-        squeeze @possessive eyes shut
+        squeeze|clench @possessive eyes @adverb|tight? shut|closed
         stop @object dead? in @possessive tracks
         it|everything all? happen so fast|quickly
         open @possessive mouth to scream
         wake|awake|awaken up? ( with a gasp|scream / gasping )
-        rooted|glued|nailed|frozen to the|@possessive floor|ground|bed|seat|chair ] @period|\
-            @comma|in|with|by
+        rooted|glued|nailed|frozen|cemented to the|@possessive floor|ground|bed|seat|chair ] \
+            @period|@comma|in|with|by
         time:second|minute|moment @link|@adverb*2 ( feel|seem|pass|drag by? like / stretch into \
             ) a? hour|day|year|eternity|lifetime|age
         time:time @link|@adverb*2 ( lose all? meaning / cease to exist|matter )
         hot on @possessive heels|trail|tail
         trip|stumble over|on a @adjective|tree? root
-        run faster than @personal have|'d ever
-        run until @possessive lungs|legs
+        run ( faster|harder than @personal @auxiliary? ever / like @personal @auxiliary? never ) ( \
+            have? run? before? / thought possible )
+        run until|till ( @possessive lungs|legs @word*7 $ / @personal can|could not run? anymore )
         nowhere left? to run|hide
         there be no escape $
-        clamp|clap|slap a|@possessive hand over @possessive own? mouth
-        brace @reflexive? for the worst|inevitable|end|impact
+        clamp|clap|clasp|slap a|both|@possessive hand over @possessive own? mouth
+        brace @reflexive? for ( the worst|inevitable|end|impact / what be to|about*2 come )
         wait for the inevitable $
         pray to whatever|any|every god
         will @possessive legs|feet|body to move
@@ -94,19 +97,36 @@ pub(super) static RULE: Rule = Rule {
         wish|want|will the ground|earth|floor _*3 swallow
         with agonizing|painful|excruciating slowness
         agonizingly|painfully|excruciatingly slow|slowly
-        slowly @comma ever? so slowly
+        ( slowly @comma / ever ) ever? so slowly
         inch by agonizing|painful inch
         + every step|second|breath @link|feel*2 ( agony|torture / heavier|longer than the last )
         time:moment|seconds|minutes @link|@adverb*2 stretch out|on|unbearably|endlessly? $
-        can|could not take it|this? any more|longer? $
-        can|could not take it|this? anymore
+        can|could not take|stand it|this? ( any more|longer? $ / anymore )
         before it be too late $
         wait for the perfect|right moment to strike
         something @comma|@dash anything @comma|@dash? ] to|that
         can|could not tear @possessive eyes|gaze away|from
         @comma [ and @base_form|out*2 fast ] @period
-        + run|sprint|drive|race|bolt _*4 [ as fast as @personal possibly? could|can ]
+        + run|sprint|drive|race|bolt|rush|pedal|swim _*5 [ as fast|quick|quickly as @personal \
+            possibly? could|can ]
         ^ what the? hell? be happening|going on? to? me|him|her? ] @question_mark
+        + scream|yell _*2 [ as loud|loudly as @personal possibly? could|can ]
+        + accept @possessive fate
+        + too @fear|shocked|stunned to even? ( move|breathe|speak|scream / say a word ) $
+        never run|scream|move|pray|cry ( so|that fast|loud|hard / faster|louder|harder ) in \
+            @possessive entire|whole? life
+        + everything|it|world|time @word*4 [ in time:slow motion ]
+        the last thing @personal|@name ( @modal? ever see|hear / see|hear ] before|was )
+        ( no one / nobody ) ever vanishing:see|hear from? @object|@name again
+        wait|search|look|hunt for its|his|her|their next victim
+        you could|might|may|will be next $
+        + ^ this can|could not be happening|real $
+        + @personal|@name know that? this|it be the end $
+        + can|could not believe what @personal @auxiliary|just*2 see|hear $
+        + but [ i know what i saw ] $
+        + @comma [ dreading|terrified of? what @personal @modal|be|about|going|to*3 see|find ] $
+        + @auxiliary not even have|get ( time / a|the chance ) to scream|react|run $
+        @number|few agonizing time:seconds|minutes|hours
     ",
     select_matches: select_all,
     reasons: &[
@@ -169,7 +189,7 @@ mod tests {
         assert_quotes(
             &RULE,
             "I ran as fast as my legs would carry me.",
-            &["as fast as my legs"],
+            &["as fast as my legs would carry me"],
         );
     }
 }

@@ -15,18 +15,24 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         ( ^ / then|when|and|but|@comma|@personal|@name ) [ marker:suddenly ]
         all of a|the sudden
-        ( ^ / then|when|and|but|@comma|appear|come ) [ out of nowhere ]
+        ( ^ / then|when|and|but|@comma|appear|come ) [ out of ( nowhere / no where ) ]
         out of the blue
-        ^ and|but? [ that be pointer:when @personal @adverb? see|hear|notice|realise|feel|know ]
-        before @personal know it
-        before @personal|anyone could even? react
-        the next thing @personal know
+        ( ^ and|but? / @comma|and ) [ that be ( pointer:when / the pointer:moment ) @personal|\
+            @name @adverb? see|hear|notice|realise|feel|know|remember|spot ( it|him|her|them $ / ) ]
+        before @personal|@name know ( it / what be happening )
+        before @personal|@name|anyone ( could / even? have time to / even? have a|the chance to ) \
+            even? react|blink
+        the? next thing @personal|@name know
         in the blink of a eye
         then|when @comma? suddenly ] @comma
-        ^ and|but? [ pointer:then @comma? @personal see|hear it ] @period|@ellipsis|@colon|@dash
+        ^ and|but? [ pointer:then @comma? @personal|@name see|hear|feel|notice it ] @period|\
+            @ellipsis|@colon|@dash|@comma|@semicolon
         + ^ and|but? [ then|when @comma? suddenly ]
         + ^ [ suddenly ] @comma a|the|@possessive|there|something
-        ^ it be pointer:then that @personal notice|see|hear
+        ^ it be ( pointer:then / at that|this pointer:moment ) that|when? @personal|@name notice|\
+            see|hear
+        + ( ^ / then|when|and|but|@comma ) [ without any? warning ] !@object|@determiner|@possessive
+        then|when @comma? something pointer:strange|weird|odd|terrible|horrible|unexpected happen
     ",
     select_matches,
     reasons: &[

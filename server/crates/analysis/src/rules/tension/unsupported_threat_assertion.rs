@@ -16,39 +16,47 @@ pub(super) static RULE: Rule = Rule {
         <!do|say something ( @link|feel|@adverb @link|@adverb|feel*2 @comma? @adverb? ) wrong|off|\
             amiss !with|@determiner|@possessive
         something be very|terribly|horribly|seriously @comma? very? wrong ] with
-        bad feeling about this|it $
-        something @adverb? @auxiliary @adverb? not feel|seem|sit|look? quite? right
+        bad hunch:feeling ( about this|it $ / in @possessive gut|stomach )
+        something ( / about @object|it|@name / about {@noun} ) @adverb? @auxiliary @adverb? not \
+            feel|seem|sit|look? quite? right
         + not quite right
         feel|feeling|sense|sensation _*1 like|that|as|of if|though? @personal? be*2 watched|\
             followed
         feel watched
-        feel|feeling|sense like|that|as if|though? someone|something|somebody be watch|follow|\
-            stare
+        feel|feeling|sense like|that|as|of? if|though? someone|something|somebody ( / @comma? or \
+            something @comma? ) be? @adverb? watching|following|staring ( / at? @object )
         + know|realise|feel|feeling|sense like|that? [ @personal was|were not alone ] $
         sinking hunch:feeling
         impending doom
         instinct|gut @auxiliary|@adverb*2 tell|scream at? @object ] !to
         something tell me|her|him
-        alarm|warning bell|light _*2 in @possessive head|mind
+        ( alarm|warning bell|light / red flag ) _*4 in @possessive head|mind
         feel|sense a|its @adjective? presence
         evil|malevolent|malicious|unseen|demonic presence|entity
         ^ but|and? [ @personal be not alone ] @period
-        every instinct _*4 scream|tell|urge|beg
-        instinct|gut|mind|brain @link|@adverb*2 scream|yell at? @object? to run|leave|flee|stop|\
-            turn|get
+        ( every instinct|fibre|part / everything|something in|inside ) _*5 scream|tell|urge|beg|\
+            warn at|for? @object? not? to ( run|leave|flee|stop|move away? / go in|inside|back? $ \
+            / turn|get out|back|away|around )
+        instinct|gut|mind|brain @link|@adverb*2 scream|yell|telling at|for? @object? to ( run|\
+            leave|flee|stop|move / turn|get out|back|away|around )
         sixth sense @link|@adverb*2 tell|warn|tingle
-        little|small|tiny voice in|inside @possessive head|mind
+        ( little|small|tiny voice in|inside / voice in|at the back of ) @possessive head|mind
         unseen|invisible|unblinking eyes @link|@adverb*2 watch|follow
         wall|tree|house|darkness|shadow|forest|woods @link|@adverb*3 ( watching ] @period|\
             @object / have eyes )
         something @odd_label|@bad_label|bad|evil be about|going to happen
         sense|smell danger $
         something about ( @object|it|@name / {@noun} ) @adverb? be|feel|seem @adverb? wrong|off $
-        + terrible|horrible|awful|sick|dreadful hunch:feeling ] about|that|in
+        + terrible|horrible|awful|sick|dreadful|uneasy|gut|bad|weird|nagging|overwhelming \
+            hunch:feeling ] about|that|in|like|@comma|@period
         unable to shake off? the hunch:feeling|sense
         something be not @ellipsis right
         there be something @adverb? wrong|off about
         + @comma [ @personal was|were not alone ] @period
+        every instinct _*4 scream|tell|urge|beg
+        feel ( / like|as if|though? there? be? ) a|pair|of|@number|someone|unseen|'s*3 eyes be? on|\
+            upon|watching|following @object
+        + sick|bad|uneasy|strange hunch:feeling @link? come|settle|creep|wash ] over|in|into
     ",
     select_matches: select_asserted,
     reasons: &[

@@ -21,30 +21,34 @@ pub(super) static RULE: Rule = Rule {
             feeling:@felt_state!crushed!torn ] !@noun!@function
         + <!from|to feel a @stock_degree @stock_degree? feeling:@emotion|kinship|connection|\
             lightness|ache|warmth !of
-        ^ feeling:@emotion_adjective ( / and @emotion_adjective|@past_participle ) ] @comma \
-            @personal|@name
+        ^ feeling:@emotion_adjective ( / and a|little|bit|@adverb*3 @emotion_adjective|\
+            @past_participle ) ] @comma @personal|@name
         ^ it|this|that @adverb? terrify|scare|unnerve|unsettle|horrify me|her|him
         @possessive|a [ growing|mounting|rising|creeping|lingering feeling:@emotion ]
-        @personal|@name be in feeling:shock|disbelief|awe $
-        @personal|@name ( start|begin to feeling:panic / feeling:panicked ) $
+        @personal|@name be @adverb? in @stock_degree? feeling:shock|disbelief|awe $
+        @personal|@name be|@adverb*2 ( start|begin to feeling:panic / start|begin? \
+            feeling:panicked|panicking ) $
         be @adverb|more|so*2 feeling:@emotion_adjective in @possessive entire|whole? life
-        creeped|weirded|grossed out
+        ( creeped|weirded|grossed @object? / be|get @adverb|pretty|a|little|bit*3 freaked|freaking \
+            @object? / start|begin to? freak @object? ) out
         ^ @personal|@name be @intensifier? feeling:afraid|angry|sad|anxious|uneasy|upset ] @period
         a strange|odd|peculiar|profound|overwhelming|inexplicable feeling:@emotion|calm|comfort|\
             peace !of|to
         begin|start to grow|get|become @adverb|pretty|a|little|bit*3 feeling:@fear|worried!@noun \
             !@noun!@function
-        never be|feel so|more|this|that feeling:@emotion_adjective ( $ / in @possessive entire|\
-            whole? life )
+        never|ever be|feel so|more|this|that|as feeling:@emotion_adjective ( $ / in all? \
+            @possessive entire|whole? life )
         feel sick|numb|weak with feeling:@emotion
-        feeling:@emotion ( like|as / unlike any|anything ) @personal have|'d never|ever know|\
-            feel|experience
-        never have? @personal? know|feel|experience such feeling:@emotion
+        feeling:@emotion ( like|as / unlike any|anything ) @personal have|'d never|ever know|feel|\
+            experience
+        never have? @personal? know|feel|experience ( such|true / so|this|that much ) \
+            feeling:@emotion
         to say @personal be feeling:@emotion_adjective @word*3 understatement
         pure|sheer @comma? unadulterated feeling:@emotion
         + he|she|they|@name [ look @intensifier? feeling:angry|worried|terrified|scared|frightened|\
             sad|horrified|nervous|shocked ] $
-        + begin|start to feel|grow|get|become @adverb|more|and*3 feeling:@emotion_adjective|tense
+        + begin|start to? feel|grow|get|become @adverb|more|and|a|little|bit*3 \
+            feeling:@emotion_adjective|tense
         + grow|become|get|growing ( increasingly / more and more / a little / visibly ) \
             feeling:@emotion_adjective|tense
         + stand|sit|lie|watch|stare|wait there|@object? @comma? [ feeling:terrified|horrified|\
@@ -61,8 +65,9 @@ pub(super) static RULE: Rule = Rule {
         + <!when|because|if|what|that|until @personal|@name was|were so|slightly|somewhat|a|little|\
             bit|still|pretty|very*2 feeling:confused|surprised|puzzled|amazed|curious|nervous|\
             excited|relieved|annoyed $
-        + much? to @possessive @stock_degree? feeling:horror|dismay|disbelief|shock ] @comma
-        + realise with @stock_degree? feeling:horror|dread
+        + <!@verb much? to @possessive @stock_degree? feeling:horror|dismay|disbelief|shock|terror \
+            ] @comma|@subject|there|the
+        + realise with @stock_degree? feeling:horror|dread|terror
         + pure|sheer|utter|absolute|complete @comma? utter? feeling:terror|panic|horror|fear|shock|\
             dread
         beyond feeling:terrified|scared|horrified|frightened
@@ -72,6 +77,25 @@ pub(super) static RULE: Rule = Rule {
             feeling:@emotion_adjective !@noun!@function
         ^ he|she|they|@name [ feel feeling:afraid|scared|frightened|terrified|sad|angry|lonely|\
             anxious|nervous ] @period
+        feeling:scare|frighten|terrify @object? ( half? to death / stiff / out of @possessive mind|\
+            skin )
+        feeling:scare the living? hell|shit|life out of @object|@name
+        + @personal|@name be getting|becoming|growing|feeling @adverb|a|little|bit*3 \
+            feeling:@emotion_adjective $
+        + make @object|@name feel? @adverb|a|little|bit*3 feeling:uneasy|nervous|anxious|scared|\
+            angry|sad|furious|paranoid|terrified $
+        + @personal|@name be so feeling:scared|terrified|frightened ] that|@personal
+        + @personal|@name be feeling:@emotion_adjective and|but also|a|little|bit|@adverb*3 \
+            @emotion_adjective
+        + @past @word*4 @comma [ feeling:terrified|horrified|petrified|scared|frightened|shocked|\
+            startled ( / and @emotion_adjective ) ] @period
+        never feel|know|experience feeling:@fear like this|that|it
+        + @possessive @emotion @adverb? ( turn to|into / be @adverb? replaced by|with ) \
+            @stock_degree? feeling:@emotion
+        + see|hear [ the? @stock_degree? feeling:@fear|sadness|worry|anger|concern!@adjective in|\
+            on @name? @possessive eyes|face|voice ]
+        more feeling:@emotion_adjective ( than @personal have|'d ever be|feel / by the minute|\
+            second / with every @noun )
     ",
     select_matches: select_asserted,
     reasons: &[

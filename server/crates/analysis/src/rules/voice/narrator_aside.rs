@@ -11,13 +11,13 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        aside:let me ( explain|clarify|start|begin|preface / back up )
-        i know what aside:you be thinking
-        i know how? this|it|that ( all? sounds / may|might|will|must all? sound / be going to \
-            sound )
+        aside:let me just? ( explain|clarify|start|begin|preface / back up )
+        i know what aside:you be all|probably? thinking
+        i know how? @adjective? this|it|that ( all? sounds / may|might|will|must all? sound / be \
+            going to sound )
         you ( will|would not / will|would never / may|might|probably will? not / be not going to \
             ) believe me|this|what
-        you @modal|@adverb*2 think i be crazy|insane|lying|nuts
+        you @auxiliary|@adverb*2 think i be crazy|insane|lying|nuts
         believe it or not
         + ^ but|so|well? @comma? [ anyway|anyways|anyhow ]
         i digress
@@ -28,31 +28,31 @@ pub(super) static RULE: Rule = Rule {
         ^ truth be!is!was told
         i ( guess|suppose i / ) should probably? mention|clarify|explain|note|add
         ( like i said|mentioned before|earlier? / as i said|mentioned before|earlier ) ] @comma
-        a little|bit of? background|backstory|context
+        ( a little|bit of? / to give you? some / for some ) background|backstory|context
         for the record
         ~ ^ you see ] @comma
-        i do not @adverb? know where to start|begin
+        i do!did not @adverb? know where|how to start|begin $
         ~ here be the thing
         to say the least
-        i swear to god
+        i swear ( to god / on my life )
         ~ i guess!guessed!guessing $
         ~ ^ i mean ] @comma
         ^ okay|alright @comma? so
         fast forward
-        this be a true story
+        ( this be a true story / every word of this be true )
         a little back story
         call me crazy
         what i be about to tell you about?
-        i know it|this|that sound crazy|insane|stupid|ridiculous|silly|weird|strange
+        i know it|this|that sound cliche|dumb|crazy|insane|stupid|ridiculous|silly|weird|strange
         i kid you not
         ~ mind you $
         ~ by the way $
         ~ ^ honestly|basically|seriously|obviously ] @comma
-        keep this short|brief
+        keep|make this short|brief|quick $
         sorry for the? rambling|dragging|length on?
         here be what happen
         back to the story
-        aside:bear with me
+        aside:bear|bare with me
         i be getting ahead of myself
         ~ ^ the thing be ] @comma
         let us just say
@@ -61,12 +61,26 @@ pub(super) static RULE: Rule = Rule {
         i need|have to get this off my chest
         where be i ] @question_mark
         for context|reference ] @comma
-        for those of you
+        for those ( of you / of|you*2 who do not know )
         as cliche|crazy|stupid|silly|strange|weird as it|this|that may|might? sound
         i be not much of a writer|storyteller
         more on that later
         you get the idea|picture|point
         + @noun [ or whatever ] @period
+        aside:you ( be probably / may|might|must be ) wondering|asking
+        aside:you probably do not believe me|this
+        aside:you have be warned
+        do not say i do not warn aside:you
+        + aside:hear me out
+        + ^ now? @comma? [ aside:keep in mind ]
+        aside:thanks|thank you? for reading $
+        + i will not ( go into detail / bore aside:you with the details )
+        let me introduce myself
+        before i begin|start ] @comma i|let
+        i should|will start|begin|preface this|off? by saying
+        you can believe me or not
+        i can not stress this|it enough
+        aside:you can probably guess what|where|who @word*4 $
     ",
     select_matches: select_all,
     reasons: &[

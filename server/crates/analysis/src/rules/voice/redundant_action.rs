@@ -11,7 +11,7 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Minor,
     patterns: "
-        verb:nod @possessive extra:head
+        verb:nod ( @possessive extra:head / extra:yes )
         + verb:shrug @possessive extra:shoulders
         verb:blink|squint @possessive extra:eyes
         think|wonder to inward:@reflexive
@@ -42,7 +42,7 @@ pub(super) static RULE: Rule = Rule {
         extra:silently verb:wonder|think
         verb:fidget extra:impatiently|restlessly
         verb:creep up? on|upon? @object? extra:gradually
-        mutter|mumble under @possessive breath
+        mutter|mumble|whisper ( / to @reflexive ) under @possessive breath
         @colour in colour
         @big_synonym|@small_synonym in size
         cautiously|carefully tiptoe
@@ -51,6 +51,14 @@ pub(super) static RULE: Rule = Rule {
         begin to start
         verb:repeat @word*3 over and over extra:again
         with @possessive own two eyes
+        shake @possessive head no $
+        @personal|@name [ think in|inside @possessive head ] $
+        verb:closed|closes extra:shut
+        verb:exited|exiting extra:out
+        verb:point _*3 with @possessive extra:finger $
+        sigh a @adjective? sigh of relief
+        suddenly @comma? ( out of nowhere / without any? warning )
+        beg and plead
     ",
     select_matches: select_all,
     reasons: &[

@@ -13,14 +13,22 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         whisper|murmur|mutter|mumble @intensifier? adverb:quietly|softly
         shout|yell|scream|bellow|roar|exclaim|shriek out|@intensifier? adverb:loudly
-        + @speech_verb!@gerund!laugh @object|@name|@comma? adverb:@emotion_adverb|@tag_adverb !of|\
-            about|that
-        @double_quote|@single_quote [ @personal|@name tag:@ornate_tag ] !@determiner|@possessive|\
-            @object
-        @comma @double_quote|@single_quote [ @personal|@name tag:@mute_tag ] @period
-        shout|yell|snap|snarl|growl|roar|bellow adverb:angrily|furiously
-        + @speech_verb in|with a @adjective|@comma*2 manner:@emotion_adjective @adjective|@gerund|\
-            @comma*2 voice|tone
+        + @speech_verb!@gerund!laugh @object|@name|@comma|out|back? adverb:@emotion_adverb|\
+            @tag_adverb !of|about|that
+        @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person|voice ) \
+            tag:@ornate_tag ] !@determiner|@possessive|@object
+        @comma @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person ) \
+            tag:@mute_tag ] @period
+        shout|yell|scream|snap|snarl|growl|roar|bellow|demand back? adverb:angrily|furiously
+        + @speech_verb in|with a @adjective|@comma*2 manner:@emotion_adjective|concerned \
+            @adjective|@gerund|@comma*2 voice|tone
+        @double_quote @personal|@name [ stammer|stutter|sob|whimper|beg|plead \
+            adverb:@emotion_adverb ]
+        ( whisper in a quiet|soft|hushed|low / shout|yell|scream in a loud ) voice|tone
+        + @double_quote ( @personal|@name / {@person} ) [ @speech_verb|@occasional_tag @comma \
+            @adverb? manner:@emotion_adjective|concerned|surprised|curious ] @period
+        + @double_quote ( @personal|@name / {@person|voice} ) [ @occasional_tag|laugh|@mute_tag \
+            out|back|@object? adverb:@emotion_adverb|@tag_adverb ]
     ",
     select_matches: select_all,
     reasons: &[

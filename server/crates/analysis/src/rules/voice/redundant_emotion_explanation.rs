@@ -11,10 +11,10 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        gesture:@shaking_verb|stare|watch|gaze|cry|shout|yell|nod|frown|furrow|clench @adverb|out|\
-            down|up|on|back? in|with @stock_degree? feeling:@fear|shock|disbelief|disgust|rage|\
-            anger|fury|frustration|relief|excitement|confusion|surprise|awe|pride|glee|agreement|\
-            understanding|concentration!@adjective
+        gesture:@shaking_verb|stare|watch|gaze|cry|shout|yell|nod|frown|furrow|clench|exclaim \
+            @adverb|out|down|up|on|back? in|with @stock_degree? feeling:@fear|shock|disbelief|\
+            disgust|rage|anger|fury|frustration|relief|excitement|confusion|surprise|awe|pride|\
+            glee|agreement|understanding|concentration!@adjective
         gesture:@shaking_verb|frown|furrow|blink|flush|redden|contort!jump @adverb|out|back? in|\
             with @stock_degree? \
             feeling:@emotion!@adjective!emotions!hope!love!agony!exhaustion!sympathy!derision
@@ -24,18 +24,31 @@ pub(super) static RULE: Rule = Rule {
             crease up? with|of|in feeling:{@emotion|@virtue|mischief|pain|warmth!exhaustion}
         feeling:@emotion_adverb gesture:smile|grin|laugh|stare|look|glance|gaze|nod|sigh|pace|\
             tap|fidget|chuckle|wait|watch|search|wave|check
-        gesture:look of pure|sheer|utter|absolute? feeling:horror|terror|fear|shock|disbelief|\
-            concern|confusion
+        gesture:look of feeling:horror|terror|fear|panic|shock|disbelief|concern|confusion|worry
         eyes|gaze|voice|smile|face|expression @adverb? hold|carry|reflect|reveal|convey \
             feeling:{@abstract}
         + sick|numb|pale|white|weak|rigid|stiff|dizzy with feeling:@fear|worry!@adjective
         + @personal|@name|and [ feeling:@emotion_adverb!desperately gesture:@verb!@auxiliary ]
-        + gesture:look|stare|jump|step|watch|hug|back|shake|lock @word!@verb*5 in|with \
-            @stock_degree? feeling:@fear|shock|disbelief|disgust|confusion|awe $
+        + gesture:@action_verb|watch|hug|back|shake|cover|rub|bang|pound|punch|kick|clap|collapse|\
+            fall|stagger|breathe!wake!walk!stand!freeze @word!@verb*5 in|with a? @stock_degree? \
+            feeling:@fear|shock|disbelief|disgust|confusion|awe|anger|rage|frustration|desperation|\
+            despair|excitement|joy|satisfaction|relief|defeat|glee|revulsion|bewilderment ( / and \
+            @emotion ) ( $ / ] as|until|when )
         + gesture:@action_verb|@shaking_verb|@sound|grin|gaze|pace|tap|fidget|chuckle|giggle|wait|\
             watch|shift|search|dart!@speech_verb @object|around|up|down|back? \
             feeling:@emotion_adverb!sympathetically!furiously !@adjective
         eyes|voice|face @adverb? betray !no feeling:{@emotion}
+        + a|this|the|exchange same|@adverb? feeling:@emotion_adjective|concerned|surprised \
+            gesture:look|expression|glance ( on|in @possessive face|eyes / $ )
+        + with @stock_degree? feeling:@emotion in @possessive voice|eyes
+        feeling:@emotion be? @adverb? ( written|plastered|etched all? over|on|across / evident|\
+            clear|obvious in|on ) @name? @possessive face|voice|eyes
+        + gesture:scream|shriek|yell|howl|cry|wince|groan out? in feeling:pain ( / and @emotion ) $
+        gesture:look|expression of pure|sheer|utter|absolute|complete|total feeling:@emotion
+        gesture:clench|roll|shake|grit|ball @possessive fists|eyes|head|teeth|jaw in|with \
+            feeling:@emotion|denial!agony!pity
+        + gesture:bite|chew|lick|tap|drum|wring|twist|rub|clear @possessive @body \
+            feeling:nervously|anxiously
     ",
     select_matches: select_all,
     reasons: &[

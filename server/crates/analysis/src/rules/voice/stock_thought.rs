@@ -12,14 +12,14 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Moderate,
     patterns: "
         @mind @link|@adverb*3 race|reel|spin|swirl|whirl|churn|spiral
-        mind go blank
+        mind|brain @link|@adverb*2 go @adverb? blank
         mind a @adjective? jumble|whirlwind|blur|maze|tangle|whirlpool|storm|mess
         memory|image|emotion|thought|question|it ( / of {@noun} ) @link|@adverb|all|come*3 flood|\
             rush back|in
         memory|image|thought|question|word|warning|possibility|doubt|idea|scenario|voice @link|\
             @adverb*3 flood|swirl|race|run|echo|linger|replay|ring|dance|spin|tumble|play|whirl|\
-            churn|swarm|ricochet|reverberate|rattle @adverb? through|in|into|around? @possessive \
-            mind|head|brain|ears
+            churn|swarm|ricochet|reverberate|rattle|repeat @adverb? through|in|into|around? \
+            @possessive mind|head|brain|ears
         memory @link|@adverb*3 surface|resurface|linger|haunt|stir|wash
         lost in ( thought / @possessive own? thought|world|memory )
         the back|recesses|corners of @possessive mind
@@ -30,14 +30,22 @@ pub(super) static RULE: Rule = Rule {
         head @link|@adverb*2 spin|swirl|buzz|reel ] with
         flood|rush|torrent of memories
         ~ bring|trigger|stir back|up? @adjective? memories !of
-        mind|brain @link|@adverb*2 refuse|struggle|fail to process|comprehend|register|accept
+        mind|brain @link|@adverb*2 refuse|struggle|fail|unable|try? to process|comprehend|register|\
+            accept
         mind|brain can|could not @adverb? process|comprehend
         gears|wheels|cogs @link|@adverb*2 turn|spin in @possessive head|mind|brain
-        a thousand|million thoughts|questions|scenarios
+        a thousand|million different? ( thoughts|questions|scenarios / things @link? run|race|go \
+            through @possessive mind|head )
         mind|thought @link|@adverb*3 return|circle|turn|flash back to
         mind be elsewhere $
-        mind|head @link? heavy|clouded|foggy|full|filled with|of {@abstract|question}
+        mind|head @link? heavy|clouded|foggy|full|filled|flooded of|with {@abstract|question}
         nag|tug|gnaw at the back|edge|corner of @possessive mind|memory|consciousness
+        mind|brain|thoughts @link|@adverb*2 go|run|move|race a? @number? mile a|per minute|hour|\
+            second
+        + replay _*3 ( / over and over again? ) in @possessive head|mind
+        + can|could not @adverb? process|comprehend what @personal @auxiliary|just*2 ( see / \
+            looking at )
+        + try to process what @auxiliary|just|@personal*3 happen|see
     ",
     select_matches: select_all,
     reasons: &[
