@@ -24,7 +24,8 @@ pub(super) fn is_followed_by(
         .any(|token| token.is_any(categories))
 }
 
-/// Whether `category` occurs in the sentence of `found`, within `token_distance` before it.
+/// Whether `category` occurs in the sentence of `found`, within `token_distance` before it and with
+/// no conjunction between.
 fn is_preceded_by(
     document: &Document,
     found: &Match,
@@ -35,6 +36,7 @@ fn is_preceded_by(
         .iter()
         .rev()
         .take(token_distance)
+        .take_while(|token| !token.is(Category::Conjunction))
         .any(|token| token.is(category))
 }
 

@@ -85,8 +85,6 @@ pub(super) static RULE: Rule = Rule {
             @adjective? @location|place )
         can still rumour:hear @possessive|the @adjective? screams|cries|screaming|crying|laughter
         if you listen closely|carefully @comma? you can|will still? rumour:hear
-        just|only|probably the old? house excuse:settling
-        + lights ( / above @object ) @link|@adverb*3 flicker
         candle @link|@adverb|all*3 blow|go out ( all? at once / by itself|themselves / on its|\
             their own )
         ( hyper realistic / hyperrealistic ) blood|eyes|gore?

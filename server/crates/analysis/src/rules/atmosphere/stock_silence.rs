@@ -61,10 +61,6 @@ pub(super) static RULE: Rule = Rule {
         blanket|veil|wall|shroud|cloak of quiet|silence|stillness
         + silence|quiet|stillness|hush @word*5 @comma? [ frame:broken|punctuated only by ]
         ^ almost|way|a|little|bit*3 too quiet|silent @period|@ellipsis
-        no birds|crickets|insects|animals|wind @gerund? @comma no birds|crickets|insects|wind|\
-            animals
-        + the crickets|birds|insects|frogs @link|@adverb|all*3 ( stop chirping|singing / stop $ / \
-            go|fall silent|quiet )
     ",
     select_matches: select_all,
     reasons: &[

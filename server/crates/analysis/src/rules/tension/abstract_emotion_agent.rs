@@ -49,7 +49,7 @@ pub(super) static RULE: Rule = Rule {
             envelop ( @object $ / {@noun} )
         feeling:@emotion @link? come verb:rushing|flooding|charging|crashing|creeping back
         verb:gnaw at @object|@name
-        @generality|@intangible|story @word!@concrete*5 [ verb:wash over @object|@name!you ]
+        @generality @word!@concrete*5 [ verb:wash over @object|@name!you ]
         + feeling:@emotion @word*5 [ give way to @adjective? @emotion ]
         + replaced by a @adjective? sense|feeling of @adjective? @generality
         feeling:@emotion|duty and @possessive? @emotion|duty|pain @link|@adverb*2 verb:war|wrestle|\

@@ -20,7 +20,7 @@ pub(super) static RULE: Rule = Rule {
             stomach|feet )
         pounding|racing|hammering|thudding|thumping @pulse
         heart @link|beat|stuck|lodged*2 in @possessive throat|mouth|ears
-        heart ( / feel like it have? ) @adverb|about|all|but*2 stop ( beating|dead|cold? $ / ] \
+        heart ( / feel like it have? ) @adverb|about|all|but*2 stop ( dead|cold? $ / ] \
             when|as|for )
         + heart @link? heavy
         blood ( / in @possessive body|veins ) @link|@adverb*2 ( run|go|turn|grow ice|icy? cold / \
@@ -137,9 +137,7 @@ pub(super) static RULE: Rule = Rule {
             vomit|faint / pass out )
         + on the verge|brink|edge of ( tears / a panic attack )
         + tears begin|start|threaten to? fall|flow|stream|pour|form $
-        cry|sob|bawl @possessive eyes|heart out
         sweat bullets
-        + eyes @link|@adverb*2 dart ( around the? @location? / back and forth / from side to side )
         @pulse rate? @link|@adverb*3 go|beat|race|pound at? ( a? @number? mile|times|beats a|per \
             hour|minute|second / crazy|wild / out of control / through the roof )
         feel like|as if|though? @personal|someone @auxiliary|just|get*3 punch|kick @object? in the \

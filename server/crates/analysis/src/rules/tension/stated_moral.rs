@@ -145,7 +145,7 @@ pub(super) static RULE: Rule = Rule {
         never really|truly leave us|you $
         ^ [ some people|things|wounds|bonds|loves|losses @adverb? ( be @adverb|not? meant to / \
             come into our lives / never @adverb? heal|fade|die|break ) @word*8 ] $
-        a|@possessive brighter|uncertain future|tomorrow
+        a|@possessive brighter future|tomorrow
         heart|step|soul|chest feel|be? lighter than it|they have be|feel? in @time_unit
         find @possessive way back to ( each other / one another / @reflexive )
         + ( dare|allow|let @reflexive? to? hope $ / a fresh start / anything be possible / on \

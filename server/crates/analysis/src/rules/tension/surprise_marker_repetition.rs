@@ -18,7 +18,7 @@ pub(super) static RULE: Rule = Rule {
         ( ^ / then|when|and|but|@comma|appear|come ) [ out of ( nowhere / no where ) ]
         out of the blue
         ( ^ and|but? / @comma|and ) [ that be ( pointer:when / the pointer:moment ) @personal|\
-            @name @adverb? see|hear|notice|realise|feel|know|remember|spot ( it|him|her|them $ / ) ]
+            @name @adverb? see|hear|notice|realise|feel|know|spot ( it|him|her|them $ / ) ]
         before @personal|@name know ( it / what be happening )
         before @personal|@name|anyone ( could / even? have time to / even? have a|the chance to ) \
             even? react|blink
@@ -31,7 +31,6 @@ pub(super) static RULE: Rule = Rule {
         + ^ [ suddenly ] @comma a|the|@possessive|there|something
         ^ it be ( pointer:then / at that|this pointer:moment ) that|when? @personal|@name notice|\
             see|hear
-        + ( ^ / then|when|and|but|@comma ) [ without any? warning ] !@object|@determiner|@possessive
         then|when @comma? something pointer:strange|weird|odd|terrible|horrible|unexpected happen
     ",
     select_matches,

@@ -77,7 +77,7 @@ pub(super) static RULE: Rule = Rule {
         time|years|age|@abstract|illness have|@adverb*2 verb:carve|etch|write|leave ( itself|\
             themselves / its|their|deep? lines|mark|fingerprints|signature ) into|on|across|around|\
             in|at {@body|@facial_feature}
-        verb:pour all? of? idea:{@abstract|self|soul} into {@noun}
+        verb:pour all? of? idea:{@abstract|self|soul} ] into
         verb:carry|wear|wield idea:{@abstract|silence} like {@vehicle|@plain_vehicle|badge|coat}
         @emotion|feeling|memory @word*6 [ verb:rush|bubble|rise|boil|claw back|up? to the surface ]
         verb:wash|chase|melt|strip|peel away ( years of / ) idea:{@abstract|shadow|darkness|\

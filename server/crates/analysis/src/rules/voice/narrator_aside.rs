@@ -67,7 +67,6 @@ pub(super) static RULE: Rule = Rule {
         more on that later
         you get the idea|picture|point
         + @noun [ or whatever ] @period
-        aside:you ( be probably / may|might|must be ) wondering|asking
         aside:you probably do not believe me|this
         aside:you have be warned
         do not say i do not warn aside:you
