@@ -4,7 +4,7 @@ import { splitWords } from './split-words';
 import { getCommonPrefixLength, getCommonSuffixLength, type TextRange } from './text-diff';
 
 /** Lengths are in UTF-16 code units, on each side of the phrase. */
-const CONTEXT_LENGTH = 60;
+export const CONTEXT_LENGTH = 60;
 const SHIFTED_CONTEXT_LENGTH = 90;
 const MIN_DISTINCTIVE_LENGTH = 20;
 const MIN_WORD_OVERLAP = 0.6;

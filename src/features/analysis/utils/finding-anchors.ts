@@ -2,9 +2,8 @@ import { shallow } from 'zustand/shallow';
 
 import type { Finding } from '@/services/api/types';
 import type { FindingAnchor } from '@/services/storage/records/analysis';
+import { CONTEXT_LENGTH } from '@/utils/locate-phrase';
 import { splitWords } from '@/utils/split-words';
-
-const CONTEXT_LENGTH = 60;
 
 export function createAnchor(passage: string, finding: Finding): FindingAnchor {
   const { ruleId, quote, start, end } = finding;
@@ -21,8 +20,8 @@ export function addAnchor(anchors: FindingAnchor[], anchor: FindingAnchor): Find
   return anchors.some((other) => shallow(other, anchor)) ? anchors : [...anchors, anchor];
 }
 
-function getFaultKey({ ruleId, quote }: FindingAnchor): string {
-  return `${ruleId}:${splitWords(quote).join(' ')}`;
+function getQuoteKey({ quote }: FindingAnchor): string {
+  return splitWords(quote).join(' ');
 }
 
 function countLeadingMatches(left: string[], right: string[]): number {
@@ -38,26 +37,31 @@ function countSharedContextWords(left: FindingAnchor, right: FindingAnchor): num
 }
 
 /**
- * Returns, for each of `anchors`, the candidate with the same rule and quote. A candidate is used
- * once; where a phrase repeats, it goes to the anchor that shares the most context with it.
+ * Returns, for each of `anchors`, the candidate with the same quote. A candidate is used once: it
+ * goes to the anchor that shares the most context with it. `ruleId` only breaks a tie, since a
+ * server release can move a phrase to another rule.
  */
 export function matchAnchors<Candidate extends FindingAnchor>(
   anchors: FindingAnchor[],
   candidates: Candidate[],
 ): (Candidate | undefined)[] {
-  const candidateKeys = candidates.map(getFaultKey);
+  const candidateKeys = candidates.map(getQuoteKey);
   const pairs = anchors.flatMap((anchor, index) => {
-    const key = getFaultKey(anchor);
+    const key = getQuoteKey(anchor);
     return candidates
       .filter((_, candidateIndex) => candidateKeys[candidateIndex] === key)
       .map((candidate) => ({
         index,
         candidate,
-        score: countSharedContextWords(anchor, candidate),
+        contextScore: countSharedContextWords(anchor, candidate),
+        ruleScore: Number(anchor.ruleId === candidate.ruleId),
       }));
   });
+  pairs.sort(
+    (left, right) => right.contextScore - left.contextScore || right.ruleScore - left.ruleScore,
+  );
   const matches = anchors.map((): Candidate | undefined => undefined);
-  for (const { index, candidate } of pairs.sort((left, right) => right.score - left.score)) {
+  for (const { index, candidate } of pairs) {
     if (!matches.includes(candidate)) matches[index] ??= candidate;
   }
   return matches;
