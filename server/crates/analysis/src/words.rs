@@ -8,6 +8,7 @@ use unicode_normalization::char::is_combining_mark;
 
 const APOSTROPHES: [char; 5] = ['\'', '’', '‘', '´', '`'];
 pub(crate) const HYPHENS: [char; 3] = ['-', '\u{2010}', '\u{2011}'];
+pub(crate) const EMPHASIS_MARKS: [char; 2] = ['*', '_'];
 const SOFT_HYPHEN: char = '\u{AD}';
 
 /// Counts the words in `text`. A compound, a contraction or a number is one word.

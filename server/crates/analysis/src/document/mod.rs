@@ -87,6 +87,11 @@ impl<'a> Document<'a> {
         self.tokens[span.start].start..self.tokens[span.end - 1].end
     }
 
+    /// Returns the `word_number` of the first token of `span`.
+    pub fn get_word_number(&self, span: &Span) -> usize {
+        self.tokens[span.start].word_number
+    }
+
     /// Returns the sentence in which `span` starts.
     pub fn get_sentence(&self, span: &Span) -> &Sentence {
         &self.sentences[self.tokens[span.start].sentence_index]
@@ -101,7 +106,7 @@ impl<'a> Document<'a> {
 
     /// Returns the part of `span` that holds its first `word_count` written words.
     pub fn take_words(&self, span: &Span, word_count: usize) -> Span {
-        let word_number_limit = self.tokens[span.start].word_number + word_count;
+        let word_number_limit = self.get_word_number(span) + word_count;
         let last_word_index = span
             .clone()
             .take_while(|&index| self.tokens[index].word_number < word_number_limit)

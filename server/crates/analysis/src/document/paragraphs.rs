@@ -4,7 +4,7 @@ use std::ops::Range;
 
 use super::headings::is_heading;
 use super::wraps::group_wrapped_lines;
-use crate::words::{HYPHENS, is_invisible};
+use crate::words::{EMPHASIS_MARKS, HYPHENS, is_invisible};
 
 /// The white space before a line.
 #[derive(Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
@@ -86,7 +86,8 @@ pub(super) fn split_paragraphs(text: &str) -> Vec<Range<usize>> {
 
 /// Whether `character` is Markdown emphasis, a bidirectional control or otherwise invisible.
 pub(super) fn is_formatting(character: char) -> bool {
-    matches!(character, '*' | '_' | '\u{202A}'..='\u{202E}' | '\u{2066}'..='\u{2069}')
+    EMPHASIS_MARKS.contains(&character)
+        || matches!(character, '\u{202A}'..='\u{202E}' | '\u{2066}'..='\u{2069}')
         || is_invisible(character)
 }
 

@@ -3,7 +3,7 @@
 use std::ops::Range;
 
 use super::quotations::find_quotations;
-use super::token::{LetterCase, Token};
+use super::token::{LetterCase, Token, count_written_words};
 use crate::lexicon::Category;
 
 /// One speaker's quotation longer than this is a frame tale, which is judged as narration.
@@ -24,9 +24,7 @@ pub(super) fn mark_speech(text: &str, tokens: &mut [Token], paragraphs: &[Range<
     // Spans nest, so visiting the tokens of each span would take quadratic time.
     let mut span_ends = vec![0; tokens.len()];
     for span in spans.iter().filter(|span| !span.is_empty()) {
-        let (first, last) = (&tokens[span.start], &tokens[span.end - 1]);
-        let word_count = last.word_number - first.word_number + usize::from(first.is_word_start());
-        if word_count <= MAX_SPEECH_WORD_COUNT {
+        if count_written_words(&tokens[span.clone()]) <= MAX_SPEECH_WORD_COUNT {
             span_ends[span.start] = span.end.max(span_ends[span.start]);
         }
     }

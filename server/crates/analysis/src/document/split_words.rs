@@ -5,9 +5,7 @@ use std::ops::Range;
 
 use super::tokenizer::split_contraction;
 use crate::lexicon::{Category, Entry, LEXICON};
-use crate::words::{HYPHENS, find_words, is_apostrophe, normalize_word};
-
-const EMPHASIS_MARKS: [char; 2] = ['*', '_'];
+use crate::words::{EMPHASIS_MARKS, HYPHENS, find_words, is_apostrophe, normalize_word};
 
 /// Yields the ranges of [`find_words`], merging those that are fragments of one word.
 pub(super) fn find_whole_words(text: &str) -> impl Iterator<Item = Range<usize>> {

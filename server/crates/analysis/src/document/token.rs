@@ -76,7 +76,10 @@ impl Token {
     }
 }
 
-/// Counts the written words in `tokens`.
+/// Counts the written words in `tokens`, in constant time.
 pub(crate) fn count_written_words(tokens: &[Token]) -> usize {
-    tokens.iter().filter(|token| token.is_word_start()).count()
+    let (Some(first), Some(last)) = (tokens.first(), tokens.last()) else {
+        return 0;
+    };
+    last.word_number - first.word_number + usize::from(first.is_word_start())
 }

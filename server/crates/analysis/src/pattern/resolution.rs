@@ -15,10 +15,10 @@ pub(super) fn resolve_matches(document: &Document, matches: Vec<Match>) -> Vec<M
         .partition(|found| found.evidence == Evidence::Contextual);
     remove_overlaps(&mut resolved);
     remove_overlaps(&mut others);
-    let get_word_number = |found: &Match| document.tokens[found.span.start].word_number;
     let groups = others
         .chunk_by(|found, next| {
-            get_word_number(next) - get_word_number(found) <= MAX_RECURRENCE_WORD_DISTANCE
+            document.get_word_number(&next.span) - document.get_word_number(&found.span)
+                <= MAX_RECURRENCE_WORD_DISTANCE
         })
         .filter(|group| group.len() > 1 || group[0].evidence == Evidence::Sufficient);
     resolved.extend(groups.flatten().cloned());

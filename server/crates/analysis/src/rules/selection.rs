@@ -87,7 +87,7 @@ pub(super) fn cluster_distinct_by_capture(
 }
 
 /// Captures the number of `spans` as `count` and their phrases as `list`.
-pub(super) fn capture_group(found: Match, spans: Vec<Span>) -> Match {
+fn capture_group(found: Match, spans: Vec<Span>) -> Match {
     found
         .with_capture("count", Capture::Number(spans.len()))
         .with_capture("list", Capture::PhraseList(spans))

@@ -106,19 +106,19 @@ fn single_phrase_has_no_run_end() {
 }
 
 #[test]
-fn two_mild_faults_do_not_support_each_other() {
+fn two_contextual_matches_do_not_support_each_other() {
     assert_findings("She paused for a moment. He took a look.", &[]);
 }
 
 #[test]
-fn three_mild_faults_support_each_other() {
+fn three_contextual_matches_support_each_other() {
     let findings = get_findings("She paused for a moment. He took a look. She quickly walked on.");
 
     assert_eq!(findings.len(), 3);
 }
 
 #[test]
-fn distant_fault_does_not_support_a_mild_fault() {
+fn distant_sufficient_match_does_not_support_a_contextual_match() {
     let text = format!(
         "An eerie silence fell.\n\n{}\n\nHe took a look.",
         include_str!("../fixtures/literary.txt")

@@ -16,7 +16,7 @@ pub(super) static RULE: Rule = Rule {
             heart!voice!word!music!distance!melody!disease!cancer}
         vehicle:weight of ( it all / everything / what @word @word*5 $ / {word|year|world|\
             day|century|gaze|action|task|news|question|thing|event|conversation|generation|\
-            decade|mistake|day|stare} )
+            decade|mistake|stare} )
         vehicle:weight @link|@adverb*3 lift|settle|press down|in? from|off|on|upon|in|onto|over|\
             against of? ( @object / @possessive shoulders|chest|heart|mind|stomach )
         vehicle:chasm|gulf|rift|distance|gap|wall|void|divide ( @link|@adverb*4 grow|widen|open|\

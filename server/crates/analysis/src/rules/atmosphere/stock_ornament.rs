@@ -169,7 +169,7 @@ mod tests {
     }
 
     #[test]
-    fn flags_cluster_of_grand_words() {
+    fn flags_cluster_of_inflated_words() {
         assert_quotes(
             &RULE,
             "Her visage rose, ethereal, from the stygian pool.",
@@ -178,7 +178,7 @@ mod tests {
     }
 
     #[test]
-    fn accepts_single_grand_word() {
+    fn accepts_single_inflated_word() {
         assert_no_finding(&RULE, "Her face rose from the stygian pool.");
     }
 

@@ -67,7 +67,11 @@ fn find_clause_before<'a>(document: &'a Document, span: &Span) -> Option<&'a [To
 fn is_connective(document: &Document, token: &Token) -> bool {
     token.is(Category::Conjunction)
         || token.is(Category::Adverb) && !token.is_any(&[Category::Function, Category::Adjective])
-        || document.text[token.start..token.end].eq_ignore_ascii_case("then")
+        || is_word(document, token, "then")
+}
+
+fn is_word(document: &Document, token: &Token, word: &str) -> bool {
+    document.text[token.start..token.end].eq_ignore_ascii_case(word)
 }
 
 /// Whether `tokens` start with a subject and a finite verb, and do not open a further clause.
@@ -102,10 +106,10 @@ fn is_main_clause(tokens: &[Token]) -> bool {
 
 /// Whether `clause` contains "so" or "such", after which a comma stands for an omitted "that".
 fn introduces_result(document: &Document, clause: &[Token]) -> bool {
-    clause.iter().skip(1).any(|token| {
-        let word = &document.text[token.start..token.end];
-        word.eq_ignore_ascii_case("so") || word.eq_ignore_ascii_case("such")
-    })
+    clause
+        .iter()
+        .skip(1)
+        .any(|token| is_word(document, token, "so") || is_word(document, token, "such"))
 }
 
 /// Whether both clauses open with the same pronoun and next word, or with the same determiner,

@@ -184,7 +184,7 @@ mod tests {
     }
 
     #[test]
-    fn flags_announced_lull() {
+    fn flags_assertion_of_normality() {
         assert_quotes(
             &RULE,
             "It started like any other morning.",

@@ -85,7 +85,7 @@ mod tests {
     }
 
     #[test]
-    fn flags_case_note_diction_among_other_faults() {
+    fn flags_jargon_verb_among_other_faults() {
         assert_quotes_among_faults(
             &RULE,
             "She had to reframe her grief.",
@@ -103,7 +103,7 @@ mod tests {
     }
 
     #[test]
-    fn flags_certified_virtue() {
+    fn flags_stock_modifier_before_a_virtue_noun() {
         assert_quotes(
             &RULE,
             "He spoke with steely determination.",

@@ -38,7 +38,7 @@ mod tests {
     }
 
     #[test]
-    fn flags_dead_figure() {
+    fn flags_listed_idiom() {
         assert_quotes(
             &RULE,
             "I threw caution to the wind.",
