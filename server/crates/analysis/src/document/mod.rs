@@ -9,6 +9,7 @@ mod sentences;
 mod speech;
 pub(crate) mod split_words;
 mod tagger;
+mod tense;
 mod token;
 mod tokenizer;
 mod wraps;
@@ -17,6 +18,7 @@ use std::ops::Range;
 
 pub(crate) use noun_phrase::{MAX_NOUN_PHRASE_LENGTH, find_noun_phrase_head};
 pub(crate) use paragraphs::split_lines;
+pub(crate) use tense::{Tense, find_tense};
 pub(crate) use token::{Attachment, Token};
 pub(crate) use tokenizer::split_contraction;
 
@@ -144,6 +146,7 @@ fn build_sentence(
         has_speech: tokens.iter().any(|token| token.is_speech),
         is_narrative: tokens
             .iter()
-            .any(|token| token.is(Category::NarrativeMarker)),
+            .any(|token| token.is(Category::NarrativeMarker))
+            || find_tense(tokens) == Some(Tense::Past),
     }
 }

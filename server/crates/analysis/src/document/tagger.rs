@@ -35,6 +35,7 @@ pub(super) fn guess_entry(word: &str) -> Entry {
 }
 
 pub(super) fn tag_tokens(tokens: &mut [Token], sentences: &[Sentence]) {
+    tag_plural_possessives(tokens);
     tag_names(tokens, sentences);
     for sentence in sentences {
         let mut previous = CategorySet::default();
@@ -45,6 +46,24 @@ pub(super) fn tag_tokens(tokens: &mut [Token], sentences: &[Sentence]) {
             if !token.is(Adverb) || token.is_any(&[Adjective, Noun, Category::Preposition]) {
                 previous = token.categories;
             }
+        }
+    }
+}
+
+/// Gives the apostrophe of `parents’ hopes` the same entry as the `’s` of `mother’s hopes`.
+fn tag_plural_possessives(tokens: &mut [Token]) {
+    let possessive = LEXICON.get_entry("'s").expect("lexicon must have `'s`");
+    for index in 1..tokens.len() {
+        if let [owner, mark, next, ..] = &mut tokens[index - 1..]
+            && mark.is(Category::SingleQuote)
+            && mark.start == owner.end
+            && owner.is(Plural)
+            && !owner.is_speech
+            && next.is_any(&[Noun, Adjective])
+            && next.sentence_index == owner.sentence_index
+        {
+            mark.set_entry(possessive);
+            mark.attachment = Attachment::Clitic;
         }
     }
 }

@@ -24,7 +24,7 @@
 //! | Directive | The pattern counts |
 //! |---|---|
 //! | `~` | Only if the same rule has another match nearby. |
-//! | `+` | Only near one unconditional match, or two conditional ones, of any rule. |
+//! | `+` | Only where matches of any rule are frequent. `report/evidence.rs` has the thresholds. |
 //! | `SPEECH` | In speech instead of narration. |
 
 mod index;
@@ -45,7 +45,7 @@ pub(crate) enum Evidence {
     Sufficient,
     /// The match is a fault because the same rule has another match nearby.
     Recurrent,
-    /// The match is a fault only near other matches, of any rule.
+    /// The match is a fault only among other matches, of any rule.
     Contextual,
 }
 
@@ -199,6 +199,14 @@ mod tests {
         assert_eq!(
             find_quotes("of {@emotion}", "She spoke of her long and bitter grief."),
             ["of her long and bitter grief"]
+        );
+    }
+
+    #[test]
+    fn noun_phrase_continues_after_a_plural_possessive() {
+        assert_eq!(
+            find_quotes("of {@emotion}", "She spoke of her parents’ grief."),
+            ["of her parents’ grief"]
         );
     }
 

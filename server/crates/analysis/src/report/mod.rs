@@ -2,6 +2,7 @@
 
 mod evidence;
 mod phrase;
+mod quote;
 mod reason;
 
 use std::cmp::Reverse;
@@ -82,6 +83,9 @@ impl RuleSet {
             .map(|(rule, matches)| (rule.select_matches)(document, matches))
             .collect();
         evidence::rank_by_evidence(document, &mut matches_by_rule);
+        for found in matches_by_rule.iter_mut().flatten() {
+            found.span = quote::complete_quote(document, &found.span);
+        }
         matches_by_rule
     }
 }

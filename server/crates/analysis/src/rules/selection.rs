@@ -93,12 +93,17 @@ fn capture_group(found: Match, spans: Vec<Span>) -> Match {
         .with_capture("list", Capture::PhraseList(spans))
 }
 
-/// Counts the distinct lemmas that end the phrases in the `list` capture of `cluster`.
+/// Returns the phrases in the `list` capture of `found`, which is empty unless it is a cluster.
+pub(super) fn get_members(found: &Match) -> &[Span] {
+    match found.get_capture("list") {
+        Some(Capture::PhraseList(spans)) => spans,
+        _ => &[],
+    }
+}
+
+/// Counts the distinct lemmas that end the members of `cluster`.
 pub(super) fn count_distinct_members(document: &Document, cluster: &Match) -> usize {
-    let Some(Capture::PhraseList(spans)) = cluster.get_capture("list") else {
-        return 0;
-    };
-    let lemmas: rustc_hash::FxHashSet<_> = spans
+    let lemmas: rustc_hash::FxHashSet<_> = get_members(cluster)
         .iter()
         .map(|span| document.tokens[span.end - 1].lemma)
         .collect();

@@ -4,6 +4,8 @@ use irongall_analysis::Dimension;
 
 use crate::support::{STORY, assert_findings, get_findings};
 
+const SOUND_PROSE: &str = include_str!("../fixtures/literary.txt");
+
 #[test]
 fn rule_reports_at_most_three_findings() {
     assert_eq!(get_findings(&"An eerie silence fell. ".repeat(40)).len(), 3);
@@ -82,12 +84,12 @@ fn rule_reports_its_strongest_matches_first() {
 
 #[test]
 fn conditional_placeholder_selects_a_reason_and_inserts_no_text() {
-    let findings = get_findings("They came in the dead of night.");
+    let findings = get_findings("They came at the witching hour.");
 
     assert!(
         findings[0]
             .reason
-            .starts_with("“Dead of night” tells the time")
+            .starts_with("“The witching hour” tells the time")
     );
 }
 
@@ -107,22 +109,35 @@ fn single_phrase_has_no_run_end() {
 
 #[test]
 fn two_contextual_matches_do_not_support_each_other() {
-    assert_findings("She paused for a moment. He took a look.", &[]);
+    assert_findings("She bit her lip. He steeled himself.", &[]);
 }
 
 #[test]
 fn three_contextual_matches_support_each_other() {
-    let findings = get_findings("She paused for a moment. He took a look. She quickly walked on.");
+    let findings = get_findings("She bit her lip. He steeled himself. She quickly walked on.");
 
     assert_eq!(findings.len(), 3);
 }
 
 #[test]
-fn distant_sufficient_match_does_not_support_a_contextual_match() {
-    let text = format!(
-        "An eerie silence fell.\n\n{}\n\nHe took a look.",
-        include_str!("../fixtures/literary.txt")
-    );
+fn one_fault_supports_a_contextual_match_in_a_short_passage() {
+    let findings = get_findings("An eerie silence fell. She bit her lip.");
+
+    assert_eq!(findings.len(), 2);
+}
+
+#[test]
+fn one_fault_does_not_support_a_contextual_match_in_a_long_passage() {
+    let text = format!("{SOUND_PROSE}\n\n{SOUND_PROSE}\n\nAn eerie silence fell. She bit her lip.");
 
     assert_findings(&text, &[("generic_mood_label", "eerie silence")]);
+}
+
+#[test]
+fn two_nearby_faults_support_a_contextual_match_in_a_long_passage() {
+    let faults = "An eerie silence fell. Shadows danced. She bit her lip.";
+
+    let findings = get_findings(&format!("{}\n\n{faults}", [SOUND_PROSE; 6].join("\n\n")));
+
+    assert_eq!(findings.len(), 3);
 }

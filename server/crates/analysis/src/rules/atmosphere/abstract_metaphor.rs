@@ -7,12 +7,12 @@ use crate::rules::{Rule, Severity};
 pub(super) static RULE: Rule = Rule {
     id: "abstract_metaphor",
     dimension: Dimension::Atmosphere,
-    title: "Abstraction in costume",
+    title: "Metaphor from stock",
     essay_id: EssayId::Sea,
     severity: Severity::Major,
     patterns: "
-        vehicle:@vehicle!whispers!echo!facade!residue!well!embrace!pull of tenor:{@abstract|\
-            @intangible|unknown|years|decades|moment|situation|story|self|\
+        vehicle:@vehicle!whispers!echo!facade!residue!well!embrace!pull!layer of tenor:{@abstract|\
+            @intangible|unknown|years|decades|moment|situation|story|\
             heart!voice!word!music!distance!melody!disease!cancer}
         vehicle:weight of ( it all / everything / what @word @word*5 $ / {word|year|world|\
             day|century|gaze|action|task|news|question|thing|event|conversation|generation|\
@@ -28,7 +28,7 @@ pub(super) static RULE: Rule = Rule {
         fill the @adjective? vehicle:void
         drown|drowning|adrift|trapped|suspended|lost in a @adjective? vehicle:sea|ocean|web|\
             cycle|fog|haze|bubble|world|maze|quicksand of {@noun!@concrete}
-        be|become|@comma|@dash @adverb!just!only? [ a @adjective|@gerund|@comma*3 \
+        + be|become|@comma|@dash @adverb!just!only? [ a @adjective|@gerund|@comma*3 \
             vehicle:@figurative_vehicle|blur ( / of|against {@noun} ) ]
         become|@comma|@dash [ a @adjective? vehicle:anchor|beacon|sanctuary|battlefield|cage|\
             prison ]
@@ -37,11 +37,10 @@ pub(super) static RULE: Rule = Rule {
             @link|@adverb*3 fray|unravel|crumble|shatter|fracture
         cling to {hope|memory|past|belief|illusion|idea|dream|notion}
         tenor:@abstract|silence|word @link|@adverb*2 vehicle:cling to @object
-        @abstract|silence|presence|word|voice|laughter|mind|soul|heart|smile|grip|gaze!time!lie \
+        + @abstract|silence|presence|word|voice|laughter|mind|soul|heart|smile|grip|gaze!time!lie \
             @link|become|@adverb*2 a @adjective|@gerund|@comma*3 vehicle:@vehicle|\
             @faded_vehicle!whisper!echo!mask!@adjective ( !@noun!@verb!@function / of {@noun} )
-        feel [ the @adjective? vehicle:weight|pulse|pull of {@noun!@concrete!@person!@name} ] \
-            !@single_quote
+        feel [ the @adjective? vehicle:weight|pulse|pull of {@noun!@concrete!@person!@name} ]
         carry|hold|bear a|the|its own? @adjective? vehicle:weight ( $ / ] that )
         peel back|away the? vehicle:layers
         teeter|hover|balance on the vehicle:brink|edge|verge of {@noun!@concrete}
@@ -50,7 +49,7 @@ pub(super) static RULE: Rule = Rule {
             entity
         @comma|@dash [ a @adjective|@gerund @adjective|@gerund|@comma*2 vehicle:echo|heartbeat|\
             pulse|thread|dance|undercurrent|shield|backdrop|blanket ( $ / ] in|against|that|to|\
-            between / of {@noun} )
+            between / of {@noun} / of @noun and {@noun} )
         darkness|shadow|ice|cold @link|@adverb*2 vehicle:@seizing_verb around|into|over|through|\
             in? @possessive heart|soul
         sweet|cold|icy|dark vehicle:release|embrace|grip|kiss|hand|finger of tenor:death|\
@@ -112,12 +111,12 @@ pub(super) static RULE: Rule = Rule {
         + vehicle:abyss|cloud|flame|fragment|sea|shadow|storm|veil|wall|depths|foundation|grip|\
             current|rhythm|realm|ashes|ruins|chain|corners|gulf|torrent|geography of \
             tenor:{@abstract|silence|unknown|mind|soul|self|marriage!life!time}
-        a vehicle:sea|ocean|mountain|whirlwind|maze|labyrinth|patchwork|barrage|tangle|blur of \
+        + a vehicle:sea|ocean|mountain|whirlwind|maze|labyrinth|patchwork|barrage|tangle|blur of \
             @adjective? @plural!@concrete
         a vehicle:bridge|thread|mirror|key|anchor|blanket|shield|spark|void ( between two? worlds|\
             cultures|generations / that @word*6 @abstract )
         emotional|mental|moral|ideological vehicle:@vehicle|@faded_vehicle|baggage|toll|territory|\
-            playground
+            playground!depth
         vehicle:storm|fire|void|demons|war|tempest ( / brewing|raging ) inside|within of? @object $
         vehicle:weight of {@noun!@concrete!@name!@person} @link|@adverb*2 press|settle|bear|sink|\
             hang|crush
@@ -127,14 +126,15 @@ pub(super) static RULE: Rule = Rule {
         @comma [ each @adjective? @noun|one ( / @preposition {@noun} ) a @adjective|\
             @past_participle|@comma*3 each:@vehicle|@faded_vehicle|@stock_vehicle|@plain_vehicle ( \
             / of {@noun} ) ]
-        vehicle:@vehicle|@ornament of @adjective? @noun!@concrete and @adjective? tenor:@abstract
+        vehicle:@vehicle|@ornament!layer of @adjective? @noun!@concrete and @adjective? \
+            tenor:@abstract
         a vehicle:void that @word*4 could|would never? ever? fill
         a|@possessive gilded vehicle:cage
         + @comma|and|feel|let|under|beneath|with|by [ the vehicle:weight of \
             {@noun!@concrete!@name!@person!@function} ]
         + be|become|find|provide|offer [ a? @adjective? vehicle:sanctuary|refuge|haven from \
             {@generality} ]
-        + the vehicle:depth|edges|remnant|confines|burden|cycle of {@abstract|self!life!time}
+        + the vehicle:depths|edges|remnant|confines|burden|cycle of {@abstract|self!life!time}
         a @adjective? vehicle:dance|tango|waltz|ballet between|with {@generality|man|light} ( / \
             and {@noun} )
         a @adjective? vehicle:tango|waltz|ballet of {@generality}
@@ -184,7 +184,8 @@ pub(super) static RULE: Rule = Rule {
         hollow|empty|pale|mere? vehicle:shell|shadow|ghost|husk|echo of the @adjective|@comma*3 \
             @person @personal ( have|'d? @adverb? be|know / used to be|know )
         the very? vehicle:core|essence|fibre|marrow of @possessive tenor:being|identity|soul
-        + vehicle:@collective_vehicle of {@noun!@concrete!@name!@person!@colour!@weather!@light}
+        + vehicle:@collective_vehicle of \
+            {@noun!@concrete!@name!@person!@colour!@weather!@light!@plural}
         vehicle:@vehicle|@faded_vehicle!@concrete!language!portrait!relic of the|a|@possessive \
             @adjective|@past_participle? tenor:past !@noun|@number|few!@past
         + <!@preposition|@determiner|@possessive|@adjective !that tenor:{@emotion|@intangible|\
@@ -192,6 +193,16 @@ pub(super) static RULE: Rule = Rule {
             trust!@fear!worry!concern!hope!passion!surprise!diagnosis!illness!disease} have? be|\
             become? a @adjective|@comma*3 vehicle:@plain_vehicle !@noun!@verb!@function
         vehicle:walls|facade @personal have|'d so? carefully build|construct @link*2 crumble|crack
+        be|like [ a vehicle:dagger|knife|punch to|through @possessive|the heart|gut ]
+        + the vehicle:dam ( finally / inside|within @object @adverb? ) break|burst
+        + vehicle:scars|wounds that? ( no one else? can|could see / never|not @adverb? heal / \
+            would never @adverb? heal )
+        + vehicle:vessel|repository|container for tenor:{@abstract}
+        + vehicle:ghost of a|@possessive smile|perfume|touch|laughter|kiss
+        ( smell|taste|reek / @smell_noun ) of|like @adjective|@past_participle? @noun ( / @comma|\
+            and @adjective? @noun ) @comma? and @adjective|@past_participle? blend:@abstract|\
+            home!time!life
+        + vehicle:sting|layers|puzzle|wreckage of tenor:{@abstract|self!complexity!life}
     ",
     select_matches: select_all,
     reasons: &[
@@ -207,13 +218,15 @@ pub(super) static RULE: Rule = Rule {
          nothing. Put a fact in its place.",
         "You do not mean “{quote}” literally, and it is too familiar to work as an image. What is \
          left is only emphasis. Cut it and rely on concrete detail.",
+        "{?blend}“{quote}” slips “{blend}” in among things that a nose or tongue could detect. The \
+         trick is so common that it reads as a pose. Keep to what is really in the air.",
     ],
 };
 
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_weight_of_an_abstraction() {
@@ -265,5 +278,23 @@ mod tests {
     #[test]
     fn accepts_inverted_sentence_of_location() {
         assert_no_finding(&RULE, "In the distance was a lighthouse.");
+    }
+
+    #[test]
+    fn flags_abstraction_listed_as_a_smell() {
+        assert_quotes_among_faults(
+            &RULE,
+            "The room smelled of sherry and secrets.",
+            &["smelled of sherry and secrets"],
+        );
+    }
+
+    #[test]
+    fn flags_inflected_verb_that_is_also_a_noun() {
+        assert_quotes(
+            &RULE,
+            "It chipped away at her resolve.",
+            &["chipped away at her resolve"],
+        );
     }
 }

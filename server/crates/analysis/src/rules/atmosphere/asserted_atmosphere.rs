@@ -36,9 +36,9 @@ pub(super) static RULE: Rule = Rule {
             oppressive|alive|cursed / @adjective and evil|wrong|oppressive )
         bad|dark|negative|@odd_label energy|vibe|aura
         air @link|@adverb*2 grow|get|turn|become|feel @adverb? heavy|thick|heavier|thicker ] \
-            @period|@comma|around|as|and
+            @period|@comma|around|as
         ( / sense|air|aura|feeling of @stock_degree? ) mood:@mood @link|@adverb*2 ( emanate|\
-            radiate|ooze|seep ] from|off / come|roll|pour ] off )
+            radiate|ooze|seep ] from|off / come|roll|pour off @object $ )
         aura of @stock_degree? mood:@mood|power|darkness
         air @copula|hang @adverb? thick|heavy|laden with @noun and mood:@abstract
         atmosphere|mood ( / in|at|of the? @location ) grow|become|turn @adverb? strained|tense|\
@@ -49,7 +49,7 @@ pub(super) static RULE: Rule = Rule {
         air|space between them|us @link|feel|@adverb*2 charged|thick|heavy|crackle|thicken|shift
         air|night ( / in|inside the @concrete / between|around them|us|her|him|me ) @link|\
             @adverb*2 grow|feel|turn|become|hang @adverb? heavy|thick|heavier|thicker|charged|\
-            electric !with
+            electric !with|and
         air ( in the @concrete / between|around them|us|her|him|me ) seem to vibrate|crackle|\
             thicken|hum|shift
         mood:tension between them|us @link|@adverb*2 palpable|grow|thicken|build|mount
@@ -57,18 +57,22 @@ pub(super) static RULE: Rule = Rule {
         radiate|ooze|emanate|exude pure? mood:evil|malice|menace|malevolence
         atmosphere|mood ( / in|of the @location ) @link|@adverb*2 shift $
         a @adjective? shift in the atmosphere|air
-        the @adjective|@gerund? mood:tension that @link*3 build|simmer|grow between them|us
         air @copula|turn @adverb? ( thick|heavy and thick|heavy|oppressive|suffocating / cold|\
             still|colder and thick|heavy|heavier ) !with
         feel|sense|be the|a? @adjective? [ mood:@mood|@fear in the air ]
         place|@location|air @link|@adverb*2 scream|ooze|radiate mood:danger|death|evil|@fear
         @odd_label|@bad_label|heavy|dark|evil|uneasy|tense feeling|energy in the air
         dark|heavy|oppressive @comma|and dark|heavy|oppressive feeling|presence|energy
+        cut the tension|silence|atmosphere with a knife
+        + hang heavy|heavily|thick in the @adjective? air
+        + hang there? ( in the space|air|silence / ) between them|us
+        + there be a [ @adjective? wrongness ]
+        + air @adverb? feel @adverb? different|wrong|off $
     ",
     select_matches: select_all,
     reasons: &[
-        "“{claim}” insists that the mood can be felt, and insisting does not make the reader \
-         feel it. The word is worn out in this use. Cut it and rely on a physical sign.",
+        "“{claim}” insists that something can be felt, and insisting does not make the reader feel \
+         it. The word is worn out in this use. Cut it and rely on a physical sign.",
         "You treat “{mood}” as a physical substance, in a figure that is long worn out. The \
          reader is told the mood and does not feel it. Let it show in what people do or avoid \
          doing.",
@@ -122,6 +126,15 @@ mod tests {
             &RULE,
             "A sense of evil emanated from the walls.",
             &["sense of evil emanated"],
+        );
+    }
+
+    #[test]
+    fn flags_tension_that_could_be_cut() {
+        assert_quotes(
+            &RULE,
+            "You could have cut the tension with a knife.",
+            &["cut the tension with a knife"],
         );
     }
 }

@@ -13,13 +13,14 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         a @adjective|@gerund|@comma!new!old*3 gloss:testament to {@noun!fact} ( / of {@noun} )
         a @adjective|@gerund|@comma!new!old*3 gloss:testament ] to
-        @comma|@dash|as|become|@noun|each|one|also|but [ a @adjective!final!second!written? \
-            gloss:reminder ( of {@noun} ] / ] of|that )
-        + be [ a gloss:reminder ( of {@noun} ] / ] of|that )
+        @comma|@dash|as|@noun|each|one|also|but [ a @adjective!final!second!written!occasional? \
+            gloss:reminder ( of {@noun} ] / of|that @word!even @word*11 ] $ / that even @word|\
+            @comma*16 ] @period / ] of|that )
+        + be [ a gloss:reminder ( of {@noun} ] / of|that @word @word*11 ] $ / ] of|that )
         a potent|steady|weighty|constant|stark|grim|painful|poignant|bitter|bittersweet|silent|\
             quiet|cruel|harsh|daily|tangible|subtle|haunting|chilling|lingering|powerful|living|\
             sombre|vivid|physical|comforting @adjective|@gerund|@comma*2 gloss:reminder ( of \
-            {@noun} / ] of|that )
+            {@noun} / that @word @word*11 $ / ] of|that )
         ( @comma|@dash|become / @comma @possessive @adjective? @noun ) [ a @adjective|@gerund|\
             @comma*3 gloss:@gloss_noun!reminder!contrast!metaphor!incarnation!tribute!nod of|to|\
             for {@noun!@name} ]
@@ -28,18 +29,18 @@ pub(super) static RULE: Rule = Rule {
             gesture|rebellion|understanding|agreement|apology|invitation|offering|victory|vow|pact|\
             witness|protest|admission|declaration|reassurance|comfort|signal|sign|ritual|\
             connection|language|accusation|challenge|recognition|approval ( / of {@noun} ) ]
-        that|which|@concrete|@comma|@abstract [ speak|whisper!whispers of \
-            {@abstract!time!life!love!thought!experience}
+        + that|which|@concrete|@comma|@abstract [ speak|whisper!whispers of \
+            {@abstract!time!life!love!thought!experience} ( / of|and {@noun} )
         that|which|@comma|@noun!@name!@person [ hinting|hinted|hints at {@abstract|depth|story|\
             struggle|unknown} ( / of {@noun} ) ]
-        that|which|@comma @adverb? [ @gloss_verb|betray!evoke!showcase !no {@abstract|@jargon_noun|\
-            sense|weight|depth|hint|flicker} ( / of {@noun} )
-        that|which|@concrete|@comma [ tell|whisper a|the|their|its? own? @adjective? story|tale \
-            ] of
+        + that|which|@comma @adverb? [ @gloss_verb|betray!evoke!showcase !no {@abstract|\
+            @jargon_noun|sense|weight|depth|hint|flicker} ( / of {@noun} )
+        + that|which|@concrete|@comma [ tell|whisper a|their|its? own? @adjective? story|tale of \
+            {@generality|year} ]
         @comma|@dash a [ small|quiet|simple|tiny|silent act of meaning:@abstract ]
         a @adjective? gloss:metaphor for @possessive {@noun}
         serve|stand as a @adjective|@gerund*2 gloss:@gloss_noun ] of|to|for|that
-        a @adjective? physical|tangible|visible|living gloss:@gloss_noun|proof|link ] of|to
+        a @adjective? physical|tangible|visible gloss:@gloss_noun|proof|link ] of|to
         that|which|@concrete|@comma [ say|speak more than words ( / ever? can|could ) ]
         + @comma|and|that [ carry|bring with it|them {@abstract|weight|sense|promise|hint|echo} ( \
             / of {@noun} ) ]
@@ -48,7 +49,6 @@ pub(super) static RULE: Rule = Rule {
         @comma|@dash|be [ a @adjective*2 gloss:ode|homage|counterpoint to {@noun!@name} ]
         bear the @adjective? marks|scars|traces of {@abstract|year|decade|lifetime}
         speak to the @adjective? @abstract of {@noun}
-        @comma|@dash [ a way to|of @word!@concrete*5 @abstract|world|control|order @word*6 ] $
         @comma|@dash [ a @adjective*2 meaning:sign|signal|promise|plea|proof|declaration that \
             @word @word*10 ] $
         @comma|@dash [ @adjective*2 gloss:reminders|symbols|testaments of|to {@noun} ]
@@ -60,20 +60,18 @@ pub(super) static RULE: Rule = Rule {
         guess:as if|though sensing|willing|daring|mocking|welcoming|acknowledging @word*7 $
         @comma [ each @adjective? @noun|one ( / @preposition {@noun} ) a @adjective|\
             @past_participle|@comma*3 meaning:@generality|@gloss_noun|goodbye|story|prayer|plea|\
-            step|fight|battle ( / @preposition {@noun} ) ]
+            step|fight|battle ( / closer? @preposition {@noun} ) ]
         @comma|@dash [ a @adjective? moment of @adjective? meaning:@abstract ]
         each|every @adjective? @noun!@person @adverb? tell|hold|carry|whisper a|its own? \
             @adjective? story|tale|memory|history ( / of {@noun} )
         @gesture_noun|@utterance|syllable|@concrete @adverb? [ hold|carry|contain a lifetime|world|\
             universe of meaning:{@abstract|word|story} ]
         @gesture_noun|@body [ speak|tell of {@abstract} ( / and @abstract ) ]
-        + @comma|@dash|be [ a|the|@possessive @adjective*2 act|expression|gesture|declaration|form|\
+        + @comma|@dash [ a|the|@possessive @adjective*2 act|expression|gesture|declaration|form|\
             language of @possessive? meaning:love|defiance|faith|devotion|rebellion|hope|surrender|\
             grace|forgiveness|resistance ]
         @comma|@dash [ a tangible|fragile|final|last|tenuous|small|living meaning:link|piece|\
             connection|tie to|of {@abstract|home|@person|world} ]
-        @comma|@dash|be [ @possessive|a @adjective*2 way of meaning:saying|telling @word*3 what|\
-            goodbye|love|sorry @word*7 ] $
         @comma|@dash [ living|quiet|silent? meaning:proof that @abstract|even @word @word*10 ] $
         @gesture_noun|movement|word @adverb? [ carry|hold|contain the @adjective? @abstract|\
             enormity|weight of everything|all @word*6 ] $
@@ -81,6 +79,19 @@ pub(super) static RULE: Rule = Rule {
             ( $ / of|to|against {@noun} )
         + @comma|@dash [ a @adjective*2 meaning:gesture ( both @word and / that @verb ) @word \
             @word*9 ] $
+        @comma|@dash [ @possessive|a @adjective*2 way of meaning:saying|telling @word*3 what|\
+            goodbye|love|sorry @word*7 ] $
+        + @copula|@comma|@dash|as [ a @adjective? gloss:symbol|metaphor|emblem|microcosm|\
+            embodiment of|for ( {@generality|marriage} / everything|all @word @word*6 $ ) ]
+        + gloss:represent|symbolise|embody everything|all @personal|that @word @word*6 $
+        eyes|face|expression|hands @adverb? tell a different|other story
+        eyes|face|expression|hands @adverb? tell another story
+        + @comma|@dash [ guess:as if|though to? search|seek|say|remind|hope|emphasise @word \
+            @word*9 ] @period
+        + @comma|@dash [ a @adjective|@gerund|@comma*3 meaning:@abstract|@gloss_noun|ritual|\
+            gesture|\
+            token!@emotion!obsession!time!life!thought!secret!lie!decision!choice!memory!dream!\
+            experience that|of|in|against|amid @word!@concrete @word!@concrete*12 ] @period
     ",
     select_matches: select_in_narrative,
     reasons: &[
@@ -165,6 +176,24 @@ mod tests {
             &RULE,
             "The oranges caught his eye, reminding him of Cadiz.",
             &[],
+        );
+    }
+
+    #[test]
+    fn quotes_the_whole_caption() {
+        assert_quotes(
+            &RULE,
+            "The chair stood empty, a reminder that nobody was coming.",
+            &["a reminder that nobody was coming"],
+        );
+    }
+
+    #[test]
+    fn flags_object_said_to_stand_for_everything() {
+        assert_quotes_among_faults(
+            &RULE,
+            "The piano represented everything she had given up.",
+            &["represented everything she had given up"],
         );
     }
 }

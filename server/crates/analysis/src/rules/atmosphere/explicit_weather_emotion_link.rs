@@ -12,8 +12,8 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Critical,
     patterns: "
         <!@determiner|@possessive|@adjective|@facial_feature|@preposition|mirror|that!to \
-            verb:@mirroring_verb !@adverb {@emotion|turbulence|numbness|dullness|mood|thought|\
-            chaos|state|storm|struggle|tension|isolation|feeling|solitude|fragility}
+            verb:@mirroring_verb!mimic !@adverb {@emotion|turbulence|numbness|dullness|mood|\
+            thought|chaos|state|storm|tension|isolation|feeling|solitude|fragility}
         <!@determiner|@possessive|@adjective|@preposition!to verb:mirror|echo|match @possessive \
             own $
         as if|though the @weather|world|universe|heaven|house|nature|city itself|themselves? \
@@ -26,6 +26,10 @@ pub(super) static RULE: Rule = Rule {
         verb:mirroring|matching|echoing|mirrored|matched|echoed the @adjective? @noun|@gerund|one \
             ( in|of @possessive own? heart|soul|chest|mind|marriage|life / inside|within|between \
             @object )
+        as if|though it|they @comma? too @comma? @link*2 verb:weep|cry|mourn|grieve|know|\
+            understand|remember
+        + @comma|@dash|be [ a verb:mirror|reflection|echo of|to|for @possessive own @adjective|\
+            @past_participle? @noun ]
     ",
     select_matches: select_all,
     reasons: &[
@@ -65,5 +69,14 @@ mod tests {
     #[test]
     fn accepts_face_that_shows_a_feeling() {
         assert_no_finding(&RULE, "My face reflected my feelings.");
+    }
+
+    #[test]
+    fn flags_setting_that_grieves_too() {
+        assert_quotes(
+            &RULE,
+            "The house sighed as though it, too, were grieving.",
+            &["as though it, too, were grieving"],
+        );
     }
 }

@@ -11,20 +11,20 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Moderate,
     patterns: "
-        @copula ( @adverb|pretty|kind|of|beyond*3 / @adverb? a little|bit bit? ) label:weird|\
-            bizarre|freaky|gross|disgusting|horrific|gruesome|sickening|revolting|horrendous|\
-            breathtaking|gorgeous|stunning ( $ / ] @personal|to )
-        the ( most label:@praise_label|@bad_label|@mood_label|@odd_label / label:ugliest|grossest|\
-            weirdest|nastiest ) @noun? @noun|thing ( that? the? @personal|@person|police have|'d? \
-            ever @past_participle|@past / imaginable|possible )
-        the label:strangest|weirdest|weird noun:thing|part|look|feeling|sound|noise
+        + @copula ( @adverb|pretty|kind|of|beyond*3 / @adverb? a little|bit bit? ) label:bizarre|\
+            gross|disgusting|horrific|gruesome|sickening|revolting|horrendous|breathtaking|\
+            gorgeous|stunning ( $ / ] @personal|to )
+        the ( most label:@bad_label|@mood_label|@odd_label / label:ugliest|grossest|weirdest|\
+            nastiest ) @noun? @noun|thing ( that? the? @personal|@person|police have|'d? ever \
+            @past_participle|@past / imaginable|possible )
+        + the label:strangest|weirdest|weird noun:thing|part|look|feeling|sound|noise
         + something @intensifier? label:@odd_label|@bad_label|monstrous|unusual !about|in|@dash|\
             @colon
-        <!@copula label:@odd_label|@bad_label ( / @comma? @adjective|@noise @adjective|looking*2 ) \
-            noun:noise|sound|smell|odour|stench|sensation|symbol|marking|scream|screech|shriek|\
+        + <!@copula label:@odd_label|@bad_label ( / @comma? @adjective|@noise @adjective|looking*2 \
+            ) noun:noise|sound|smell|odour|stench|sensation|symbol|marking|scream|screech|shriek|\
             whisper|substance|liquid|energy|nightmare|grin!@past !of|like|as
-        label:weird|freaky|horrific|horrendous|gruesome|disgusting|demonic|hellish ( / little|old \
-            / looking ) noun:@generic_noun|man|guy|monster|beast|object|picture|stuff|dream|\
+        + label:weird|freaky|horrific|horrendous|gruesome|disgusting|demonic|hellish ( / little|\
+            old / looking ) noun:@generic_noun|man|guy|monster|beast|object|picture|stuff|dream|\
             death!place
         label:mysterious|strange @figure_adjective? noun:figure|stranger|force|entity
         + label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|@figure_adjective|@colour|\
@@ -33,7 +33,7 @@ pub(super) static RULE: Rule = Rule {
         + label:strange|weird|odd noun:things|stuff @link*2 happen
         + first:@generic_adjective @comma|and? second:@generic_adjective ( / @comma? \
             @generic_adjective ) setting:@location|place!town
-        about|around|roughly|approximately|maybe|least|over|nearly|almost|easily [ @number ( / \
+        + about|around|roughly|approximately|maybe|least|over|nearly|almost|easily [ @number ( / \
             and a half / or|to @number ) measure:@measure_unit tall ]
         noun:sound|noise|sight|@apparition|face|thing|scene|@cry|voice|smile be @adverb? \
             label:@bad_label|inhuman|unnatural ( $ / ] that|@personal )
@@ -45,17 +45,13 @@ pub(super) static RULE: Rule = Rule {
         devastatingly|breathtakingly|stunningly|impossibly|achingly|incredibly label:handsome|\
             beautiful
         + label:horrible|awful|terrible|horrid|hideous|bizarre|grotesque|vile|strange|odd \
-            noun:thing|stuff|place|sight|expression|experience|event|behaviour|incident
+            noun:stuff|place|sight|experience|event|behaviour|incident
         + @copula @adverb|pretty*2 label:horrid|hideous|grotesque|frightening|disconcerting|\
             chilling|ominous|sinister|surreal $
-        + very|really|extremely|incredibly quality:dark|cold|old|big|large|loud|quiet|strange|odd|\
-            weird !enough
-        something @adverb? label:amazing|incredible|weird|strange|odd|horrible|terrible|awful|\
+        + something @adverb? label:amazing|incredible|weird|strange|odd|horrible|terrible|awful|\
             bizarre|unexpected happened
         @noun be @intensifier? [ label:amazing|incredible|fantastic|spectacular ] @comma|@period|\
             @exclamation_mark
-        + @noun be|look @intensifier? [ label:horrible|terrible|awful ] @period|@exclamation_mark|\
-            @dash
         + label:grotesque|hideous|disgusting|gruesome|horrific|repulsive|horrid noun:@body|wound|\
             gash|mask|form|mess|scene|sight
         + label:@odd_label|@bad_label|evil|sinister|funny looking|sounding @adjective? \
@@ -72,26 +68,30 @@ pub(super) static RULE: Rule = Rule {
         + a|this|these|some|its|those [ label:@bad_label|strange|bizarre|mysterious|inhuman|\
             unnatural noun:@generic_noun|@sound|@body|@location|@depiction|liquid|\
             object!@adjective!way ] !of
-        it be a [ label:@praise_label noun:day|morning|evening|night|afternoon ]
+        + it be a [ label:@praise_label noun:day|morning|evening|night|afternoon ]
         + look|seem|sound @adverb? label:@evil_label|terrible|unnatural|inhuman ] ( $ / in )
         + paradox:oddly|strangely|weirdly|curiously comforting|soothing|reassuring|beautiful|\
             peaceful|calming
         + a paradox:strange|odd|peculiar kind|sort of comfort|peace|beauty|calm|solace|freedom
         + label:breathtaking|stunning|spectacular|picturesque noun:view|scenery|sunset|vista|\
             landscape
-        + label:@bad_label noun:ways|things|@depiction|@slime !of|that
+        + label:@bad_label noun:ways|@depiction|@slime !of|that
         + movement|smile|voice|face|eyes @copula @adverb? @adjective|@past_participle and more? [ \
             label:unnatural|inhuman|demonic|evil|wrong|@bad_label ] $
         + a|the|this [ label:mysterious old? noun:@person ]
         drop dead label:gorgeous
         + die a [ label:@bad_label ( / @comma|and @adjective ) noun:death ]
+        + the|this|that [ label:grisly|horrific|gruesome|ghastly|hideous noun:carnage|remains|\
+            visage|discovery|aftermath|tableau|truth|fate ]
+        in a|the @adverb|most? label:unnatural|inhuman|threatening|weird|horrible|freakish|\
+            grotesque noun:way|manner|fashion
+        + label:strange|odd|weird|unnatural noun:quality|aura ] to|about
+        <!@copula label:strange|weird|odd|horrible noun:noise|smell !of|like|as|that|which|@comma
+        + pain|smell|sound|noise|sight be [ label:unbearable|excruciating|unbelievable|\
+            indescribable ] $
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” only strengthens “{quality}”, and leaves it as general as it was. Degree is \
-         not detail. Use one exact word, or show an effect that proves it.",
-        "In “{quote}” an intensifier is doing the describing, and “{quality}” still fits \
-         anything. Give the measure that a witness would remember.",
         "“{quote}” reads like a police statement. A height in “{measure}” makes the reader \
          calculate when they should see. Show the size against something in the scene.",
         "“{quote}” describes a type. Neither “{first}” nor “{second}” could help anyone \
@@ -106,9 +106,8 @@ pub(super) static RULE: Rule = Rule {
          themselves. Strike it out and rely on the evidence.",
         "“{label}” tells the reader what to think and gives them no picture. The judgement \
          should be theirs. Let the facts prompt it.",
-        "{?paradox}“{quote}” is the stock way to claim that something both unsettles and pleases. \
-         It labels the paradox and lets the reader feel neither half. Give the detail that has \
-         both effects.",
+        "{?paradox}“{quote}” is the stock way to make an ordinary response sound mysterious. It \
+         claims an oddness and does not say what is odd. Give the detail that has the effect.",
     ],
 };
 
@@ -138,13 +137,8 @@ mod tests {
     }
 
     #[test]
-    fn flags_intensified_generality_among_other_faults() {
-        assert_quotes_among_faults(&RULE, "The man was very large.", &["very large"]);
-    }
-
-    #[test]
     fn flags_rated_event() {
-        assert_quotes(
+        assert_quotes_among_faults(
             &RULE,
             "Then something amazing happened.",
             &["something amazing happened"],
@@ -157,6 +151,15 @@ mod tests {
             &RULE,
             "We stopped for the breathtaking view.",
             &["breathtaking view"],
+        );
+    }
+
+    #[test]
+    fn flags_verdict_on_a_manner() {
+        assert_quotes(
+            &RULE,
+            "It walked in a really unnatural way.",
+            &["in a really unnatural way"],
         );
     }
 }

@@ -37,7 +37,7 @@ pub(super) static RULE: Rule = Rule {
             feeling|expression|look|stare|tone|appearance|gleam|twinkle!looking
         + <!bone|spine label:scary|disturbing|terrifying|horrifying|unsettling|unnerving|chilling \
             noun:@noun!kind!sort!@concrete!@function!@name!@person!@adjective!movie!film!story!\
-            possibility !@noun!@verb!@function
+            possibility!part!meaning !@noun!@verb!@function
         @copula|@comma|stand @adverb|@adjective|@comma|and*4 @adjective @comma|and|but and? more|\
             kind|sort|of|@adverb*2 [ label:@mood_label!haunting!chilling ] ( $ / at|in )
         eyes|face|voice|smile|look|seem|sound|turn|grow|become @adverb|more|kind|of*3 [ \
@@ -62,7 +62,7 @@ pub(super) static RULE: Rule = Rule {
             @base_form!kind!sort!@function!@name!@adjective!movie!film!story!possibility ]
         label:ominous|foreboding|menacing noun:@weather
         dark and label:foreboding|ominous|forbidding|threatening|menacing|scary|sinister
-        label:evil|malevolent|malicious|sinister noun:force
+        + label:evil|malevolent|malicious|sinister noun:force
         + there|@object [ label:eerily|ominously|creepily|menacingly ] $
         @copula|@object|it|things|everything|and|the|even @adverb|much|way|a|lot|all|the*3 [ \
             label:@mood_comparative ]
@@ -75,6 +75,11 @@ pub(super) static RULE: Rule = Rule {
         and|even|far|much|time|so more [ label:@mood_label|@evil_label ] !@noun
         glow|turn a [ label:@mood_label noun:@colour ] $
         @copula @adverb|pretty*2 label:chilling|frightening|scary ] to see|hear|watch|look
+        @verb!@auxiliary!@copula label:sinisterly|creepily|spookily|hauntingly|chillingly $
+        label:eldritch|nameless|cosmic noun:horror|abomination|terror|monstrosity
+        + label:baleful|unholy|unwholesome noun:glow|light|glare|aura|radiance
+        + act|look|get all @adjective and [ label:@mood_label ]
+        + @determiner|@demonstrative [ label:@mood_label!haunting noun:@name ]
     ",
     select_matches: select_all,
     reasons: &[
@@ -144,5 +149,10 @@ mod tests {
     #[test]
     fn accepts_label_used_as_a_verb() {
         assert_no_finding(&RULE, "The ghost was haunting old houses.");
+    }
+
+    #[test]
+    fn flags_stock_label_for_a_monster() {
+        assert_quotes(&RULE, "An eldritch horror rose.", &["eldritch horror"]);
     }
 }

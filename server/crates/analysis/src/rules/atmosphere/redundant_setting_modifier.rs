@@ -13,7 +13,7 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Minor,
     patterns: "
         modifier:dark noun:shadow|gloom|silhouette
-        modifier:loud ( / @comma? @adjective ) noun:@loud_sound!crash!bang
+        + modifier:loud ( / @comma? @adjective ) noun:@loud_sound!crash!bang
         modifier:quiet|soft|hushed|gentle noun:whisper|murmur|hush !of
         modifier:quiet|silent|hushed noun:silence|stillness
         modifier:ghostly|spectral noun:apparition|ghost|phantom|spectre|spirit
@@ -30,17 +30,16 @@ pub(super) static RULE: Rule = Rule {
         modifier:hidden noun:secret
         modifier:unexpected noun:surprise
         modifier:foul|bad|nasty noun:stink
-        first:@dark_synonym @comma|and and? second:@dark_synonym ( / @comma|and and? \
-            @dark_synonym )
+        + first:@dark_synonym @comma|and and? second:@dark_synonym
         first:@big_synonym @comma|and? second:@big_synonym
         first:@small_synonym @comma|and second:@small_synonym
         first:@cold_synonym @comma|and almost? second:@cold_synonym
         first:@empty_synonym @comma|and second:@empty_synonym
-        first:@quiet_synonym @comma|and second:@quiet_synonym
+        + first:@quiet_synonym @comma|and second:@quiet_synonym
         first:@gentle_synonym @comma|and second:@gentle_synonym
         first:@thin_synonym @comma|and almost? second:@thin_synonym
         first:@dirty_synonym @comma|and second:@dirty_synonym
-        first:@mood_label|@bad_label @comma|and second:@mood_label|@bad_label
+        + first:@mood_label|@bad_label @comma|and second:@mood_label|@bad_label
         first:complete|total|pure and second:utter|total|absolute
         modifier:black|dark noun:darkness|blackness
         modifier:misty|foggy|hazy noun:@fog
@@ -74,6 +73,9 @@ pub(super) static RULE: Rule = Rule {
         first:evil|sinister|wicked @comma|and second:evil|sinister|wicked|malicious|malevolent
         modifier:peaceful noun:calm
         modifier:icy|freezing|cold noun:coldness
+        first:@dark_synonym @comma second:@dark_synonym @comma|and and? @dark_synonym
+        first:sudden @comma|and second:abrupt|unexpected
+        modifier:dark noun:black ] @noun
     ",
     select_matches,
     reasons: &[

@@ -7,13 +7,13 @@ use crate::rules::{Rule, Severity};
 pub(super) static RULE: Rule = Rule {
     id: "stock_apparition",
     dimension: Dimension::Atmosphere,
-    title: "A face off the shelf",
+    title: "A figure off the shelf",
     essay_id: EssayId::House,
     severity: Severity::Major,
     patterns: "
         @eye_adjective ( / looking / @comma? @adjective @colour? ) eyes
         ( pitch|jet|pure|solid|completely|coal|large|big / blood|bright|deep ) black|red eyes
-        <!her|his|my|have red eyes
+        + <!her|his|my|have red eyes
         eyes @link|@adverb*3 glow|flash|burn|shine a? @adjective|@adverb|@comma|blood*3 ( / shade \
             of ) red|crimson|yellow
         eyes @link|@adverb*2 ( be a? @adverb|pitch|jet|pure|solid|blood|bright|deep|milky|cloudy / \
@@ -24,8 +24,7 @@ pub(super) static RULE: Rule = Rule {
         <!@abstract stare|look|pierce|peer|gaze|see _*2 into|through @possessive very? soul
         empty|hollow|black|gaping|dark eye? sockets
         ( razor|needle|knife|dagger|shark sharp|like / jagged|pointed|pointy|rotting|rotten|\
-            yellowed|sharpened|serrated|needlelike ) ( / @comma? @adjective ) teeth|fangs|claws|\
-            talons
+            yellowed|sharpened|serrated|needlelike ) ( / @comma? @adjective ) teeth|fang|claw|talon
         mouth|@grin|reveal|show|bare|expose @link|full|filled|lined|of|with|its*3 @adjective|\
             @comma*2 [ sharp ( / @comma? @adjective ) teeth|fangs ]
         ( / rows and|upon ) row of @adjective|@comma|razor|needle|like*5 teeth|fangs
@@ -50,11 +49,10 @@ pub(super) static RULE: Rule = Rule {
         + wide|@big_synonym|crooked ( / @comma? @adjective ) grin
         unnaturally|impossibly|inhumanly|abnormally|freakishly long|wide|tall|large|@thin_synonym|\
             fast|pale|big|strong
-        where @possessive|the eyes|face|mouth|nose should|would|once|used have|to? be
+        where @possessive|the eyes|face|mouth|nose should|once|used have|to? be
         stand|sit|standing|figure _*2 at the foot|end of my|his|her bed
-        inhuman|supernatural|unnatural|superhuman|impossible|ungodly speed|strength
-        + pure evil|hatred|malice
-        from the depths|pits|bowels of hell
+        inhuman|supernatural|unnatural|superhuman|impossible|ungodly speed|strength|grace
+        the very? depths|pits|bowels of hell
         long @adjective|@comma*4 claw|fangs|talons
         hair @link? cover|obscure|hide|hang over? her|its face
         little girl in a white dress|nightgown
@@ -69,7 +67,7 @@ pub(super) static RULE: Rule = Rule {
         twisted|distorted|disfigured|deformed|contorted|featureless|eyeless ( / @comma @adjective \
             ) face|features
         eyes @link|@adverb*2 roll ( back / into|to the back of @possessive head|skull )
-        eyes|mouth|lips @link|@adverb*3 ( gouged out / sewn|stitched shut )
+        + eyes|mouth|lips @link|@adverb*3 ( gouged out / sewn|stitched shut )
         cold @comma? dead eyes|hand|stare|finger
         eyes like burning|hot|glowing? coals|embers
         emerald|sapphire|azure|cerulean|chocolate|amethyst|onyx|obsidian @colour? eyes|orbs
@@ -82,16 +80,14 @@ pub(super) static RULE: Rule = Rule {
         eyes be|like|@comma|two|twin|just|now|only|replaced|by|with|nothing|more|than*4 @adjective|\
             @comma*3 pits|voids|pools|orbs|coals|holes
         tilt|cock its @adjective? head
-        voice like|of @adjective? velvet|silk|honey|gravel
         crimson|ruby|scarlet red? lips
         gaping ( / @comma? @adjective ) maw|mouth|jaws
         @grin @link? plastered on|across @possessive face
         horribly|horrifically|sickeningly|grotesquely|disturbingly wide|long|thin @body|@grin?
-        arms|limbs|fingers|neck @copula|far|much|way|@comma|just|that|a|little|bit*5 too long ( $ \
-            / ] for )
+        + arms|limbs|fingers|neck @copula|far|much|way|@comma|just|that|a|little|bit*5 too long ( \
+            $ / ] for )
         + crooked|rotted|black|blackened @comma? yellow|yellowed? teeth
         the|this|a @adjective? figure:monstrosity|abomination $
-        + long ( / @comma? @adjective ) @comma? black|dark|messy|tangled|wet hair
         dark|black figure:shape|form|mass _*2 in the corner
         skin @link|@adverb*2 stretch|pull tight|taut|tightly|thin? over|across its|his|her|the? \
             bones|skull|skeleton|ribs|frame
@@ -99,7 +95,7 @@ pub(super) static RULE: Rule = Rule {
         far|way? too many teeth
         flowing|billowing|tattered|torn|ragged|bloody|dirty @comma? white gown|dress|robe|nightgown
         ashen|leathery|pallid|papery|waxy|pasty ( / @comma? @colour ) skin
-        hulking|looming|towering|skeletal|wraithlike|shrouded|misshapen|monstrous|amorphous ( / \
+        + hulking|looming|towering|skeletal|wraithlike|shrouded|misshapen|monstrous|amorphous ( / \
             @comma? @adjective ) figure:figure|shape|form|silhouette !@noun!@verb!@function
         eyes @link|@adverb*2 burn|blaze|glow|gleam|smoulder|glitter ( like @adjective? fire|coal|\
             ember|flame|lamp / with a? @mood_label|@odd_label|@bad_label|unholy|malevolent|evil|\
@@ -131,7 +127,7 @@ pub(super) static RULE: Rule = Rule {
             closed? wall
         where @possessive|the eyes|face|mouth|nose have|ought @adverb|to? be
         black|dark|empty|gaping|bottomless holes|pits|voids ( for eyes / instead of eyes / ] where )
-        no face|eyes|features @comma|@dash just|only
+        + no face|eyes|features @comma|@dash just|only
         head @link|@adverb*2 ( snap|swivel|whip ] towards|around|round|up|in / twist|turn|rotate|\
             spin _*2 @number degrees / twist|turn|rotate|spin all the way around )
         + writhing|slimy|thrashing|slithering @colour? tentacle|tendril|appendage
@@ -150,7 +146,7 @@ pub(super) static RULE: Rule = Rule {
         face|features be @adverb? twisted|contorted|distorted
         eyes be? the colour|@colour of @adverb|@adjective|@past_participle*2 blood
         jet black hair
-        gaunt|emaciated|spindly|lanky figure:figure !@noun!@verb!@function
+        + gaunt|emaciated|spindly|lanky figure:figure !@noun!@verb!@function
         @grin|mouth @link|@adverb*2 stretch|spread|creep|cover|take @adverb|all|the|way*3 across|\
             up? ( its @adjective? / @possessive entire|whole ) face
         grin|smile|mouth @word*4 reach|touch|stretch all|the|way|up|to|past*5 @possessive ears
@@ -184,7 +180,7 @@ pub(super) static RULE: Rule = Rule {
         + look|sound|be ( human @comma|@dash|@ellipsis? but not quite / barely human / no longer \
             human / not quite|entirely human ) $
         + ( do not / barely / no longer ) @adverb? look|sound @adverb? human $
-        faceless|eyeless figure:@apparition|man|woman
+        faceless|eyeless figure:@apparition|man|woman !from|of
         two @adjective|@comma*2 glowing @colour? dots|orbs|pinpricks|pinpoints
         two @adjective|@comma*2 black|bottomless|empty|dark|gaping pits|voids
         instead of eyes @word|@comma*4 [ black|empty|dark|gaping holes ]
@@ -210,13 +206,26 @@ pub(super) static RULE: Rule = Rule {
             pure ) black $
         face @link|@adverb*2 hidden|obscured|concealed by|under|beneath a|@possessive @adjective? \
             hood
+        grotesque|twisted|hideous|cruel|horrible|sick|ghastly parody|mockery|imitation of a \
+            @adjective? smile|grin|face|human|man|woman|laugh being?
+        wickedly sharp|curved teeth|fangs|claws|talons
+        not of this world|earth $
+        + eyes @link|@adverb*2 glow|gleam|shine|burn in|through|from the darkness|dark|shadows|gloom
+        + the size of a? dinner plate
+        + a woman|lady in white $
+        + eyes be the colour of @adjective? silver|honey|storm|sea|whisky|amber|emerald|ice
+        + eyes completely|entirely|pitch|pure black
+        + eyes be @adverb? sunken ( / in|into @possessive sockets|skull|head )
+        + blank|emotionless|vacant expression|look on @possessive face
+        + hardly|barely look|sound human anymore?
+        + large|huge|big|two|bright @comma? yellow eyes
     ",
     select_matches: select_outside_similes,
     reasons: &[
         "“{quote}” is one of the genre’s standard descriptions. What the reader has met so often \
          cannot trouble them. Give one feature that they would not have guessed.",
-        "“{quote}” is among the first pictures that anyone would reach for, so the reader passes \
-         over it. Look again, and report a detail that they would not expect.",
+        "“{quote}” is among the first descriptions that anyone would reach for, so the reader \
+         passes over it. Look again, and report a detail that they would not expect.",
         "There is no surprise left in “{quote}”. A thing stays in the mind when it is nearly \
          ordinary and odd in one exact way. Find that way.",
         "{?figure}“{quote}” is the usual way to introduce an apparition or a stranger, and the \
@@ -280,5 +289,14 @@ mod tests {
     #[test]
     fn accepts_eyes_reddened_by_crying() {
         assert_no_finding(&RULE, "My eyes were all red and puffy.");
+    }
+
+    #[test]
+    fn flags_parody_of_a_smile() {
+        assert_quotes(
+            &RULE,
+            "It gave a grotesque parody of a smile.",
+            &["grotesque parody of a smile"],
+        );
     }
 }

@@ -11,27 +11,28 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
-        ( send|sending a? / ) @adjective? @chill|thrill|fear|dread _*4 up|down|through|along \
-            @possessive entire|whole? spine|back|body|neck
-        send a? @adjective? @chill through|down|over @object|@name
+        ( send|sending a? / ) @adjective? @chill|thrill|fear|dread _*4 ( up|down|through|along / \
+            up and down ) @possessive entire|whole? spine|back|body|neck
+        + send a? @adjective? @chill through|down|over @object|@name
         + @chill @link|@adverb*2 run|go|creep|crawl|shoot|pass|wash|race|sweep|course through|over|\
             down @object|@name
-        spine|skin|scalp|flesh @link|@adverb*2 tingle|crawl|prickle
+        spine|skin|scalp|flesh @link|@adverb*2 tingle|crawl|prickle|creep
         hair _*7 stand|rise|prickle|bristle ( on end / straight? up )
-        hair on the back of @possessive neck
+        hair on|at the back|nape of @possessive neck
         goosebumps|gooseflesh
         goose bumps|flesh|pimples
         chill|cold|freeze @object? to the|@possessive very? bone|core|marrow
         bone|spine|heart|blood chilling|tingling
         temperature _*4 drop|plummet
-        air|room|house|hallway|bedroom|bathroom ( / around @object / in the room ) @link|@adverb*3 \
-            ( grow|get|turn|become|go @adverb|ice|much|freezing*2 cold|colder|icy|frigid|freezing \
-            / feel much? colder / turn to ice )
+        + air|room|house|hallway|bedroom|bathroom ( / around @object / in the room ) @link|\
+            @adverb*3 ( grow|get|turn|become|go @adverb|ice|much|freezing*2 cold|colder|icy|frigid|\
+            freezing / feel much? colder / turn to ice )
         ~ cold|icy|sudden chill
-        seep|creep|settle|sink deep? into @possessive very? bones
+        chill|cold|damp|coldness|@fear @link|@adverb*3 seep|creep|settle|sink deep? into \
+            @possessive very? bones
         cold|hot|icy|warm ( / @comma @adjective ) breath on|against|down the? back? of? \
             @possessive neck|ear
-        ice|freezing|icy|stone cold ( $ / arm|hand|finger|grip|breath|touch )
+        ice|freezing|icy|stone cold ( arm|hand|finger|grip|breath|touch )
         cold|icy|freezing to the touch
         icy @adjective? finger|grip|hand|grasp|breath|touch
         cold spot
@@ -42,7 +43,7 @@ pub(super) static RULE: Rule = Rule {
         get|have the? chills|shivers
         @cold_synonym|chill|sudden ( wind|breeze|draught / gust of wind ) @link|@adverb*2 blow|\
             sweep|rush|brush ] through|past
-        ice _*2 through|in @possessive veins
+        ice water? ( _*2 through|in / flood|fill ) @possessive veins
         @chill|ice|cold _*4 along|up|down|across|over @possessive nerves|skin|arms|scalp|flesh
         hair on @possessive arm|neck|nape @link|@adverb*2 rise|prickle|bristle|lift|stir
         raise the hair on @possessive arm|neck|nape
@@ -73,6 +74,9 @@ pub(super) static RULE: Rule = Rule {
         sudden drop in temperature
         + can|could @adverb? [ see my|your|his|her own? breath ]
         warmth|heat @link|@adverb*2 drain|suck|leave from|out|of*2 the room|air
+        @chill|cold that have nothing|little to do with the cold|weather|temperature|wind|air|\
+            draught
+        + ice|freezing|icy|stone cold $
     ",
     select_matches: select_all,
     reasons: &[
@@ -107,5 +111,14 @@ mod tests {
     #[test]
     fn accepts_literal_spine() {
         assert_no_finding(&RULE, "A crack ran down the spine of the ledger.");
+    }
+
+    #[test]
+    fn flags_chill_that_is_not_the_weather() {
+        assert_quotes(
+            &RULE,
+            "She felt a chill that had nothing to do with the cold.",
+            &["chill that had nothing to do with the cold"],
+        );
     }
 }

@@ -17,7 +17,7 @@ pub(super) static RULE: Rule = Rule {
         dark:@darkness|night @link|@adverb*3 verb:@engulfing_verb!cloaks!blankets!shrouds
         dark:@darkness ( / feel|seem like it ) @link|@adverb*3 close|press|creep in !@determiner|\
             @possessive
-        verb:@engulfing_verb|plunge|bathe|wrap|drape @object? up? by|in|into the? @adjective? \
+        + verb:@engulfing_verb|plunge|bathe|wrap|drape @object? up? by|in|into the? @adjective? \
             dark:@darkness
         dark:shadows @link|@adverb*3 verb:dance|creep|loom|lurk|crawl|slither|writhe|flicker|\
             play|stretch|lengthen
@@ -28,7 +28,7 @@ pub(super) static RULE: Rule = Rule {
             out of ) the shadows
         motion:disappear|vanish|melt|fade into the night
         view:everything|world|vision|all @link|@adverb*2 ( go|turn / fade to ) black
-        dead of the? hour:night
+        + dead of the? hour:night
         under the? cover of darkness|night
         darker|blacker than the? darkness|dark|black|night|darkest|blackest
         nothing there? but @adjective? ( darkness|blackness / black $ )
@@ -92,18 +92,25 @@ pub(super) static RULE: Rule = Rule {
         pitch black darkness|night|void
         @location|everything|night|sky|outside|inside|place|world @link|@adverb*2 be|go|turn|\
             become @adverb? [ pitch black|dark ]
-        it be|go|get @adverb? [ pitch black|dark ] ( $ / outside|inside|out|in|down|except )
+        + it be|go|get @adverb? [ pitch black|dark ] ( $ / outside|inside|out|in|down|except )
         pitch black|dark @location|sky|abyss
         + drag|pull @object|@name? back|down|away|off? [ motion:into the darkness|shadows|abyss|\
             void ] $
         + then there be only|just? darkness|blackness $
+        verb:swallow|engulf|consume|envelop|devour @object? up|whole? by|in the? @adjective? \
+            dark:@darkness
+        all consuming|encompassing|enveloping darkness|blackness|dark|void
+        + oppressive|suffocating|encroaching|gathering gloom
+        + shadow @link*2 hide|conceal|hold some|a @adjective|@gerund? horror|threat|secret|monster|\
+            danger
+        darker|blacker than the void|abyss
     ",
     select_matches: select_outside_similes,
     reasons: &[
-        "{?hour}“{quote}” tells the time by formula, and the night is no darker for it. Show the \
-         lateness by what has stopped.",
-        "{?motion}“{quote}” is the standard entrance or exit in dark fiction. The reader has met \
-         it too often to attend. Find words that fit only this arrival or departure.",
+        "{?hour}“{quote}” tells the time by formula, and the reader passes over it. Name the hour, \
+         or show it by what has stopped.",
+        "{?motion}“{quote}” is the standard way to arrive or vanish in dark fiction. The reader \
+         has met it too often to attend. Find words that fit only this arrival or departure.",
         "{?view}“{quote}” is the stock wording for a blackout. The reader notes the device and \
          feels no loss. Stop on the last exact thing perceived.",
         "“{quote}” is the dark of a thousand other stories, and nobody sees it any more. What is \
@@ -161,5 +168,14 @@ mod tests {
     #[test]
     fn accepts_darkness_as_a_plain_fact() {
         assert_no_finding(&RULE, "We set off in the pitch dark.");
+    }
+
+    #[test]
+    fn flags_compound_modifier() {
+        assert_quotes(
+            &RULE,
+            "They entered the all-consuming blackness.",
+            &["all-consuming blackness"],
+        );
     }
 }

@@ -26,7 +26,7 @@ pub(super) static RULE: Rule = Rule {
             spill|hang|splatter|scatter|strew|litter|ripped|torn out?
         chunk|piece|bit of @adjective? flesh
         drip|ooze with @adjective? @gore
-        dripping|oozing|gushing blood
+        + dripping|oozing|gushing blood
         so much blood|gore
         + rip|tear _*2 to pieces|ribbons ] $
         spill|ooze|leak|dripping|oozing|gushing ( crimson / black liquid|ooze )
@@ -63,7 +63,7 @@ pub(super) static RULE: Rule = Rule {
         blood @link|@adverb*2 ( run|flow down|from @possessive|the wall|face|eyes|mouth|chin / \
             drip|pour|ooze|leak|come|stream from|out of? @possessive @adjective|@comma*3 eyes|\
             sockets|teeth|fangs|claws )
-        covered|soaked|drenched|stained|painted|coated in|with? crimson|red ( $ / liquid )
+        + covered|soaked|drenched|stained|painted|coated in|with? crimson|red ( $ / liquid )
         lie|lay @adverb? lifeless|motionless in a pool
         cold @comma|and? lifeless|dead body|corpse|hand
         limp @comma|and? lifeless
@@ -92,6 +92,16 @@ pub(super) static RULE: Rule = Rule {
             crunching flesh|bones )
         stain|paint _*2 a? deep|dark? crimson $
         + something warm|wet and wet|sticky|warm
+        bloody @comma gory mess
+        + like a slaughterhouse|abattoir $
+        like raw|ground hamburger|meat|beef meat?
+        + blood @word*6 [ like a fountain|geyser|waterfall|faucet ]
+        + paint|dye|stain crimson|scarlet $
+        a sea of red|crimson $
+        crimson|red|scarlet flower|rose|stain bloom|blossom
+        + written|scrawled|inscribed|drawn|painted in|with @adjective? blood $
+        + a|the [ mangled|mutilated|lifeless body ]
+        + a @adjective? pool|trail of @adjective? blood
     ",
     select_matches,
     reasons: &[
@@ -159,5 +169,14 @@ mod tests {
     #[test]
     fn accepts_single_plain_report() {
         assert_no_finding(&RULE, "A trail of blood led to the pump.");
+    }
+
+    #[test]
+    fn flags_blood_that_blooms() {
+        assert_quotes(
+            &RULE,
+            "A crimson flower bloomed on his shirt.",
+            &["crimson flower bloomed"],
+        );
     }
 }

@@ -13,7 +13,7 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         ( rumour:legend|rumour have it / ^ the? rumour:legend|rumour say )
         rumour:legend|story go ] that
-        rumour:rumoured|said|supposed|supposedly|believed|reputed to? be? haunted|cursed
+        + rumour:rumoured|said|supposed|supposedly|believed|reputed to? be? haunted|cursed
         ( no one|body? / nobody|anyone|everyone|those ) who|that _*4 ever|never ( come out|back / \
             return )
         eyes @link|seeming|@adverb*4 follow ( @object $ / @object ] wherever|everywhere|around / \
@@ -21,8 +21,8 @@ pub(super) static RULE: Rule = Rule {
         watch @possessive every move
         mere|just|only? ( inches / a inch ) away? from ( mine / my|your|his|her face )
         no cell|phone*2 device:signal|reception|service $
-        open|close|shut|lock|move|turn|rock|play|slam|spin|swing|switch|type|start on|off|up|shut|\
-            open|back|and|forth|slowly*3 all? ( by itself|themselves / on its|their own !@noun )
+        + open|lock|move|turn|rock|play|slam|spin|swing|switch|type|start on|off|up|shut|open|back|\
+            and|forth|slowly*3 all? ( by itself|themselves / on its|their own !@noun )
         monster|something|thing|creature _*2 under|in my|your|the|his|her bed|closet
         something|voice|whisper @link|@adverb*2 whisper|call out? my|your|his|her name
         like|as if|though? it|he|she|they have|'d never be there
@@ -35,7 +35,7 @@ pub(super) static RULE: Rule = Rule {
         move|dart|flit|shapes|figures|shadows _*3 ( edge|corner of @possessive vision / peripheral \
             vision )
         ( clock @link|@adverb*2 strike|chime / the stroke of ) midnight
-        wake|awake up? at exactly @number
+        + wake|awake up? at exactly @number
         if you be reading this
         do not look behind you $
         feel its @adjective? breath on|against @possessive neck|face|cheek|ear
@@ -43,7 +43,7 @@ pub(super) static RULE: Rule = Rule {
         dog|cat @link|@adverb*2 bark|growl|hiss|stare at nothing
         doorknob|knob|handle @link|@adverb*3 [ slowly @link*2 turn ]
         doorknob|knob|handle @link|@adverb*2 ( turn slowly / jiggle / rattle violently )
-        candle|light|flame|lamp|bulb|flashlight|torch @link|@adverb*2 flicker|sputter|gutter \
+        + candle|light|flame|lamp|bulb|flashlight|torch @link|@adverb*2 flicker|sputter|gutter \
             once? @comma? and? then? ( die / go out )
         @dwelling|town|village|place|wall|family|woods|school|hotel|it @link|@adverb*2 harbour|\
             hide|hold|have|keep a|many? dark|terrible|sinister|deadly|troubled secret|past|history
@@ -87,14 +87,18 @@ pub(super) static RULE: Rule = Rule {
         if you listen closely|carefully @comma? you can|will still? rumour:hear
         candle @link|@adverb|all*3 blow|go out ( all? at once / by itself|themselves / on its|\
             their own )
-        ( hyper realistic / hyperrealistic ) blood|eyes|gore?
         blood|dripping red letters|text|writing
         walls @link|@adverb*3 bleed $
         + @possessive reflection @link|@adverb*3 smile|grin|wink|blink !back
         voice that? be not ( @possessive own / his|hers|mine ) $
         chant|whisper|mutter|speak something? in some|a @adjective|@comma*2 ancient|unknown|\
             strange language
-        search|look|wait|hunt for @possessive next victim
+        + phone|line @link|@adverb*2 go device:dead
+        + ^ the [ lights flicker ] $
+        + blink @comma? and it|he|she|they be gone
+        + voice|sound|scream|laugh that be not quite? human
+        + radio|speaker|intercom|television @adverb? crackle|hiss|sputter to life
+        + at|on|in the edge|corner of @possessive vision
     ",
     select_matches: select_all,
     reasons: &[
@@ -117,7 +121,7 @@ pub(super) static RULE: Rule = Rule {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_unattributed_legend() {
@@ -172,6 +176,15 @@ mod tests {
             &RULE,
             "My mind was playing tricks.",
             &["My mind was playing tricks"],
+        );
+    }
+
+    #[test]
+    fn flags_figure_that_is_gone_at_a_blink() {
+        assert_quotes_among_faults(
+            &RULE,
+            "She blinked and it was gone.",
+            &["blinked and it was gone"],
         );
     }
 }

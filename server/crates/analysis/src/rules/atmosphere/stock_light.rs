@@ -12,17 +12,17 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Moderate,
     patterns: "
         dimly|poorly|softly lit
-        cast|throw a? @adjective|@gerund|@comma*3 glow|hue
+        cast|throw a? @adjective|@gerund|@comma!intermittent*3 glow|hue
         ( cast|throw @adjective|@gerund / cast a pale|dim|faint|soft|sickly ) @adjective|@gerund|\
             @comma*2 shadows|light
-        bathe _*3 in a|the? @adjective|@gerund|@comma*3 @light|hue|gold
-        + @light|ray @link|@adverb*2 filter|stream|spill|pour|dance|peek|slant|dapple in|@adverb? \
-            ] through|across|into|over|onto|on
+        bathe _*3 in a|the? @adjective|@gerund|@comma*3 @light|hue|gold|amber
+        + @light|ray @link|@adverb*2 filter|stream|spill|pour|dance|peek|slant|dapple|seep in|\
+            @adverb? ] through|across|into|over|onto|on
         warm|soft|golden|gentle|amber|ethereal|harsh ( / @comma? @adjective ) glow
         + golden|dappled light|hue|sunlight|ray
         sun @link|@adverb*3 dip|sink|slip|disappear|set low|lower|@adverb? below|beneath|behind|\
             over|towards the @adjective? horizon
-        paint|streak the @adjective|@time_unit? sky
+        paint|streak the @adjective|@time_unit? sky|clouds|horizon
         sky _*3 shade|hue of @colour
         + moon|sun @link|@adverb*2 hang low|high|heavy
         pale|silvery|silver moonlight
@@ -31,7 +31,6 @@ pub(super) static RULE: Rule = Rule {
         + star @link|@adverb*2 twinkle
         twinkling lights|stars
         ~ the only light|source ( / source / of light ) ] @link? come from
-        + blinding ( / white|bright ) light|flash
         bright white? flash of light
         flashlight|torch|bulb|streetlight @link|@adverb*3 flicker
         moonlight @link|@adverb*2 shine|come|creep|seep|leak in? through the window|curtain|\
@@ -49,6 +48,15 @@ pub(super) static RULE: Rule = Rule {
         + blade|knife|fangs|teeth|claws|eyes @link|@adverb*2 glint|gleam|glisten|glitter|flash|\
             shine @adverb? in the @adjective? @light|@darkness
         first rays|light of dawn|morning|sunlight
+        + cast|throw @adjective? pools of @adjective? light
+        + riot|blaze|explosion of @colour and @colour
+        + sparkle|glitter|shimmer like a thousand|million? diamonds|jewels|stars
+        + flickering firelight|candlelight|torchlight
+        + unforgiving|merciless|harsh glare of {@noun}
+        + flames|firelight|candlelight @link|@adverb*2 dance
+        + flickering bulb|lightbulb|streetlight|lights
+        + molten|liquid gold $
+        + sky @link? the colour of a @adjective? bruise
     ",
     select_matches: select_outside_similes,
     reasons: &[
@@ -65,7 +73,7 @@ pub(super) static RULE: Rule = Rule {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_cast_glow() {
@@ -89,5 +97,10 @@ mod tests {
     #[test]
     fn accepts_single_faint_glow() {
         assert_no_finding(&RULE, "From the hill I saw the faint glow of the town.");
+    }
+
+    #[test]
+    fn flags_dancing_flames() {
+        assert_quotes_among_faults(&RULE, "The flames danced in the grate.", &["flames danced"]);
     }
 }

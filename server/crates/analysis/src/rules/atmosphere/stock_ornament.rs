@@ -14,7 +14,7 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Moderate,
     patterns: "
-        ornament:@ornament of {@noun!@name!@concrete!field}
+        ornament:@ornament of {@noun!@name!@concrete!field} ( / and @noun!@past )
         rich|intricate|vibrant|complex|delicate|cultural ornament:tapestry|mosaic|dance|web|\
             symphony
         delicate|careful|silent|familiar|complicated|tender|subtle|hypnotic|ancient|erratic|\
@@ -28,8 +28,8 @@ pub(super) static RULE: Rule = Rule {
         <!@personal|@name|@person ornament:weave|woven|etch|etched|stitch|sear|seared|burned \
             itself|themselves|together|deep|deeply|forever? into|in|on|across|onto|through \
             {@abstract|@facial_feature|mind|brain|fabric|brow|soul|story|line|narrative}
-        etched|laced|tinged|infused|laden|steeped|ripe|suffused|edged with|in {@abstract|weight|\
-            hint|line|sense} ( / of {@noun} )
+        ornament:etched|laced|tinged|infused|laden|steeped|ripe|suffused|layered with|in \
+            {@abstract|weight|line|sense!humour} ( / of {@noun} )
         @location|world|air|wall|night|time|universe|everything itself? @link*2 hold its|their \
             breath
         @location|world|air|wall|night|shadow|tree|darkness|silence itself? seem to be? pulse|\
@@ -43,7 +43,7 @@ pub(super) static RULE: Rule = Rule {
         @location 's ornament:pulse|heartbeat|soul
         ebb and flow
         wall @link|@adverb*3 close in
-        bygone era|age|time|day
+        + bygone era|age|time|day
         + constant|silent companion $
         warm|cold|gentle|comforting|icy|dark|cool|familiar ornament:cocoon
         warm|cold|gentle|comforting|icy|dark|cool|familiar ornament:embrace ] of \
@@ -58,15 +58,12 @@ pub(super) static RULE: Rule = Rule {
         ornament:paint a @adjective? picture|portrait of {@abstract}
         ornament:painted|bathed|awash in|with hues|shades of @colour
         ornament:beckon with the promise of {@noun}
-        sun ornament:kissed|drenched|dappled @noun
-        for a fleeting moment|instant|second
-        ornament:punctuated by {@abstract|moment|burst}
+        + for a fleeting moment|instant|second
         ornament:tinged|laced|infused|imbued with a @adjective? @noun!@concrete of {@abstract}
         bask in the @adjective? glow|warmth of {@noun!@concrete!@light}
         @location|wall|stone @link|@adverb*2 bear silent? witness
         take on a life of its|their own
         @location 's @adjective? ornament:rhythm|embrace|symphony|lifeblood|tapestry
-        ornament:rhythm|cadence|symphony|soundtrack of the @location
         vibrant ornament:hues|energy|pulse|spirit|mosaic
         hidden gem
         treasure trove
@@ -100,6 +97,21 @@ pub(super) static RULE: Rule = Rule {
             @number? years|decades of / the @noun of / ) {@abstract|laughter|ghost}
         thing:dawn|morning|sun|light|dusk|cold|winter|night|@emotion @adverb? @verb its @adjective|\
             @comma*3 fingers|hand|arms|tendrils
+        ornament:cadence|symphony|soundtrack of the @location
+        seem to hold its|their breath
+        + bear silent|mute witness
+        + city that never sleep
+        + @location|world @link|just|@adverb*4 stir|spring|buzz|hum to life
+        + dew|sun|moon|frost ornament:kissed
+        since the dawn of time
+        + its|their [ merciless|cruel|suffocating|deadly|eternal|forgiving ornament:embrace ]
+        + in|into the [ @adjective|@gerund? ornament:embrace of the @location|@weather|@darkness|\
+            night|earth|water ]
+        + hum|sing|whisper|murmur its|their @adjective? ornament:lullaby|song|hymn|tune
+        + siren song|call
+        + ancient|silent|gnarled|stone ornament:sentinel
+        sun drenched|dappled @noun
+        + dew|sun|moon|frost kissed @noun?
     ",
     select_matches,
     reasons: &[
@@ -185,5 +197,14 @@ mod tests {
     #[test]
     fn flags_personified_object() {
         assert_quotes(&RULE, "The clock mocked her.", &["clock mocked her"]);
+    }
+
+    #[test]
+    fn flags_held_breath_after_an_interposed_clause() {
+        assert_quotes(
+            &RULE,
+            "The wind, which had blown all day, seemed to hold its breath.",
+            &["seemed to hold its breath"],
+        );
     }
 }

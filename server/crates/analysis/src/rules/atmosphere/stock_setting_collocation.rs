@@ -22,8 +22,8 @@ pub(super) static RULE: Rule = Rule {
         noun:wind|breeze @link|@adverb*3 word:howl|wail|keened|keening|shriek|whisper|moan|whip|\
             sigh|caress|scream
         word:howling|biting|whispering noun:wind|breeze|trees|pines|leaves
-        noun:rain|raindrop @link|@adverb*3 word:lash|pelt|pound|patter|drum|hammer|batter|tap
-        word:pouring|torrential|relentless noun:rain|downpour
+        + noun:rain|raindrop @link|@adverb*3 word:lash|pelt|pound|patter|drum|hammer|batter|tap
+        + word:pouring|torrential|relentless noun:rain|downpour
         noun:thunder @link|@adverb*2 word:rumble|boom|crash|crack|roar
         noun:lightning @link|@adverb*2 word:split|illuminate|streak|light|flash up|across? the \
             night|dark? sky
@@ -35,18 +35,17 @@ pub(super) static RULE: Rule = Rule {
         ~ leaves|gravel|snow|twig @link|@adverb*2 crunch @adverb? ( underfoot / ] under|beneath )
         rustle|rustling of the? leaves
         sway|rustle|dance|flutter|billow @adverb? in the gentle|soft|cool|cold|night? breeze|wind
-        noun:wave @link|@adverb*2 word:crash|lap @adverb? against|on|at|onto
+        + noun:wave @link|@adverb*2 word:crash|lap @adverb? against|on|at|onto {@concrete}
         word:crashing|lapping noun:wave
         word:crisp ( / morning|autumn|fall|night|evening|winter|mountain ) noun:air
-        + cool|cold night|evening air
         word:rolling noun:hill
         noun:building|mountain|trees|forest @link|@adverb*2 word:loom
         ~ word:peeling noun:paint|wallpaper
-        middle of nowhere
+        + middle of nowhere
         as far as the eye can|could see
         stand sentinel|sentry
         frozen|suspended in time
-        vast|endless expanse
+        vast|endless expanse ( !of / of {@concrete|@weather|@colour} )
         old @comma|and? ( @derelict_adjective|creepy / run|broken down ) looking|wooden? @location
         @derelict_adjective @comma? old @location
         ~ word:abandoned noun:house|building|asylum|hospital|mansion|cabin|warehouse|factory|\
@@ -57,7 +56,8 @@ pub(super) static RULE: Rule = Rule {
         cold|dark|rainy|stormy|foggy|gloomy @comma|and? dark|cold|rainy|stormy|windy|foggy|gloomy|\
             dreary|moonless @name|winter|autumn? night
         + stormy night
-        cover|coat|cake in ( @adjective? / a thick layer of ) dust|cobwebs
+        cover|coat|cake in ( @adjective? / a thick layer of ) dust|cobwebs ( / and cobwebs|dust|\
+            grime )
         deep in|into|within the woods|forest
         rain @link|@adverb*2 pour|come down in sheets|buckets|torrents
         dark|storm|ominous|black clouds @link|@adverb*2 gather|loom|roll
@@ -143,8 +143,7 @@ pub(super) static RULE: Rule = Rule {
         + word:endless|labyrinthine|twisting|winding noun:corridors|hallways|halls|passages|\
             tunnels
         + word:overgrown|forgotten|neglected|ancient noun:cemetery|graveyard|churchyard
-        + noun:sea|ocean|wave|surf @link|@adverb*2 word:roar|churn|rage|pound|batter|thunder|\
-            crash|heave
+        + noun:sea|ocean|waves|surf @adverb? word:roar|churn|rage|pound|batter|thunder|crash|heave
         + noun:storm|gale @link|@adverb*2 word:howl|batter|lash|unleash
         + noun:thunder!@gerund @link|@adverb*2 word:roll|growl|grumble|clap|shake
         + noun:cobweb @link|@adverb*2 word:hang|cling|drape|festoon|adorn|cover|dangle
@@ -155,7 +154,7 @@ pub(super) static RULE: Rule = Rule {
         @possessive former glory|grandeur
         be|become|like @adverb? a [ ghost town ]
         hustle and bustle
-        word:bustling noun:city|town|market|metropolis
+        word:bustling noun:city|town|market|metropolis|street|cafe|marketplace
         word:lush|verdant green? noun:greenery|forest|vegetation|foliage|grass|garden|valley
         word:babbling|gurgling noun:brook|stream
         word:blanket|carpet of fresh|white|fallen|dead? noun:snow|leaves|stars
@@ -172,6 +171,14 @@ pub(super) static RULE: Rule = Rule {
             stretch on? ( forever|endlessly / for ever )
         seemingly endless|infinite @location|maze
         noun:trees|forest|woods @link|@adverb*3 close in ] on|around
+        + word:gentle|soft|light noun:breeze @link|@adverb*2 rustle|stir|ruffle|carry
+        + rain @link? beat|tap|drum a @adjective? rhythm|tattoo
+        + long @comma? winding road|driveway|path
+        + noun:chimneys|branches|spires|towers|trees @link? word:claw at the @adjective? sky|heavens
+        + windows @link? stare|gaze sightlessly|blindly|blankly|vacantly
+        + somewhere ( in the distance / ) @comma? a dog bark
+        + noun:lightning word:flash @comma? and? illuminate
+        + it be dark and foggy|cold|stormy|rainy|gloomy
     ",
     select_matches,
     reasons: &[
@@ -220,7 +227,7 @@ fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_stock_verb_for_weather() {
@@ -291,5 +298,14 @@ mod tests {
     #[test]
     fn accepts_scenery_inside_a_simile() {
         assert_no_finding(&RULE, "Her voice was like the howling wind.");
+    }
+
+    #[test]
+    fn flags_distant_dog() {
+        assert_quotes_among_faults(
+            &RULE,
+            "Somewhere in the distance, a dog barked.",
+            &["Somewhere in the distance, a dog barked"],
+        );
     }
 }

@@ -16,9 +16,9 @@ pub(super) static RULE: Rule = Rule {
         pregnant pause
         silence|stillness|quiet _*4 @copula @adverb? unnatural|deafening|oppressive|suffocating|\
             heavy|thick|palpable|unbearable|louder|heavier|stifling
-        silence|stillness|hush ( / between|around @object ) @link|@adverb*2 stretch|hang|\
-            settle|descend|envelop|engulf|blanket|thicken|press|swallow|linger|fill|wrap|scream|\
-            weigh
+        silence|stillness|hush ( / between|around @object ) @link|@adverb*2 stretch|hang|settle|\
+            descend|envelop|engulf|blanket|thicken|press|swallow|linger|fill|wrap|scream|weigh ( \
+            !between / between @object )
         silence|hush @link|@adverb*2 fall over|upon|across
         ~ break|shatter|pierce|puncture|punctuate|fill the @adjective? silence|stillness|quiet \
             !@noun!@function!@verb
@@ -28,9 +28,9 @@ pub(super) static RULE: Rule = Rule {
         hear a pin drop
         quiet @punctuation almost? too quiet
         shatter|pierce the @adjective? silence|stillness|quiet !@noun!@function!@verb
-        complete|total|absolute|pure silence
+        + complete|total|absolute|pure silence
         everything|world|forest|woods|room|house @link|@adverb*2 go|fall @adverb? silent|quiet
-        nothing but silence
+        + nothing but silence
         unusually|strangely|oddly|unnaturally|uncomfortably|weirdly|painfully|suspiciously|\
             oppressively|deafeningly|abnormally quiet|silent|still
         + dead|awful|horrible|uncomfortable silence
@@ -61,6 +61,9 @@ pub(super) static RULE: Rule = Rule {
         blanket|veil|wall|shroud|cloak of quiet|silence|stillness
         + silence|quiet|stillness|hush @word*5 @comma? [ frame:broken|punctuated only by ]
         ^ almost|way|a|little|bit*3 too quiet|silent @period|@ellipsis
+        + in [ comfortable|easy|companionable silence ]
+        + fill the silence between them|us
+        + pin drop silence
     ",
     select_matches: select_all,
     reasons: &[
@@ -80,7 +83,7 @@ pub(super) static RULE: Rule = Rule {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_deafening_silence() {
@@ -107,6 +110,15 @@ mod tests {
             &RULE,
             "Even the crickets had stopped.",
             &["Even the crickets had stopped"],
+        );
+    }
+
+    #[test]
+    fn flags_comfortable_silence() {
+        assert_quotes_among_faults(
+            &RULE,
+            "They sat in comfortable silence.",
+            &["comfortable silence"],
         );
     }
 }

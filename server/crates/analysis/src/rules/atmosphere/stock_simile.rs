@@ -15,15 +15,15 @@ pub(super) static RULE: Rule = Rule {
             stone / vehicle:death|stone|ice|night )
         white|pale as a|the? vehicle:sheet|ghost|snow|chalk|paper|death|moon
         black|dark as the? vehicle:night|coal|pitch|ink|midnight
-        clear|plain|light|sharp|dry|hard|stiff|quick|smooth|red|heavy|thin as a? vehicle:day|\
-            crystal|bell|feather|razor|knife|bone|rock|board|flash|lightning|silk|glass|blood|\
-            lead|rail
+        + clear|plain|light|sharp|dry|hard|stiff|quick|smooth|red|heavy|thin as a? vehicle:day|\
+            crystal|bell|feather|razor|knife|bone|rock|board|flash|lightning|silk|glass|blood|lead|\
+            rail
         like something straight? ( out of / from ) {movie|film|nightmare|story|dream|book|novel|\
             tale}
         straight|right out of {movie|film|nightmare|story|novel}
         like|in a|some @adjective? horror movie|film
         <!@subject|@modal|@negator|do|to|shaped|look|smell|taste|sound|seem like a|some? \
-            @stock_modifier|@stock_participle|@comma|rag|freight|jigsaw|life*3 \
+            @stock_modifier|@stock_participle|@comma|rag|freight|jigsaw|life!wet*3 \
             vehicle:@stock_vehicle !'s !@noun!@verb!@function!@adjective
         like a ton of bricks
         like a @adjective? punch|blow|slap|kick ( / to|in the gut|stomach|face|chest )
@@ -45,9 +45,7 @@ pub(super) static RULE: Rule = Rule {
         like a bat out of hell
         like a moth to a? flame
         like a sack of @noun $
-        like it be|happen only|just? yesterday
-        like a ( siren 's call|song / held breath / spider 's web / rubber band / breath of \
-            fresh air )
+        like a ( siren 's call|song / held breath / breath of fresh air )
         <!@subject|@modal|@negator|do|to like a|the @adjective|@gerund*2 vehicle:thread|piece|\
             wisp|ray|echo|ripple|lapping of {puzzle|tapestry|quilt|smoke|sunlight|\
             sunshine|ocean|sea|river|wave|pond|book|sound|memory|fabric}
@@ -65,8 +63,8 @@ pub(super) static RULE: Rule = Rule {
         like a ( trapped|caged|frightened bird / lamb to the? slaughter / rat in a trap|maze|\
             cage / man|woman possessed / candle in the wind / bolt of|from lightning / dog with \
             a bone / cat with a mouse / bad dream|penny )
-        like|if|though @personal have|'d just? see a ghost
-        white|pale|smooth|cold as vehicle:marble|porcelain|alabaster|milk|bone|ivory
+        + like|if|though @personal have|'d just? see a ghost
+        + white|pale|smooth|cold as vehicle:marble|porcelain|alabaster|milk|bone|ivory
         white|pale|cold|still|stiff as a vehicle:corpse
         black|dark|ugly as vehicle:sin|tar|obsidian|ebony
         black|dark as a raven 's wing
@@ -77,7 +75,6 @@ pub(super) static RULE: Rule = Rule {
         hit|strike|slam into? @object like a wall|wave|hammer|fist|bus|thunderbolt
         drop|sink|fall like a stone|rock|lead
         a scene|something straight? ( from / out of ) a|my|his|her @adjective? nightmare
-        feel like a [ outsider|impostor|stranger|intruder|prisoner in @possessive own @noun ]
         like a @adjective? ( weight on @possessive chest|shoulders / pebble|stone _*3 pond / ship \
             _*2 storm|night|sea / thief in the night / coiled spring / kid in a candy store )
         like a @adjective? dark|storm|black cloud !of
@@ -95,10 +92,10 @@ pub(super) static RULE: Rule = Rule {
         like @word*6 the edge of a cliff|precipice
         like @word*4 ( well oiled machine / house of cards / on a canvas / in|on the wind / pieces \
             of a puzzle )
-        @verb|@object|@concrete!@copula!@auxiliary!@modal!@subject [ like !@adverb|@demonstrative|\
-            @abstract abstraction:{@abstract|prayer|mantra|benediction|omen|challenge|reminder|\
-            melody|symphony|dance|curse!time!life!thought!eternity!shock!dream} ( / of {@noun} ) ] \
-            $
+        + @verb|@object|@concrete!@copula!@auxiliary!@modal!@subject [ like !@adverb|\
+            @demonstrative|@abstract abstraction:{@abstract|prayer|mantra|benediction|omen|\
+            challenge|reminder|melody|symphony|dance|curse!time!life!thought!eternity!shock!dream} \
+            ( / of {@noun} ) ] $
         slip|run|pour through @possessive fingers [ like @stock_modifier? sand|water ]
         feel @adverb? [ like a @stock_modifier? vehicle:prison|labyrinth|maze|mask|battlefield|\
             minefield|blur|dream|lifeline ] $
@@ -109,18 +106,17 @@ pub(super) static RULE: Rule = Rule {
             over|around*3 @comma? [ like !the vehicle:{weight|shroud|blanket|fog|wave|tide|cloak|\
             knot|stone|vice|shadow|storm} ]
         + @noun|@past [ like a old friend ] @comma
-        like @word*4 a stone|pebble @past_participle in|into a pond|lake|well
         like a gilded cage
         cackle|laugh like a witch|hyena|maniac
-        <!@subject|@modal|@negator|do|to like a|the|two? @stock_modifier|@stock_participle*2 \
+        + <!@subject|@modal|@negator|do|to like a|the|two? @stock_modifier|@stock_participle*2 \
             vehicle:@stock_vehicle|@plain_simile_vehicle|tree|fish @gerund|@past_participle|\
             adrift? @preposition!of!with {@vehicle_setting}
-        @dissolving_verb|@seizing_verb|vanish|fade|scatter|crumple|cut|fall|drift|cling|hang|sit|\
+        + @dissolving_verb|@seizing_verb|vanish|fade|scatter|crumple|cut|fall|drift|cling|hang|sit|\
             lie|wear|glitter|sparkle|shine|stretch|slip|spill|pour|land|break \
             @word!@copula!@subject*5 [ like a? @stock_modifier|@stock_participle*2 \
             vehicle:@plain_simile_vehicle ] $
         + as? fragile|delicate|light|soft|gentle|sharp|thin|brittle|heavy|steady|solid|vast|deep|\
-            bright|radiant|warm|gently|softly|familiar|natural|easy|thick|sweet|cold as a|the? \
+            bright|radiant|warm|gently|softly|familiar|natural|easy|thick|sweet|cold as a? \
             @stock_modifier|@stock_participle|spun? vehicle:@stock_vehicle|@plain_simile_vehicle|\
             sigh|breath|breathing|heartbeat $
         <!@subject|@modal|@negator|@copula|do|to|something|more|less|almost|much|anything like a \
@@ -129,6 +125,26 @@ pub(super) static RULE: Rule = Rule {
         like a @stock_modifier? shaft|ray|beam|drop|swarm|flock|bolt|shard|wisp|puff|blanket|\
             carpet|sea|string of light|sunlight|sunshine|rain|bees|birds|electricity|glass|ice|\
             smoke|jewels|stars|diamonds|pearls
+        voice like|of @adjective? vehicle:velvet|silk|honey|gravel
+        like a scene from|in a|some @noun|@adjective? movie|film
+        like something ( out of / from ) a? @name @name? novel|film|movie|story
+        like ( fingernails|nails down|across / fingernails on ) a chalkboard|blackboard
+        like ghostly|icy|skeletal fingers
+        + like some ( / kind|sort of ) @adjective|and|@comma*4 vehicle:beast|monster|animal|\
+            creature|predator|spider|demon|god
+        + like a @stock_modifier? ( suit of armour / old photograph|movie|film / old home movie / \
+            insect in amber / piece of meat / angry god / beast|predator about|ready to pounce|\
+            strike )
+        + like ( wind chimes / losing a limb / liquid silver|gold / water|sand through @word*3 \
+            hands|fingers / stones|pebbles in|into still? water )
+        + thin|dry|fragile as vehicle:parchment|paper|tissue
+        + patient|cold|silent as the vehicle:grave
+        + rain|raindrop @word*5 [ like vehicle:tears ]
+        + @body|bone @word*2 [ snap like a? dry? vehicle:twig ]
+        + colder|darker|blacker|whiter than vehicle:ice|death|snow|coal
+        trapped|caught|drown like rats $
+        like lambs to the? slaughter
+        + like ( it be / ) tissue|wet paper $
     ",
     select_matches: select_all,
     reasons: &[
@@ -193,5 +209,15 @@ mod tests {
     #[test]
     fn accepts_stock_vehicle_with_a_particular_modifier() {
         assert_no_finding(&RULE, "The glasshouse stood like a transparent fortress.");
+    }
+
+    #[test]
+    fn flags_stock_comparison_for_a_voice() {
+        assert_quotes(&RULE, "He had a voice like velvet.", &["voice like velvet"]);
+    }
+
+    #[test]
+    fn accepts_single_spoken_simile_in_sound_prose() {
+        assert_no_finding(&RULE, "The box was light as a feather.");
     }
 }

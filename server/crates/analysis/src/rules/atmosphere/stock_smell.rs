@@ -15,14 +15,13 @@ pub(super) static RULE: Rule = Rule {
             decomposition!@gerund
         @smell_noun of @word*6 [ fill|hang|cling|linger|permeate heavy|thick|@adverb? in|to? the \
             @adjective? air|room ]
-        + air @link|hang|@adverb*2 thick|heavy|alive with the @adjective? @smell_noun
+        air @link|hang|@adverb*2 thick|heavy|alive with the @adjective? @smell_noun
         fill|assault|hit|invade|sting|burn|flood @possessive nostrils|nose
         metallic|coppery tang|taste|smell|scent
         sickly|sickeningly sweet !voice|tone|smile
         smell|reek|stink like|of source:death|decay!@gerund
         @smell_noun|smell|reek of|like rotting|rotten|decaying|burning|burnt flesh|meat|eggs
         musty ( / @comma? @adjective ) smell|odour|scent !of
-        + horrible|awful|terrible|horrid|disgusting|vile smell|stench|odour
         ~ @smell_noun ( / of @word @word*3 ) @link|@adverb*2 waft|assault
         @smell_noun ( / inside / of|in @word @word? ) @copula @adverb? @foul_adjective|@bad_label|\
             unbelievable
@@ -43,6 +42,15 @@ pub(super) static RULE: Rule = Rule {
             @adjective? air
         smell|stench|odour be so bad|strong|foul|awful|horrible ] that|@personal
         the worst|foulest smell|stench|odour
+        + horrible|awful|terrible|horrid|disgusting|vile smell|stench|odour !of
+        + @smell_noun of freshly @past_participle @noun
+        + @smell_noun of @word*5 [ waft|drift ( on|in the breeze|air|wind / ] through|from|up|in|\
+            into|over )
+        + @smell_noun of @word*5 [ envelop|embrace|wrap|greet around? @object ] $
+        + faint|lingering @smell_noun of @word*4 linger|cling
+        + @smell_noun of @word*5 mingle with {@smell_noun|tang|air}
+        + like a thousand|hundred? rotting corpse|carcass|body
+        + @smell_noun of @word*5 [ fill the|@possessive kitchen|house|apartment|lungs ]
     ",
     select_matches: select_all,
     reasons: &[
@@ -60,7 +68,7 @@ pub(super) static RULE: Rule = Rule {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_smell_of_an_abstraction() {
@@ -94,5 +102,14 @@ mod tests {
     #[test]
     fn flags_smell_with_a_stock_modifier() {
         assert_quotes(&RULE, "A noxious odour met us.", &["noxious odour"]);
+    }
+
+    #[test]
+    fn flags_smell_of_something_fresh() {
+        assert_quotes_among_faults(
+            &RULE,
+            "The aroma of freshly brewed coffee woke her.",
+            &["aroma of freshly brewed coffee"],
+        );
     }
 }

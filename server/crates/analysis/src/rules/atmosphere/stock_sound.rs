@@ -20,7 +20,8 @@ pub(super) static RULE: Rule = Rule {
             wail|howl|crash|bang|moan|sound|noise|boom
         + sickening|resounding|dull thud|crunch|crack|snap|thump|squelch|sound
         footstep|footfall|@cry|@grin|sound|shot|gunshot|step|bang|knock @link|@adverb!be*2 echo|\
-            reverberate|resonate ] @adverb? through|throughout|off|down|in|across|around
+            reverberate|resonate ] @adverb? through|throughout|off|down|in|across|around \
+            !@possessive
         echoing footstep|footfall
         @cry|sound|siren @link|@adverb*2 pierce|split|fill|shatter|rend|rip|tear|cut|slice \
             through? the @adjective|night? air|night|room|darkness
@@ -41,11 +42,11 @@ pub(super) static RULE: Rule = Rule {
         + low|deep ( / @comma? @adjective|@gerund ) growl
         + ( ragged|laboured breathing / raspy|rasping breath )
         scream|cry|shriek of agony
-        door ( / behind @object ) @link|@adverb|all*2 slam|bang shut
+        + door ( / behind @object ) @link|@adverb|all*2 slam|bang shut
         door @link|@adverb*2 creak loudly? $
         twig|branch @link? snap $
         + snap|snapping|crack of a twig
-        creak|creaking of the|a @adjective? floorboard|stair
+        + creak|creaking of the|a @adjective? floorboard|stair
         rustle|rustling in the bushes|leaves|trees|undergrowth
         scream|cry|shriek|howl|wail|moan out? in agony
         owl|wolf|dog|coyote|crow @link? hoot|howl|bark|caw somewhere? in the distance
@@ -54,7 +55,7 @@ pub(super) static RULE: Rule = Rule {
         door @link|@adverb*2 ( groan|creak|swing slowly / groan|squeak ) open
         door slowly open|swing open? $
         ^ [ noise:bang|thud|thump|crash|boom|crack|creak|slam|crunch ] @exclamation_mark
-        creak slowly? open
+        + ( slowly creak / creak slowly ) open
         maniacal|demonic|sinister|evil laughter
         scream|shriek|cry of pure|sheer @fear|pain|agony
         inhuman|unearthly|ungodly|unholy scream|shriek|screech|howl|wail|roar|growl
@@ -65,7 +66,6 @@ pub(super) static RULE: Rule = Rule {
         @dwelling|floorboard|timber|stair @link|@adverb*2 creak|groan and creak|groan|moan
         voice|whisper|laugh _*2 like @adjective|@gerund? leaves|gravel|glass|sandpaper|stone|\
             thunder|ice|parchment
-        voice|words|tone @link? drip|ooze with? venom|malice|sarcasm|menace|contempt|poison
         tick|ticking of the|a @adjective|grandfather*2 clock ] echo|fill|seem
         + wet|meaty|nauseating|ominous|hollow thud|thump|crunch|squelch|smack
         bell @link? toll mournfully|ominously
@@ -78,7 +78,6 @@ pub(super) static RULE: Rule = Rule {
         + hoarse|harsh|strangled|choked whisper|sob|gasp|cry|scream
         + rattle|rattling|clank|clanking of chains
         + chains @link? rattle|clank
-        + loud @comma? @adjective? thud|thump
         scream|shriek|cry|howl|screech @link|@adverb*2 ring in @possessive ears
         ear|bone rattling|shaking|jarring|crunching|crushing|bleeding @sound
         voice:voice that? @copula? @adverb? @voice_adjective|low|flat and more? @voice_adjective|\
@@ -89,13 +88,18 @@ pub(super) static RULE: Rule = Rule {
         bump in the night
         sickening ( / @comma? wet ) thud|crunch|crack|snap|thump|squelch|pop|splat|rip|tearing \
             sound|noise?
-        laughter ( / and @noun ) @link? ( fill|saturate the air|room|home|house / mingle with )
-        + loud ( / @comma? @adjective ) crash|bang
+        laughter ( / and|of @noun ) @link? fill|saturate the air|room|home|house
         open with a @adjective @adjective|@comma*2 creak|groan
         animal like @cry
         + slow @comma|and? heavy|deliberate|dragging footsteps
-        chuckle|laugh darkly
         + sound|noise|@cry be @adverb? deafening
+        @sound|@cry no human @noun? could|should ever? make|produce
+        + soft|gentle|quiet|low|steady|distant|constant|faint|harsh hum|drone|buzz of {traffic|\
+            city|engine|machine|machinery|dishwasher|conditioner|light|voice|chatter}
+        + refrigerator|fridge @link? hum softly|quietly|steadily
+        + steady|rhythmic @comma? rhythmic? beep|beeping of {monitor|machine}
+        + door|trapdoor|gate|lid groan open
+        + steady|rhythmic|relentless ticking|tick of {clock}
     ",
     select_matches,
     reasons: &[
@@ -103,8 +107,8 @@ pub(super) static RULE: Rule = Rule {
          is not heard. Say what shook, and who stopped moving.",
         "“{quote}” is a stock sound effect. The reader registers that there is a noise and does \
          not hear it. Drop the ready-made words and keep what only this listener would notice.",
-        "“{quote}” is the usual wording for this noise, so the reader no longer hears it. A \
-         sound unsettles when it is exact. Say what sets this one apart from others of its kind.",
+        "“{quote}” is the usual wording for this noise, so the reader no longer hears it. A sound \
+         reaches them when it is exact. Say what sets this one apart from others of its kind.",
         "“{quote}” is a set phrase, and the reader skims it. Listen to the scene again and write \
          down the part of the sound that you did not expect.",
         "{?padding}“{quote}” is the stock way to report a cry, and it takes several words to do \
@@ -168,6 +172,15 @@ mod tests {
             &RULE,
             "Its voice was deep and distorted.",
             &["voice was deep and distorted"],
+        );
+    }
+
+    #[test]
+    fn flags_sound_that_no_human_could_make() {
+        assert_quotes(
+            &RULE,
+            "It gave a cry no human throat could make.",
+            &["cry no human throat could make"],
         );
     }
 }

@@ -18,12 +18,12 @@ pub(super) static RULE: Rule = Rule {
             pain|agony|@generic_noun|force|act|monster|stench!look!air!way!manner
         be @adverb? indescribable|unimaginable
         indescribably|unimaginably @adjective
-        beyond words|description|comprehension|imagination|imagining
-        ( word|words can|could not / no words can|could|to ) @adverb|begin|to*3 describe|express|\
-            capture|explain|convey
-        can|could not @adverb|begin|to*3 describe
-        can|could not quite|exactly|really name|place|explain|identify|define|pinpoint !it|@object|\
-            @determiner|@possessive
+        + beyond words|description|comprehension|imagination|imagining
+        ( word|words can|could not / no words can|could|to ) @adverb|begin|to*3 ( describe|express|\
+            capture|explain|convey / do it? justice )
+        + can|could not @adverb|begin|to*3 describe
+        + can|could not quite|exactly|really name|place|explain|identify|define|pinpoint !it|\
+            @object|@determiner|@possessive
         can|could not @adverb? put it? into words
         ( like nothing / unlike anything ) @personal have|'d ever? see|hear|feel|experience|\
             encounter|know|smell
@@ -39,6 +39,10 @@ pub(super) static RULE: Rule = Rule {
         not like any|anything @noun? @personal have|'d ever see|hear|feel|experience|smell
         unlike any @noun @personal have|'d ever? see|hear|feel|experience|smell
         do not even? know how to @adverb|begin|to*3 describe
+        can|could not even? begin to describe
+        + feeling|emotion|something @personal ( have no name|word for / can|could not name )
+        beyond human|mortal|all comprehension|understanding|imagining|description
+        + impossible to describe
     ",
     select_matches,
     reasons: &[

@@ -41,7 +41,7 @@ fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
         find_clause_before(document, &found.span).is_some_and(|clause| {
             is_main_clause(clause)
                 && !introduces_result(document, clause)
-                && !is_parallel(clause, &document.get_tokens(&found.span)[1..])
+                && !is_idiomatic(clause, &document.get_tokens(&found.span)[1..])
         })
     });
     for found in &mut matches {
@@ -112,15 +112,12 @@ fn introduces_result(document: &Document, clause: &[Token]) -> bool {
         .any(|token| is_word(document, token, "so") || is_word(document, token, "such"))
 }
 
-/// Whether both clauses open with the same pronoun and next word, or with the same determiner,
-/// which makes the splice a deliberate figure.
-fn is_parallel(clause: &[Token], next_clause: &[Token]) -> bool {
-    let prefix_length = 1 + usize::from(clause[0].is(Category::Subject));
-    clause
-        .iter()
-        .zip(next_clause)
-        .take(prefix_length)
-        .all(|(token, other)| token.form == other.form)
+/// Whether the first clause is the narrator's own, or both clauses open with the same word. Such a
+/// splice belongs to a speaking voice or to a deliberate figure.
+fn is_idiomatic(clause: &[Token], next_clause: &[Token]) -> bool {
+    let opener = &clause[0];
+    opener.form == next_clause[0].form
+        || opener.is(Category::Subject) && opener.is(Category::FirstPerson)
 }
 
 #[cfg(test)]
@@ -199,5 +196,10 @@ mod tests {
     #[test]
     fn accepts_complement_after_a_comma() {
         assert_quotes_among_faults(&RULE, "The odd thing was, her bed was empty.", &[]);
+    }
+
+    #[test]
+    fn accepts_second_clause_with_the_same_subject() {
+        assert_quotes_among_faults(&RULE, "He did not say anything, he lifted the lid.", &[]);
     }
 }

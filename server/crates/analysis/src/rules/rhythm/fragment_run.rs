@@ -45,6 +45,10 @@ fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
             })
     };
     find_sentence_runs(document, MIN_FRAGMENT_COUNT, is_fragment)
+        .filter(|run| {
+            run.iter()
+                .any(|sentence| has_descriptive_word(document, sentence))
+        })
         .map(|run| {
             build_run_match(
                 run,
@@ -53,6 +57,14 @@ fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
             .with_capture("opening", Capture::Phrase(run[0].words.clone()))
         })
         .collect()
+}
+
+/// A run with no adjective, participle or abstraction is a list or a broken thought.
+fn has_descriptive_word(document: &Document, sentence: &Sentence) -> bool {
+    document
+        .get_tokens(&sentence.words)
+        .iter()
+        .any(|token| token.is_any(&[Category::Adjective, Category::Gerund, Category::Generality]))
 }
 
 #[cfg(test)]
@@ -73,5 +85,13 @@ mod tests {
     #[test]
     fn accepts_concrete_inventory() {
         assert_no_finding(&RULE, "Mud. Wet dogs. A cart. More mud.");
+    }
+
+    #[test]
+    fn accepts_list_of_people() {
+        assert_no_finding(
+            &RULE,
+            "He had lost them all. His sister. The kids. Everyone.",
+        );
     }
 }

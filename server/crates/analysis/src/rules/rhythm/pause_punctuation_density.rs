@@ -16,7 +16,7 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         + @word dots:@ellipsis
         + last:@word @exclamation_mark|@question_mark @exclamation_mark|@question_mark \
-            @exclamation_mark|@question_mark*3
+            @exclamation_mark|@question_mark @exclamation_mark|@question_mark*2
     ",
     select_matches,
     reasons: &[
@@ -83,7 +83,7 @@ mod tests {
 
     #[test]
     fn flags_stacked_marks_among_other_faults() {
-        assert_quotes_among_faults(&RULE, "Who had opened it?!", &["Who had opened it?!"]);
+        assert_quotes_among_faults(&RULE, "Who had opened it?!?", &["Who had opened it?!?"]);
     }
 
     #[test]

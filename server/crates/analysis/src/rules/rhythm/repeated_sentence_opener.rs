@@ -25,6 +25,7 @@ pub(super) static RULE: Rule = Rule {
     ],
 };
 
+/// A first-person narrator, who cannot avoid "I", is allowed one more.
 const MIN_SENTENCE_COUNT: usize = 5;
 /// Openers that are further apart than this on average are not heard as a pattern.
 const MAX_MEAN_WORD_COUNT: usize = 18;
@@ -37,7 +38,11 @@ fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
         .flat_map(|run| {
             run.chunk_by(|sentence, next| get_opener(sentence).form == get_opener(next).form)
         })
-        .filter(|run| run.len() >= MIN_SENTENCE_COUNT && get_opener(&run[0]).is(Category::Subject))
+        .filter(|run| {
+            let opener = get_opener(&run[0]);
+            let min_count = MIN_SENTENCE_COUNT + usize::from(opener.is(Category::FirstPerson));
+            opener.is(Category::Subject) && run.len() >= min_count
+        })
         .filter(|run| {
             let word_count: usize = run.iter().map(|sentence| sentence.word_count).sum();
             word_count <= MAX_MEAN_WORD_COUNT * run.len()
@@ -87,5 +92,10 @@ mod tests {
         let text = "I heard the sea. I heard the bell. I heard the oars. I heard the keel. I \
                     heard him land.";
         assert_no_finding(&RULE, text);
+    }
+
+    #[test]
+    fn accepts_five_first_person_openers() {
+        assert_no_finding(&RULE, "I rose. I dressed. I ate. I left. I walked.");
     }
 }

@@ -18,7 +18,7 @@ pub(super) static RULE: Rule = Rule {
         @word!@gerund @comma [ tail:@gerund!@noun!@adjective!@function!including @word \
             @word!@honorific*9 ] @period
         @comma [ pivot:but @subject ] @word*14 @period
-        ^ existential:there be !@negator {@noun}
+        ^ existential:there be !@negator {@noun!@name!@person}
         ^ and|but? [ link:then @comma? @personal|@name|it ]
     ",
     select_matches,

@@ -11,7 +11,7 @@ use crate::rules::{Rule, Severity};
 pub(super) static RULE: Rule = Rule {
     id: "repeated_sentence_template",
     dimension: Dimension::Rhythm,
-    title: "Not this, but that",
+    title: "The see-saw sentence",
     essay_id: EssayId::Silence,
     severity: Severity::Moderate,
     patterns: "
@@ -26,11 +26,15 @@ pub(super) static RULE: Rule = Rule {
         + <!@dash|@object pair:both @adjective|@gerund and @adjective|@gerund $
         ^ denial:it|this be not @word @word*5 ] @period
         + at pair:once @adjective|@gerund and @adverb? @adjective|@gerund
-        + @adjective!@noun pair:yet @adverb? @adjective!@noun!@verb
+        + <!@copula|@comma|@adverb @adjective!@noun pair:yet @adverb? @adjective!@noun!@verb
         + be|as|feel|like [ not a|the @word!@concrete @word!@concrete*4 @comma|@dash? but rather? \
-            {@noun!@concrete!@person!@name} ]
+            {@noun!@concrete!@person!@name!way} ( / of {@noun} ) ]
         + [ not as|through|with|out @word!@concrete @word!@concrete*5 @comma|@dash? but as|through|\
             with|out of? {@generality} ]
+        + do not just @verb @word*6 ] @comma|@semicolon|@dash it|they|she|he @verb
+        + not just|merely @noun|@determiner|@possessive|with|in|for @word*6 @comma|@dash? but \
+            also? with|in|for? {@generality|@vehicle} ( / of {@noun} )
+        + be|become [ more than just|merely a @adjective? @noun!friend ] @period
     ",
     select_matches,
     reasons: &[
@@ -116,7 +120,7 @@ mod tests {
     fn flags_balanced_adjectives_among_other_faults() {
         assert_quotes_among_faults(
             &RULE,
-            "Her manner was gentle yet stern.",
+            "She had a gentle yet stern manner.",
             &["gentle yet stern"],
         );
     }

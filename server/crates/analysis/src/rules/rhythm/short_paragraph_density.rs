@@ -26,11 +26,11 @@ pub(super) static RULE: Rule = Rule {
     ],
 };
 
-const MIN_PARAGRAPH_COUNT: usize = 3;
+const MIN_PARAGRAPH_COUNT: usize = 4;
 const MAX_WORD_COUNT: usize = 8;
 
 fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
-    if has_habitual_breaks(document) {
+    if has_habitual_breaks(document) || has_unquoted_dialogue(document) {
         return Vec::new();
     }
     let paragraphs: Vec<Match> = document
@@ -46,7 +46,7 @@ fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
         document,
         &paragraphs,
         MIN_PARAGRAPH_COUNT,
-        Window::Words(150),
+        Window::Words(200),
     )
 }
 
@@ -63,7 +63,21 @@ fn has_habitual_breaks(document: &Document) -> bool {
     2 * paragraph_count >= long_sentences.count()
 }
 
-/// Excludes a cited text, a signature or a log entry, which is set apart by convention.
+/// Whether the passage tags speech that has no quotation marks, so that a short line may be spoken.
+fn has_unquoted_dialogue(document: &Document) -> bool {
+    !document
+        .sentences
+        .iter()
+        .any(|sentence| sentence.has_speech)
+        && document.sentences.iter().any(|sentence| {
+            sentence.is_whole_paragraph()
+                && document.has_category(&sentence.words, Category::SpeechVerb)
+                && document.has_category(&sentence.words, Category::Comma)
+        })
+}
+
+/// Excludes a cited text, a signature, a log entry or a line of a transcript ("A. Yes."), which is
+/// set apart by convention.
 fn is_short_paragraph(document: &Document, sentence: &Sentence) -> bool {
     let tokens = document.get_tokens(&sentence.tokens);
     let previous = document.tokens[..sentence.tokens.start].last();
@@ -73,7 +87,9 @@ fn is_short_paragraph(document: &Document, sentence: &Sentence) -> bool {
         && tokens
             .last()
             .is_some_and(|mark| mark.is_terminator() || mark.is(Category::Ellipsis))
-        && !document.has_category(&sentence.words, Category::Number)
+        && [Category::Number, Category::Period, Category::Colon]
+            .into_iter()
+            .all(|category| !document.has_category(&sentence.words, category))
         && (!document.has_category(&sentence.words, Category::Name)
             || document.has_category(&sentence.words, Category::Verb))
 }
@@ -106,7 +122,7 @@ mod tests {
         assert_quotes(
             &RULE,
             "The bed had been made and the lamp was still lit. I waited.\n\nI opened the \
-             door.\n\nShe was gone.\n\nGone.",
+             door.\n\nShe was gone.\n\nGone.\n\nSo was the child.",
             &["I opened the door"],
         );
     }
@@ -134,6 +150,24 @@ mod tests {
             &RULE,
             "We cleared the harbour at noon with a fair wind. Rain.\n\nWind rose at 4.\n\nTwo \
              men sick.\n\nOne man missing.",
+        );
+    }
+
+    #[test]
+    fn accepts_dialogue_without_quotation_marks() {
+        assert_no_finding(
+            &RULE,
+            "He made a fire of greasewood and lifted the boy down. He ate.\n\nPa, the boy \
+             said.\n\nHush now.\n\nIt is cold.\n\nGo to sleep.",
+        );
+    }
+
+    #[test]
+    fn accepts_transcript() {
+        assert_no_finding(
+            &RULE,
+            "The witness was sworn at ten and gave her name. She sat.\n\nQ. You saw it?\n\nA. I \
+             did.\n\nQ. Was it moving?\n\nA. It was.",
         );
     }
 }

@@ -14,8 +14,8 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Moderate,
     patterns: "
         + @comma [ participle:contemplating|pondering @word @word*10 ] $
-        @comma [ @adverb? participle:@comment_participle @word*6 @abstract|@emotion_adjective|\
-            sense|uncertain|world!time!helpless!miserable @word*5 ] $
+        + @comma [ @adverb? participle:@comment_participle!oblivious !little|no|to @word*6 \
+            @abstract|@emotion_adjective|sense|uncertain|world!time!helpless!miserable @word*5 ] $
         @comma [ participle:wondering|unsure if|whether @word*4 ever|truly|really|always @word*8 \
             ] $
         @comma [ participle:knowing|sensing|understanding that @word @word*11 ] $
@@ -25,6 +25,20 @@ pub(super) static RULE: Rule = Rule {
             @past_participle by|with @word*7 ] $
         @comma [ participle:leaving|making @object|@name to? wonder|question|ponder!@gerund \
             @word*8 ] $
+        @comma [ participle:meaning|indicating|showing|signalling|signifying|proving|implying ( \
+            that|how / ) @subject|@determiner|whoever|someone|@emotion_adjective @word*3 be|have|\
+            should|would @word*9 ] $
+        @comma [ a sure|clear participle:sign of @possessive @emotion ]
+        + @comma [ \
+            participle:@gerund!@noun!@adjective!@function!@speech_verb!@action_verb!including!\
+            trying!searching @word!@concrete*6 @abstract!time @word!@concrete*6 @abstract!time \
+            @word!@concrete*4 ] $
+        + @comma [ participle:unsure|uncertain of|how|what|whether|if @word @word*9 ] $
+        + @comma [ participle:feeling @word!@concrete!@emotion_unit*4 @emotion|@emotion_adjective|\
+            @felt_state|sense @word!@concrete*9 ] $
+        + @comma [ participle:leaving @object|@name @word!@concrete*4 @abstract|@emotion_adjective|\
+            @felt_state|sense|feeling @word!@concrete*9 ] $
+        @comma [ participle:making it clear|obvious that? @personal @word @word*8 ] $
     ",
     select_matches,
     reasons: &[
@@ -48,11 +62,11 @@ fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_interpreting_tail() {
-        assert_quotes(
+        assert_quotes_among_faults(
             &RULE,
             "She shut the door, revealing her contempt.",
             &["revealing her contempt"],
@@ -80,6 +94,15 @@ mod tests {
             &RULE,
             "He tried the key again, his frustration mounting.",
             &["his frustration mounting"],
+        );
+    }
+
+    #[test]
+    fn flags_inference_that_is_spelled_out() {
+        assert_quotes(
+            &RULE,
+            "She narrowed her eyes, showing that she was displeased.",
+            &["showing that she was displeased"],
         );
     }
 }

@@ -23,13 +23,13 @@ pub(super) static RULE: Rule = Rule {
         <!@preposition!of feeling:@emotion|adrenaline @link|@adverb*3 set|creep|kick|sink|settle|\
             seep in !@determiner|@possessive
         <!@preposition!of feeling:@emotion|adrenaline|instinct @link|@adverb*3 take over|hold|root
-        <!@preposition!of feeling:@emotion|tension @link|@adverb*3 verb:gnaw|claw|bubble|simmer|\
-            surge|flare|welled|welling|mount|coil|churn|fester|swirl|bloom|ripple|flicker
+        <!@preposition feeling:@emotion|tension @link|@adverb*3 verb:gnaw|claw|bubble|simmer|surge|\
+            flare|welled|welling|mount|coil|churn|fester|swirl|bloom|ripple|flicker
         <!@preposition!of feeling:@emotion|adrenaline @link|@adverb*3 verb:grip|seize|flood|\
             consume|overwhelm|engulf|overtake|paralyse|fill @name !'s
-        + verb:overcome|overwhelmed|consumed|gripped|seized|paralyse|filled|wracked|racked|\
-            flooded|frozen|stricken|engulfed with|by a? @stock_degree? ( / @emotion_unit of ) \
-            feeling:@emotion
+        + verb:overcome|overwhelmed|consumed|gripped|seized|paralyse|filled|wracked|racked|flooded|\
+            frozen|stricken|engulfed with|by a? @stock_degree? ( / @emotion_unit of ) \
+            feeling:@emotion!love
         ~ verb:fill @object|@name with a? @stock_degree? ( / @emotion_unit of ) feeling:@emotion
         feeling:@emotion|nerves|temper @link|@adverb*2 get the best|better of @object
         verb:paralyse|frozen|consumed|gripped|wracked|racked|riddled|plagued|crippled with|by \
@@ -61,11 +61,14 @@ pub(super) static RULE: Rule = Rule {
             nestle|roll|move|run|rush|spread|flood|bloom|blossom|unfurl|settle|burn @adverb|heavy|\
             hot|up? ( through|inside|within @object $ / in|on|through|against|behind|beneath \
             @possessive chest|stomach|gut|ribs|throat|cheeks|veins|belly )
-        + <!@preposition feeling:@emotion have|@adverb*2 verb:tiptoe|bleed|whisper|knock|stalk|\
-            perch|crouch|pounce|nibble|tug|creep|sneak ( back|in|out|up $ / back|out? @preposition \
+        + <!@preposition feeling:@emotion have|@adverb*2 verb:tiptoe|whisper|knock|stalk|perch|\
+            crouch|pounce|nibble|tug|creep|sneak ( back|in|out|up $ / back|out? @preposition \
             {@noun} )
         feeling:@emotion @link|@adverb*2 verb:clog|close|tighten|thicken|colour|cloud|lace|etch|\
             crease|darken|soften {throat|chest|@facial_feature}
+        feeling:@emotion|pain @link|@adverb*2 come in waves
+        feeling:@emotion @link|@adverb*2 verb:boil|bubble|well|surge up in|inside|within of? @object
+        + <!@preposition feeling:@emotion verb:mingle|war|mix|wrestle with a? @adjective? @emotion
     ",
     select_matches: select_all,
     reasons: &[
@@ -127,5 +130,15 @@ mod tests {
             "Guilt twisted deep inside her chest.",
             &["Guilt twisted deep inside her chest"],
         );
+    }
+
+    #[test]
+    fn flags_feeling_that_comes_in_waves() {
+        assert_quotes(&RULE, "The grief came in waves.", &["grief came in waves"]);
+    }
+
+    #[test]
+    fn ignores_feeling_that_only_modifies_the_subject() {
+        assert_no_finding(&RULE, "A sigh of relief rippled round the staff.");
     }
 }

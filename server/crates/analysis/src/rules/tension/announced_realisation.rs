@@ -11,21 +11,20 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Major,
     patterns: "
-        @personal|@name!you suddenly realise|understand|know
+        @personal|@name!you suddenly realise|understand
         it be just|only? ( then / in|at that|this|those|these very|exact? moment ) that|when? \
             @personal|@name realise|understand|know
         the|a|this ( sudden|horrible|terrible|chilling|sickening|startling|profound|quiet|dawning \
             realisation|epiphany / realisation|epiphany have|@adverb*2 hit|dawn|strike|wash|creep|\
             settle|sink )
-        it @adverb|@link*3 dawn on|upon @object|@name
-        ( then|suddenly|when [ it / truth|reality ) @adverb? hit @object|@name ] $
+        + it @adverb|@link*3 dawn on|upon @object|@name
+        ( then|suddenly|when|before [ it / truth|reality ) @adverb? hit @object|@name ] $
         it|everything all? finally|suddenly? made sense
-        piece|everything @link|@adverb*3 fall|click into place
+        piece|puzzle|everything @link|@adverb*3 fall|click into place
         @personal|@name finally|suddenly understand
         ~ i|he|she|@name understand|know then|now
         in that|this very|exact? moment|instant @comma? @personal|@name @adverb? know|understand|\
             realise|see
-        see _*3 in a new|different light
         + <!more|that|until|before|if|once @personal|@name!you @adverb|@link*3 lesson:realised|\
             realises that @word!@concrete*8 @abstract|true|truly!time @word|@comma*16 ] @period|\
             @dash|@semicolon
@@ -42,19 +41,30 @@ pub(super) static RULE: Rule = Rule {
         a shift in @possessive perspective
         @possessive perspective @link*2 shift
         ^ suddenly @comma? @personal|@name realise
-        + struck|hit|come|with by? [ the|a @adjective|@gerund? realisation ] that
+        + struck|hit|come|with by? [ the|a @adjective|@gerund? lesson:realisation that @word \
+            @word*14 ] $
         + ^ and|but? @comma? [ cue:in that @adjective? moment|instant ] @comma
         realise something @mood_label|@bad_label
         realise|discover|learn the @bad_label|@mood_label truth
         + at that very|exact? moment @comma? @personal|@name @adverb? realise|know !not
         + @personal|@name know|realise in that moment|instant
+        look|see at? @word @word? @comma|@dash really|truly look|see ( / at? @object )
+        + @personal|@name @link|come|@adverb*3 lesson:realise|understand|learn that? @word*6 be \
+            not just|only|merely? about|a @word @word*8 $
+        + this|that|the|these|those experience|period|moment|ordeal @adverb? lesson:teach @object|\
+            @name @word @word*12 $
+        + lesson:teach @object @word*3 ( the value|importance|meaning|power|beauty of {@noun} / \
+            about @abstract )
+        + truth @link|@adverb*2 dawn on|upon @object|@name
+        with sudden|startling|terrible|perfect|blinding|painful @comma? @adjective? clarity
     ",
     select_matches: select_all,
     reasons: &[
         "“{quote}” announces a discovery that the reader could be making. What they work out for \
          themselves stays with them. Drop the announcement and let the fact arrive.",
-        "“{quote}” reports the moment of understanding in a stock phrase. Being told that \
-         someone has understood gives no shock. State what they see, without the preamble.",
+        "“{quote}” reports the moment of understanding in a stock phrase. Being told that someone \
+         has understood is not the same as understanding. Show what they see, and let the reader \
+         get there.",
         "“{quote}” labels the moment as an insight. If the scene has earned it, the label is \
          needless. Cut it and let the change show.",
         "{?lesson}“{quote}” spells out what the character has learned. A conclusion that is \
@@ -121,6 +131,15 @@ mod tests {
             &RULE,
             "She realised that grief was a kind of love.",
             &["She realised that grief was a kind of love"],
+        );
+    }
+
+    #[test]
+    fn flags_seeing_and_really_seeing() {
+        assert_quotes(
+            &RULE,
+            "She looked at him, really looked at him.",
+            &["looked at him, really looked at him"],
         );
     }
 }

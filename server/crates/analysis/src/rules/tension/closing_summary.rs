@@ -20,22 +20,22 @@ pub(super) static RULE: Rule = Rule {
         + lesson:know|sense @personal|the|this|@possessive @word*5 would|'d|will @word @word*10 $
         + @comma|@dash [ a @adjective|@gerund|@comma*3 gloss:@generality|@gloss_noun|@vehicle|\
             gesture @word @word*18 ] @period
-        + outcome:feeling|felt|feels !no|like @word @word @word*10 $
+        + outcome:feeling|felt|feels !no|like|of @word @word @word*10 $
         + outcome:leaving|left @object|@name with|feeling|@adjective @word @word*10 $
-        + outcome:find a|the|@possessive? @adjective? @abstract|sense @word*10 $
+        + <!to outcome:find a|the|@possessive? @adjective? @abstract|sense @word*10 $
         + that|which [ forecast:would|will @adverb? @base_form @word @word*10 ] $
         + lesson:found|finding a? @adjective? solace|comfort|strength|beauty|peace|meaning in \
             @word @word*10 $
         + @comma [ @adverb? outcome:hoping|leaving|turning|making|drawing|bringing|marking|\
             offering|revealing @word*8 @abstract @word*8 ] @period
-        + ^ and|but? [ summary:in the end|process @comma it|what|love|this be @word*14 ] $
+        + ^ and|but? [ summary:in the end|process @comma it|what|love|this be @word*14 ] @period|\
+            and|but
         + ^ and|but? [ summary:in this|a way @comma @word @word*14 ] $
         + ^ and|but? [ summary:it|this be a @adjective|@comma*3 reminder|lesson|moment|sign|\
             realisation|testament @word @word*14 ] $
         + summary:not because|for|as|through|in|with @word @word*8 @comma? but because|for|as|\
             through|in|with @word @word*10 $
-        + @comma|@dash [ a @adjective? gloss:sense|feeling|longing|reminder|sign that|for @word \
-            @word*14 ] $
+        + @comma|@dash [ a @adjective? gloss:sense|feeling|reminder|sign that|for @word @word*14 ] $
     ",
     select_matches,
     reasons: &[

@@ -15,6 +15,8 @@ pub(super) static RULE: Rule = Rule {
             @adjective? @person
         SPEECH [ as we both|all know ]
         SPEECH [ you know as well as i do? ] that? @word*4 our|your @adjective? @person
+        SPEECH ^ [ as you well|already? know ] @comma @name @comma
+        SPEECH [ you will recall|remember ] @comma as you
     ",
     select_matches: select_all,
     reasons: &[
@@ -47,5 +49,14 @@ mod tests {
     #[test]
     fn accepts_bare_courtesy() {
         assert_no_finding(&RULE, "“I am, as you know, no judge of wine.”");
+    }
+
+    #[test]
+    fn flags_briefing_of_a_named_listener() {
+        assert_quotes(
+            &RULE,
+            "“As you know, Lucian, the treaty forbids it.”",
+            &["As you know"],
+        );
     }
 }

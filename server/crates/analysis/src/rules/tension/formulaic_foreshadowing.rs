@@ -23,14 +23,14 @@ pub(super) static RULE: Rule = Rule {
         never|nothing @modal|have? ever? be the same ( again|since / $ )
         change _*2 life|everything|world forever
         life @link*2 change forever
-        everything @adverb|@link*2 change $
+        everything @adverb|@link*2 change ( $ / ] on|when|that|one|the )
         that|this|it be when everything|things|it all? @link*2 change|happen|start|begin|go
         then it happen $
         ( be only|just the beginning / that|this|it be only|just the start $ )
         worst|best be yet|still to come
-        nothing ( / in the world / in @possessive life ) @modal|have ever? have|of? prepare \
-            @object|@name
-        what @personal? happen|see|come|find|do next ] will|would|still|change|make
+        ( nothing / no amount of @noun|@gerund ) ( / on earth / in the world / in @possessive life \
+            ) @modal|have ever? have|of? prepare @object|@name
+        what @personal? happen|see|come|find|do|say|hear next ] will|would|still|change|make
         haunt|scar|regret @object|@possessive|it|this _*2 ( forever / for life / for the rest of \
             @possessive life|days / to this day / until|till the day @personal die / for as long \
             as @personal live )
@@ -55,13 +55,12 @@ pub(super) static RULE: Rule = Rule {
         here|this be|come ( where it|things @link*2 get / the ) @adverb? weird|strange|scary|\
             creepy part?
         i wish i ( have|'d never / have not ] @period )
-        i should have|of? know|listen|leave|run ( better / then / $ )
+        + i should have|of? know|listen ( better / then / $ )
         ^ that be @comma? until
         ^ until now|today|tonight|yesterday $
         ^ until ( one|that @adjective? / last ) day|night
         that be the last time? @personal|anyone ever? see|hear of|from? ( @object|it / {@noun} )
         ~ never speak|talk of|about ( it / that day|night ) ever? again
-        ~ to|till this very? day ] @comma? i|we|no|nobody
         still ( have|get / give me ) nightmares
         i wish i could say
         if i have|'d know ( then? what i know now / what )
@@ -84,7 +83,7 @@ pub(super) static RULE: Rule = Rule {
         @personal would live|come to regret
         would|will prove to? be @possessive last|undoing|downfall
         fate|destiny|universe have other|different plans|ideas
-        blissfully unaware|ignorant|oblivious
+        + blissfully unaware|ignorant|oblivious
         will|would stay|be|remain|live with me ( forever / until i die / for the rest of my life|\
             days )
         take|carry _*2 to my grave
@@ -97,14 +96,13 @@ pub(super) static RULE: Rule = Rule {
             lull:normal|ordinary|other @noun )
         a day|night|morning|evening like any lull:other
         a perfectly|completely lull:normal|ordinary life
-        ( @personal|@name|but|and think dismissal:nothing of it / @personal|@name do not @adverb? \
-            think too? dismissal:much|anything of it / ^ not? thinking too? dismissal:much|nothing|\
-            anything of it )
+        + ( @personal|@name|but|and think dismissal:nothing of it / @personal|@name do not \
+            @adverb? think too? dismissal:much|anything of it )
         but all of? that change
         but ( tonight|today / this|that|last night|day ) be different
         life|forest|night|sea|house|weather have other plans
         this be no ordinary @noun
-        mark a turning point
+        + mark a turning point
         alter|change the course of {life|marriage|relationship|history|future}
         be about to ( change forever|irrevocably / be turn upside down )
         change @word*2 irrevocably
@@ -118,13 +116,12 @@ pub(super) static RULE: Rule = Rule {
         i be just a lull:normal|ordinary|regular|average @person
         against @possessive better judgement
         + look back @comma? i should have
-        seemingly hint:innocuous|ordinary|mundane|innocent|harmless
+        + seemingly hint:innocuous|ordinary|mundane|innocent|harmless
         + ( dismissal:brush|shrug|laugh it|this off / dismissal:dismiss it|this ) as just? {@noun} $
         + dismissal:brush|shrug ( it / the feeling|thought ) off at first
         + dismissal:chalk it up to {@noun}
         ^ big|huge|bad mistake ] @period|@exclamation_mark
         + ( turn out / prove ) to be a big|huge|terrible|horrible|fatal|grave mistake
-        + ^ but? [ i|we was|were wrong ] @period|@ellipsis
         ^ or be|do|have @subject ] @question_mark
         @personal have not|never be the same person? since
         + everything|things be|seem|look going? @adverb? lull:normal|fine|great|well|perfect ( at \
@@ -139,15 +136,33 @@ pub(super) static RULE: Rule = Rule {
         + @comma [ not knowing that? @subject|this would ( never / be the|@possessive last ) \
             @word*8 ] $
         + think|hope|figure [ that|this|it would? be the end of it ] $
+        little knowing|suspecting|realising
+        @personal|@name do not know it yet|then ] @comma|@period
+        @personal|@name do not know it at the time ] @comma
+        ^ have @personal known what @word*4 ] @comma
+        ( none of us|them / no one / nobody ) could have known|guessed|predicted|imagined|foreseen \
+            ] what|that|how
+        have not prepare @object|@name for what @word @word*3 $
+        just when @personal think @word*4 not get any? worse
+        as @personal would later|soon ( learn|discover / find out )
+        @modal never|not ever? unsee
+        troubles be ( far from over / only|just beginning )
+        still keep me up|awake at night
+        go from bad to worse
+        would be the worst|last|longest night|day of @possessive life
+        imagine my surprise|horror|shock|terror ] when
+        + @personal|@name|and|but @adverb? [ dismissal:brush|shrug it off ] $
+        + @personal|@name|and|but @adverb? [ dismissal:write it off as just? {@noun} ]
+        i shudder ( as i / to / when i ) recall|remember|think
     ",
     select_matches: select_all,
     reasons: &[
         "{?lull}“{quote}” is the calm that every horror story announces before the trouble. The \
          reader hears the formula and braces. Cut it and let everyday detail do the lulling.",
-        "“{quote}” is a stock phrase that tells the reader how to take the events. A reader who \
-         has been told is prepared, and so is safe. Let the events show it.",
-        "With “{quote}” the narrator advertises the story from outside it. Dread comes from what \
-         the reader notices unaided. Cut the announcement.",
+        "“{quote}” is a stock signal that something of consequence is being told. A reader who has \
+         been signalled is prepared, and so is safe. Let the events show it.",
+        "“{quote}” advertises how much the events matter, in words that many stories have used. \
+         Dread comes from what the reader notices unaided. Cut the announcement.",
         "“{quote}” is a storyteller’s formula that every reader has heard before. It creates no \
          unease. Tell what happens, without the flourish.",
         "{?hint}“{quote}” is a stock hint that the thing matters more than it appears to. The hint \
@@ -162,7 +177,7 @@ pub(super) static RULE: Rule = Rule {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_set_phrase() {
@@ -194,10 +209,19 @@ mod tests {
 
     #[test]
     fn flags_dismissed_warning() {
-        assert_quotes(
+        assert_quotes_among_faults(
             &RULE,
             "I didn’t think much of it.",
             &["I didn’t think much of it"],
+        );
+    }
+
+    #[test]
+    fn flags_knowledge_withheld_from_the_character() {
+        assert_quotes(
+            &RULE,
+            "She didn’t know it yet, but the boat had gone.",
+            &["She didn’t know it yet"],
         );
     }
 }

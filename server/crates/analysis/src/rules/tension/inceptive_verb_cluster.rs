@@ -14,11 +14,6 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Minor,
     patterns: "
         onset:begin|start @adverb? ( to @base_form!@gradual_verb / @gerund!@gradual_verb )
-        + @personal|@name|and then? [ proceed to @base_form!@noun!do ]
-        + @personal|@name|and @adverb? [ decide to decision:go|walk|run|look|head|check|\
-            investigate|follow|explore|open|take ]
-        + take a quick|small|little|brief? noun:look|glance|peek
-        + pause for a brief|short? moment|second
         onset:make @possessive way
         ~ can|could not help but @base_form
     ",
@@ -34,10 +29,6 @@ pub(super) static RULE: Rule = Rule {
          introduced. Cut to the verb.",
         "“{quote}” pads the one word that matters. Strike out the rest and the sentence will \
          move.",
-        "{?decision}“{quote}” reports a decision where the act itself would prove it. The story \
-         idles for a beat, and tension leaks in such gaps. Let the character simply do it.",
-        "“{quote}” spends several words on what “{noun}” would do alone as a verb. Slack of this \
-         kind tells the reader that nothing is urgent. Use the verb.",
     ],
 };
 
@@ -48,7 +39,7 @@ fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
+    use crate::rules::testing::{assert_no_finding, assert_quotes};
 
     #[test]
     fn flags_cluster_of_beginnings() {
@@ -74,15 +65,6 @@ mod tests {
         assert_no_finding(
             &RULE,
             "She began to see why. He began to wonder. They began to understand.",
-        );
-    }
-
-    #[test]
-    fn flags_periphrasis_among_other_faults() {
-        assert_quotes_among_faults(
-            &RULE,
-            "She proceeded to kneel and began to pray.",
-            &["proceeded to kneel"],
         );
     }
 

@@ -14,14 +14,14 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Major,
     patterns: "
         @pulse ( / feel like it ) @link|@adverb|about*3 ( @pulse_verb!beat!throb!tighten / go|pump|\
-            @pulse_verb so|even|a|little|bit|much|@intensifier*3 @pulse_manner / @pulse_verb \
-            @pulse_manner and @pulse_manner / @pulse_verb like crazy|mad ) ( / a beat / in|inside|\
-            into|to|from|against|through|out of? @possessive chest|ribs|ears|throat|ribcage|\
-            stomach|feet )
+            @pulse_verb so|even|a|little|bit|much|@intensifier*3 @pulse_manner / @pulse_verb more \
+            @pulse_manner / miss a beat / @pulse_verb @pulse_manner and @pulse_manner / \
+            @pulse_verb like crazy|mad ) ( / a beat / in|inside|into|to|from|against|through|out \
+            of? @possessive chest|ribs|ears|throat|ribcage|stomach|feet )
         pounding|racing|hammering|thudding|thumping @pulse
         heart @link|beat|stuck|lodged*2 in @possessive throat|mouth|ears
-        heart ( / feel like it have? ) @adverb|about|all|but*2 stop ( dead|cold? $ / ] \
-            when|as|for )
+        <!his|her|'s|their heart ( / feel like it have? ) @adverb|about|all|but*2 stop ( dead|\
+            cold? $ / ] when|as|for )
         + heart @link? heavy
         blood ( / in @possessive body|veins ) @link|@adverb*2 ( run|go|turn|grow ice|icy? cold / \
             turn to|into ice / freeze|boil|curdle )
@@ -29,22 +29,23 @@ pub(super) static RULE: Rule = Rule {
             cheeks}
         blood|pulse @link|@adverb*2 pound|rush|roar|pump @adverb? in|through|to @possessive ears
         stomach|gut|insides @link|@adverb*3 @gut_verb
-        turn|churn @possessive stomach
+        + turn|churn @possessive stomach
         heart|stomach|gut @link? give|do a? @adjective|@comma*3 flip? @gut_motion
         knot|pit|butterflies|lump|tightness|ache|weight|flutter|hollow _*2 in|of @possessive \
             stomach|throat|gut|chest
         sick to @possessive stomach
-        ~ throat|chest @link|@adverb*2 tighten|constrict|clench|tight|ache|heave
+        + throat|chest @link|@adverb*2 tighten|constrict|clench|tight|ache|heave
         mouth|throat @link|@adverb*2 go|turn|run @adverb|bone? dry
         bile|vomit @link*2 rise ( / up? in|to|into? @possessive throat )
         breath @link|@adverb|get*2 catch|hitch|quicken|stuck ( $ / in @possessive throat|chest / ] \
             as|when|at )
-        breath @personal do|have not @adverb? know|realise ( / @personal @link|'d*2 holding )
+        ( / let out a|the / release a|the ) breath that? @personal do|have not @adverb? know|\
+            realise ( / @personal @link|'d*2 holding )
         breath|breathing @link? come out? in @adjective|@comma|and*3 gasp|burst|pant|gulp|huff|\
             rasp|sob|spurt
-        knees|legs @link|@adverb*3 ( buckle|wobble / go|feel|grow|turn to|into|like? weak|\
+        knees|legs @link|@adverb*3 ( buckle|wobble / go|feel|grow|turn to|into|like? weak|water|\
             @limb_substance / give out )
-        ~ hand|finger|lip|voice|body @link|@adverb*3 tremble|quiver|shaking ( $ / slightly / so? \
+        + hand|finger|lip|voice|body @link|@adverb*3 tremble|quiver|shaking ( $ / slightly / so? \
             @symptom_degree / so bad|hard|much / ] as )
         ( palms @link|@adverb|grow|get|become*3 sweat|sweaty|slick|clammy / hands @link|@adverb|\
             grow|get|become*3 sweating|sweaty / hands be? slick with sweat )
@@ -54,21 +55,20 @@ pub(super) static RULE: Rule = Rule {
         sweat @link|@adverb*3 bead|drip|trickle|pour|roll|run|form|slide|stream @adverb? on|down|\
             from ( {@body} / $ )
         knuckles @link|turn|go*2 white|whiten
-        tear @link|@adverb*3 stream|roll|well|prick|sting|spill|slide|slip|trickle|pour|run|blur|\
+        + tear @link|@adverb*3 stream|roll|well|prick|sting|spill|slide|slip|trickle|pour|run|blur|\
             fill|form|fall|flow|drip|build|pool|swell|escape|leak ( @adverb|up|out? down|up|in|at|\
             from|of? the|corner|side|of*3 @name? @possessive @adjective? face|cheek|eyes|vision / \
             up )
         eyes @link|@adverb*2 well|brim|glisten|sting ( up / with @adjective|unshed? tears )
-        single tear
+        single|lone|solitary tear
         unshed tears
         blink|fight|choke|hold back the? tears
         eyes @link|@adverb*2 ( widen / go|grow|get|become @adverb? wide|wider|big|huge )
-        jaw|mouth @link|@adverb*2 ( drop / hang|fall open / hit the floor )
+        + jaw|mouth @link|@adverb*2 ( drop / hang|fall open / hit the floor )
         adrenaline @link|@adverb*2 pump|course|surge|rush
-        rush|surge|burst|shot of adrenaline
+        + rush|surge|burst|shot of adrenaline
         course through @possessive veins
         searing|blinding|excruciating|shooting pain
-        + pain @link|@adverb*2 shoot|sear|rip|explode|surge through|up|in @possessive|@object @body?
         face @link|@adverb*2 ( drain of all? colour|blood / lose all its? colour / go|turn \
             completely|ghost|sheet|paper? white|pale )
         heart @link|@modal|@adverb|feel|like|as|if|though|it|going|about|ready*8 ( explode $ / to|\
@@ -144,6 +144,19 @@ pub(super) static RULE: Rule = Rule {
             stomach|gut|chest
         + hands|legs|knees @link|@adverb*2 ( not stop shaking|trembling / shake|tremble so hard|\
             much|bad|badly )
+        tears @link|@adverb*2 stream|well|prick up? down|in|at? @possessive face|cheek|eyes
+        turn @possessive blood to|into ice
+        quake in @possessive boots
+        white knuckle|knuckled grip
+        body @link? rack|wrack with|by sobs
+        + voice @link|@adverb*2 crack|break|catch ] $
+        + throat @link|@adverb*2 close up
+        + hand fly to @possessive mouth|throat|chest
+        + the rising bile
+        + with ( a|@possessive trembling hand / shaky arms )
+        + run on pure? adrenaline
+        heart nearly|almost stop $
+        + something @adverb? twist|tighten|clench|loosen @adverb? in @possessive chest|gut|stomach
     ",
     select_matches,
     reasons: &[
@@ -151,8 +164,8 @@ pub(super) static RULE: Rule = Rule {
          character, so it tells nothing about this one. Show a reaction that is theirs alone.",
         "“{quote}” is a symptom that fiction has given to too many characters. The reader \
          recognises it and does not feel it. Find what this person alone would do.",
-        "“{quote}” is a stock physical response. The scene waits while it is reported, and gains \
-         no tension. Keep the reader looking at the cause.",
+        "“{quote}” is a stock physical response. It stands in for a feeling and adds no tension. \
+         Keep the reader looking at the cause.",
         "“{quote}” has been written so often that it is read as shorthand and not felt. Give a \
          particular reaction, or none.",
     ],
@@ -220,6 +233,20 @@ mod tests {
             &RULE,
             "Colour left Ada’s face.",
             &["Colour left Ada’s face"],
+        );
+    }
+
+    #[test]
+    fn flags_heart_that_misses_a_beat() {
+        assert_quotes(&RULE, "Her heart missed a beat.", &["heart missed a beat"]);
+    }
+
+    #[test]
+    fn quotes_the_whole_held_breath() {
+        assert_quotes(
+            &RULE,
+            "She let out a breath she didn’t know she was holding.",
+            &["let out a breath she didn’t know she was holding"],
         );
     }
 }

@@ -15,7 +15,7 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         maybe|perhaps @comma? just maybe|perhaps
         and|but|now|somehow|maybe|perhaps|@comma [ that|it ( would? / would have to ) be enough ] \
-            @period
+            @period|@comma
         if only for a @adjective? moment|while|second|instant|night
         realise|learn|know|understand|reminder|remind|@object that [ sometimes @comma? @word \
             @word*12 ] $
@@ -24,7 +24,7 @@ pub(super) static RULE: Rule = Rule {
         ( challenge|journey|uncertainty|future|unknown|possibility / challenge|journey|road|path|\
             uncertainty|future|unknown|possibility|task that lie ) ahead
         ready to face ( whatever / anything / the world|day|future|unknown|challenge )
-        ( new chapter|beginning / next chapter of|in @possessive life|story )
+        + ( new chapter|beginning / next chapter of|in @possessive life|story )
         glimmer|spark|flicker|ray|sliver|beacon of hope
         make peace with
         let go of {@abstract}
@@ -36,7 +36,8 @@ pub(super) static RULE: Rule = Rule {
         would|will never truly|fully|quite|really @base_form
         no going|turning back
         life|world go on
-        + the power|beauty|importance|value|fragility of {@abstract!time}
+        + the power|beauty|importance|value|fragility of !@possessive|@name|@demonstrative \
+            {@abstract!time}
         that be @adverb? what make _*3 so @adjective
         @abstract have a way of @gerund
         lost|broken|shattered|forgotten|deferred|faded dreams|innocence
@@ -47,13 +48,12 @@ pub(super) static RULE: Rule = Rule {
         some things|doors|secrets|questions|places be better|best left @word
         no matter what happen|come|lie ahead|next?
         that be what|all that? @adverb? matter $
-        a @adjective? step towards @gerund|@abstract
+        + a @adjective? step towards @abstract|healing|understanding
         learn to ( let go $ / embrace {@noun} )
         a place|space|world where @personal can|could @adverb? be ( @reflexive / free|safe|\
             vulnerable )
         the only thing that @adverb? ( matter|mattered / keep @object going|sane / make sense )
-        @comma [ ready to ( face|embrace|confront / take on ) ( whatever / {@abstract|world|day|\
-            challenge} ) ]
+        @comma [ ready to face|embrace|confront ( whatever / {@abstract|world|day|challenge} ) ]
         a small|tiny victory
         the true|real meaning|value|power|strength|cost of {@abstract}
         ^ and|but? [ for the first time ] @comma? @personal|@name @adverb? feel|understand|allow
@@ -66,7 +66,7 @@ pub(super) static RULE: Rule = Rule {
         find @possessive own voice|path $
         forge|carve|chart out? a|@possessive own|new path|course|identity|future
         even in the darkest|bleakest ( / of ) times|moments|places|days
-        ^ but|and|yet? [ it be a start|beginning ] @period
+        ( ^ / but|and|yet ) [ it be a start|beginning ] @period
         full|filled|alive of|with endless|infinite|new? possibility|promise $
         endless|infinite|limitless possibilities
         bond|connection|love|friendship that transcend {@noun}
@@ -93,7 +93,7 @@ pub(super) static RULE: Rule = Rule {
         for the turn:first time in ( a long? while|time / years|months|ages|forever / what feel|\
             seem like a? @time_unit|forever|eternity ) ] @comma? @personal|@name @adverb? feel|\
             understand|allow|see|smile|laugh
-        + find|seek consolation:solace
+        find consolation:solace
         the true|real|enduring|transformative|healing power|magic|beauty|essence|wealth|strength|\
             gift ( of {@noun!@concrete} / lie|lay ] in|not )
         some @plural!@concrete!@person @modal never|not|forever? @base_form @word*5 ] @period
@@ -103,9 +103,7 @@ pub(super) static RULE: Rule = Rule {
         be all? in this|it together $
         a|the? path|road not taken
         love @comma loss @comma and @word*3 $
-        + this|that|the|these|those experience|period|moment|ordeal @adverb? teach @object|@name
-        + a newfound|new|deeper|renewed appreciation for
-        + only @personal could see|hear|understand $
+        a newfound|new|deeper|renewed appreciation for
         + would not have it any other way
         + in|to|against|navigate [ a world that|where @word*7 ] @period
         + allow|let @reflexive to? be truly|fully? seen|known|vulnerable|present
@@ -116,9 +114,8 @@ pub(super) static RULE: Rule = Rule {
         + the|our|their? human spirit|condition ] $
         + our|their shared humanity
         the start|beginning of something more|new|bigger|special $
-        + the importance of embracing|living|letting|listening|accepting @word?
         what it @adverb? mean to belong|love|live|heal
-        even in the? darkness|turmoil|chaos|tragedy ] @comma
+        even in the? darkness|turmoil|chaos|tragedy @comma @word @word*10 $
         the greatest gift
         a lesson in humility|patience|resilience|love|loss
         the person|woman|man @personal have|'d always want|aspire|dream to|of be
@@ -159,6 +156,36 @@ pub(super) static RULE: Rule = Rule {
         + be its own kind|form|sort of lesson:@abstract|healing|prayer|language|answer
         + there be a? @adjective? strength|beauty|solace|grace|freedom|dignity in {@abstract|\
             surrender}
+        it be @comma in its own way @comma enough
+        life be too short to @word @word*5 $
+        tomorrow @link*2 a|another new? day $
+        + come to terms with {@abstract}
+        + learn to move forward|on $
+        + love|memory|spirit|legacy would? live on ] in|through|@period
+        + a part|piece of @object have? die with @object
+        + know that? @personal|everything|it would|be|going|to*4 ( okay|alright / all right ) $
+        + nothing else exist|matter|mattered $
+        + every moment|day be a @adjective? gift
+        + there be no right|wrong or? wrong? way to grieve|mourn|love|heal
+        + mean more to? @object? than @personal would|could|will ever know
+        + lesson:healing|grief|life|love|recovery be a journey|process ( / @comma|and not a \
+            destination )
+        + letting go do not mean @word
+        + be finally @comma truly free|alive|home|happy
+        + barely|hardly recognise the woman|man|person|face|girl stare|look back at @object
+        + feel more|truly alive than @personal @word*4 $
+        + feel truly|fully alive|seen|free
+        + the simple|small|little joys|pleasures|things of|in life
+        + let|allow @word*3 to? define @object $
+        + a long road ahead
+        + find beauty|meaning|joy|strength in the @adjective? @noun!@concrete
+        + carry @object in @possessive heart
+        + everything would be ( okay|alright / all right ) $
+        it be okay not to be okay
+        + the price we pay for love
+        + every ending @word|@comma*6 a new? beginning
+        + the light in @possessive darkest days|hours|moments|nights
+        + broken but still? beautiful
     ",
     select_matches,
     reasons: &[
@@ -229,5 +256,14 @@ mod tests {
     #[test]
     fn accepts_reported_platitude() {
         assert_no_finding(&RULE, "He told her that it was a new chapter.");
+    }
+
+    #[test]
+    fn flags_stock_resolution() {
+        assert_quotes(
+            &RULE,
+            "Life was too short to hold a grudge.",
+            &["Life was too short to hold a grudge"],
+        );
     }
 }

@@ -7,11 +7,11 @@ use crate::rules::{Rule, Severity};
 pub(super) static RULE: Rule = Rule {
     id: "stock_suspense_formula",
     dimension: Dimension::Tension,
-    title: "Suspense by numbers",
+    title: "Drama by numbers",
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
-        what have? seem|feel ( like / to be ) a? entire|whole|good? time:eternity|hour|forever|\
+        what have? seem|feel ( like / to be / ) a? entire|whole|good? time:eternity|hour|forever|\
             ages|lifetime|years|days|minutes
         seem|feel|last|stretch like|into|for a? time:eternity|hours|forever|lifetime
         time:time itself? @link|@adverb*3 ( stand still / stop|freeze|slow|stretch|crawl|blur \
@@ -20,12 +20,12 @@ pub(super) static RULE: Rule = Rule {
             together|into
         time:seconds|minutes|hours|days|weeks|months turn|stretch into|to minutes|hours|days|\
             weeks|months|years
-        split second
+        + split second
         world|room|everything ( / else / around @object ) @link|@adverb*3 spin|tilt|fall|fade|\
             melt|blur|narrow|shrink ( away / $ )
         freeze|frozen|root|rooted|glued _*1 ( in place / to|on the spot )
         stop|freeze dead? in @possessive tracks
-        @personal|@name @adverb|all|both? freeze up? ] @period|@comma|when|as
+        + ^ @personal|@name @adverb|all|both? freeze up? ] @period
         + stand|sit|lie|lay there? @adverb? frozen|paralyse|transfixed
         as fast as @possessive @adjective? legs|feet ( / @modal go / @modal carry|take @object )
         + run|fight for @possessive life|lives
@@ -33,11 +33,10 @@ pub(super) static RULE: Rule = Rule {
         at the top of @possessive lungs
         scream bloody murder
         jump|leap out of @possessive skin|boots
-        ( out of / from / in ) the corner of @possessive eye
-        + could have|of? swear
-        muster|gather|summon|work|build up? the|@possessive|enough|all|every|what|whatever last|of|\
-            the|bit|little|@possessive*3 courage|nerve|strength|guts|bravery
-        with all of? @possessive might|strength
+        + ( out of / from / in ) the corner of @possessive eye
+        + muster|gather|summon|work|build up? the|@possessive|enough|all|every|what|whatever last|\
+            of|the|bit|little|@possessive*3 courage|nerve|strength|guts|bravery
+        + with all of? @possessive might|strength
         + it be already? too late $
         + vanishing:never to? be? seen|heard ( / or heard ) from|of? ever? again
         vanishing:without a trace
@@ -53,7 +52,6 @@ pub(super) static RULE: Rule = Rule {
         nearly|almost|about|practically have|give @object? a heart attack
         ( never|without once? / not|never dare to? ) look back $
         cry @reflexive to sleep
-        hope and pray
         ~ gasp for air|breath
         heart stopping
         run like ( hell / the wind )
@@ -68,7 +66,7 @@ pub(super) static RULE: Rule = Rule {
         for a small? time:eternity $
         the longest @number|few? time:@time_unit of @possessive entire|whole? life
         scream @possessive ( head off / lungs out )
-        ~ ( wake|awake|awaken up? with a start|jolt / jolt|jerk awake )
+        + ( wake|awake|awaken up? with a start|jolt / jolt|jerk awake )
         ~ sit bolt upright
         pull the|@possessive covers|blanket|sheet up? over @possessive head
         squeeze|clench @possessive eyes @adverb|tight? shut|closed
@@ -101,12 +99,12 @@ pub(super) static RULE: Rule = Rule {
         inch by agonizing|painful inch
         + every step|second|breath @link|feel*2 ( agony|torture / heavier|longer than the last )
         time:moment|seconds|minutes @link|@adverb*2 stretch out|on|unbearably|endlessly? $
-        can|could not take|stand it|this? ( any more|longer? $ / anymore )
-        before it be too late $
+        + can|could not take|stand it|this? ( any more|longer? $ / anymore )
+        + before it be too late $
         wait for the perfect|right moment to strike
         something @comma|@dash anything @comma|@dash? ] to|that
         can|could not tear @possessive eyes|gaze away|from
-        @comma [ and @base_form|out*2 fast ] @period
+        @comma [ and fast ] @period
         + run|sprint|drive|race|bolt|rush|pedal|swim _*5 [ as fast|quick|quickly as @personal \
             possibly? could|can ]
         ^ what the? hell? be happening|going on? to? me|him|her? ] @question_mark
@@ -127,6 +125,14 @@ pub(super) static RULE: Rule = Rule {
         + @comma [ dreading|terrified of? what @personal @modal|be|about|going|to*3 see|find ] $
         + @auxiliary not even have|get ( time / a|the chance ) to scream|react|run $
         @number|few agonizing time:seconds|minutes|hours
+        a time:eternity @link*2 pass
+        + time:days|weeks|months|hours|rest @word*4 pass|go by? in a blur|haze
+        + one @adjective? time:day @link? bleed|blur|melt|run into ( the next / another )
+        + miss @object|@name by mere? inches
+        + hightail it
+        + ground|floor|water @link*2 rush up to meet @object
+        + and? then they|it be upon @object
+        + this end tonight|now|here $
     ",
     select_matches: select_all,
     reasons: &[
@@ -136,8 +142,8 @@ pub(super) static RULE: Rule = Rule {
          loss sounds routine. Say it plainly, or say what is there instead.",
         "“{quote}” is a stock move in a frightening story. “{pace}” asks for suspense and takes \
          no time to read. Draw the act out with what is noticed during it.",
-        "{?time}“{quote}” is a stock way of describing how time passes. The reader is told of \
-         the duration and does not feel it. Mark it by one thing that changes.",
+        "{?time}“{quote}” is a stock way of describing how time passes. The reader is told of the \
+         duration and does not feel it. Mark it by one thing that changes.",
         "{?time}“{quote}” describes time by formula, so the reader does not live through it. Cut \
          the phrase and let what is noticed set the pace.",
         "“{quote}” is a stock phrase for a charged moment. Wording so familiar lowers the \
@@ -190,6 +196,15 @@ mod tests {
             &RULE,
             "I ran as fast as my legs would carry me.",
             &["as fast as my legs would carry me"],
+        );
+    }
+
+    #[test]
+    fn flags_seeming_eternity_without_like() {
+        assert_quotes(
+            &RULE,
+            "For what seemed an eternity we went on.",
+            &["what seemed an eternity"],
         );
     }
 }

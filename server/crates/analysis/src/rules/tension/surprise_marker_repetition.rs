@@ -1,42 +1,49 @@
 //! Events are introduced by a word that says that they are sudden.
 
+use rustc_hash::FxHashSet;
+
 use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
 use crate::pattern::Match;
-use crate::rules::selection::{Window, cluster_by_capture};
+use crate::rules::selection::{Window, cluster_by_capture, get_members};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
     id: "surprise_marker_repetition",
     dimension: Dimension::Tension,
-    title: "Shock announced",
+    title: "The turn, announced",
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
         ( ^ / then|when|and|but|@comma|@personal|@name ) [ marker:suddenly ]
         all of a|the sudden
-        ( ^ / then|when|and|but|@comma|appear|come ) [ out of ( nowhere / no where ) ]
-        out of the blue
-        ( ^ and|but? / @comma|and ) [ that be ( pointer:when / the pointer:moment ) @personal|\
-            @name @adverb? see|hear|notice|realise|feel|know|spot ( it|him|her|them $ / ) ]
+        + ( suddenly @comma? / appear|come ) [ out of ( nowhere / no where ) ]
+        + out of the blue
+        + ( ^ and|but? / @comma|and ) [ that be ( pointer:when / the pointer:moment ) @personal|\
+            @name @adverb? hear|notice|feel|spot ( it|him|her|them $ / ) ]
         before @personal|@name know ( it / what be happening )
         before @personal|@name|anyone ( could / even? have time to / even? have a|the chance to ) \
             even? react|blink
         the? next thing @personal|@name know
         in the blink of a eye
-        then|when @comma? suddenly ] @comma
+        + then|when @comma? suddenly ] @comma
         ^ and|but? [ pointer:then @comma? @personal|@name see|hear|feel|notice it ] @period|\
             @ellipsis|@colon|@dash|@comma|@semicolon
         + ^ and|but? [ then|when @comma? suddenly ]
-        + ^ [ suddenly ] @comma a|the|@possessive|there|something
+        + ^ [ suddenly ] @comma? @determiner|@possessive|@subject|@name|there|something
         ^ it be ( pointer:then / at that|this pointer:moment ) that|when? @personal|@name notice|\
             see|hear
         then|when @comma? something pointer:strange|weird|odd|terrible|horrible|unexpected happen
+        ^ and|but? [ that be pointer:when @personal|@name see|hear|notice it|him|her|them ] \
+            @period|@ellipsis|@colon|@dash
+        + ( ^ / then|and|@comma ) [ without any? warning whatsoever? ] @comma
+        + @comma|@ellipsis|and [ pointer:then @personal|@name see|hear it ] @period|@comma|\
+            @ellipsis|@colon|@dash
     ",
     select_matches,
     reasons: &[
         "{?pointer}“{quote}” is a stock signal that the turn has come. A reader who has been \
-         signalled cannot be caught off guard. Cut it and begin with the event.",
+         signalled has nothing left to discover. Cut it and begin with what changes.",
         "{?pointer}“{quote}” points at the event and says that it matters. The announcement \
          softens it. Start with what happens.",
         "“{marker}” ushers in {count} events, one soon after another. The word warns the reader \
@@ -50,9 +57,17 @@ pub(super) static RULE: Rule = Rule {
     ],
 };
 
-/// A single "suddenly" is ordinary narration. The set phrases are faults on their own.
+/// A single "suddenly" in mid-sentence is ordinary narration. A cluster is reported once, so its
+/// members are not reported again.
 fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
-    cluster_by_capture(document, matches, "marker", 2, Window::Words(100))
+    let mut selected = cluster_by_capture(document, matches, "marker", 2, Window::Words(100));
+    let member_ends: FxHashSet<usize> = selected
+        .iter()
+        .flat_map(get_members)
+        .map(|span| span.end)
+        .collect();
+    selected.retain(|found| found.has_capture("marker") || !member_ends.contains(&found.span.end));
+    selected
 }
 
 #[cfg(test)]
@@ -100,5 +115,14 @@ mod tests {
     #[test]
     fn flags_single_suddenly_among_other_faults() {
         assert_quotes_among_faults(&RULE, "Suddenly, the latch lifted.", &["Suddenly"]);
+    }
+
+    #[test]
+    fn flags_warning_that_there_was_no_warning() {
+        assert_quotes_among_faults(
+            &RULE,
+            "Without warning, the shelf fell.",
+            &["Without warning"],
+        );
     }
 }

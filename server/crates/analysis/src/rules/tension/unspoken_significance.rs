@@ -7,14 +7,14 @@ use crate::rules::{Rule, Severity};
 pub(super) static RULE: Rule = Rule {
     id: "unspoken_significance",
     dimension: Dimension::Tension,
-    title: "Subtext, labelled",
+    title: "The unsaid, labelled",
     essay_id: EssayId::Silence,
     severity: Severity::Major,
     patterns: "
         label:unspoken|unsaid|unvoiced|unexpressed|unacknowledged @adjective? @emotion|@mood|word|\
             question|understanding|truth|thought|promise|bond|connection|weight|history|secret|\
             accusation|apology|language|acknowledgement|acknowledgment|feeling|thing|story|memory|\
-            pain|meaning
+            pain|meaning|agreement|pact|plea|challenge|message|lesson|rule !@colon
         leave|remain|go|hang|thing|word omission:unsaid|unspoken
         label:silent|tacit|wordless understanding|acknowledgement|acknowledgment|pact|plea|\
             language|accusation|apology|vow|recognition !of
@@ -22,7 +22,7 @@ pub(super) static RULE: Rule = Rule {
         something|understanding|look|recognition|current|lifetime @link|@adverb*2 pass between \
             them|us
         space|silence|pause between the|their|our|her|his? words
-        more|louder|older|deeper than ( any? / a thousand ) words
+        louder|older|deeper than ( any? / a thousand ) words
         without a need for words
         no words be needed|necessary
         the things|words @personal can|could|have not|never say|said $
@@ -39,12 +39,18 @@ pub(super) static RULE: Rule = Rule {
         everything|all|things|words that? they|we have|'d|could never|not say|speak|voice aloud? $
         + a|@possessive label:silent|wordless|mute promise|question|agreement|conversation|\
             communion|exchange|goodbye|farewell|prayer
+        say|speak|mean|convey more than ( any? / a thousand ) words ( / ever? could )
+        + something wordless|unspoken|unsaid pass between them|us
+        + what @personal @link? really mean|ask|say be
+        + it be never|not really about {@concrete}
+        + years|decades|lifetime of unsaid|unspoken @noun
+        + @gesture_noun|words @adverb? carry|hold|contain everything|all @personal @word*4 $
     ",
     select_matches: select_in_narrative,
     reasons: &[
-        "{?label}“{quote}” is the stock way to signal a meaning under the surface, and signalling \
-         it brings it to the surface. What goes unsaid has force only while the narrator leaves it \
-         alone. Cut the label and let the reader sense it.",
+        "{?label}“{quote}” leans on “{label}”, the stock word for hinting at depths. What goes \
+         unsaid has force only while the narrator leaves it alone. Cut the label and let the \
+         reader sense it.",
         "“{quote}” claims a depth that the scene has to supply. Put something ordinary in the \
          foreground and let the reader notice what it hides.",
         "“{quote}” is a worn formula for significance that is not put into words. The reader has \
@@ -60,7 +66,7 @@ pub(super) static RULE: Rule = Rule {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_labelled_subtext() {
@@ -84,5 +90,14 @@ mod tests {
     #[test]
     fn accepts_unspoken_thing_in_exposition() {
         assert_no_finding(&RULE, "Every trade has unspoken rules.");
+    }
+
+    #[test]
+    fn flags_subtext_that_is_translated() {
+        assert_quotes_among_faults(
+            &RULE,
+            "What she really meant was stay.",
+            &["What she really meant was"],
+        );
     }
 }

@@ -7,7 +7,7 @@ use crate::rules::{Rule, Severity};
 pub(super) static RULE: Rule = Rule {
     id: "unsupported_threat_assertion",
     dimension: Dimension::Tension,
-    title: "A threat on hearsay",
+    title: "Unease on hearsay",
     essay_id: EssayId::Dread,
     severity: Severity::Critical,
     patterns: "
@@ -33,10 +33,10 @@ pub(super) static RULE: Rule = Rule {
         ( alarm|warning bell|light / red flag ) _*4 in @possessive head|mind
         feel|sense a|its @adjective? presence
         evil|malevolent|malicious|unseen|demonic presence|entity
-        ^ but|and? [ @personal be not alone ] @period
-        ( every instinct|fibre|part / everything|something in|inside ) _*5 scream|tell|urge|beg|\
-            warn at|for? @object? not? to ( run|leave|flee|stop|move away? / go in|inside|back? $ \
-            / turn|get out|back|away|around )
+        + ^ but|and? [ @personal was|were not alone ] @period
+        ( every instinct / everything|something in|inside ) _*5 scream|tell|urge|beg|warn at|for? \
+            @object? not? to ( run|leave|flee|stop|move away? / go in|inside|back? $ / turn|get \
+            out|back|away|around )
         instinct|gut|mind|brain @link|@adverb*2 scream|yell|telling at|for? @object? to ( run|\
             leave|flee|stop|move / turn|get out|back|away|around )
         sixth sense @link|@adverb*2 tell|warn|tingle
@@ -48,7 +48,7 @@ pub(super) static RULE: Rule = Rule {
         sense|smell danger $
         something about ( @object|it|@name / {@noun} ) @adverb? be|feel|seem @adverb? wrong|off $
         + terrible|horrible|awful|sick|dreadful|uneasy|gut|bad|weird|nagging|overwhelming \
-            hunch:feeling ] about|that|in|like|@comma|@period
+            hunch:feeling ] that|in|like|@period
         unable to shake off? the hunch:feeling|sense
         something be not @ellipsis right
         there be something @adverb? wrong|off about
@@ -57,6 +57,7 @@ pub(super) static RULE: Rule = Rule {
         feel ( / like|as if|though? there? be? ) a|pair|of|@number|someone|unseen|'s*3 eyes be? on|\
             upon|watching|following @object
         + sick|bad|uneasy|strange hunch:feeling @link? come|settle|creep|wash ] over|in|into
+        + look|seem|feel @comma? [ off|wrong @comma? somehow ]
     ",
     select_matches: select_asserted,
     reasons: &[

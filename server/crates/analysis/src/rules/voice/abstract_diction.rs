@@ -11,18 +11,18 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        + term:@jargon_verb with? {@abstract|@jargon_noun|challenge|sense|feeling|unknown|world|\
-            role|situation} ( / of {@noun} )
+        + <!@modal term:@jargon_verb with? {@abstract|@jargon_noun|challenge|sense|feeling|unknown|\
+            world|role|situation} ( / of {@noun} )
         term:@jargon_noun of {@generality|family|emotion|culture|situation|identity}
         term:@softener!quiet ( / @comma? @adjective ) noun:@virtue
-        + term:quiet noun:strength|resolve|desperation|resilience|reverence|dignity
-        term:fragile|tenuous|fleeting|bittersweet|unbreakable|newfound noun:hope|truce|beauty|bond|\
+        term:quiet noun:strength|resolve|desperation|resilience|reverence|dignity
+        term:fragile|tenuous|fleeting|bittersweet|unbreakable noun:hope|truce|beauty|bond|\
             connection|freedom|clarity|respect|understanding
         term:inner noun:turmoil|peace|demon|strength|struggle|conflict|world|landscape|baggage|\
             toll|distance|weight
         + @abstract @comma @abstract @comma? and @adjective? @abstract
         + in the face of {@abstract|unknown|challenge|death}
-        driven by {@abstract|need|sense}
+        + driven by {@abstract|need|sense} ( / of {@noun} )
         sense of self|identity|belonging|community
         + @abstract!time!life!thought of @adjective? @abstract!time!thought and @adjective? \
             @abstract!time!thought !of
@@ -40,16 +40,18 @@ pub(super) static RULE: Rule = Rule {
         on a deeper|profound|fundamental|emotional|visceral level
         resonate ( deeply with|within / deep within ) @object
         + family|power|group|social|shifting|new|easy|subtle 's? term:dynamic|dynamics
-        + a @adjective? shift in {@jargon_noun|dynamic|demeanour|energy|relationship|mood}
-        + deep seated @abstract|need|sense
+        + a @adjective? shift in {@jargon_noun|dynamic|energy|relationship|mood}
+        + deep seated @abstract|need|sense ( / of {@noun} )
         + @jargon_adjective ( / @comma? @adjective ) @abstract|@jargon_noun|perspective|approach|\
             need|norm|struggle|growth|depth|\
             divide!time!life!thought!choice!pain!history!manipulation
-        torn|caught|trapped|suspended|oscillate dilemma:between {@abstract|urge|need} @word*7 and \
-            {@noun} ( / of|to @word @word*3 ) $
-        + <!the|@possessive struggle to reconcile
-        the enormity of {@noun!@concrete}
+        torn|caught|trapped|suspended dilemma:between {@abstract|urge|need} @word*7 and {@noun} ( \
+            / of|to @word @word*3 ) $
+        <!the|@possessive struggle to reconcile
+        + the enormity of {@noun!@concrete}
         + display|moment of @adjective? vulnerability|connection|clarity|tenderness|intimacy
+        + years|decades of @adjective? @emotion|misunderstanding|silence and @adjective? @abstract
+        + journey|path towards|of|to healing|acceptance|forgiveness
     ",
     select_matches: select_in_narrative,
     reasons: &[

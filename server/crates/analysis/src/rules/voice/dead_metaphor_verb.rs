@@ -14,13 +14,13 @@ pub(super) static RULE: Rule = Rule {
         + <!@determiner|@possessive|@adjective|of verb:@handling_verb idea:{@abstract|@jargon_noun|\
             challenge|demand!time!life!pain!thought!lie} ( / of {@noun} )
         <!@determiner|@possessive verb:navigate through|between? \
-            {@noun!@concrete!@name!@person!interface!way!crowd!traffic!terrain!route} ( / of \
+            {@noun!@concrete!@name!@person!interface!way!crowd!traffic!terrain!route!space} ( / of \
             {@noun} )
-        verb:grapple|wrestle with idea:{@noun!@concrete!@name!@person} ( / of {@noun} )
-        verb:delve deeper|further|deep? into
+        + verb:grapple|wrestle with idea:{@noun!@concrete!@name!@person} ( / of {@noun} )
+        verb:delve deeper|further|deep? into ( / {@noun} )
         + <!@preposition|own idea:@abstract|rift|word|marriage|\
             romance!past!time!life!lie!pain!dream!thought ( / between them|us ) @link|@adverb*3 \
-            verb:@animating_verb!@noun
+            verb:@animating_verb!@noun !@determiner|@possessive
         idea:danger|evil|death|doubt|fear|threat|horror|unknown @link|@adverb*2 verb:lurk
         threaten to verb:consume|engulf|overwhelm|crush|suffocate|smother|swallow|unravel|drown|\
             shatter ( @object $ / {@abstract|balance} )
@@ -42,9 +42,9 @@ pub(super) static RULE: Rule = Rule {
         build up? walls ] around|to
         shed @possessive @adjective? armour
         crack the|@possessive @adjective? facade
-        @possessive paths @link? diverge
+        + @possessive paths @link? diverge
         stand|be|find @reflexive? at a|the @adjective? crossroads ] @comma|of|in
-        weather life 's storms
+        weather life|'s|many|countless|so|their|the|share|of*4 storms
         + struggle|begin to [ find @possessive footing|stride ] !on
         stir|awaken|ignite|reignite|rekindle|spark|unlock something deep? in|inside|within @object
         seep into every pore|corner|aspect|fibre of {@generality|being}
@@ -64,8 +64,8 @@ pub(super) static RULE: Rule = Rule {
         idea:@utterance|news|truth|remark|diagnosis|memory|betrayal|image @link|@adverb*2 ( \
             verb:cut|slice deep|deeper / verb:cut|slice|pierce|stab|rip|tear through|into @object \
             $ / verb:pierce|stab @possessive heart )
-        idea:@utterance|lie|victory|success @link|@adverb*2 verb:taste|turn|crumble like|of|to ash|\
-            dust ( / in|on @possessive mouth|tongue )
+        idea:@utterance|lie|victory|success @link|@adverb*2 taste|turn|crumble like|of|to ash|dust \
+            ( / in|on @possessive mouth|tongue )
         idea:@abstract|@intangible @link|@adverb*3 ( verb:take up residence / verb:make a|its home \
             / verb:bear fruit / verb:gather dust / verb:go up in smoke / verb:lie|lay in ruins|\
             tatters )
@@ -80,15 +80,14 @@ pub(super) static RULE: Rule = Rule {
         verb:pour all? of? idea:{@abstract|self|soul} ] into
         verb:carry|wear|wield idea:{@abstract|silence} like {@vehicle|@plain_vehicle|badge|coat}
         @emotion|feeling|memory @word*6 [ verb:rush|bubble|rise|boil|claw back|up? to the surface ]
-        verb:wash|chase|melt|strip|peel away ( years of / ) idea:{@abstract|shadow|darkness|\
-            year!sin}
+        + verb:wash|chase|melt|peel away ( years of / ) idea:{@abstract|shadow|darkness|year!sin}
         verb:stitch|knit|piece|glue|sew ( @reflexive|me|us / {@abstract|family|heart|marriage} ) \
             back together
         verb:dance|tiptoe|skirt|circle around idea:{@abstract|subject|topic|issue|question}
         verb:seep|settle|burrow|ring|echo deep? into|through|in @possessive @adjective? idea:soul|\
             heart|being
         floodgates @link|@adverb*2 verb:open|burst|break
-        idea:bond|friendship|love|strength|resolve be? verb:forged|tempered in|by|through {@noun}
+        idea:bond|friendship|love|strength|resolve be? verb:forged in|by|through {@noun}
         + verb:ring hollow
         <!@preposition idea:@abstract|@intangible|@utterance|news|\
             moment!@emotion!time!life!lie!name!voice!smile!pain!cancer!disease!illness ( / of it \
@@ -109,6 +108,20 @@ pub(super) static RULE: Rule = Rule {
         + verb:cut|slice|pierce|break through? the @adjective? idea:numbness|tension|facade
         + verb:soften|dull|blunt|smooth the @adjective? edges of {@abstract|@intangible|everything}
         + verb:seep|creep|bleed into {corner|crack|crevice|aspect|fabric} of {@abstract|@intangible}
+        + verb:lock|bury|tuck|bottle {@emotion} away|deep|up ( / inside|within @object? / down )
+        + verb:turn the page on {@abstract}
+        + memories @link|@adverb*2 verb:rise|bubble|float|swim back|up? to the surface
+        + verb:unravel|fray at the seams|edges
+        + verb:snap|pull|jolt|shake|draw @object|@name? ( out of / from ) @possessive reverie|\
+            thoughts|trance|daze
+        + verb:pull|snap|jolt|yank|bring @object|@name? back to ( reality / the present )
+        + @possessive worlds verb:collide
+        + verb:serve|act as a catalyst|bridge|backdrop|beacon|anchor for|to|between {@noun}
+        idea:hope|@fear @link|@adverb*2 verb:blossom|bloom|gleam|spark|kindle in|within|inside ( \
+            @object $ / @possessive mind|heart|chest )
+        voice|words|tone @link? verb:drip|ooze|lace with? @adjective|@past_participle? idea:venom|\
+            malice|sarcasm|menace|contempt|poison|disdain
+        verb:grapple with idea:{@abstract} ( / of {@noun} )
     ",
     select_matches: select_in_narrative,
     reasons: &[
@@ -160,5 +173,14 @@ mod tests {
     #[test]
     fn flags_abstraction_with_a_bodily_location() {
         assert_quotes(&RULE, "Truth sat in my gut.", &["Truth sat in my gut"]);
+    }
+
+    #[test]
+    fn flags_return_from_a_reverie() {
+        assert_quotes_among_faults(
+            &RULE,
+            "The bell snapped her out of her reverie.",
+            &["snapped her out of her reverie"],
+        );
     }
 }

@@ -11,26 +11,34 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Major,
     patterns: "
-        @mixture of @adjective? first:@emotion and @adjective|a*2 second:@noun \
+        @mixture of @stock_degree? first:@emotion and @adjective|a*2 second:@abstract \
             !@noun!@verb!@function
-        unit:@mixture of {@emotion|feeling} ( / and {@noun|hurt}  )
+        + unit:@mixture of ( @adjective? emotions|feelings / @adjective? @emotion and @adjective|\
+            a*2 @word!@function )
         @mixture of @adjective? @noun and @adjective? @emotion
-        @stock_degree? unit:@emotion_unit!sense!shred of @stock_degree? feeling:@emotion|calm|\
-            peace|recognition|nausea|understanding|warmth|loss|connection|mischief|familiarity|\
-            clarity|disconnection|resolve|tension|trust|reassurance
+        + @stock_degree? unit:@emotion_unit!sense!shred!whispers of @stock_degree? \
+            feeling:@emotion|calm|peace|recognition|nausea|understanding|warmth|loss|connection|\
+            mischief|familiarity|clarity|disconnection|resolve|tension|trust|\
+            reassurance!concerns!worries
         + @stock_degree unit:sense of feeling:@abstract
         a [ unit:pang|twinge|flicker|surge|glimmer of @abstract ]
-        + feel [ a @stock_degree? frame:sense|feeling of @stock_degree? @abstract ]
+        feel [ a @stock_degree? frame:sense|feeling of @stock_degree? @abstract ]
         unit:sense|feeling of @stock_degree? feeling:dread|unease|foreboding|panic|doom
         unit:sense|feeling of both first:@abstract and second:@noun
         + feel [ a @adjective? unit:@emotion_unit of @adjective? feeling:@abstract ]
-        unit:@mixture of both? @adjective? @emotion @comma @word*3 @comma? and @word @word*4 $
+        unit:@mixture of both? @adjective? @emotion @comma @word*3 @comma? and ( @word @word*4 $ / \
+            {@noun} )
         + a unit:sense of @stock_degree? feeling:@emotion|camaraderie|calm|disconnection|\
             detachment|isolation|urgency|disorientation @link|@adverb*2 @seizing_verb|grow
         + feel|with|by|into [ a @stock_degree? frame:sense|feeling of @adjective|@past_participle? \
-            @emotion|urgency|ease|loss|purpose|disorientation|displacement ]
+            @emotion|urgency|loss|disorientation|displacement ] !that
         + unit:@mixture of both? @adjective? @noun and @adjective*2 @emotion
         + unit:flash|flashes|note|touch|trace|edge of @stock_degree? feeling:@emotion ] in
+        + unit:@mixture of @adjective? @emotion @word|@comma*6 and @word|@comma*5 @emotion|\
+            understanding
+        @stock_degree? unit:wave|pang|surge|flicker|twinge|rush|stab|jolt|flood of @stock_degree? \
+            feeling:@emotion|calm|peace|nausea!concerns!worries
+        + equal parts first:@emotion|@emotion_adjective and second:@word!@function
     ",
     select_matches: select_asserted,
     reasons: &[
@@ -55,7 +63,7 @@ pub(super) static RULE: Rule = Rule {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_unit_of_feeling() {
@@ -79,5 +87,14 @@ mod tests {
     #[test]
     fn accepts_literal_mixture() {
         assert_no_finding(&RULE, "He spread a mixture of lime and horsehair.");
+    }
+
+    #[test]
+    fn quotes_both_halves_of_a_blend() {
+        assert_quotes_among_faults(
+            &RULE,
+            "He turned with a mixture of confusion and hurt.",
+            &["mixture of confusion and hurt"],
+        );
     }
 }

@@ -13,18 +13,13 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Minor,
     patterns: "
-        intensifier:@strong_intensifier word:@absolute_adjective
-        + intensifier:literally word:@verb!@auxiliary
-        ~ intensifier:completely|totally|absolutely \
-            word:@adjective!@function!@colour!different!sure!empty!dark
-        <!the|this|that|@possessive [ member:@intensifier ] @adjective|@adverb|@past_participle|\
-            @verb
-        completely|totally and utterly|totally|completely @adjective|@past_participle
+        + intensifier:@strong_intensifier word:@absolute_adjective
+        <!the|this|that|@possessive [ member:@intensifier!perfectly!seriously!highly!definitely ] \
+            @adjective|@adverb|@past_participle|@verb
+        completely|totally|utterly and utterly|totally|completely @adjective|@past_participle
         really @comma? really @adjective|@verb
-        ~ intensifier:really word:@adjective!@function!@noun!sure !@noun!@function
         ~ intensifier:extremely|incredibly word:@adjective
-        + @copula [ intensifier:extremely|incredibly|really|absolutely \
-            word:@adjective!@function!sure!important!different ] $
+        + very @comma? very @adjective|@adverb
     ",
     select_matches,
     reasons: &[
@@ -45,7 +40,7 @@ fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_cluster_of_intensifiers() {
@@ -58,7 +53,7 @@ mod tests {
 
     #[test]
     fn flags_intensified_absolute() {
-        assert_quotes(
+        assert_quotes_among_faults(
             &RULE,
             "The church was completely deserted.",
             &["completely deserted"],

@@ -14,7 +14,8 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Minor,
     patterns: "
         <!be|have|more|most|so|very member:@manner_adverb|@emotion_adverb @verb!@auxiliary!believe
-        + @personal|and [ adverb:quickly|hurriedly|swiftly|hastily verb:@generic_verb!look ]
+        + @personal|and [ adverb:quickly|hurriedly|swiftly|hastily verb:@generic_verb|\
+            @action_verb!look ] !@noun!@function
         ^ member:@manner_adverb|@emotion_adverb ] @comma
     ",
     select_matches,

@@ -1,4 +1,5 @@
 mod abstract_diction;
+mod dangling_modifier;
 mod dead_metaphor_verb;
 mod emotion_quantity;
 mod intensifier_cluster;
@@ -10,6 +11,7 @@ mod perception_filter_cluster;
 mod redundant_action;
 mod redundant_dialogue_adverb;
 mod redundant_emotion_explanation;
+mod stilted_diction;
 mod stock_gesture;
 mod stock_idiom;
 mod stock_thought;
@@ -31,5 +33,7 @@ pub(super) static RULES: &[&Rule] = &[
     &intensifier_cluster::RULE,
     &redundant_action::RULE,
     &manner_adverb_cluster::RULE,
+    &stilted_diction::RULE,
+    &dangling_modifier::RULE,
     &narrative_tense_inconsistency::RULE,
 ];

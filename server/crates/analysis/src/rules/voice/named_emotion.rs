@@ -11,17 +11,18 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        <!when|because|if|what|that|until|suppose|say|them|him|her|even|first @personal|@name \
+        + <!when|because|if|what|that|until|suppose|say|them|him|her|even|first @personal|@name \
             have? be|get|become @adverb|beyond!@hedge!always!also*3 \
-            feeling:@acute_emotion!confused!excited!relieved!intrigued!nervous !of|to|that|at|by|\
-            with|about|for|enough|shitless|stiff|@determiner|@possessive|@subject !@noun!@function
+            feeling:@acute_emotion!confused!excited!relieved!intrigued!nervous!shocked!hysterical!\
+            depressed!scared !of|to|that|at|by|with|about|for|into|enough|shitless|stiff|\
+            @determiner|@possessive|@subject !@noun!@function
         + @personal|@name!you @adverb? [ feel @adverb|both|a|bit|little!more*3 \
             feeling:@emotion_adjective!relieved!puzzled ] !@noun!@function
-        @personal|@name|@object|@comma [ feel @adverb|more|both!@hedge!pretty*2 \
-            feeling:@felt_state!crushed!torn ] !@noun!@function
-        + <!from|to feel a @stock_degree @stock_degree? feeling:@emotion|kinship|connection|\
-            lightness|ache|warmth !of
-        ^ feeling:@emotion_adjective ( / and a|little|bit|@adverb*3 @emotion_adjective|\
+        + @personal|@name|@object|@comma [ feel @adverb|more!@hedge!pretty*2 \
+            feeling:@felt_state!crushed!torn!alive ( / and @felt_state|@emotion_adjective ) ] \
+            !@noun!@function
+        + <!from|to feel a @stock_degree @stock_degree? feeling:@emotion|lightness|ache|warmth !of
+        + ^ feeling:@emotion_adjective ( / and a|little|bit|@adverb*3 @emotion_adjective|\
             @past_participle ) ] @comma @personal|@name
         ^ it|this|that @adverb? terrify|scare|unnerve|unsettle|horrify me|her|him
         @possessive|a [ growing|mounting|rising|creeping|lingering feeling:@emotion ]
@@ -29,10 +30,8 @@ pub(super) static RULE: Rule = Rule {
         @personal|@name be|@adverb*2 ( start|begin to feeling:panic / start|begin? \
             feeling:panicked|panicking ) $
         be @adverb|more|so*2 feeling:@emotion_adjective in @possessive entire|whole? life
-        ( creeped|weirded|grossed @object? / be|get @adverb|pretty|a|little|bit*3 freaked|freaking \
-            @object? / start|begin to? freak @object? ) out
         ^ @personal|@name be @intensifier? feeling:afraid|angry|sad|anxious|uneasy|upset ] @period
-        a strange|odd|peculiar|profound|overwhelming|inexplicable feeling:@emotion|calm|comfort|\
+        + a strange|odd|peculiar|profound|overwhelming|inexplicable feeling:@emotion|calm|comfort|\
             peace !of|to
         begin|start to grow|get|become @adverb|pretty|a|little|bit*3 feeling:@fear|worried!@noun \
             !@noun!@function
@@ -45,11 +44,9 @@ pub(super) static RULE: Rule = Rule {
             feeling:@emotion
         to say @personal be feeling:@emotion_adjective @word*3 understatement
         pure|sheer @comma? unadulterated feeling:@emotion
-        + he|she|they|@name [ look @intensifier? feeling:angry|worried|terrified|scared|frightened|\
-            sad|horrified|nervous|shocked ] $
         + begin|start to? feel|grow|get|become @adverb|more|and|a|little|bit*3 \
             feeling:@emotion_adjective|tense
-        + grow|become|get|growing ( increasingly / more and more / a little / visibly ) \
+        + grow|become|get|growing ( increasingly / more and more / visibly ) \
             feeling:@emotion_adjective|tense
         + stand|sit|lie|watch|stare|wait there|@object? @comma? [ feeling:terrified|horrified|\
             petrified|stunned|dumbfounded ] $
@@ -62,9 +59,6 @@ pub(super) static RULE: Rule = Rule {
         + add to @possessive @adjective? feeling:@emotion $
         + fill @object|@name with @stock_degree? feeling:@emotion $
         + <!what|that|which|to|@modal|@auxiliary [ feeling:@stimulus_verb!@gerund me|her|him|us ] $
-        + <!when|because|if|what|that|until @personal|@name was|were so|slightly|somewhat|a|little|\
-            bit|still|pretty|very*2 feeling:confused|surprised|puzzled|amazed|curious|nervous|\
-            excited|relieved|annoyed $
         + <!@verb much? to @possessive @stock_degree? feeling:horror|dismay|disbelief|shock|terror \
             ] @comma|@subject|there|the
         + realise with @stock_degree? feeling:horror|dread|terror
@@ -77,13 +71,11 @@ pub(super) static RULE: Rule = Rule {
             feeling:@emotion_adjective !@noun!@function
         ^ he|she|they|@name [ feel feeling:afraid|scared|frightened|terrified|sad|angry|lonely|\
             anxious|nervous ] @period
-        feeling:scare|frighten|terrify @object? ( half? to death / stiff / out of @possessive mind|\
-            skin )
-        feeling:scare the living? hell|shit|life out of @object|@name
+        + feeling:scare|frighten|terrify @object? ( half? to death / stiff|shitless|witless|\
+            senseless / out of @possessive mind|skin )
+        feeling:scare the living? hell|shit|life|crap|bejesus out of @object|@name
         + @personal|@name be getting|becoming|growing|feeling @adverb|a|little|bit*3 \
             feeling:@emotion_adjective $
-        + make @object|@name feel? @adverb|a|little|bit*3 feeling:uneasy|nervous|anxious|scared|\
-            angry|sad|furious|paranoid|terrified $
         + @personal|@name be so feeling:scared|terrified|frightened ] that|@personal
         + @personal|@name be feeling:@emotion_adjective and|but also|a|little|bit|@adverb*3 \
             @emotion_adjective
@@ -96,6 +88,18 @@ pub(super) static RULE: Rule = Rule {
             on @name? @possessive eyes|face|voice ]
         more feeling:@emotion_adjective ( than @personal have|'d ever be|feel / by the minute|\
             second / with every @noun )
+        ^ @personal|@name!you was|were @intensifier|so? feeling:terrified|petrified|horrified|\
+            scared|frightened ] @period|@exclamation_mark
+        + obviously|visibly|clearly feeling:@emotion_adjective|shaken $
+        + a bittersweet|hollow|familiar feeling:ache|longing|pang !in|of
+        + with great|utter|absolute feeling:@fear
+        + @personal|@name!you [ feel kind|sort of feeling:@emotion_adjective ]
+        + @personal|@name!you [ was|were very feeling:surprised|sad|angry|upset|shocked|happy ] \
+            @period
+        feeling:@emotion_adjective do not even? begin to describe|cover
+        + @comma [ feeling:@emotion_adjective and|but|yet @adverb? @emotion_adjective|@felt_state \
+            ] $
+        + drown|wallow in @possessive? own? feeling:@emotion
     ",
     select_matches: select_asserted,
     reasons: &[
@@ -117,7 +121,7 @@ pub(super) static RULE: Rule = Rule {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_stated_feeling() {
@@ -175,5 +179,15 @@ mod tests {
     #[test]
     fn accepts_reported_feeling() {
         assert_no_finding(&RULE, "He told the doctor he felt trapped.");
+    }
+
+    #[test]
+    fn flags_feeling_that_is_said_to_be_visible() {
+        assert_quotes_among_faults(&RULE, "He came in, visibly shaken.", &["visibly shaken"]);
+    }
+
+    #[test]
+    fn accepts_single_named_feeling_in_sound_prose() {
+        assert_no_finding(&RULE, "I was thunderstruck, and put down the tray.");
     }
 }

@@ -19,27 +19,23 @@ pub(super) static RULE: Rule = Rule {
             ) believe me|this|what
         you @auxiliary|@adverb*2 think i be crazy|insane|lying|nuts
         believe it or not
-        + ^ but|so|well? @comma? [ anyway|anyways|anyhow ]
         i digress
         get off topic|track
-        long story short
-        needless to say
-        <!@verb|@adjective to be honest|fair $
-        ^ truth be!is!was told
+        + needless to say
+        + <!@verb|@adjective to be honest|fair $
+        + ^ truth be!is!was told
         i ( guess|suppose i / ) should probably? mention|clarify|explain|note|add
         ( like i said|mentioned before|earlier? / as i said|mentioned before|earlier ) ] @comma
         ( a little|bit of? / to give you? some / for some ) background|backstory|context
-        for the record
+        + for the record
         ~ ^ you see ] @comma
         i do!did not @adverb? know where|how to start|begin $
         ~ here be the thing
-        to say the least
-        i swear ( to god / on my life )
+        + to say the least
+        + i swear ( to god / on my life )
         ~ i guess!guessed!guessing $
         ~ ^ i mean ] @comma
-        ^ okay|alright @comma? so
-        fast forward
-        ( this be a true story / every word of this be true )
+        + every word of this be true
         a little back story
         call me crazy
         what i be about to tell you about?
@@ -52,16 +48,16 @@ pub(super) static RULE: Rule = Rule {
         sorry for the? rambling|dragging|length on?
         here be what happen
         back to the story
-        aside:bear|bare with me
-        i be getting ahead of myself
+        + aside:bear|bare with me
+        + i be getting ahead of myself
         ~ ^ the thing be ] @comma
         let us just say
         ( no one / nobody ) will|would ever? believe me
         you have|need|got to believe me
         i need|have to get this off my chest
         where be i ] @question_mark
-        for context|reference ] @comma
-        for those ( of you / of|you*2 who do not know )
+        + for context|reference ] @comma
+        + for those ( of you / of|you*2 who do not know )
         as cliche|crazy|stupid|silly|strange|weird as it|this|that may|might? sound
         i be not much of a writer|storyteller
         more on that later
@@ -72,7 +68,6 @@ pub(super) static RULE: Rule = Rule {
         do not say i do not warn aside:you
         + aside:hear me out
         + ^ now? @comma? [ aside:keep in mind ]
-        aside:thanks|thank you? for reading $
         + i will not ( go into detail / bore aside:you with the details )
         let me introduce myself
         before i begin|start ] @comma i|let
@@ -80,6 +75,9 @@ pub(super) static RULE: Rule = Rule {
         you can believe me or not
         i can not stress this|it enough
         aside:you can probably guess what|where|who @word*4 $
+        + aside:you know what i be talking about
+        + aside:let me tell you about
+        + the events|story|tale i be about to relate|recount|tell|describe
     ",
     select_matches: select_all,
     reasons: &[
@@ -97,11 +95,11 @@ pub(super) static RULE: Rule = Rule {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes_among_faults};
 
     #[test]
     fn flags_talk_about_the_telling() {
-        assert_quotes(&RULE, "Needless to say, we left.", &["Needless to say"]);
+        assert_quotes_among_faults(&RULE, "Needless to say, we left.", &["Needless to say"]);
     }
 
     #[test]
@@ -117,5 +115,10 @@ mod tests {
     #[test]
     fn accepts_single_turn_of_speech() {
         assert_no_finding(&RULE, "I mean, who believes in ghosts?");
+    }
+
+    #[test]
+    fn accepts_spoken_tag_in_a_sound_voice() {
+        assert_no_finding(&RULE, "Needless to say I broke my lease.");
     }
 }

@@ -16,8 +16,6 @@ pub(super) static RULE: Rule = Rule {
         + @personal|@name can|could @adverb? verb:hear the sound|noise ] of
         <!think|when|if|until [ @personal can|could? filter:@perception_verb!feel ] @determiner|\
             @possessive|something|someone!no
-        + <!think|when|if|until|that|where|so [ @personal could relay:see|hear|feel ] {@noun} \
-            @gerund
         + @noun [ could be passive:heard ]
     ",
     select_matches,
@@ -30,9 +28,6 @@ pub(super) static RULE: Rule = Rule {
          step from it, where it is safe. Let the event be the subject of the sentence.",
         "“{quote}” spends its words on the act of hearing before the noise has arrived. Whatever \
          is narrated has been perceived, so “{verb}” can go. Start with what makes the noise.",
-        "{?relay}“{quote}” stands an observer between the reader and what is happening. The point \
-         of view is already established, and the filter keeps the threat a step away. Cut it and \
-         make the thing itself the subject.",
         "{?passive}“{quote}” reports a sound as if nobody were there to hear it. The passive \
          drains it of threat. Give the noise an active verb.",
     ],
@@ -82,16 +77,7 @@ mod tests {
         assert_quotes_among_faults(
             &RULE,
             "I could hear the sound of oars.",
-            &["I could hear the sound"],
-        );
-    }
-
-    #[test]
-    fn flags_relayed_action_among_other_faults() {
-        assert_quotes_among_faults(
-            &RULE,
-            "She could see the boat drifting.",
-            &["She could see"],
+            &["I could hear the sound of oars"],
         );
     }
 }

@@ -11,15 +11,15 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Minor,
     patterns: "
-        verb:nod ( @possessive extra:head / extra:yes )
+        + verb:nod ( @possessive extra:head / extra:yes )
         + verb:shrug @possessive extra:shoulders
         verb:blink|squint @possessive extra:eyes
-        think|wonder to inward:@reflexive
+        + think|wonder to inward:@reflexive
         extra:quickly|swiftly|hurriedly|rapidly|hastily verb:@fast_verb|snatch|scramble|glance|\
             flee|jump|gulp|grab|spin|whip
-        verb:@fast_verb|glance extra:quickly|swiftly|hurriedly
+        + verb:@fast_verb|glance extra:quickly|swiftly|hurriedly
         extra:slowly verb:@slow_verb|shuffle|drift!crawl
-        verb:@slow_verb extra:slowly
+        + verb:@slow_verb extra:slowly
         extra:quietly|silently verb:creep|sneak|tiptoe|whisper
         verb:creep|sneak|tiptoe extra:quietly|silently
         verb:clutch|grip|clench _*3 extra:tightly
@@ -49,16 +49,37 @@ pub(super) static RULE: Rule = Rule {
         kneel down? on @possessive knees
         stand up on @possessive feet
         begin to start
-        verb:repeat @word*3 over and over extra:again
         with @possessive own two eyes
         shake @possessive head no $
         @personal|@name [ think in|inside @possessive head ] $
         verb:closed|closes extra:shut
         verb:exited|exiting extra:out
-        verb:point _*3 with @possessive extra:finger $
+        verb:point _*3 with @possessive extra:finger ( $ / ] at|to|towards )
         sigh a @adjective? sigh of relief
         suddenly @comma? ( out of nowhere / without any? warning )
         beg and plead
+        verb:enter extra:into ] {@location}
+        audible to @possessive ears
+        tall|short in stature|height
+        round|square|circular|rectangular|oval in shape
+        suddenly and unexpectedly|abruptly
+        extra:suddenly @verb without any? warning
+        the reason why? @word*7 be @adverb? because
+        the sound of a noise
+        unknown stranger
+        even despite
+        but nevertheless
+        extra:mentally|inwardly verb:think|wonder
+        extra:mentally ask|tell @reflexive
+        smile|laugh|chuckle to @reflexive inwardly
+        verb:shake @possessive head from side to side
+        verb:nod @possessive? head? up and down
+        verb:interrupt @comma cutting @object off
+        + verb:pause for a brief|short moment|second
+        extra:visually verb:see
+        exactly identical
+        all? alone by @reflexive
+        verb:kick _*2 with @possessive extra:foot $
     ",
     select_matches: select_all,
     reasons: &[
@@ -98,5 +119,14 @@ mod tests {
     #[test]
     fn flags_speed_that_the_verb_entails() {
         assert_quotes(&RULE, "He quickly scurried away.", &["quickly scurried"]);
+    }
+
+    #[test]
+    fn flags_doubled_explanation() {
+        assert_quotes(
+            &RULE,
+            "The reason I stayed was because of the dog.",
+            &["The reason I stayed was because"],
+        );
     }
 }

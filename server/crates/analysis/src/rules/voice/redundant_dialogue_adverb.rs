@@ -15,11 +15,11 @@ pub(super) static RULE: Rule = Rule {
         shout|yell|scream|bellow|roar|exclaim|shriek out|@intensifier? adverb:loudly
         + @speech_verb!@gerund!laugh @object|@name|@comma|out|back? adverb:@emotion_adverb|\
             @tag_adverb !of|about|that
-        @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person|voice ) \
+        + @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person|voice ) \
             tag:@ornate_tag ] !@determiner|@possessive|@object
         @comma @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person ) \
             tag:@mute_tag ] @period
-        shout|yell|scream|snap|snarl|growl|roar|bellow|demand back? adverb:angrily|furiously
+        shout|yell|scream|snap|snarl|growl|roar|bellow|demand back? adverb:angrily|furiously $
         + @speech_verb in|with a @adjective|@comma*2 manner:@emotion_adjective|concerned \
             @adjective|@gerund|@comma*2 voice|tone
         @double_quote @personal|@name [ stammer|stutter|sob|whimper|beg|plead \
@@ -29,6 +29,15 @@ pub(super) static RULE: Rule = Rule {
             @adverb? manner:@emotion_adjective|concerned|surprised|curious ] @period
         + @double_quote ( @personal|@name / {@person|voice} ) [ @occasional_tag|laugh|@mute_tag \
             out|back|@object? adverb:@emotion_adverb|@tag_adverb ]
+        @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person|voice ) \
+            tag:opine|query|vocalise|verbalise|expostulate|articulate|enunciate|pontificate|\
+            enthuse|utter|greet ] @period|@comma
+        ~ @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person|voice ) \
+            tag:@ornate_tag ] !@determiner|@possessive|@object
+        + @double_quote ( @personal|@name / {@person} ) [ adverb:@emotion_adverb|@tag_adverb \
+            @speech_verb|@occasional_tag ]
+        + @double_quote ( @personal|@name / {@person} ) [ tag:apologise|realise|counter ] @period|\
+            @comma
     ",
     select_matches: select_all,
     reasons: &[
@@ -87,5 +96,10 @@ mod tests {
     #[test]
     fn accepts_adverb_on_laugh() {
         assert_no_finding(&RULE, "He laughed incredulously and went out.");
+    }
+
+    #[test]
+    fn flags_single_extravagant_tag() {
+        assert_quotes(&RULE, "“It is late,” she opined.", &["she opined"]);
     }
 }

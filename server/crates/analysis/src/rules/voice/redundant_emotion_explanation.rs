@@ -14,17 +14,17 @@ pub(super) static RULE: Rule = Rule {
         gesture:@shaking_verb|stare|watch|gaze|cry|shout|yell|nod|frown|furrow|clench|exclaim \
             @adverb|out|down|up|on|back? in|with @stock_degree? feeling:@fear|shock|disbelief|\
             disgust|rage|anger|fury|frustration|relief|excitement|confusion|surprise|awe|pride|\
-            glee|agreement|understanding|concentration!@adjective
-        gesture:@shaking_verb|frown|furrow|blink|flush|redden|contort!jump @adverb|out|back? in|\
+            glee|understanding|concentration!@adjective
+        + gesture:@shaking_verb|frown|furrow|blink|flush|redden|contort!jump @adverb|out|back? in|\
             with @stock_degree? \
             feeling:@emotion!@adjective!emotions!hope!love!agony!exhaustion!sympathy!derision
         + @facial_feature @link|@adverb*2 fill|full|wide|heavy|thick|tight|bright|alight|shine|\
             sparkle|gleam|glint|burn|blaze|flash|brim|twinkle|drip|cloud|tremble|crack|dance|light|\
             soft|dark|glisten|glitter|glow|smoulder|darken|soften|quiver|waver|twist|contort|\
             crease up? with|of|in feeling:{@emotion|@virtue|mischief|pain|warmth!exhaustion}
-        feeling:@emotion_adverb gesture:smile|grin|laugh|stare|look|glance|gaze|nod|sigh|pace|\
+        + feeling:@emotion_adverb gesture:smile|grin|laugh|stare|look|glance|gaze|nod|sigh|pace|\
             tap|fidget|chuckle|wait|watch|search|wave|check
-        gesture:look of feeling:horror|terror|fear|panic|shock|disbelief|concern|confusion|worry
+        + gesture:look of feeling:horror|terror|fear|panic|shock|disbelief|concern|confusion|worry
         eyes|gaze|voice|smile|face|expression @adverb? hold|carry|reflect|reveal|convey \
             feeling:{@abstract}
         + sick|numb|pale|white|weak|rigid|stiff|dizzy with feeling:@fear|worry!@adjective
@@ -49,6 +49,17 @@ pub(super) static RULE: Rule = Rule {
             feeling:@emotion|denial!agony!pity
         + gesture:bite|chew|lick|tap|drum|wring|twist|rub|clear @possessive @body \
             feeling:nervously|anxiously
+        gesture:furrow|wrinkle|knit @possessive brow|forehead|nose in|with feeling:@emotion|\
+            concentration|thought
+        + shoulders gesture:slump|sag|droop in|with feeling:@emotion|defeat
+        + gesture:stare|watch|gape|look _*3 in stunned|mute|silent|abject|utter|growing \
+            feeling:disbelief|horror|silence|shock|awe
+        + gesture:cross|fold|squeeze|pat|lift|raise|stroke @possessive @body feeling:defensively|\
+            reassuringly|defiantly
+        + feeling:@emotion|pain|hurt @link|@adverb*2 gesture:flash|flicker|flit|glint|dance in|\
+            across|behind|over @name? @possessive @adjective? eyes|face|features
+        + gesture:tremor|tremble|quiver|twitch|catch in @possessive @body|voice betray @possessive|\
+            a|the @adjective? feeling:@emotion
     ",
     select_matches: select_all,
     reasons: &[
@@ -66,7 +77,7 @@ pub(super) static RULE: Rule = Rule {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_gesture_with_its_feeling() {
@@ -85,7 +96,7 @@ mod tests {
 
     #[test]
     fn flags_reflex_with_any_emotion() {
-        assert_quotes(
+        assert_quotes_among_faults(
             &RULE,
             "He trembled with indignation.",
             &["trembled with indignation"],
@@ -95,5 +106,14 @@ mod tests {
     #[test]
     fn accepts_emotion_that_the_verb_does_not_show() {
         assert_no_finding(&RULE, "She watched with delight.");
+    }
+
+    #[test]
+    fn flags_feeling_that_flashes_in_the_eyes() {
+        assert_quotes_among_faults(
+            &RULE,
+            "Pain flashed in his eyes.",
+            &["Pain flashed in his eyes"],
+        );
     }
 }

@@ -11,27 +11,28 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Moderate,
     patterns: "
-        let out a @adjective|@comma*3 sigh|breath
+        let out a @adjective|@comma*3 sigh|breath !@personal|that
         swallow hard
-        ~ brow|forehead @link|@adverb*2 furrow|crease|knit
-        ~ furrow @possessive? brow
+        + brow|forehead @link|@adverb*2 furrow|crease|knit
+        furrow @possessive? brow
         raise|arch|cock|quirk a|one @adjective? eyebrow|brow
         run|rake|drag a|@possessive @adjective? hand|fingers through @possessive @adjective? hair
         smile|smirk|grin @link|@adverb*2 play|tug|spread|creep|curl|ghost|dance|flicker @adverb? \
             at|on|across|onto {@body|corner|feature}
-        smile _*1 @link*2 not|never quite? reach @possessive eyes
-        barely ( above / more than ) a whisper
+        smile that? do|@link*2 not|never quite? reach|touch|meet @possessive eyes
+        barely|hardly|scarcely ( above / more|louder than ) a whisper
         with practised ease|precision|efficiency
         ~ roll @possessive eyes
-        ~ jaw|fist @link|@adverb*2 clench|tighten
-        ~ shoulders @link|@adverb*2 slump|sag
-        ~ square @possessive shoulders
-        ~ steel @reflexive
-        ~ shift uncomfortably
-        ~ eyes|face light up
-        ~ force|offer|manage|flash|muster|plaster on|@object? a @adjective|@comma*3 smile|grin
+        + jaw|fist @link|@adverb*2 clench|tighten
+        + shoulders @link|@adverb*2 slump|sag
+        + square @possessive shoulders
+        + steel @reflexive
+        + shift uncomfortably
+        + eyes|face light up
+        + force|offer|manage|flash|muster|plaster on|@object? a @adjective @adjective|@comma*2 \
+            smile|grin
         stare blankly
-        far away? look in @possessive eye
+        ( far away? / faraway ) look in @possessive eye
         distant look in @possessive eye
         gulp nervously|audibly|hard|loudly
         swallow down|back|past? the @adjective? lump|knot
@@ -44,21 +45,60 @@ pub(super) static RULE: Rule = Rule {
         nails @link|@adverb*2 dig|bite @adverb|deep? into @possessive palm
         sink|crumple|collapse to @possessive knees
         ~ bury @possessive face|head in @possessive hands
-        ~ rub the back of @possessive neck
+        + rub the back of @possessive neck
         ~ wring @possessive hands
         ~ narrow @possessive eyes
         glint|twinkle|sparkle in @possessive eye
         eyes @link? crinkle at the corners
-        offer @object|@name? a small|gentle|tight|weak|faint|reassuring|tentative|wan smile
         search @possessive face|eyes for {@abstract|sign|answer|clue|hint|trace}
         voice @link|@adverb*2 trail off
-        voice barely audible
+        + voice barely audible !over|above
         breathe|heave a @adjective? sigh of relief
         eyes|gaze @link|@adverb*2 lock onto
         eyes @link? cloud over
         voice barely|just rising? above a whisper
         expression|face @copula? unreadable
         smile @link? ghost @possessive lips
+        voice barely|hardly a whisper
+        muscle tick|twitch|jump|feather|work in @name? @possessive jaw|cheek
+        tuck a @adjective? strand|lock|wisp|curl of? @possessive? @adjective*2 hair? behind \
+            @possessive ear
+        lips @link|press|tighten|thin|draw|set|together*3 in|into a thin|tight|hard|grim line
+        + bite|chew|worry on|at? @possessive lower|bottom? lip
+        + take|draw in? a deep? @comma? steadying|shuddering|shaky|calming|ragged breath
+        + give @possessive hand|shoulder|arm a gentle|reassuring|small|quick squeeze
+        + unreadable|inscrutable expression|look
+        + gaze|stare off|out? into the middle? distance
+        + gaze|eyes|hand|touch @adverb? linger _*3 a moment|beat|second|fraction ( too long / \
+            longer than necessary )
+        + eyes|gaze meet|lock across the|a @adjective? room
+        + absently|idly|absentmindedly trace|twist|twirl|stir|run|finger {@noun}
+        + fingers|fingertips @adverb? trace the @adjective? rim|edge|outline|contour|pattern|line|\
+            grain of {@noun}
+        + smooth a? invisible|imaginary|nonexistent wrinkle|crease
+        + pick at a loose thread
+        + not trust @reflexive to speak
+        + open @possessive mouth ( / to speak ) @comma? and? then close|shut it again?
+        + steeple @possessive @adjective? fingers
+        + eyes|gaze|expression|face @adverb? soften|darken ( $ / ] as|when|at )
+        + voice gentle|soft|quiet|calm|low but firm|steady
+        + stare|glare|look|shoot daggers
+        + eyes|gaze @link? dart|flit|flick ( nervously|anxiously|wildly|frantically / around the \
+            room )
+        + @comma [ @possessive eyes sparkling|twinkling|gleaming|glinting|shining|dancing|\
+            crinkling ] $
+        + hands|fists @link? clench|ball into fists
+        + mask @link|@adverb*2 slam|slide|slip|fall back into place
+        chuckle|laugh darkly
+        smile @comma? but it do? not|never quite? reach @possessive eyes
+        exhale|release|let out? a|the breath @personal @link|not|know|realise|@personal*6 holding
+        + shadow|cloud pass|cross|flit over|across? @possessive face|features
+        + brush|push|sweep a @adjective? strand|lock|wisp of hair from|off @possessive face|\
+            forehead|eyes
+        + scrub|drag|run a @adjective? hand over|down|across @possessive face
+        + shift @possessive weight from ( foot to foot / one foot to the other )
+        + place|put|lay|rest a reassuring|comforting|gentle hand on @possessive shoulder|arm
+        + sigh heavily|deeply $
     ",
     select_matches: select_all,
     reasons: &[
@@ -93,5 +133,23 @@ mod tests {
     #[test]
     fn accepts_literal_furrow() {
         assert_no_finding(&RULE, "The plough left a furrow by the wall.");
+    }
+
+    #[test]
+    fn flags_smile_that_does_not_reach_the_eyes() {
+        assert_quotes(
+            &RULE,
+            "He gave a smile that didn’t quite reach his eyes.",
+            &["smile that didn’t quite reach his eyes"],
+        );
+    }
+
+    #[test]
+    fn flags_tucked_hair() {
+        assert_quotes(
+            &RULE,
+            "She tucked a strand of hair behind her ear.",
+            &["tucked a strand of hair behind her ear"],
+        );
     }
 }

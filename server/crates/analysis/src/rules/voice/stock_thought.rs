@@ -22,7 +22,7 @@ pub(super) static RULE: Rule = Rule {
             @possessive mind|head|brain|ears
         memory @link|@adverb*3 surface|resurface|linger|haunt|stir|wash
         lost in ( thought / @possessive own? thought|world|memory )
-        the back|recesses|corners of @possessive mind
+        + the back|recesses|corners of @possessive mind
         rack|wrack @possessive brain
         wrap @possessive head|mind around
         burn|sear|etch|engrave _*2 in|into @possessive mind|memory|brain|retina
@@ -38,14 +38,17 @@ pub(super) static RULE: Rule = Rule {
             through @possessive mind|head )
         mind|thought @link|@adverb*3 return|circle|turn|flash back to
         mind be elsewhere $
-        mind|head @link? heavy|clouded|foggy|full|filled|flooded of|with {@abstract|question}
+        + mind|head @link? heavy|clouded|foggy|full|filled|flooded of|with {@abstract|question}
         nag|tug|gnaw at the back|edge|corner of @possessive mind|memory|consciousness
         mind|brain|thoughts @link|@adverb*2 go|run|move|race a? @number? mile a|per minute|hour|\
             second
-        + replay _*3 ( / over and over again? ) in @possessive head|mind
         + can|could not @adverb? process|comprehend what @personal @auxiliary|just*2 ( see / \
             looking at )
         + try to process what @auxiliary|just|@personal*3 happen|see
+        + mind|thoughts @link|@adverb*3 drift|wander back
+        + memory|image|thought|words @link|@adverb*2 rise|come|surface|spring @comma? unbidden
+        + flash|race through @possessive mind|head
+        + pull|carry|take @object back ( through the years / in time )
     ",
     select_matches: select_all,
     reasons: &[
@@ -61,7 +64,7 @@ pub(super) static RULE: Rule = Rule {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_racing_mind() {
@@ -81,5 +84,14 @@ mod tests {
     #[test]
     fn accepts_dizziness() {
         assert_no_finding(&RULE, "My head reeled in the heat.");
+    }
+
+    #[test]
+    fn flags_drifting_thoughts() {
+        assert_quotes_among_faults(
+            &RULE,
+            "Her thoughts drifted back to the farm.",
+            &["thoughts drifted back"],
+        );
     }
 }

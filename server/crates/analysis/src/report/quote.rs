@@ -1,0 +1,60 @@
+//! Completes a quote that would otherwise stop inside a noun phrase.
+
+use crate::document::{Document, Span, find_noun_phrase_head};
+use crate::lexicon::Category;
+
+/// A shorter quote is a set phrase, which is complete as it stands.
+const MIN_TOKEN_COUNT: usize = 5;
+
+/// Extends `span` over a noun phrase that is joined to its last noun and ends the clause, as in
+/// "a monument to the glories [of empire]" and "a reminder of her love [and loss]".
+pub(super) fn complete_quote(document: &Document, span: &Span) -> Span {
+    let ends_in_noun = document.tokens[span.end - 1].is(Category::Noun);
+    if let [connector, phrase @ ..] = document.get_following_tokens(span, 0)
+        && span.len() >= MIN_TOKEN_COUNT
+        && ends_in_noun
+        && connector.is(Category::NounConnector)
+        && let Some(head_index) = find_noun_phrase_head(phrase)
+        && phrase
+            .get(head_index + 1)
+            .is_none_or(|next| next.is(Category::Punctuation))
+    {
+        span.start..span.end + head_index + 2
+    } else {
+        span.clone()
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    fn complete_opening(text: &str, token_count: usize) -> &str {
+        let document = Document::parse(text);
+        &text[document.get_byte_range(&complete_quote(&document, &(0..token_count)))]
+    }
+
+    #[test]
+    fn adds_complement_that_ends_the_clause() {
+        assert_eq!(
+            complete_opening("A monument to the glories of empire, it fell.", 5),
+            "A monument to the glories of empire"
+        );
+    }
+
+    #[test]
+    fn omits_subject_of_the_next_clause() {
+        assert_eq!(
+            complete_opening("Fear ran down her spine and the door opened.", 5),
+            "Fear ran down her spine"
+        );
+    }
+
+    #[test]
+    fn keeps_short_quote() {
+        assert_eq!(
+            complete_opening("Eerie silence of the ward.", 2),
+            "Eerie silence"
+        );
+    }
+}
