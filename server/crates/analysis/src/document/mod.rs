@@ -9,7 +9,6 @@ mod sentences;
 mod speech;
 pub(crate) mod split_words;
 mod tagger;
-mod tense;
 mod token;
 mod tokenizer;
 mod wraps;
@@ -18,7 +17,6 @@ use std::ops::Range;
 
 pub(crate) use noun_phrase::{MAX_NOUN_PHRASE_LENGTH, find_noun_phrase_head};
 pub(crate) use paragraphs::split_lines;
-pub(crate) use tense::{Tense, find_tense};
 pub(crate) use token::{Attachment, Token};
 pub(crate) use tokenizer::split_contraction;
 
@@ -144,9 +142,16 @@ fn build_sentence(
         tokens: span,
         word_count: token::count_written_words(tokens),
         has_speech: tokens.iter().any(|token| token.is_speech),
-        is_narrative: tokens
-            .iter()
-            .any(|token| token.is(Category::NarrativeMarker))
-            || find_tense(tokens) == Some(Tense::Past),
+        is_narrative: is_narrative(tokens),
     }
+}
+
+/// Whether `tokens` contain a narrative marker, or a pronoun followed by a verb in the past tense.
+fn is_narrative(tokens: &[Token]) -> bool {
+    tokens
+        .iter()
+        .any(|token| token.is(Category::NarrativeMarker))
+        || tokens.array_windows().any(|[subject, verb]| {
+            subject.is(Category::Subject) && verb.is(Category::Past) && !verb.is(Category::BaseForm)
+        })
 }

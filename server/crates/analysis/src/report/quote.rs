@@ -6,14 +6,14 @@ use crate::lexicon::Category;
 /// A shorter quote is a set phrase, which is complete as it stands.
 const MIN_TOKEN_COUNT: usize = 5;
 
-/// Extends `span` over a noun phrase that is joined to its last noun and ends the clause, as in
-/// "a monument to the glories [of empire]" and "a reminder of her love [and loss]".
+/// Extends `span` over the complement of its last noun, if the complement ends the clause, as in
+/// "a monument to the glories [of empire]".
 pub(super) fn complete_quote(document: &Document, span: &Span) -> Span {
     let ends_in_noun = document.tokens[span.end - 1].is(Category::Noun);
-    if let [connector, phrase @ ..] = document.get_following_tokens(span, 0)
+    if let [marker, phrase @ ..] = document.get_following_tokens(span, 0)
         && span.len() >= MIN_TOKEN_COUNT
         && ends_in_noun
-        && connector.is(Category::NounConnector)
+        && marker.is(Category::ComplementMarker)
         && let Some(head_index) = find_noun_phrase_head(phrase)
         && phrase
             .get(head_index + 1)

@@ -4,7 +4,7 @@ use irongall_analysis::Dimension;
 
 use crate::support::{STORY, assert_findings, get_findings};
 
-const SOUND_PROSE: &str = include_str!("../fixtures/literary.txt");
+const CLEAN_PROSE: &str = include_str!("../fixtures/literary.txt");
 
 #[test]
 fn rule_reports_at_most_three_findings() {
@@ -128,7 +128,7 @@ fn one_fault_supports_a_contextual_match_in_a_short_passage() {
 
 #[test]
 fn one_fault_does_not_support_a_contextual_match_in_a_long_passage() {
-    let text = format!("{SOUND_PROSE}\n\n{SOUND_PROSE}\n\nAn eerie silence fell. She bit her lip.");
+    let text = format!("{CLEAN_PROSE}\n\n{CLEAN_PROSE}\n\nAn eerie silence fell. She bit her lip.");
 
     assert_findings(&text, &[("generic_mood_label", "eerie silence")]);
 }
@@ -137,7 +137,7 @@ fn one_fault_does_not_support_a_contextual_match_in_a_long_passage() {
 fn two_nearby_faults_support_a_contextual_match_in_a_long_passage() {
     let faults = "An eerie silence fell. Shadows danced. She bit her lip.";
 
-    let findings = get_findings(&format!("{}\n\n{faults}", [SOUND_PROSE; 6].join("\n\n")));
+    let findings = get_findings(&format!("{}\n\n{faults}", [CLEAN_PROSE; 6].join("\n\n")));
 
     assert_eq!(findings.len(), 3);
 }

@@ -194,7 +194,7 @@ pub(super) static RULE: Rule = Rule {
             become? a @adjective|@comma*3 vehicle:@plain_vehicle !@noun!@verb!@function
         vehicle:walls|facade @personal have|'d so? carefully build|construct @link*2 crumble|crack
         be|like [ a vehicle:dagger|knife|punch to|through @possessive|the heart|gut ]
-        + the vehicle:dam ( finally / inside|within @object @adverb? ) break|burst
+        + the vehicle:dam inside|within @object @adverb? break|burst
         + vehicle:scars|wounds that? ( no one else? can|could see / never|not @adverb? heal / \
             would never @adverb? heal )
         + vehicle:vessel|repository|container for tenor:{@abstract}

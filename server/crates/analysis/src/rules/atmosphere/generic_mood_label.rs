@@ -79,7 +79,7 @@ pub(super) static RULE: Rule = Rule {
         label:eldritch|nameless|cosmic noun:horror|abomination|terror|monstrosity
         + label:baleful|unholy|unwholesome noun:glow|light|glare|aura|radiance
         + act|look|get all @adjective and [ label:@mood_label ]
-        + @determiner|@demonstrative [ label:@mood_label!haunting noun:@name ]
+        + @determiner|@demonstrative [ label:@mood_label!haunting noun:@name ] !@noun
     ",
     select_matches: select_all,
     reasons: &[

@@ -18,7 +18,7 @@ pub(super) static RULE: Rule = Rule {
             down @object|@name
         spine|skin|scalp|flesh @link|@adverb*2 tingle|crawl|prickle|creep
         hair _*7 stand|rise|prickle|bristle ( on end / straight? up )
-        hair on|at the back|nape of @possessive neck
+        hair on the back|nape of @possessive neck
         goosebumps|gooseflesh
         goose bumps|flesh|pimples
         chill|cold|freeze @object? to the|@possessive very? bone|core|marrow

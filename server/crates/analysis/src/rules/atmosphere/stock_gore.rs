@@ -94,11 +94,12 @@ pub(super) static RULE: Rule = Rule {
         + something warm|wet and wet|sticky|warm
         bloody @comma gory mess
         + like a slaughterhouse|abattoir $
-        like raw|ground hamburger|meat|beef meat?
+        @body _*3 [ like raw|ground hamburger|meat|beef meat? ]
         + blood @word*6 [ like a fountain|geyser|waterfall|faucet ]
         + paint|dye|stain crimson|scarlet $
         a sea of red|crimson $
-        crimson|red|scarlet flower|rose|stain bloom|blossom
+        crimson|red|scarlet flower|rose|stain bloom|blossom ] on|across {@body|shirt|dress|blouse|\
+            bandage}
         + written|scrawled|inscribed|drawn|painted in|with @adjective? blood $
         + a|the [ mangled|mutilated|lifeless body ]
         + a @adjective? pool|trail of @adjective? blood
@@ -178,5 +179,10 @@ mod tests {
             "A crimson flower bloomed on his shirt.",
             &["crimson flower bloomed"],
         );
+    }
+
+    #[test]
+    fn accepts_real_flowers() {
+        assert_no_finding(&RULE, "Red flowers bloomed along the wall.");
     }
 }

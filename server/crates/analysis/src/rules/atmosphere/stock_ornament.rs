@@ -99,10 +99,9 @@ pub(super) static RULE: Rule = Rule {
             @comma*3 fingers|hand|arms|tendrils
         ornament:cadence|symphony|soundtrack of the @location
         seem to hold its|their breath
-        + bear silent|mute witness
         + city that never sleep
         + @location|world @link|just|@adverb*4 stir|spring|buzz|hum to life
-        + dew|sun|moon|frost ornament:kissed
+        + dew|sun|moon|frost kissed @noun?
         since the dawn of time
         + its|their [ merciless|cruel|suffocating|deadly|eternal|forgiving ornament:embrace ]
         + in|into the [ @adjective|@gerund? ornament:embrace of the @location|@weather|@darkness|\
@@ -111,7 +110,6 @@ pub(super) static RULE: Rule = Rule {
         + siren song|call
         + ancient|silent|gnarled|stone ornament:sentinel
         sun drenched|dappled @noun
-        + dew|sun|moon|frost kissed @noun?
     ",
     select_matches,
     reasons: &[

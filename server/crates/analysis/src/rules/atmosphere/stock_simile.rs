@@ -217,7 +217,7 @@ mod tests {
     }
 
     #[test]
-    fn accepts_single_spoken_simile_in_sound_prose() {
+    fn accepts_single_spoken_simile_in_clean_prose() {
         assert_no_finding(&RULE, "The box was light as a feather.");
     }
 }

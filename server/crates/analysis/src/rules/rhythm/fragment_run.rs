@@ -1,4 +1,5 @@
-//! Three or more consecutive verbless sentences of a few words, with nothing concrete in them.
+//! Three or more consecutive verbless sentences of a few words describe without naming anything
+//! concrete.
 
 use crate::document::{Document, Sentence};
 use crate::finding::{Dimension, EssayId};
@@ -59,12 +60,17 @@ fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
         .collect()
 }
 
-/// A run with no adjective, participle or abstraction is a list or a broken thought.
+/// A run with no modifier, abstraction, sight or sound is a list or a broken thought.
 fn has_descriptive_word(document: &Document, sentence: &Sentence) -> bool {
-    document
-        .get_tokens(&sentence.words)
-        .iter()
-        .any(|token| token.is_any(&[Category::Adjective, Category::Gerund, Category::Generality]))
+    document.get_tokens(&sentence.words).iter().any(|token| {
+        token.is_any(&[
+            Category::Adjective,
+            Category::Gerund,
+            Category::Generality,
+            Category::Sight,
+            Category::Sound,
+        ])
+    })
 }
 
 #[cfg(test)]
@@ -92,6 +98,15 @@ mod tests {
         assert_no_finding(
             &RULE,
             "He had lost them all. His sister. The kids. Everyone.",
+        );
+    }
+
+    #[test]
+    fn flags_run_of_sense_nouns() {
+        assert_quotes(
+            &RULE,
+            "Silence. Darkness. Nothing.",
+            &["Silence. Darkness. Nothing"],
         );
     }
 }

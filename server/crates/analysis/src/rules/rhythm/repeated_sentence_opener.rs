@@ -25,7 +25,7 @@ pub(super) static RULE: Rule = Rule {
     ],
 };
 
-/// A first-person narrator, who cannot avoid "I", is allowed one more.
+/// The shortest run that is a fault. A first-person run needs one sentence more.
 const MIN_SENTENCE_COUNT: usize = 5;
 /// Openers that are further apart than this on average are not heard as a pattern.
 const MAX_MEAN_WORD_COUNT: usize = 18;

@@ -1,6 +1,6 @@
 //! Short sentences of narration are repeatedly set as paragraphs of their own.
 
-use crate::document::{Document, Sentence};
+use crate::document::{Document, Sentence, Token};
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
 use crate::pattern::Match;
@@ -71,13 +71,30 @@ fn has_unquoted_dialogue(document: &Document) -> bool {
         .any(|sentence| sentence.has_speech)
         && document.sentences.iter().any(|sentence| {
             sentence.is_whole_paragraph()
-                && document.has_category(&sentence.words, Category::SpeechVerb)
-                && document.has_category(&sentence.words, Category::Comma)
+                && ends_in_speech_tag(document.get_tokens(&sentence.words))
         })
 }
 
-/// Excludes a cited text, a signature, a log entry or a line of a transcript ("A. Yes."), which is
-/// set apart by convention.
+/// Whether `tokens` end in a comma, a subject of one or two words and a speech verb.
+fn ends_in_speech_tag(tokens: &[Token]) -> bool {
+    matches!(
+        tokens,
+        [.., comma, _, verb] | [.., comma, _, _, verb]
+            if comma.is(Category::Comma) && verb.is(Category::SpeechVerb)
+    )
+}
+
+/// Whether `tokens` start with a speaker's label, as in "A. Yes" or "Clerk: Sit".
+fn starts_with_label(tokens: &[Token]) -> bool {
+    matches!(
+        tokens,
+        [label, mark, _, ..]
+            if !label.is(Category::Honorific) && mark.is_any(&[Category::Period, Category::Colon])
+    )
+}
+
+/// Excludes a cited text, a signature, a log entry or a line of a transcript, which is set apart by
+/// convention.
 fn is_short_paragraph(document: &Document, sentence: &Sentence) -> bool {
     let tokens = document.get_tokens(&sentence.tokens);
     let previous = document.tokens[..sentence.tokens.start].last();
@@ -87,9 +104,8 @@ fn is_short_paragraph(document: &Document, sentence: &Sentence) -> bool {
         && tokens
             .last()
             .is_some_and(|mark| mark.is_terminator() || mark.is(Category::Ellipsis))
-        && [Category::Number, Category::Period, Category::Colon]
-            .into_iter()
-            .all(|category| !document.has_category(&sentence.words, category))
+        && !document.has_category(&sentence.words, Category::Number)
+        && !starts_with_label(document.get_tokens(&sentence.words))
         && (!document.has_category(&sentence.words, Category::Name)
             || document.has_category(&sentence.words, Category::Verb))
 }

@@ -25,19 +25,18 @@ pub(super) static RULE: Rule = Rule {
             @past_participle by|with @word*7 ] $
         @comma [ participle:leaving|making @object|@name to? wonder|question|ponder!@gerund \
             @word*8 ] $
-        @comma [ participle:meaning|indicating|showing|signalling|signifying|proving|implying ( \
-            that|how / ) @subject|@determiner|whoever|someone|@emotion_adjective @word*3 be|have|\
-            should|would @word*9 ] $
+        @comma [ participle:meaning|indicating|showing|signalling|signifying|proving|implying that|\
+            how @subject|@determiner|whoever|someone|@emotion_adjective @word*3 be|have @word*9 ] $
         @comma [ a sure|clear participle:sign of @possessive @emotion ]
         + @comma [ \
             participle:@gerund!@noun!@adjective!@function!@speech_verb!@action_verb!including!\
             trying!searching @word!@concrete*6 @abstract!time @word!@concrete*6 @abstract!time \
             @word!@concrete*4 ] $
         + @comma [ participle:unsure|uncertain of|how|what|whether|if @word @word*9 ] $
-        + @comma [ participle:feeling @word!@concrete!@emotion_unit*4 @emotion|@emotion_adjective|\
-            @felt_state|sense @word!@concrete*9 ] $
-        + @comma [ participle:leaving @object|@name @word!@concrete*4 @abstract|@emotion_adjective|\
-            @felt_state|sense|feeling @word!@concrete*9 ] $
+        + @comma [ participle:feeling !@preposition|@possessive @word!@concrete!@emotion_unit*4 \
+            @emotion|@emotion_adjective|@felt_state|sense @word!@concrete*9 ] $
+        + @comma [ participle:leaving @object|@name !@determiner|@possessive @word!@concrete*4 \
+            @abstract|@emotion_adjective|@felt_state|sense|feeling @word!@concrete*9 ] $
         @comma [ participle:making it clear|obvious that? @personal @word @word*8 ] $
     ",
     select_matches,
@@ -103,6 +102,14 @@ mod tests {
             &RULE,
             "She narrowed her eyes, showing that she was displeased.",
             &["showing that she was displeased"],
+        );
+    }
+
+    #[test]
+    fn accepts_participle_that_is_an_act() {
+        assert_no_finding(
+            &RULE,
+            "He turned over his hand, showing the scar he had got at sea.",
         );
     }
 }

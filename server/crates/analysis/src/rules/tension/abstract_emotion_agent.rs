@@ -66,7 +66,7 @@ pub(super) static RULE: Rule = Rule {
             {@noun} )
         feeling:@emotion @link|@adverb*2 verb:clog|close|tighten|thicken|colour|cloud|lace|etch|\
             crease|darken|soften {throat|chest|@facial_feature}
-        feeling:@emotion|pain @link|@adverb*2 come in waves
+        feeling:@emotion @link|@adverb*2 come in waves
         feeling:@emotion @link|@adverb*2 verb:boil|bubble|well|surge up in|inside|within of? @object
         + <!@preposition feeling:@emotion verb:mingle|war|mix|wrestle with a? @adjective? @emotion
     ",

@@ -136,10 +136,10 @@ pub(super) static RULE: Rule = Rule {
         + @comma [ not knowing that? @subject|this would ( never / be the|@possessive last ) \
             @word*8 ] $
         + think|hope|figure [ that|this|it would? be the end of it ] $
-        little knowing|suspecting|realising
+        ( ^ / @comma ) [ little knowing|suspecting|realising ]
         @personal|@name do not know it yet|then ] @comma|@period
         @personal|@name do not know it at the time ] @comma
-        ^ have @personal known what @word*4 ] @comma
+        + ^ have @personal known what @word*4 ] @comma
         ( none of us|them / no one / nobody ) could have known|guessed|predicted|imagined|foreseen \
             ] what|that|how
         have not prepare @object|@name for what @word @word*3 $
@@ -147,11 +147,10 @@ pub(super) static RULE: Rule = Rule {
         as @personal would later|soon ( learn|discover / find out )
         @modal never|not ever? unsee
         troubles be ( far from over / only|just beginning )
-        still keep me up|awake at night
+        + still keep me up|awake at night
         go from bad to worse
         would be the worst|last|longest night|day of @possessive life
         imagine my surprise|horror|shock|terror ] when
-        + @personal|@name|and|but @adverb? [ dismissal:brush|shrug it off ] $
         + @personal|@name|and|but @adverb? [ dismissal:write it off as just? {@noun} ]
         i shudder ( as i / to / when i ) recall|remember|think
     ",
@@ -223,5 +222,10 @@ mod tests {
             "She didn’t know it yet, but the boat had gone.",
             &["She didn’t know it yet"],
         );
+    }
+
+    #[test]
+    fn accepts_knowing_as_an_adjective() {
+        assert_no_finding(&RULE, "She gave a little knowing smile.");
     }
 }

@@ -1,4 +1,4 @@
-//! Actions are begun, decided on or managed instead of done.
+//! Actions are approached through an extra verb instead of done.
 
 use crate::document::Document;
 use crate::finding::{Dimension, EssayId};

@@ -11,23 +11,25 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        ^ after|while|upon|before|@manner_adverb? action:@agent_participle \
-            @word!@subject!@subordinator!@auxiliary!@modal*9 @comma the|a|my|his|her|our|their|its|\
-            @number @adjective*2 subject:@concrete|@sound|@weather|@smell_noun|@darkness|@emotion|\
-            @chill|air|light|thought!@person!@apparition!@animate!eye!hand!finger!foot ] @adverb? \
-            @past
-        ^ after|while|upon|before|@manner_adverb? action:@agent_participle \
-            @word!@subject!@subordinator!@auxiliary!@modal!back*9 @comma there|everything|nothing \
-            @past
+        ^ after|while|upon|before|@manner_adverb? action:@agent_participle !time|back|onto|on \
+            @word!@subject!@subordinator!@auxiliary!@modal!@past*9 @comma the|a|my|his|her|our|\
+            their|its|@number @adjective*2 subject:@concrete|@sound|@smell_noun|@emotion|@chill|\
+            air|\
+            thought!@person!@apparition!@animate!@dwelling!eye!hand!finger!foot!window!road!path ] \
+            @adverb? @past
+        ^ after|while|upon|before|@manner_adverb? action:@agent_participle @determiner|@possessive|\
+            inside|around|up|down @word!@subject!@subordinator!@auxiliary!@modal!@past*8 @comma \
+            there|everything|nothing @past ] ( !@determiner|someone|somebody / \
+            {@noun!@person!@apparition!@animate} )
     ",
     select_matches: select_all,
     reasons: &[
-        "As the sentence is built, it is “{subject}” that is “{action}”. The reader stops to \
-         repair the grammar, and the scene loses its hold. Make the person the subject.",
         "“{action}” needs someone to do it, and the main clause supplies nobody. A slip like this \
          makes the teller look careless, and dread needs a teller in control. Say who acts.",
-        "The person who is “{action}” has dropped out of the main clause. The reader has to put \
-         them back, and stops believing the scene while doing so. Give the action its subject.",
+        "“{action}” is attached by the grammar to “{subject}”, which cannot do it. The reader \
+         stops to repair the sentence, and the scene loses its hold. Make the person the subject.",
+        "In “{quote}” the person who acts has dropped out of the main clause. The reader has to \
+         put them back, and stops believing the scene while doing so. Give the action its subject.",
     ],
 };
 
@@ -62,5 +64,25 @@ mod tests {
     #[test]
     fn accepts_animal_as_subject() {
         assert_no_finding(&RULE, "Turning at the gate, the dog barked.");
+    }
+
+    #[test]
+    fn accepts_weather_that_moves() {
+        assert_no_finding(&RULE, "Reaching the valley, the fog thinned.");
+    }
+
+    #[test]
+    fn accepts_person_after_there_was() {
+        assert_no_finding(&RULE, "Walking up the drive, there was a man with a lamp.");
+    }
+
+    #[test]
+    fn accepts_compound_noun() {
+        assert_no_finding(&RULE, "After closing time, the street was empty.");
+    }
+
+    #[test]
+    fn accepts_retrospective_idiom() {
+        assert_no_finding(&RULE, "Looking back, the garden was never ours.");
     }
 }

@@ -187,7 +187,7 @@ mod tests {
     }
 
     #[test]
-    fn accepts_single_named_feeling_in_sound_prose() {
+    fn accepts_single_named_feeling_in_clean_prose() {
         assert_no_finding(&RULE, "I was thunderstruck, and put down the tray.");
     }
 }

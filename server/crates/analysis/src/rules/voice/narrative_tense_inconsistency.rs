@@ -1,7 +1,7 @@
 //! Two verbs with one subject are in different tenses, or the narration changes tense and changes
 //! back.
 
-use crate::document::{Document, Sentence, Tense, find_tense};
+use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
 use crate::pattern::{Capture, Match};
@@ -54,16 +54,11 @@ pub(super) static RULE: Rule = Rule {
          as an accident, and dread needs a teller in control. Make the verbs agree.",
         "“{quote}” changes tense in mid-action. Put both verbs in the tense of the surrounding \
          narration.",
-        "“{present}” is in the present tense, and the narration on both sides of it is in the \
-         past. The lurch reads as an accident and breaks the spell. Bring it into line.",
-        "At “{present}” a story told in the past jumps into the present, and then jumps back. The \
-         reader attends to the grammar and loses the scene. Keep to the past.",
     ],
 };
 
 /// The most sentences from the first to the last of three acts that are compared.
 const MAX_SENTENCE_DISTANCE: usize = 6;
-const CONTEXT_SENTENCE_COUNT: usize = 2;
 
 fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
     let (acts, mut selected): (Vec<Match>, Vec<Match>) = matches
@@ -81,35 +76,7 @@ fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
             );
         }
     }
-    let stray_acts = acts
-        .into_iter()
-        .filter(|act| is_present_among_past(document, act));
-    selected.extend(stray_acts.map(|act| {
-        let span = act.span.clone();
-        act.with_capture("present", Capture::Phrase(span))
-    }));
     selected
-}
-
-/// Whether `act` is in the present tense, with `CONTEXT_SENTENCE_COUNT` sentences in the past tense
-/// on each side of it.
-fn is_present_among_past(document: &Document, act: &Match) -> bool {
-    let sentence_index = document.tokens[act.span.start].sentence_index;
-    let sentence = &document.sentences[sentence_index];
-    find_tense(document.get_tokens(&act.span)) == Some(Tense::Present)
-        && !document.has_category(&sentence.tokens, Category::PresentMarker)
-        && starts_in_past(document, document.sentences[..sentence_index].iter().rev())
-        && starts_in_past(document, document.sentences[sentence_index + 1..].iter())
-}
-
-/// Whether the first `CONTEXT_SENTENCE_COUNT` narrated `sentences` that show a tense are past.
-fn starts_in_past<'a>(document: &Document, sentences: impl Iterator<Item = &'a Sentence>) -> bool {
-    sentences
-        .take(MAX_SENTENCE_DISTANCE)
-        .filter(|sentence| !sentence.has_speech)
-        .filter_map(|sentence| find_tense(document.get_tokens(&sentence.tokens)))
-        .take(CONTEXT_SENTENCE_COUNT)
-        .eq([Tense::Past; CONTEXT_SENTENCE_COUNT])
 }
 
 #[cfg(test)]
@@ -165,23 +132,5 @@ mod tests {
     #[test]
     fn flags_change_from_present_to_past() {
         assert_quotes(&RULE, "I turn and grabbed it.", &["I turn and grabbed"]);
-    }
-
-    #[test]
-    fn flags_present_act_among_past_sentences() {
-        assert_quotes(
-            &RULE,
-            "It was late. We had no lamp. I walk to the door. It was locked. We had no key.",
-            &["I walk"],
-        );
-    }
-
-    #[test]
-    fn accepts_habit_among_past_sentences() {
-        assert_no_finding(
-            &RULE,
-            "It was late. We had no lamp. I lock that door every night. It was open. We had no \
-             key.",
-        );
     }
 }

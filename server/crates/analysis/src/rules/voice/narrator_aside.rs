@@ -118,7 +118,7 @@ mod tests {
     }
 
     #[test]
-    fn accepts_spoken_tag_in_a_sound_voice() {
+    fn accepts_spoken_tag_in_clean_prose() {
         assert_no_finding(&RULE, "Needless to say I broke my lease.");
     }
 }

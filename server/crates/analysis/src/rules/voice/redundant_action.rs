@@ -58,16 +58,15 @@ pub(super) static RULE: Rule = Rule {
         sigh a @adjective? sigh of relief
         suddenly @comma? ( out of nowhere / without any? warning )
         beg and plead
-        verb:enter extra:into ] {@location}
-        audible to @possessive ears
+        + verb:enter extra:into ] {@location}
+        + audible to @possessive ears
         tall|short in stature|height
         round|square|circular|rectangular|oval in shape
         suddenly and unexpectedly|abruptly
         extra:suddenly @verb without any? warning
-        the reason why? @word*7 be @adverb? because
+        the reason why? _*7 be @adverb? because
         the sound of a noise
         unknown stranger
-        even despite
         but nevertheless
         extra:mentally|inwardly verb:think|wonder
         extra:mentally ask|tell @reflexive

@@ -27,11 +27,11 @@ pub(super) static RULE: Rule = Rule {
         + @comma [ at which point|time ]
         + proceed to act:@base_form!@noun!do
         + then [ proceed to act:@base_form ]
-        + @personal|@name|and then? [ proceed towards|down|into|to ] @determiner|@possessive
+        + @personal|@name|and then? [ proceed towards|down|into|to {@concrete} ]
         + aforementioned
         + approximately @number|midnight|noon @time_unit|@measure_unit?
         + the|this|that @adjective? individual ] @past|@modal
-        + my|our|his|her|their residence|domicile|abode|locale
+        + <!during|up|of my|our|his|her|their residence|domicile|abode|locale
         vacate|exit|leave|enter the premises
         + exit the|my|his|her|our vehicle|building|room|residence|house
         gain entry|access ] to|into the @location|dwelling|property
@@ -52,7 +52,7 @@ pub(super) static RULE: Rule = Rule {
         + upon my|our|his|her|their arrival
         + my|our current predicament|situation|location
         + without further? incident $
-        + bring to my|our attention
+        + bring it|this? to my|our attention
         + state of consciousness|unconsciousness|shock|panic|confusion $
         + for all intents and purposes
         + prior to @gerund
@@ -96,7 +96,7 @@ mod tests {
     }
 
     #[test]
-    fn accepts_formal_phrase_in_sound_prose() {
+    fn accepts_formal_phrase_in_clean_prose() {
         assert_no_finding(&RULE, "On closer inspection it was a tooth.");
     }
 }

@@ -36,7 +36,6 @@ pub(super) static RULE: Rule = Rule {
         distant look in @possessive eye
         gulp nervously|audibly|hard|loudly
         swallow down|back|past? the @adjective? lump|knot
-        let|release|exhale out? a|the breath @personal have|'d be holding
         smile|smirk|grin @link|@adverb*2 curve|curl|grace|touch|quirk @possessive lips|mouth
         corner of @possessive mouth|lips @link|@adverb*2 twitch|quirk|curl|lift
         pinch the bridge of @possessive nose
