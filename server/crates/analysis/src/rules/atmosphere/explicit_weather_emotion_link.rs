@@ -11,34 +11,49 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Critical,
     patterns: "
-        <!@determiner|@possessive|@adjective|@facial_feature|@preposition|mirror|that!to \
-            verb:@mirroring_verb!mimic !@adverb {@emotion|turbulence|numbness|dullness|mood|\
-            thought|chaos|state|storm|tension|isolation|feeling|solitude|fragility}
-        <!@determiner|@possessive|@adjective|@preposition!to verb:mirror|echo|match @possessive \
-            own $
+        <!@determiner|@possessive|@adjective|@facial_feature|@preposition|@personal|@name|@person|\
+            mirror|that!to verb:@mirroring_verb!mimic !@adverb {@emotion|turbulence|numbness|\
+            dullness|mood|thought|chaos|tension|isolation|feeling|solitude|fragility!concern} ( / \
+            of|in|inside|within @possessive {@noun} / inside|within @object )
+        <!@determiner|@possessive|@adjective|@facial_feature|@preposition|@personal|@name|@person|\
+            mirror|that!to verb:@mirroring_verb!mimic !@adverb ( @possessive {state|storm} / \
+            {state|storm} @gerund? of|in|inside|within @possessive {@noun!@location} / {state|\
+            storm} @gerund? inside|within @object? $ )
+        <!@determiner|@possessive|@adjective|@preposition|@concrete!to verb:mirror|echo|match \
+            @possessive own $
         as if|though the @weather|world|universe|heaven|house|nature|city itself|themselves? \
-            @link*2 verb:weep|cry|mourn|grieve|know|sense|understand|share|conspire
-        @weather|heaven|firmament @link*2 verb:weep|mourn|grieve
-        verb:mirroring|mirrored @possessive own|inner|internal @noun
-        seem to verb:mirror {@noun!@concrete}
+            @link*2 sympathy:weep|cry|mourn|grieve|know|sense|understand|share|conspire !about ( / \
+            @word @word*7 $ )
+        ( <!@determiner|@adjective|@preposition / <!@preposition @determiner @adjective*2 ) [ \
+            @weather|heaven|firmament @link*2 sympathy:weep|mourn|grieve
+        verb:mirroring|mirrored @possessive own|inner|internal @noun!face!body!reflection!movement
+        seem to verb:mirror {@noun!@concrete!@weather!movement} ( / of|in|inside|within \
+            @possessive {@noun} / inside|within @object )
         @weather|@location|@darkness|landscape @word|@comma*4 [ a @adjective? verb:reflection|\
             mirror|echo of|for|to {@emotion|mood|heart|soul|marriage|relationship|state|chaos} ]
         verb:mirroring|matching|echoing|mirrored|matched|echoed the @adjective? @noun|@gerund|one \
             ( in|of @possessive own? heart|soul|chest|mind|marriage|life / inside|within|between \
-            @object )
-        as if|though it|they @comma? too @comma? @link*2 verb:weep|cry|mourn|grieve|know|\
-            understand|remember
+            @object / inside|within her {@noun} )
+        as if|though ( it @comma? too @comma? @link*2 sympathy:weep|cry|mourn|grieve|know|\
+            understand|remember / they @comma? too @comma? @link*2 sympathy:weep|mourn|grieve ) ( \
+            / @word @word*7 $ )
         + @comma|@dash|be [ a verb:mirror|reflection|echo of|to|for @possessive own @adjective|\
-            @past_participle? @noun ]
+            @past_participle? @noun!@adjective!@facial_feature!@sound!body!voice!footstep!word ]
     ",
     select_matches: select_all,
     reasons: &[
-        "“{verb}” explains the likeness that the reader should have been left to find. Whatever \
-         is declared to be a symbol stops being real. Keep the thing and cut the comparison.",
-        "“{quote}” points at your own symbolism. The world is more frightening when it is \
-         indifferent. Let it act and say nothing of what it matches.",
-        "With “{verb}” you draw the line between the scene and its meaning yourself. Put the two \
-         side by side and remove the link.",
+        "“{verb}” spells out a likeness that the reader should have been left to find. Once it is \
+         declared, it stops working on them. Keep the thing and cut the comparison.",
+        "{?verb}“{quote}” points at your own design. A correspondence that is announced looks \
+         arranged. Say nothing of what matches what.",
+        "With “{verb}” you draw the parallel yourself, and leave the reader nothing to notice. Put \
+         the two side by side and remove the link.",
+        "{?sympathy}“{quote}” has the world take an interest in human affairs. It is more \
+         frightening when it is indifferent. Let it go about its business.",
+        "With “{sympathy}” you give the surroundings a part in the drama. The reader sees the hand \
+         that arranged it. Say what they do, and nothing of what they feel or know.",
+        "{?sympathy}“{quote}” enlists the setting to vouch for the importance of the moment. The \
+         device is too old to persuade anyone. Cut it and let the event stand.",
     ],
 };
 
@@ -78,5 +93,20 @@ mod tests {
             "The house sighed as though it, too, were grieving.",
             &["as though it, too, were grieving"],
         );
+    }
+
+    #[test]
+    fn accepts_character_who_agrees() {
+        assert_no_finding(&RULE, "He echoed my thoughts.");
+    }
+
+    #[test]
+    fn accepts_reflected_weather() {
+        assert_no_finding(&RULE, "The lake reflected the storm.");
+    }
+
+    #[test]
+    fn accepts_character_who_weeps_in_the_rain() {
+        assert_no_finding(&RULE, "She stood in the rain weeping.");
     }
 }

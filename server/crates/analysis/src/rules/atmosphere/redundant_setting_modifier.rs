@@ -2,6 +2,7 @@
 
 use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
+use crate::lexicon::Category;
 use crate::pattern::Match;
 use crate::rules::{Rule, Severity};
 
@@ -12,22 +13,22 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Minor,
     patterns: "
-        modifier:dark noun:shadow|gloom|silhouette
+        modifier:dark noun:shadow|gloom|silhouette !under|beneath
         + modifier:loud ( / @comma? @adjective ) noun:@loud_sound!crash!bang
         modifier:quiet|soft|hushed|gentle noun:whisper|murmur|hush !of
         modifier:quiet|silent|hushed noun:silence|stillness
         modifier:ghostly|spectral noun:apparition|ghost|phantom|spectre|spirit
         modifier:dead|lifeless ( / @comma? rotting ) noun:corpse|carcass|cadaver
-        modifier:cold|frozen|freezing noun:ice|frost
+        modifier:cold|frozen|freezing noun:ice|frost !cream|water|pack|tea
         modifier:hot|burning|fiery noun:flame|inferno
-        modifier:wet noun:rain|water
+        modifier:wet noun:rain|water !@concrete!@verb
         modifier:empty noun:void|nothingness|emptiness
-        <!dark|bright|deep modifier:red|crimson|scarlet noun:blood
-        modifier:old|ancient noun:relic|antique
+        <!dark|bright|deep modifier:red|crimson|scarlet noun:blood !cell|vessel
+        modifier:old|ancient noun:relic|antique !shop|store|dealer
         modifier:brief|quick|fleeting noun:glimpse
         modifier:evil noun:demon|villain|fiend
-        modifier:tall|towering noun:skyscraper|tower
-        modifier:hidden noun:secret
+        ( modifier:tall|towering noun:skyscraper / modifier:towering noun:tower )
+        <!have|'d modifier:hidden noun:secret
         modifier:unexpected noun:surprise
         modifier:foul|bad|nasty noun:stink
         + first:@dark_synonym @comma|and and? second:@dark_synonym
@@ -39,7 +40,8 @@ pub(super) static RULE: Rule = Rule {
         first:@gentle_synonym @comma|and second:@gentle_synonym
         first:@thin_synonym @comma|and almost? second:@thin_synonym
         first:@dirty_synonym @comma|and second:@dirty_synonym
-        + first:@mood_label|@bad_label @comma|and second:@mood_label|@bad_label
+        + ( first:@mood_label @comma|and second:@mood_label / first:@bad_label @comma|and \
+            second:@bad_label )
         first:complete|total|pure and second:utter|total|absolute
         modifier:black|dark noun:darkness|blackness
         modifier:misty|foggy|hazy noun:@fog
@@ -51,8 +53,8 @@ pub(super) static RULE: Rule = Rule {
         modifier:ruined|crumbled noun:ruins
         modifier:loud noun:crashing|banging|booming|screeching|roaring|clanging|blaring|shrieking \
             noise|sound
-        modifier:big|huge|large|giant|massive noun:mansion|boulder|behemoth
-        modifier:faint|dim noun:glimmer
+        + modifier:big|huge|large|giant|massive noun:mansion|boulder|behemoth
+        + modifier:faint|dim noun:glimmer
         modifier:horrible|terrible|awful noun:tragedy|atrocity
         modifier:dusky|dim noun:twilight|dusk
         modifier:hefty noun:weight
@@ -82,11 +84,11 @@ pub(super) static RULE: Rule = Rule {
         "“{noun}” already implies “{modifier}”. The adjective takes the place of one that might \
          have surprised. Cut it, or say what the reader would not assume.",
         "“{quote}” says one thing twice. A modifier earns its place by changing the picture, and \
-         “{modifier}” does not. Let the noun stand alone.",
+         “{modifier}” does not. Let “{noun}” stand alone.",
         "Given “{noun}”, the reader has already assumed “{modifier}”. Padding teaches the reader \
          to skim where you need them to listen. Remove it.",
         "“{first}” and “{second}” overlap in meaning. The second adds length and little else. \
-         Keep one, or make the other appeal to a different sense.",
+         Keep one, or make the other say something new.",
         "“{quote}” uses near-synonyms for one quality, and they weaken each other. Choose the \
          more exact.",
         "After “{first}”, the reader could have predicted “{second}”. Spend the word on \
@@ -94,12 +96,25 @@ pub(super) static RULE: Rule = Rule {
     ],
 };
 
-/// The same word twice is deliberate emphasis.
+/// Removes repetitions of one word, which are deliberate emphasis, and pairs that span two clauses.
 fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
     matches.retain(|found| {
         document.tokens[found.span.start].form != document.tokens[found.span.end - 1].form
+            && !spans_two_clauses(document, found)
     });
     matches
+}
+
+/// Whether `found` joins a predicate to a modifier of the next subject, as in "was [old and
+/// ancient] trees stood".
+fn spans_two_clauses(document: &Document, found: &Match) -> bool {
+    let previous = document.tokens[..found.span.start].last();
+    document.has_category(&found.span, Category::Conjunction)
+        && previous.is_some_and(|token| token.is(Category::Auxiliary))
+        && matches!(
+            document.get_following_tokens(&found.span, 0),
+            [subject, verb, ..] if subject.is(Category::Noun) && verb.can_be_finite_verb()
+        )
 }
 
 #[cfg(test)]
@@ -152,5 +167,15 @@ mod tests {
             "There was a loud crashing noise outside.",
             &["loud crashing noise"],
         );
+    }
+
+    #[test]
+    fn accepts_compound_noun() {
+        assert_no_finding(&RULE, "Her red blood cells were failing.");
+    }
+
+    #[test]
+    fn accepts_synonyms_in_different_clauses() {
+        assert_no_finding(&RULE, "The house was old and ancient trees stood round it.");
     }
 }

@@ -11,20 +11,22 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Major,
     patterns: "
-        silent|quiet|still|cold|dark as ( the|a vehicle:grave|tomb / a vehicle:mouse|statue|\
-            stone / vehicle:death|stone|ice|night )
-        white|pale as a|the? vehicle:sheet|ghost|snow|chalk|paper|death|moon
-        black|dark as the? vehicle:night|coal|pitch|ink|midnight
+        silent|quiet|still|cold|dark as ( a vehicle:mouse|statue|stone / vehicle:death|stone|ice|\
+            night !fall|descend|approach|draw|form )
+        white|pale as a|the? vehicle:sheet|ghost|snow|chalk|paper|death|moon !fall|rise|set
+        black|dark as the? vehicle:night|coal|pitch|ink|midnight !fall|descend|approach|draw|wear|go
         + clear|plain|light|sharp|dry|hard|stiff|quick|smooth|red|heavy|thin as a? vehicle:day|\
             crystal|bell|feather|razor|knife|bone|rock|board|flash|lightning|silk|glass|blood|lead|\
-            rail
-        like something straight? ( out of / from ) {movie|film|nightmare|story|dream|book|novel|\
-            tale}
-        straight|right out of {movie|film|nightmare|story|novel}
-        like|in a|some @adjective? horror movie|film
-        <!@subject|@modal|@negator|do|to|shaped|look|smell|taste|sound|seem like a|some? \
-            @stock_modifier|@stock_participle|@comma|rag|freight|jigsaw|life!wet*3 \
-            vehicle:@stock_vehicle !'s !@noun!@verb!@function!@adjective
+            rail !break|dawn|soak|seep|pour|spread
+        like something straight? ( out of / from ) ( fiction:{movie|film|story|book|novel|tale} / \
+            {nightmare|dream} )
+        straight|right out of !the ( fiction:{movie|film|story|novel} / {nightmare} )
+        <!act|star|role|part ( like / like being in / like @personal be in / in ) a|some \
+            @adjective? horror fiction:movie|film
+        <!@subject|@modal|@negator|do|to|shaped|look|smell|taste|sound|seem|something|disease|\
+            illness|animals|things|tool|weapon|people like a|some? @stock_modifier|\
+            @stock_participle|@comma|rag|freight|jigsaw|life!wet*3 vehicle:@stock_vehicle !'s \
+            !@noun!@verb!@function!@adjective ( / of {@noun} )
         like a ton of bricks
         like a @adjective? punch|blow|slap|kick ( / to|in the gut|stomach|face|chest )
         like a second skin
@@ -32,23 +34,23 @@ pub(super) static RULE: Rule = Rule {
         like a well oiled machine
         like a broken record
         like a fish out of water
-        like a open book|wound
-        + <!@subject|@person|@modal|@negator|be|do|to|shaped|look|smell|taste|sound|thing|material \
-            like a|some? @stock_modifier|@stock_participle|@comma*3 vehicle:@plain_simile_vehicle|\
-            draught|hornet|top ( $ / of {@noun} / ] @preposition @object|@possessive )
-        like a caged|wild|wounded|trapped|cornered|rabid animal|dog|beast
+        like a open book
+        + <!@subject|@person|@modal|@negator|be|do|to|shaped|look|smell|taste|sound|thing|material|\
+            something|animals|tool|weapon like a|some? @stock_modifier|@stock_participle|@comma*3 \
+            vehicle:@plain_simile_vehicle|draught|hornet|top ( $ / of {@noun} / ] @preposition \
+            @object|@possessive )
+        ( like a caged|wounded|trapped|cornered / <!look|sound like a wild|rabid ) animal|dog|beast
         like|if|though @possessive life depend on it
         like a thousand|million @adjective? knives|needles|daggers|suns|voices|insects|pins
-        like nail on a chalkboard|blackboard
-        like a @adjective? knife through|into butter
+        like a? @adjective? knife through|into @adjective? butter
         like a deer ( / caught ) in the? headlights
         like a bat out of hell
-        like a moth to a? flame
-        like a sack of @noun $
+        like a? moth drawn? to a|the? flame
+        <!look like a sack of @noun $
         like a ( siren 's call|song / held breath / breath of fresh air )
-        <!@subject|@modal|@negator|do|to like a|the @adjective|@gerund*2 vehicle:thread|piece|\
-            wisp|ray|echo|ripple|lapping of {puzzle|tapestry|quilt|smoke|sunlight|\
-            sunshine|ocean|sea|river|wave|pond|book|sound|memory|fabric}
+        <!@subject|@modal|@negator|do|to|look like a|the @adjective|@gerund*2 vehicle:thread|piece|\
+            wisp|ray|echo|ripple|lapping of {puzzle|tapestry|quilt|smoke|sunlight|sunshine|ocean|\
+            sea|river|wave|pond|book|sound|memory|fabric}
         + cry|sob|weep|bawl [ like a child|baby ]
         big|wide|round|large as vehicle:saucer
         big|wide|round|large as dinner plates
@@ -74,24 +76,26 @@ pub(super) static RULE: Rule = Rule {
             cemetery|abyss
         hit|strike|slam into? @object like a wall|wave|hammer|fist|bus|thunderbolt
         drop|sink|fall like a stone|rock|lead
-        a scene|something straight? ( from / out of ) a|my|his|her @adjective? nightmare
+        a scene|something straight? ( from / out of ) ( a @adjective? nightmare / my|his|her \
+            @adjective? nightmares / my|his|her worst nightmare )
         like a @adjective? ( weight on @possessive chest|shoulders / pebble|stone _*3 pond / ship \
             _*2 storm|night|sea / thief in the night / coiled spring / kid in a candy store )
-        like a @adjective? dark|storm|black cloud !of
+        <!look like a @adjective? dark|storm|black cloud !of
         like a second home|heartbeat
         like a slap|splash|bucket of cold|ice|icy water
-        like a living|physical @adjective? barrier|blow|thing|weight|presence|force|entity|\
-            creature|being
-        feel like @personal be drowning|suffocating|sinking ( / in {@vehicle|sea} of {@noun} )
-        feel @adverb? like coming home $
+        <!look|sound like a living|physical @adjective? barrier|blow|thing|weight|presence|force|\
+            entity|creature|being
+        feel like @personal be drowning|suffocating|sinking in {@vehicle|sea} of {@noun}
+        + feel like @personal be drowning|suffocating|sinking
+        <!@personal|@name feel @adverb? like coming home $
         like a cruel|sick|twisted and? twisted? joke|trick
         like trying to grasp|hold|catch|grab on|onto|to? @word*3 sand|water|smoke|air|wind|mist
         like a @adjective? weight have? be? lift
-        like a @stock_modifier|revolving|ticking? ( revolving door / cat toying|playing with / man|\
-            woman walking a tightrope )
-        like @word*6 the edge of a cliff|precipice
-        like @word*4 ( well oiled machine / house of cards / on a canvas / in|on the wind / pieces \
-            of a puzzle )
+        like a @stock_modifier|revolving|ticking? ( revolving door / cat toying|playing with \
+            {@noun} / cat toying|playing ] with / man|woman walking a tightrope )
+        <!look like @word*6 the edge of a cliff|precipice
+        <!@personal|@modal|sound like @word*4 ( well oiled machine / house of cards / on a canvas \
+            / in|on the wind / pieces of a puzzle )
         + @verb|@object|@concrete!@copula!@auxiliary!@modal!@subject [ like !@adverb|\
             @demonstrative|@abstract abstraction:{@abstract|prayer|mantra|benediction|omen|\
             challenge|reminder|melody|symphony|dance|curse!time!life!thought!eternity!shock!dream} \
@@ -122,44 +126,49 @@ pub(super) static RULE: Rule = Rule {
         <!@subject|@modal|@negator|@copula|do|to|something|more|less|almost|much|anything like a \
             @adjective? abstraction:accusation|reproach|promise|prayer|benediction|secret|\
             confession|apology|blessing|verdict|sigh|caress|offering|sacrament $
-        like a @stock_modifier? shaft|ray|beam|drop|swarm|flock|bolt|shard|wisp|puff|blanket|\
-            carpet|sea|string of light|sunlight|sunshine|rain|bees|birds|electricity|glass|ice|\
-            smoke|jewels|stars|diamonds|pearls
-        voice like|of @adjective? vehicle:velvet|silk|honey|gravel
-        like a scene from|in a|some @noun|@adjective? movie|film
-        like something ( out of / from ) a? @name @name? novel|film|movie|story
-        like ( fingernails|nails down|across / fingernails on ) a chalkboard|blackboard
+        <!look|sound like a @stock_modifier? shaft|ray|beam|drop|swarm|flock|bolt|shard|wisp|puff|\
+            blanket|carpet|sea|string of light|sunlight|sunshine|rain|bees|birds|electricity|glass|\
+            ice|smoke|jewels|stars|diamonds|pearls
+        voice like|of @adjective? vehicle:velvet|silk|honey|gravel ( / and @noun $ )
+        like a scene from|in a|some @noun|@adjective? fiction:movie|film
+        like something ( out of / from ) a? @name @name? fiction:novel|film|movie|story
+        like fingernail|nail on|down|across a chalkboard|blackboard
         like ghostly|icy|skeletal fingers
-        + like some ( / kind|sort of ) @adjective|and|@comma*4 vehicle:beast|monster|animal|\
-            creature|predator|spider|demon|god
-        + like a @stock_modifier? ( suit of armour / old photograph|movie|film / old home movie / \
-            insect in amber / piece of meat / angry god / beast|predator about|ready to pounce|\
-            strike )
+        + <!look|sound|smell like some ( / kind|sort of ) @adjective|and|@comma*4 vehicle:beast|\
+            monster|animal|creature|predator|spider|demon|god
+        + <!look like a @stock_modifier? ( suit of armour / old photograph|movie|film / old home \
+            movie / insect in amber / piece of meat / angry god / beast|predator about|ready to \
+            pounce|strike )
         + like ( wind chimes / losing a limb / liquid silver|gold / water|sand through @word*3 \
             hands|fingers / stones|pebbles in|into still? water )
         + thin|dry|fragile as vehicle:parchment|paper|tissue
-        + patient|cold|silent as the vehicle:grave
+        + patient as the vehicle:grave
         + rain|raindrop @word*5 [ like vehicle:tears ]
         + @body|bone @word*2 [ snap like a? dry? vehicle:twig ]
         + colder|darker|blacker|whiter than vehicle:ice|death|snow|coal
         trapped|caught|drown like rats $
         like lambs to the? slaughter
-        + like ( it be / ) tissue|wet paper $
+        + <!look|feel|smell like ( it be / ) tissue|wet paper $
     ",
     select_matches: select_all,
     reasons: &[
-        "{?vehicle}“{quote}” draws on one of the commonest comparisons in fiction. A simile that \
-         the reader already knows shows them nothing. Find a likeness from this character’s own \
-         life, or do without.",
-        "“{quote}” has been used so often that it no longer makes a picture. In dark fiction a \
-         comparison should make the familiar strange. Cut this one or replace it.",
+        "{?vehicle}“{quote}” draws on a comparison that fiction has worn out. A simile that the \
+         reader already knows shows them nothing. Find a likeness that belongs to this story, or \
+         do without.",
+        "“{quote}” is a likeness drawn so often that it no longer makes a picture. A comparison \
+         should make the familiar strange. Cut this one or replace it.",
         "“{quote}” is a comparison that many writers have reached for already. State the thing \
          plainly unless you can make the reader see it anew.",
-        "The eye slides over “{quote}” without forming an image. A borrowed simile slows the \
-         sentence and adds no dread. Remove it.",
+        "The eye slides over “{quote}”, having met it so many times before. A borrowed simile \
+         lengthens the sentence and adds nothing to it. Remove it.",
         "Your comparison arrives at “{abstraction}”, which is no easier to picture than what you \
-         began with. It adds mood and nothing to be afraid of. Choose something that can be seen \
-         or handled.",
+         began with. It adds a mood and nothing to look at. Choose something that can be seen or \
+         handled.",
+        "{?abstraction}“{quote}” has the form of a simile and gives the eye nothing. It sounds \
+         significant and makes the thing no clearer. Cut it, or compare with something solid.",
+        "{?fiction}“{quote}” sends the reader to other stories for an effect that yours should \
+         produce. It also reminds them that this is only a story. Cut it and rely on what is \
+         there.",
     ],
 };
 
@@ -219,5 +228,29 @@ mod tests {
     #[test]
     fn accepts_single_spoken_simile_in_clean_prose() {
         assert_no_finding(&RULE, "The box was light as a feather.");
+    }
+
+    #[test]
+    fn accepts_as_that_introduces_a_clause() {
+        assert_no_finding(&RULE, "It grew dark as night fell.");
+    }
+
+    #[test]
+    fn accepts_like_that_introduces_an_example() {
+        assert_no_finding(&RULE, "Diseases like cancer run in the family.");
+    }
+
+    #[test]
+    fn accepts_identification_of_an_object() {
+        assert_no_finding(&RULE, "It looked like a shard of glass.");
+    }
+
+    #[test]
+    fn quotes_the_object_of_a_preposition() {
+        assert_quotes(
+            &RULE,
+            "He waited like a cat toying with its prey.",
+            &["like a cat toying with its prey"],
+        );
     }
 }

@@ -13,55 +13,75 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Moderate,
     patterns: "
-        + <!like some kind|sort|type of {@concrete|@generic_noun|animal|monster|beast|object|\
+        + <!like some hedge:kind|sort|type of {@concrete|@generic_noun|animal|monster|beast|object|\
             liquid|substance|force|entity|demon|ritual|device}
-        vague:something ( / deep? in|inside|within|between of? @object|@name / in the air ) have|\
-            be|@adverb*2 shift|change|unravel|soften|loosen
-        vague:something ( / far|much|even|altogether / else @comma something ) deeper|darker|\
-            larger|bigger|greater|older|primal|profound|intangible|unnamed|ancient|sinister|evil|\
-            fundamental|essential|raw !than
-        <!say|eat|want|know vague:something ( else entirely / more profound|sinister|\
-            complex|primal|meaningful )
-        + vague:something about|in the way
-        there be just? [ vague:something @adverb? @odd_label|different|off ] about
-        + ^ vague:something about {@noun} ] @adverb? make|feel|unsettle|bother|give
+        something ( deep? in|inside|within|between of? @object|@name / in the air ) have|be|\
+            @adverb*2 change:shift|change|unravel|soften|loosen
+        something have|be|@adverb*2 change:shift|change|unravel|soften|loosen ( !@determiner|\
+            @possessive|@preposition|hands / ] after|during|for / in|inside|within|between of? \
+            @object|@name !@noun / in|inside|within @possessive {@noun!@location} / in the air|\
+            atmosphere )
+        <!need|wear|buy|use|eat|grab|order vague:something ( / far|much|even|altogether / else \
+            @comma something ) deeper|darker|larger|bigger|greater|older|primal|profound|\
+            intangible|unnamed|ancient|sinister|evil|fundamental|essential|raw !than|to
+        <!say|eat|want|know|mean|do|about|of|on vague:something ( else entirely / more profound|\
+            sinister|complex|primal|meaningful )
+        + impression:something about|in the way ( ] @subject|@name|@determiner|@possessive|that / \
+            @subject|@name @adverb? @verb!@auxiliary @reflexive|it? )
+        there be just? [ impression:something @adverb? @odd_label|different|off ( ] about / about \
+            {@noun} / about @object|it )
+        + ^ impression:something about {@noun} ] @adverb? make|feel|unsettle|bother|give
         vague:something deep? in|inside|within of? @object|@name have|@adverb*2 stir|awaken
         + hear a|some|this? loud|faint|small|slight|soft|little? sound:noise !of|like|as|that|which
         + see|hear|notice vague:something move|moving
-        black|dark|thick|sticky|strange|unknown|viscous ( / @comma? @adjective ) substance
-        + what i can|could only describe as
+        black|dark|thick|sticky|strange|viscous ( / @comma? @adjective ) substance
+        + what i can|could only hedge:describe ( ] as / as {@noun} )
         member:something|somewhere|somehow|thing|stuff
-        + loud|faint sound:noise|sound !of|like|as|that|which
-        vague:something akin|close to @abstract
+        + <!hate|like|of|any loud|faint sound:noise|sound !of|like|as|that|which
+        something hedge:akin|close to @abstract!time
         start|begin|keep to? [ hear sound:noises|sounds ] !of|like|as
-        some|a|by [ unknown|unseen|invisible force|entity|horror ]
-        feel [ vague:something stir|shift|change|loosen ] within|inside|in|between
-        the [ unknown|unseen|nameless horror|terror|evil ]
+        some|a|by [ label:unknown|unseen|invisible force|entity|horror ]
+        feel [ something change:stir|shift|change|loosen ( within|inside $ / within|inside|in|\
+            between of? @object|@reflexive !@noun / within|inside|in @possessive {@noun!@location} \
+            / in the air )
+        the [ label:unknown|unseen|nameless horror|terror|evil ]
         + @copula [ different|wrong|off somehow ] $
-        for some @odd_label|unknown|inexplicable reason
+        for some @odd_label|unknown|inexplicable cause:reason
         vague:something @adjective? flicker|flash|shift|soften|darken|flit in|across|behind @name? \
             @possessive eyes|face|expression|gaze
         vague:something in @name? @possessive eyes|face|expression|gaze @adverb? shift|soften|\
             change|darken|harden
         flicker|flash|glimmer|hint of vague:something @adjective!@function
         + vague:something uniquely|distinctly|indefinably him|her $
-        + something @intensifier? @odd_label|off|wrong|unsettling in|about {@noun} ] $
+        + impression:something @intensifier? @odd_label|off|wrong|unsettling in|about {@noun} ] $
     ",
     select_matches,
     reasons: &[
-        "{list} crowd into a few words, and none of them can be pictured. One unknown is a \
-         threat, but {count} are a blur. Make all but one of them exact.",
+        "{list} crowd into a few words, and none of them can be pictured. One unknown holds the \
+         reader, but {count} are a blur. Make all but one of them exact.",
         "“{sound}” is the most general word for what was heard, and the reader cannot hear it. \
-         Name the kind of sound: a scrape, a drip, a breath.",
-        "“{quote}” is vague, which is not the same as mysterious. The reader cannot fear what \
-         they cannot begin to picture. Decide what it is, then choose how much to show.",
+         Name the kind of sound: a scrape, a thud, a breath.",
+        "“{quote}” is vague, which is not the same as mysterious. A general word gives the \
+         imagination nothing to work on. Decide what you mean, then choose how much to show.",
         "{?vague}“{quote}” gestures at a mystery with the most general word there is. Withholding \
          works only when the reader senses an exact thing behind it. Cut the gesture and go to the \
          thing, or to one sign of it.",
-        "“{quote}” leaves the thing unspecified, and the reader passes over it. Commit to a \
-         particular, even a mistaken one.",
-        "At “{quote}” the sentence goes out of focus, and the reader has nothing to picture. Cut \
-         the phrase or name the thing.",
+        "{?change}“{quote}” is the stock way to claim a turning point without saying what turned. \
+         The reader cannot feel a change in “something”. Let the difference show in what is said \
+         or done.",
+        "{?impression}“{quote}” reports an impression in place of its cause. The reader cannot \
+         share a reaction to “something”. Go straight to the detail that produced it.",
+        "{?hedge}“{quote}” hedges the description before the reader has had it. The hesitation \
+         blurs the thing and makes it no stranger. Cut the hedge and commit to the most exact word \
+         that you have.",
+        "“{quote}” is an all-purpose label that would fit any story. To be told that a thing is \
+         “{label}” gives no sense of it. Keep to what it does.",
+        "{?cause}“{quote}” draws attention to a missing cause and supplies none. It reads as a \
+         shrug from the author. Give the cause, or state the fact without the apology.",
+        "“{quote}” is a placeholder, and the reader passes over it. Cut it, or commit to a \
+         particular.",
+        "At “{quote}” the sentence goes out of focus. Those words give the reader nothing to hold. \
+         Cut them or make them exact.",
     ],
 };
 
@@ -88,7 +108,7 @@ mod tests {
         assert_quotes(
             &RULE,
             "Something shifted between them.",
-            &["Something shifted"],
+            &["Something shifted between them"],
         );
     }
 
@@ -128,5 +148,24 @@ mod tests {
             "Something flickered in his eyes.",
             &["Something flickered in his eyes"],
         );
+    }
+
+    #[test]
+    fn accepts_physical_movement() {
+        assert_no_finding(&RULE, "Something shifted in the attic.");
+    }
+
+    #[test]
+    fn accepts_obstruction() {
+        assert_quotes_among_faults(
+            &RULE,
+            "There was something in the way, and the door stuck.",
+            &[],
+        );
+    }
+
+    #[test]
+    fn accepts_choice_of_a_larger_object() {
+        assert_no_finding(&RULE, "He needed something bigger.");
     }
 }
