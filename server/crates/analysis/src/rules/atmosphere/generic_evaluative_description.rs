@@ -17,9 +17,10 @@ pub(super) static RULE: Rule = Rule {
         the ( most label:@bad_label|@mood_label|@odd_label / label:ugliest|grossest|weirdest|\
             nastiest ) @noun? @noun|thing ( that? the? @personal|@person|police have|'d? ever \
             @past_participle|@past / imaginable|possible )
-        + the label:strangest|weirdest|weird noun:thing|part|look|feeling|sound|noise
-        + something @intensifier? label:@odd_label|@bad_label|monstrous|unusual !about|in|@dash|\
-            @colon
+        + the label:strangest|weirdest|weird ( announcement:thing|part / noun:look|feeling|sound|\
+            noise )
+        + placeholder:something @intensifier? label:@odd_label|@bad_label|monstrous|unusual !about|\
+            in|@dash|@colon
         + <!@copula label:@odd_label|@bad_label ( / @comma? @adjective|@noise @adjective|looking*2 \
             ) noun:noise|sound|smell|odour|stench|sensation|symbol|marking|scream|screech|shriek|\
             whisper|substance|liquid|energy|nightmare|grin!@past !of|like|as
@@ -28,9 +29,10 @@ pub(super) static RULE: Rule = Rule {
             death!place
         label:mysterious|strange @figure_adjective? noun:figure|stranger|force|entity
         + label:@odd_label|@bad_label ( / @comma? @odd_label|@bad_label|@figure_adjective|@colour|\
-            little|old|bloody|twisted|glowing / looking ) noun:feeling|@apparition|face|look|voice|\
-            dream|light|glow|object|scene|image|man|pain!looking !of|like|as|that
-        + label:strange|weird|odd noun:things|stuff @link*2 happen
+            little|old|bloody|twisted|glowing / looking ) ( noun:feeling|@apparition|look|voice|\
+            dream|light|glow|object|scene|image|pain!looking / <!strange|odd noun:face|man ) !of|\
+            like|as|that
+        + label:strange|weird|odd placeholder:things|stuff @link*2 happen
         + first:@generic_adjective @comma|and? second:@generic_adjective ( / @comma? \
             @generic_adjective ) setting:@location|place!town
         + about|around|roughly|approximately|maybe|least|over|nearly|almost|easily [ @number ( / \
@@ -44,12 +46,12 @@ pub(super) static RULE: Rule = Rule {
             nasty|revolting $
         devastatingly|breathtakingly|stunningly|impossibly|achingly|incredibly label:handsome|\
             beautiful
-        + label:horrible|awful|terrible|horrid|hideous|bizarre|grotesque|vile|strange|odd \
-            noun:stuff|place|sight|experience|event|behaviour|incident
+        + label:horrible|awful|terrible|horrid|hideous|bizarre|grotesque|vile|strange|odd ( \
+            noun:stuff|sight|experience|event|behaviour|incident / <!strange|odd noun:place )
         + @copula @adverb|pretty*2 label:horrid|hideous|grotesque|frightening|disconcerting|\
             chilling|ominous|sinister|surreal $
-        + something @adverb? label:amazing|incredible|weird|strange|odd|horrible|terrible|awful|\
-            bizarre|unexpected happened
+        + placeholder:something @adverb? label:amazing|incredible|weird|strange|odd|horrible|\
+            terrible|awful|bizarre|unexpected happened
         @noun be @intensifier? [ label:amazing|incredible|fantastic|spectacular ] @comma|@period|\
             @exclamation_mark
         + label:grotesque|hideous|disgusting|gruesome|horrific|repulsive|horrid noun:@body|wound|\
@@ -64,10 +66,11 @@ pub(super) static RULE: Rule = Rule {
             spectacle|figure|woman|man|stranger|gesture|smile|being|form ]
         never @past_participle|@past something|anything? so label:@bad_label|@mood_label|\
             @praise_label|evil
-        a almost? label:ethereal|dreamlike|surreal|otherworldly|magical|haunting noun:quality|beauty
+        a almost? label:ethereal|dreamlike|surreal|otherworldly|magical|haunting quality|beauty
         + a|this|these|some|its|those [ label:@bad_label|strange|bizarre|mysterious|inhuman|\
-            unnatural noun:@generic_noun|@sound|@body|@location|@depiction|liquid|\
-            object!@adjective!way ] !of
+            unnatural ( noun:@generic_noun|@sound|@depiction|liquid|\
+            object!@adjective!way!place!face / <!strange noun:@body|@location|place!@adjective!way \
+            ) ] !of|for
         + it be a [ label:@praise_label noun:day|morning|evening|night|afternoon ]
         + look|seem|sound @adverb? label:@evil_label|terrible|unnatural|inhuman ] ( $ / in )
         + paradox:oddly|strangely|weirdly|curiously comforting|soothing|reassuring|beautiful|\
@@ -75,7 +78,7 @@ pub(super) static RULE: Rule = Rule {
         + a paradox:strange|odd|peculiar kind|sort of comfort|peace|beauty|calm|solace|freedom
         + label:breathtaking|stunning|spectacular|picturesque noun:view|scenery|sunset|vista|\
             landscape
-        + label:@bad_label noun:ways|@depiction|@slime !of|that
+        + label:@bad_label ( ways / noun:@depiction|@slime ) !of|that
         + movement|smile|voice|face|eyes @copula @adverb? @adjective|@past_participle and more? [ \
             label:unnatural|inhuman|demonic|evil|wrong|@bad_label ] $
         + a|the|this [ label:mysterious old? noun:@person ]
@@ -84,30 +87,40 @@ pub(super) static RULE: Rule = Rule {
         + the|this|that [ label:grisly|horrific|gruesome|ghastly|hideous noun:carnage|remains|\
             visage|discovery|aftermath|tableau|truth|fate ]
         in a|the @adverb|most? label:unnatural|inhuman|threatening|weird|horrible|freakish|\
-            grotesque noun:way|manner|fashion
-        + label:strange|odd|weird|unnatural noun:quality|aura ] to|about
+            grotesque way|manner|fashion
+        + label:strange|odd|weird|unnatural quality|aura ] to|about
         <!@copula label:strange|weird|odd|horrible noun:noise|smell !of|like|as|that|which|@comma
         + pain|smell|sound|noise|sight be [ label:unbearable|excruciating|unbelievable|\
             indescribable ] $
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” reads like a police statement. A height in “{measure}” makes the reader \
-         calculate when they should see. Show the size against something in the scene.",
+        "“{quote}” reads like an entry on a form. A height in “{measure}” makes the reader \
+         calculate when they should see. Show the size against something that they know.",
         "“{quote}” describes a type. Neither “{first}” nor “{second}” could help anyone \
          recognise it. Say what a visitor would notice first.",
-        "“{first}” and “{second}” are the first adjectives that anyone would give “{setting}”. \
-         They give a general idea and no place. Trade both for one thing that is only here.",
-        "“{label}” adds only an opinion to “{noun}”, and the reader cannot see, hear or smell an \
-         opinion. Cut it and let exact detail earn the judgement.",
+        "“{first}” and “{second}” are among the first adjectives that anyone would give \
+         “{setting}”. They give a general idea and no place. Trade both for one thing that is only \
+         here.",
+        "“{label}” adds only an opinion to “{noun}”, and the reader cannot see, hear or feel an \
+         opinion. Replace it with the detail that earned it.",
         "“{label}” would fit ten thousand other things equally well. It rates without \
          describing. Keep only what sets this one apart.",
-        "“{label}” is a verdict, and a reader believes only what they have judged for \
-         themselves. Strike it out and rely on the evidence.",
-        "“{label}” tells the reader what to think and gives them no picture. The judgement \
-         should be theirs. Let the facts prompt it.",
-        "{?paradox}“{quote}” is the stock way to make an ordinary response sound mysterious. It \
-         claims an oddness and does not say what is odd. Give the detail that has the effect.",
+        "“{label}” is a verdict, and a reader believes only what they have judged for themselves. \
+         Give them the evidence in its place.",
+        "“{label}” tells the reader what to think, and the word gives them nothing to judge by. \
+         The judgement should be theirs. Let the facts prompt it.",
+        "{?paradox}“{quote}” is the stock way to make an ordinary response sound mysterious. The \
+         oddness is claimed, and the reader has to take your word for it. Drop the claim and let \
+         the cause show it.",
+        "{?announcement}“{quote}” declares an oddness that the reader should be left to find. Once \
+         warned, they cannot be surprised. Drop the announcement and state the fact.",
+        "{?placeholder}“{quote}” passes judgement on a blank. The reader cannot fear or wonder at \
+         an adjective. Go straight to the thing, or to the sign that points to it.",
+        "“{quote}” would fit countless other cases as well as this one. The reader takes note and \
+         imagines nothing. Give what is particular here.",
+        "“{quote}” sums up where it should describe. A summary leaves the reader outside. Put one \
+         exact observation in its place.",
     ],
 };
 
@@ -161,5 +174,10 @@ mod tests {
             "It walked in a really unnatural way.",
             &["in a really unnatural way"],
         );
+    }
+
+    #[test]
+    fn accepts_strange_meaning_unfamiliar() {
+        assert_quotes_among_faults(&RULE, "He woke in a strange place.", &[]);
     }
 }

@@ -11,26 +11,28 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Critical,
     patterns: "
-        <!bone|spine|be label:@mood_label ( / @comma|and? @adjective|@noise|looking|sounding \
-            @adjective|looking*2 ) noun:@generic_noun|@location|@sound|@apparition|@grin|@cry|\
-            @depiction|man|woman|guy|doll|clown|mask|eyes|teeth|ghost|lady|statue|stare|\
-            gaze!@adjective!hear!listen !@noun!@verb!@function!@adjective
-        <!@copula|bone|spine label:@mood_label|@evil_label|ghastly ( / @comma? @adjective \
-            @adjective? ) noun:@cry|@noise|@depiction|feeling|building|setting|warning \
+        <!bone|spine|be|keep|start|begin|stop|enjoy label:@mood_label ( / @comma|and? @adjective|\
+            @noise|looking|sounding @adjective|looking*2 ) noun:@generic_noun|@location|@sound|\
+            @apparition|@grin|@cry|@depiction|man|woman|guy|doll|clown|mask|eyes|teeth|ghost|lady|\
+            statue|stare|gaze!@adjective!hear!listen !@noun!@verb!@function!@adjective
+        <!bone|spine|be label:@mood_label sense of {@noun}
+        <!@copula|bone|spine label:@mood_label|@evil_label|ghastly!malicious ( / @comma? \
+            @adjective @adjective? ) noun:@cry|@noise|@depiction|feeling|building|setting|warning \
             !@noun!@verb!@function
         label:eerie|ominous|unsettling|unnerving|creepy noun:calm|quiet|light|cold
         label:eerie|creepy|spooky looking|sounding? ( / @comma? @adjective @adjective? ) ( \
             noun:@noun!@function!@name!@adjective!story!movie!film / @concrete!@plural noun:mask|\
             eyes|smile|face|voice|doll|statue|@depiction|tape|music|song!@third_person!@past )
-        label:@mood_adverb ( @adjective|@past_participle!@function / still )
+        label:@mood_adverb !accurate|clever|intelligent|competent|efficient|easy|simple|good|\
+            common|young|blonde ( @adjective|@past_participle!@function / still )
         + @verb!@auxiliary!@copula label:unnaturally|eerily|ominously|creepily|menacingly|spookily
         @copula|something|all|both ( @adverb|pretty|kind|sort|of|more|most|beyond|plain*4 / \
             @adverb? a little|bit bit|more|too? ) label:creepy|eerie|spooky|unsettling|unnerving|\
             terrifying|horrifying|disturbing|nightmarish looking|sounding? !@determiner|\
-            @possessive|@object|@noun
-        give @object the label:creeps|chills|willies
+            @possessive|@object|@noun|nobody|anyone|anybody
+        give @object the reaction:creeps|chills|willies
         the|@comma|and [ label:scariest|creepiest|eeriest|spookiest|freakiest looking|@adjective? \
-            noun:@noun!@function
+            ( noun:@noun!@function!part!thing / superlative:part|thing )
         label:creepy|scary|spooky|eerie as hell|shit|fuck
         label:@evil_label|ghostly ( / looking|sounding / @comma? @adjective ) noun:glow|aura|\
             energy|whistle|atmosphere|light|whisper|wail|moan|laugh|laughter|voice|glint|glare|\
@@ -50,13 +52,14 @@ pub(super) static RULE: Rule = Rule {
         label:uncanny|uneasy|oppressive|threatening|dreadful noun:atmosphere|vibe|aura|presence
         was|were|get|been|looked|sounded|seemed ( @adverb|pretty|kind|sort|of*3 / a little|bit \
             bit? ) label:scary looking|sounding? !@determiner|@possessive|@object|@noun
-        the most label:@mood_label ( / @comma|and @adjective ) noun:@noun
+        the most label:@mood_label ( / @comma|and @adjective ) ( noun:@noun!part!thing / \
+            superlative:part|thing )
         even|more|so [ label:unsettling|unnerving|disturbing|terrifying|horrifying ] $
         give off? @object? a|this|such|some*2 @adverb? label:@mood_label|weird|strange|bad|odd|\
             uneasy|haunted vibe|feeling
         label:creepiness|eeriness|spookiness
         in a label:creepy|eerie|sinister|menacing|ominous|chilling|unsettling|demonic @comma|\
-            @adjective*2 noun:voice|tone|way|manner|whisper
+            @adjective*2 ( noun:voice|tone|whisper / way|manner )
         + @determiner|@demonstrative|@possessive|with @adverb? ( / @adjective @comma|and? ) [ \
             label:@mood_label!haunting ( / @comma? @adjective ) noun:@noun|\
             @base_form!kind!sort!@function!@name!@adjective!movie!film!story!possibility ]
@@ -83,14 +86,22 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
-        "“{label}” is the reader’s verdict, and you have delivered it for them. Cut it and let \
-         the details make them think it unprompted.",
-        "“{label}” tells the reader how to feel about “{noun}” without describing it. Unease \
-         comes from one particular that is wrong. Rely on that and cut the label.",
+        "“{label}” is the reader’s verdict, and you have delivered it for them. Withhold it and \
+         let the details make them think it unprompted.",
+        "“{label}” adds nothing to “{noun}” but the name of an effect. The effect itself comes \
+         from one exact particular. Put that in place of the label.",
         "“{label}” names the effect that you want. Nobody ever felt an effect by being told its \
-         name. Keep to what was seen or heard.",
+         name. Keep to what causes it.",
         "“{quote}” names an effect without producing it. A reader who is told what to feel stops \
-         feeling it. Do without “{label}” and let the facts work.",
+         feeling it. Let the facts do the work of “{label}”.",
+        "{?reaction}“{quote}” reports unease in a phrase from everyday talk. The reader learns of \
+         the feeling and has no share in it. Keep to what caused it.",
+        "{?superlative}“{quote}” ranks the fright on the reader’s behalf. A superlative is a \
+         promise that facts seldom keep. Drop the ranking and state the thing itself.",
+        "“{quote}” hands the reader a response that they should have reached alone. They note it \
+         and stay calm. Give the cause and stop there.",
+        "“{quote}” states a mood, and a stated mood is only information. Cut the statement and \
+         make the facts produce it.",
     ],
 };
 
@@ -154,5 +165,15 @@ mod tests {
     #[test]
     fn flags_stock_label_for_a_monster() {
         assert_quotes(&RULE, "An eldritch horror rose.", &["eldritch horror"]);
+    }
+
+    #[test]
+    fn accepts_mood_adverb_of_degree() {
+        assert_no_finding(&RULE, "The child was frighteningly clever.");
+    }
+
+    #[test]
+    fn accepts_participle_with_an_indefinite_object() {
+        assert_no_finding(&RULE, "I hoped that I was disturbing nobody.");
     }
 }

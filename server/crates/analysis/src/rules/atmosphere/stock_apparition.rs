@@ -7,96 +7,108 @@ use crate::rules::{Rule, Severity};
 pub(super) static RULE: Rule = Rule {
     id: "stock_apparition",
     dimension: Dimension::Atmosphere,
-    title: "A figure off the shelf",
+    title: "Description off the shelf",
     essay_id: EssayId::House,
     severity: Severity::Major,
     patterns: "
-        @eye_adjective ( / looking / @comma? @adjective @colour? ) eyes
-        ( pitch|jet|pure|solid|completely|coal|large|big / blood|bright|deep ) black|red eyes
+        <!my @eye_adjective ( / looking / @comma? @adjective @colour? ) eyes
+        pitch|jet|pure|solid|completely|coal|blood|bright|deep black|red eyes
+        + large|big black|red eyes
         + <!her|his|my|have red eyes
         eyes @link|@adverb*3 glow|flash|burn|shine a? @adjective|@adverb|@comma|blood*3 ( / shade \
             of ) red|crimson|yellow
-        eyes @link|@adverb*2 ( be a? @adverb|pitch|jet|pure|solid|blood|bright|deep|milky|cloudy / \
-            turn|go|become a? @adverb|pitch|jet|pure|solid|blood|bright|deep ) black|red|white|\
-            crimson !with|from
-        eyes|gaze|stare @link|@adverb*2 bore|burn|pierce|drill|boring right|straight|deep? into|\
-            through
+        ( / one of @possessive ) eyes @link|@adverb*2 ( be a? !still|very|so|rather|slightly|\
+            always|already @adverb|pitch|jet|pure|solid|blood|bright|deep|milky|cloudy / turn|go|\
+            become a? @adverb|pitch|jet|pure|solid|blood|bright|deep ) black|red|white|crimson \
+            !with|from
+        eyes|gaze|stare @link|@adverb*2 bore|burn|pierce|drill|boring ( ] right|straight|deep? \
+            into|through / right|straight|deep? into|through @object|mine|his|hers / right|\
+            straight|deep? into|through {@noun} )
         <!@abstract stare|look|pierce|peer|gaze|see _*2 into|through @possessive very? soul
         empty|hollow|black|gaping|dark eye? sockets
         ( razor|needle|knife|dagger|shark sharp|like / jagged|pointed|pointy|rotting|rotten|\
-            yellowed|sharpened|serrated|needlelike ) ( / @comma? @adjective ) teeth|fang|claw|talon
+            yellowed|sharpened|serrated|needlelike ) ( / @comma? @adjective ) teeth|fang|claw|\
+            talon !of
         mouth|@grin|reveal|show|bare|expose @link|full|filled|lined|of|with|its*3 @adjective|\
             @comma*2 [ sharp ( / @comma? @adjective ) teeth|fangs ]
-        ( / rows and|upon ) row of @adjective|@comma|razor|needle|like*5 teeth|fangs
+        ( rows / row and|upon row ) of @adjective|@comma|razor|needle|like*5 teeth|fangs
+        row of @adjective|@comma|razor|needle*3 ( sharp @adjective|@comma*2 teeth / fangs )
         teeth|nails|claws|fingernails be @adverb? ( razor sharp / @adjective and razor? sharp|\
             jagged|pointed|pointy / sharp|jagged|pointed and @adjective ) $
         @smile_adjective ( / looking|sounding / @comma|and? @adjective|@past_participle ) @grin
-        @grin|grin|smile|mouth that? _*3 ( from? ear to ear / from one ear to the other )
+        @grin|grin|smile|mouth that? _*3 ( from? ear to idiom:ear / from one idiom:ear to the \
+            other )
         laugh|grin|smile|cackle|chuckle|giggle|smirk ( / at @object ) maniacally|evilly|wickedly|\
             manically|sadistically|devilishly|insanely|maliciously|demonically|psychotically
         shadowy|hooded|cloaked|ghostly|humanoid|spectral ( / @comma? tall|dark|black|\
             shadowy|hooded ) figure:figure|silhouette|entity|presence !@noun!@verb!@function
         shadowy|humanoid|ghostly figure:shape|form|creature|being
         + ( long @comma? / ) ( bony|skeletal|spindly|spidery|clawed|clawlike|talonlike|gnarled|\
-            elongated / claw|talon|spider like ) @comma? @colour? finger|hand|limb
+            elongated / claw|talon|spider like ) @comma? @colour? ( finger|hand / <!gnarled limb ) \
+            !of
         fingers|arms|limbs be @adverb? long and bony|spindly|twisted|skeletal|thin|skinny|sharp $
         ( deathly|ghostly|sickly pale / deathly white|thin / ghostly|ghost|pale|chalk white face|\
             skin )
         + pale|ashen|grey|leathery ( / @comma? white|grey ) skin !and
-        ( stringy|greasy / long @comma? matted ) @colour? hair
+        ( stringy / long @comma? matted|greasy ) @colour? hair
+        + greasy @colour? hair
         face|features @link|@adverb*2 contort|twist @adverb? in|into|with {@noun}
-        twist|bend _*2 at|in a? @odd_label|@bad_label|impossible|awkward angle
+        twist|bend @adverb|@possessive|@body|@reflexive|around*2 at|in a? @odd_label|@bad_label|\
+            impossible|awkward angle
         + wide|@big_synonym|crooked ( / @comma? @adjective ) grin
-        unnaturally|impossibly|inhumanly|abnormally|freakishly long|wide|tall|large|@thin_synonym|\
-            fast|pale|big|strong
+        degree:unnaturally|impossibly|inhumanly|abnormally|freakishly long|wide|tall|large|\
+            @thin_synonym|fast|pale|big|strong
         where @possessive|the eyes|face|mouth|nose should|once|used have|to? be
-        stand|sit|standing|figure _*2 at the foot|end of my|his|her bed
-        inhuman|supernatural|unnatural|superhuman|impossible|ungodly speed|strength|grace
-        the very? depths|pits|bowels of hell
+        ( something|someone|thing|it|shadow|shape|man|woman|girl _*2 stand|sit / @apparition ) _*2 \
+            at the foot|end of my|his|her position:bed
+        + stand _*2 at the foot|end of my position:bed
+        degree:inhuman|supernatural|unnatural|superhuman|impossible|ungodly speed|strength|grace
+        the very? depths|pits|bowels of idiom:hell
         long @adjective|@comma*4 claw|fangs|talons
-        hair @link? cover|obscure|hide|hang over? her|its face
+        + hair @link? cover|obscure|hide|hang over? her|its face
         little girl in a white dress|nightgown
         @grin|smile|grin @link|@adverb|@comma|@dash|stretch|wide|a|little|bit|far|much|way*5 too \
             wide|widely|big|large
         @grin @link|@adverb*3 ( widen / grow|get|stretch|spread even? wider|bigger )
         mouth|lips|face @link|@adverb*2 twist|curl|curve|stretch|contort|split|spread up|@adverb? \
             into a @adjective|@comma*3 @grin|snarl|grimace
-        dress|clad ( all|entirely|completely in / in all ) black
+        + dress|clad ( all|entirely|completely in / in all ) black
         horribly|hideously|grotesquely deformed|disfigured|mutilated|twisted|distorted|mangled|\
             burned
         twisted|distorted|disfigured|deformed|contorted|featureless|eyeless ( / @comma @adjective \
             ) face|features
-        eyes @link|@adverb*2 roll ( back / into|to the back of @possessive head|skull )
+        eyes @link|@adverb*2 roll ( back / back in|into @possessive head|skull / into|to the back \
+            of @possessive head|skull )
         + eyes|mouth|lips @link|@adverb*3 ( gouged out / sewn|stitched shut )
         cold @comma? dead eyes|hand|stare|finger
         eyes like burning|hot|glowing? coals|embers
-        emerald|sapphire|azure|cerulean|chocolate|amethyst|onyx|obsidian @colour? eyes|orbs
-        @possessive @colour|dark orbs
-        porcelain|alabaster|flawless|ivory skin|complexion
-        chiselled jaw|features
+        beauty:emerald|sapphire|azure|cerulean|chocolate|amethyst|onyx|obsidian @colour? eyes|orbs
+        @possessive @colour|dark synonym:orbs
+        beauty:porcelain|alabaster|flawless|ivory skin|complexion
+        beauty:chiselled jaw|features
         the raven|golden|flame|silver haired man|woman|girl|boy|beauty
-        raven black? hair|locks|tresses
+        beauty:raven black? hair|locks|tresses
         + hollow|sunken|bloodshot|glassy|milky ( / @comma? @adjective ) eyes
         eyes be|like|@comma|two|twin|just|now|only|replaced|by|with|nothing|more|than*4 @adjective|\
-            @comma*3 pits|voids|pools|orbs|coals|holes
-        tilt|cock its @adjective? head
+            @comma*3 pits|voids|pools|orbs|coals|holes ( / of {@noun} )
+        <!@animate motion:tilt|cock its @adjective? head
         crimson|ruby|scarlet red? lips
-        gaping ( / @comma? @adjective ) maw|mouth|jaws
+        gaping ( / @comma? @adjective ) maw|mouth|jaws !of
         @grin @link? plastered on|across @possessive face
         horribly|horrifically|sickeningly|grotesquely|disturbingly wide|long|thin @body|@grin?
         + arms|limbs|fingers|neck @copula|far|much|way|@comma|just|that|a|little|bit*5 too long ( \
-            $ / ] for )
+            $ / for @possessive|a|the @adjective? body|frame|torso|hand|human|person )
         + crooked|rotted|black|blackened @comma? yellow|yellowed? teeth
-        the|this|a @adjective? figure:monstrosity|abomination $
+        <!be the|this|a @adjective? figure:monstrosity|abomination $
         dark|black figure:shape|form|mass _*2 in the corner
         skin @link|@adverb*2 stretch|pull tight|taut|tightly|thin? over|across its|his|her|the? \
             bones|skull|skeleton|ribs|frame
-        insatiable|unquenchable|unholy hunger|thirst
+        insatiable|unquenchable|unholy hunger|thirst ( !for / for human? blood|flesh|souls )
         far|way? too many teeth
         flowing|billowing|tattered|torn|ragged|bloody|dirty @comma? white gown|dress|robe|nightgown
         ashen|leathery|pallid|papery|waxy|pasty ( / @comma? @colour ) skin
         + hulking|looming|towering|skeletal|wraithlike|shrouded|misshapen|monstrous|amorphous ( / \
-            @comma? @adjective ) figure:figure|shape|form|silhouette !@noun!@verb!@function
+            @comma? @adjective ) figure:figure|shape|form|silhouette !@noun!@verb!@function !of
         eyes @link|@adverb*2 burn|blaze|glow|gleam|smoulder|glitter ( like @adjective? fire|coal|\
             ember|flame|lamp / with a? @mood_label|@odd_label|@bad_label|unholy|malevolent|evil|\
             hungry light|fire|glow|gleam )
@@ -109,7 +121,7 @@ pub(super) static RULE: Rule = Rule {
         bare its|their @adjective? fangs
         @grin @link|@adverb*2 split|twist @possessive face|features
         jaw @link|@adverb*2 unhinge|distend
-        forked|blackened|serpentine tongue
+        + forked|blackened|serpentine tongue
         saliva|drool|spittle @link|@adverb*2 drip|hang|drool from its @adjective? jaw|mouth|fang|\
             teeth|maw
         limb|arm|leg|neck|head|joint|back|spine _*3 at|in a? unnatural|impossible|sickening|\
@@ -117,29 +129,33 @@ pub(super) static RULE: Rule = Rule {
         skin _*2 ( like / the colour of ) @adjective? parchment|porcelain|alabaster|marble|ash|\
             wax|leather|paper
         translucent|porcelain|alabaster|milky ( / white ) skin
-        hair|locks|tresses|curls @link|@adverb*2 cascade|tumble|flow|spill down|over|past \
+        beauty:hair|locks|tresses|curls @link|@adverb*2 cascade|tumble|flow|spill down|over|past \
             @possessive @adjective? back|shoulders
-        + ebony|silken|lustrous|flowing|cascading @colour? hair|locks|tresses|curls
+        + beauty:ebony|silken|lustrous|flowing|cascading @colour? hair|locks|tresses|curls
         old|wizened|withered|toothless crone|hag
-        glide|float silently|soundlessly|effortlessly|noiselessly across|towards|through|down
-        float|hover _*3 inches|feet above|off the ground|floor
-        + drift|float|glide|pass|walk|vanish|disappear right|straight? through the|a solid|\
-            closed? wall
+        <!@animate|canoe|owl|swan motion:glide|float silently|soundlessly|effortlessly|noiselessly \
+            ] across|towards|through|down
+        <!helicopter|drone|balloon|bird motion:float|hover _*3 inches|feet above|off the ground|\
+            floor
+        + <!@sound|@smell_noun|music|voice|laughter|pipe|bullet motion:drift|float|glide|pass|walk|\
+            vanish|disappear right|straight? through the|a solid|closed? wall
         where @possessive|the eyes|face|mouth|nose have|ought @adverb|to? be
-        black|dark|empty|gaping|bottomless holes|pits|voids ( for eyes / instead of eyes / ] where )
-        + no face|eyes|features @comma|@dash just|only
-        head @link|@adverb*2 ( snap|swivel|whip ] towards|around|round|up|in / twist|turn|rotate|\
-            spin _*2 @number degrees / twist|turn|rotate|spin all the way around )
+        black|dark|empty|gaping|bottomless holes|pits|voids ( for eyes / instead of eyes / ] where \
+            @possessive|the|a? eyes|mouth|nose|face )
+        + no face|eyes|features ( ] @comma|@dash just|only / @comma|@dash just|only {@noun} )
+        motion:head @link|@adverb*2 ( snap|swivel|whip around|round|up / snap|swivel|whip ] \
+            towards|in / twist|turn|rotate|spin _*2 @number degrees / twist|turn|rotate|spin all \
+            the way around )
         + writhing|slimy|thrashing|slithering @colour? tentacle|tendril|appendage
         + gleaming|glistening|dripping|bared|wicked|curved|elongated fangs|talons|claws
         fangs @link|@adverb*2 gleam|glint|glisten|flash
         + matted|mangy @colour? fur
         + sunken|hollow cheeks
         + gaunt|skeletal|ashen|pallid|sallow|cadaverous face|features|complexion
-        tall @comma dark @comma? and handsome|dangerous|mysterious|brooding
-        sculpted|chiselled|aristocratic cheekbones|jawline|chest|face
+        tall @comma dark @comma? and beauty:handsome|dangerous|mysterious|brooding
+        beauty:sculpted|chiselled|aristocratic cheekbones|jawline|chest|face
         + grizzled old? captain|sailor|veteran|detective|fisherman|sheriff
-        + lick its|his lips|chops
+        + <!dog|cat motion:lick its lips|chops
         + cocky|lopsided|devious|toothless @grin!laugh!laughter
         lifeless|glowing|soulless|milky|glassy|burning|gleaming _*2 orbs
         cold|dull|blank|vacant @comma? glassy|dead|lifeless|empty|vacant|unblinking|black|dark eyes
@@ -152,7 +168,8 @@ pub(super) static RULE: Rule = Rule {
         grin|smile|mouth @word*4 reach|touch|stretch all|the|way|up|to|past*5 @possessive ears
         @grin @link*2 carved|cut|stitched|sewn into|onto|across @possessive face|cheeks
         stare|look|gaze right|straight through me $
-        eyes be @adverb? ( pitch|jet|coal black / as? black as / nothing but {@noun} )
+        eyes be @adverb? ( pitch|jet|coal black / as? black ] as / as? black as {@noun} / nothing \
+            but {@noun} )
         skin|face be|turn @adverb|a? deathly|ghostly|sickly|paper|bone|chalk|snow|ghost|pale pale|\
             white|grey colour?
         teeth|nails|claws|fangs be? as? sharp as @adjective? razor|knife|needle|blade
@@ -161,7 +178,7 @@ pub(super) static RULE: Rule = Rule {
         eyes @link|@adverb*2 full|filled|burn|gleam|glint of|with pure? hate|hatred|evil|malice|\
             madness|insanity|hunger
         sickening|unnatural|inhuman|impossible|horrible|hideous|permanent @adjective? grin|smile
-        grin|smile like a|the cheshire cat
+        grin|smile like a|the cheshire idiom:cat
         black|dark|shadowy|ghostly silhouette|outline of a man|woman|person|figure
         tall @comma? and? dark|shadowy|hooded|cloaked|faceless man|stranger
         weathered face
@@ -180,15 +197,15 @@ pub(super) static RULE: Rule = Rule {
         + look|sound|be ( human @comma|@dash|@ellipsis? but not quite / barely human / no longer \
             human / not quite|entirely human ) $
         + ( do not / barely / no longer ) @adverb? look|sound @adverb? human $
-        faceless|eyeless figure:@apparition|man|woman !from|of
+        faceless|eyeless figure:@apparition|man|woman!men !from|of
         two @adjective|@comma*2 glowing @colour? dots|orbs|pinpricks|pinpoints
         two @adjective|@comma*2 black|bottomless|empty|dark|gaping pits|voids
         instead of eyes @word|@comma*4 [ black|empty|dark|gaping holes ]
-        black @adjective? @slime|liquid @link|@adverb*2 drip|ooze|pour|leak|seep ] from|out of? \
+        black @adjective? @slime|liquid @link|@adverb*2 drip|ooze|pour|leak|seep from|out of? \
             @possessive mouth|eyes
         + rotting|rotten|decaying|decayed ( / @comma? @colour ) skin|face
-        + jerky|twitchy @comma|and ( unnatural $ / @adjective movement|motion )
-        + nothing but skin and bone
+        + motion:jerky|twitchy @comma|and ( unnatural $ / @adjective movement|motion )
+        + nothing but skin and idiom:bone
         + wide|big|huge @comma|and? unblinking|staring eyes
         + long @comma? thin|pale|black|cold|sharp|slender|skinny|grey|filthy|dirty|yellow @comma|\
             @adjective*2 finger|fingernail|nails|limbs
@@ -197,7 +214,8 @@ pub(super) static RULE: Rule = Rule {
         eyes be a? piercing @colour
         mouth that? @copula|open|stretch @adverb|much|far|way? too wide|big|large
         grin|smile|laugh like a maniac|madman|lunatic
-        + crawl|scuttle|scurry|skitter|charge @adverb? towards|at|after @object|@name on all fours
+        + motion:crawl|scuttle|scurry|skitter|charge @adverb? towards|at|after @object|@name on \
+            all fours
         hate filled eyes
         eyes be a? @adjective? glowing @colour
         black|dark|shadowy tendrils|tentacles !of
@@ -209,9 +227,9 @@ pub(super) static RULE: Rule = Rule {
         grotesque|twisted|hideous|cruel|horrible|sick|ghastly parody|mockery|imitation of a \
             @adjective? smile|grin|face|human|man|woman|laugh being?
         wickedly sharp|curved teeth|fangs|claws|talons
-        not of this world|earth $
+        not of this idiom:world|earth $
         + eyes @link|@adverb*2 glow|gleam|shine|burn in|through|from the darkness|dark|shadows|gloom
-        + the size of a? dinner plate
+        + the size of a? dinner idiom:plate
         + a woman|lady in white $
         + eyes be the colour of @adjective? silver|honey|storm|sea|whisky|amber|emerald|ice
         + eyes completely|entirely|pitch|pure black
@@ -222,15 +240,30 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_outside_similes,
     reasons: &[
-        "“{quote}” is one of the genre’s standard descriptions. What the reader has met so often \
-         cannot trouble them. Give one feature that they would not have guessed.",
+        "“{quote}” is one of fiction’s standard descriptions. What the reader has met so often \
+         leaves no mark on them. Give one detail that they would not have guessed.",
         "“{quote}” is among the first descriptions that anyone would reach for, so the reader \
          passes over it. Look again, and report a detail that they would not expect.",
         "There is no surprise left in “{quote}”. A thing stays in the mind when it is nearly \
          ordinary and odd in one exact way. Find that way.",
-        "{?figure}“{quote}” is the usual way to introduce an apparition or a stranger, and the \
-         reader has met it too often to be troubled. Replace the phrase with a feature that \
-         belongs to this one alone.",
+        "{?figure}“{quote}” is the usual name for something half seen or monstrous, and the reader \
+         has met it too often to look. Replace the phrase with a feature that belongs to this one \
+         alone.",
+        "{?beauty}“{quote}” comes from the catalogue of good looks. It fits a thousand characters, \
+         so the reader sees none. Give the feature by which this one could be picked out of a \
+         crowd.",
+        "{?degree}“{quote}” asserts that a limit has been passed, and the assertion measures \
+         nothing. The reader cannot picture “{degree}”. Give them something ordinary to judge \
+         by.",
+        "{?idiom}“{quote}” is an idiom that lost its picture long ago. The reader takes the sense \
+         and sees nothing. Say it plainly, or say what is really there.",
+        "{?motion}“{quote}” is a movement that fiction has rehearsed too often. The reader knows \
+         it by heart and does not watch. Report the part of it that they could not have \
+         supplied.",
+        "{?position}“{quote}” puts the visitor where every night visitor is put. The reader has \
+         looked there already. Choose a position that they have not checked.",
+        "{?synonym}“{quote}” avoids the plain word “eyes”, and the reader notices the avoidance \
+         more than the face. Use the plain word.",
     ],
 };
 
@@ -297,6 +330,25 @@ mod tests {
             &RULE,
             "It gave a grotesque parody of a smile.",
             &["grotesque parody of a smile"],
+        );
+    }
+
+    #[test]
+    fn accepts_eyes_that_are_still_red() {
+        assert_no_finding(&RULE, "His eyes were still red.");
+    }
+
+    #[test]
+    fn accepts_mouth_of_a_cave() {
+        assert_no_finding(&RULE, "We reached the gaping mouth of the cave.");
+    }
+
+    #[test]
+    fn quotes_object_of_a_stock_stare() {
+        assert_quotes(
+            &RULE,
+            "His eyes bored into mine.",
+            &["eyes bored into mine"],
         );
     }
 }

@@ -7,44 +7,50 @@ use crate::rules::{Rule, Severity};
 pub(super) static RULE: Rule = Rule {
     id: "stock_chill",
     dimension: Dimension::Atmosphere,
-    title: "The usual shiver",
+    title: "The usual chill",
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
         ( send|sending a? / ) @adjective? @chill|thrill|fear|dread _*4 ( up|down|through|along / \
             up and down ) @possessive entire|whole? spine|back|body|neck
-        + send a? @adjective? @chill through|down|over @object|@name
+        + send a? @adjective? @chill through|down|over @object|@name @body?
         + @chill @link|@adverb*2 run|go|creep|crawl|shoot|pass|wash|race|sweep|course through|over|\
-            down @object|@name
-        spine|skin|scalp|flesh @link|@adverb*2 tingle|crawl|prickle|creep
-        hair _*7 stand|rise|prickle|bristle ( on end / straight? up )
-        hair on the back|nape of @possessive neck
+            down @object|@name @body?
+        spine|skin|scalp|flesh @link|@adverb*2 tingle|crawl|prickle|creep !from|where|after
+        hair _!@personal*7 stand|rise|prickle|bristle ( on end / straight? up !at|in )
+        hair on the back|nape of @possessive neck ( / @link|@adverb*2 rise|raise|prickle|bristle|\
+            lift|stir )
         goosebumps|gooseflesh
         goose bumps|flesh|pimples
         chill|cold|freeze @object? to the|@possessive very? bone|core|marrow
-        bone|spine|heart|blood chilling|tingling
-        temperature _*4 drop|plummet
-        + air|room|house|hallway|bedroom|bathroom ( / around @object / in the room ) @link|\
+        bone|spine|heart|blood label:chilling|tingling ( / @noun!@function!@adjective )
+        <!@possessive air:temperature ( in the @location @link|@adverb*3 / @link? suddenly|\
+            abruptly|instantly / seem to have? ) drop
+        + <!@possessive air:temperature _*4 drop !to|below|at|after|during
+        + air:air|room|house|hallway|bedroom|bathroom ( / around @object / in the room ) @link|\
             @adverb*3 ( grow|get|turn|become|go @adverb|ice|much|freezing*2 cold|colder|icy|frigid|\
             freezing / feel much? colder / turn to ice )
         ~ cold|icy|sudden chill
         chill|cold|damp|coldness|@fear @link|@adverb*3 seep|creep|settle|sink deep? into \
             @possessive very? bones
-        cold|hot|icy|warm ( / @comma @adjective ) breath on|against|down the? back? of? \
-            @possessive neck|ear
+        cold|hot|icy ( / @comma @adjective ) breath on|against|down the? back? of? @possessive \
+            neck|ear
+        + warm ( / @comma @adjective ) breath on|against|down the? back? of? @possessive neck|ear
         ice|freezing|icy|stone cold ( arm|hand|finger|grip|breath|touch )
-        cold|icy|freezing to the touch
-        icy @adjective? finger|grip|hand|grasp|breath|touch
-        cold spot
-        gust|blast|rush|wave of cold|icy|freezing|frigid air|wind
-        + icy|chilling breeze|wind|air|gust
+        + cold|icy|freezing to the touch
+        icy @adjective? finger|grip|hand|grasp|breath|touch ( / of metaphor:{@emotion|@abstract|\
+            @weather|winter} )
+        + air:cold spot
+        gust|blast|rush|wave of cold|icy|freezing|frigid air:air|wind
+        + icy|chilling air:breeze|wind|air|gust
         chill @object $
         give @object chills|shivers|goosebumps
-        get|have the? chills|shivers
-        @cold_synonym|chill|sudden ( wind|breeze|draught / gust of wind ) @link|@adverb*2 blow|\
-            sweep|rush|brush ] through|past
+        get|have the? chills|shivers !and|from
+        @cold_synonym|chill|sudden ( air:wind|breeze|draught / gust of air:wind ) @link|@adverb*2 \
+            blow|sweep|rush|brush ] through|past
         ice water? ( _*2 through|in / flood|fill ) @possessive veins
-        @chill|ice|cold _*4 along|up|down|across|over @possessive nerves|skin|arms|scalp|flesh
+        ( @chill _? / ice|cold _!@concrete!@weather!air ) _*3 along|up|down|across|over \
+            @possessive nerves|skin|arms|scalp|flesh
         hair on @possessive arm|neck|nape @link|@adverb*2 rise|prickle|bristle|lift|stir
         raise the hair on @possessive arm|neck|nape
         my|your hackles @link? rise
@@ -58,34 +64,40 @@ pub(super) static RULE: Rule = Rule {
         shiver|shudder involuntarily
         involuntary shiver|shudder
         shiver|shudder despite the heat|warmth
-        temperature _*3 plunge|dive|nosedive
-        @location @link|@adverb|feel*3 @number|several degrees|times colder
+        <!@possessive air:temperature _*4 plummet|plunge|dive|nosedive !to|below
+        + @location @link|@adverb|feel*3 @number|several degrees|times air:colder
         + cold|icy|clammy ( / @comma? clammy|dead|bony ) hand|finger @link|@adverb*2 grab|grip|\
             close|wrap|brush|touch|clamp|caress
         + biting|bitter|numbing|piercing cold|chill $
         cold|icy|sudden chill|coldness @link|@adverb*2 run|go|come|fill|sweep|pass|wash
         feel [ a sudden|cold|icy|slight|strange chill ]
-        get|give @object? goosebumps
         @chill|@emotion_unit of? cold|chill|ice? @link*2 race|run|crawl|travel|shoot down \
             @possessive back
         hair @adverb? rise|stand on the nape|back of @possessive neck
-        chill|cold|coldness @link? fill|permeate the air|room
-        + cold|icy gust|blast of wind|air
-        sudden drop in temperature
-        + can|could @adverb? [ see my|your|his|her own? breath ]
-        warmth|heat @link|@adverb*2 drain|suck|leave from|out|of*2 the room|air
+        chill|cold|coldness @link? fill|permeate the air:air|room
+        + cold|icy gust|blast of air:wind|air
+        sudden drop in air:temperature
+        + can|could @adverb? [ see my|your|his|her own? air:breath ]
+        warmth|heat @link|@adverb*2 drain|suck|leave from|out|of*2 the air:room|air
         @chill|cold that have nothing|little to do with the cold|weather|temperature|wind|air|\
             draught
-        + ice|freezing|icy|stone cold $
+        + @body|@location|@personal|air|touch|grip @link|@copula|@adverb|go|turn|run*3 [ ice|\
+            freezing|icy|stone cold ] $
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” is stock wording for this sensation. The reader recognises the phrase and \
-         feels nothing. Give one exact sensation in its place.",
-        "“{quote}” has been used so often that it works only as a signal. Find a sensation that \
-         belongs to this person and this place.",
-        "“{quote}” is too familiar to make the reader feel anything. Cut it, or put the \
-         sensation where they do not expect it.",
+        "“{quote}” is stock wording for this sensation. The reader recognises the phrase and feels \
+         nothing. Put one exact observation in its place.",
+        "“{quote}” has been used so often that it works only as a signal. Nobody shivers at a \
+         signal. Find words that belong to this moment and no other.",
+        "“{quote}” is too familiar to make the reader feel anything. Cut it, or give them a \
+         sensation that they do not expect.",
+        "{?air}“{quote}” reports the cold in the words of a thousand ghost stories. The reader \
+         takes it for a cue and stays warm. Show one thing that the cold does.",
+        "{?label}“{quote}” is a ready-made label, and it promises a shiver that it cannot deliver. \
+         Drop it and give the detail that would cause one.",
+        "“{quote}” gives “{metaphor}” the cold touch that every writer gives it. The figure is \
+         dead, and the reader feels nothing. State the effect plainly.",
     ],
 };
 
@@ -120,5 +132,20 @@ mod tests {
             "She felt a chill that had nothing to do with the cold.",
             &["chill that had nothing to do with the cold"],
         );
+    }
+
+    #[test]
+    fn accepts_falling_body_temperature() {
+        assert_no_finding(&RULE, "By morning her temperature had plummeted.");
+    }
+
+    #[test]
+    fn accepts_cold_water_on_skin() {
+        assert_no_finding(&RULE, "The cold water ran down her arms.");
+    }
+
+    #[test]
+    fn accepts_person_who_stands_up() {
+        assert_no_finding(&RULE, "She brushed her hair before she stood up.");
     }
 }

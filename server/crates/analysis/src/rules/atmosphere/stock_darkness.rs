@@ -11,41 +11,48 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Major,
     patterns: "
-        + inky|impenetrable|suffocating|oppressive|endless|complete|total|absolute|pure|\
-            encroaching|consuming|enveloping darkness|blackness
+        + impenetrable|complete|total|absolute|pure darkness|blackness
         dark|black|endless|bottomless|inky ( / @comma? @adjective ) abyss|void|nothingness
-        dark:@darkness|night @link|@adverb*3 verb:@engulfing_verb!cloaks!blankets!shrouds
+        dark:@darkness|night @link|@adverb*3 verb:@engulfing_verb!cloaks!blankets!shrouds ( !by / \
+            @object whole? / {@noun} )
         dark:@darkness ( / feel|seem like it ) @link|@adverb*3 close|press|creep in !@determiner|\
             @possessive
         + verb:@engulfing_verb|plunge|bathe|wrap|drape @object? up? by|in|into the? @adjective? \
             dark:@darkness
-        dark:shadows @link|@adverb*3 verb:dance|creep|loom|lurk|crawl|slither|writhe|flicker|\
-            play|stretch|lengthen
+        dark:shadows @link|@adverb*3 verb:dance|creep|loom|lurk|crawl|slither|writhe|flicker|play|\
+            stretch
+        + dark:shadows @link|@adverb*3 verb:lengthen
         dancing|creeping|looming|lurking|flickering dark:shadows
-        lurk|hide|wait _*2 in|within the @adjective? shadows
+        lurk _*2 in|within the @adjective? shadows
+        hide|wait _*2 in|within the @adjective? shadows !of
         lurk _*2 in|within the darkness|dark corner?
-        motion:emerge|step|melt|slip|disappear|vanish|fade|retreat|blend back? ( from / into / \
-            out of ) the shadows
+        <!voice motion:emerge|step|melt|slip|disappear|vanish|fade|retreat|blend back? ( from / \
+            into / out of ) the shadows ( !of / ] of {@noun!@person!@abstract} )
         motion:disappear|vanish|melt|fade into the night
-        view:everything|world|vision|all @link|@adverb*2 ( go|turn / fade to ) black
+        <!have view:everything|world|vision|all @link|@adverb*2 ( go|turn / fade to ) black
         + dead of the? hour:night
         under the? cover of darkness|night
-        darker|blacker than the? darkness|dark|black|night|darkest|blackest
-        nothing there? but @adjective? ( darkness|blackness / black $ )
-        view:vision @link|@adverb*2 ( fade|darken / go black|dark )
+        darker|blacker than the? ( darkness|dark|black|night|void|abyss / darkest|blackest \
+            @noun!@function? )
+        <!wear|in nothing there? but @adjective? ( darkness|blackness / black $ )
+        @possessive [ view:vision @link|@adverb*2 ( fade|darken / go black|dark ) !with|over
         stare|peer|gaze out|off|down? into the void|abyss|blackness|nothingness
         + stare|peer|gaze out|off|down? into the darkness
-        ( darkest / deepest @comma? darkest ) corner|recesses|depths
+        ( / deepest @comma? ) darkest ( corners|recesses|depths / corner|recesses|depths of \
+            metaphor:{@abstract|@mind|heart} )
+        + ( / deepest @comma? ) darkest corner
         blanket|veil|cloak|shroud|sea|wall|ocean|abyss of ( darkness|blackness|night|shadow / \
             black $ )
         not? even? see @possessive own? hand in front of @possessive face
-        slip|drift|fade|fall|sink into view:unconsciousness|oblivion|blackness|nothingness
+        slip|drift|fade|fall|sink into ( view:unconsciousness|blackness / metaphor:oblivion|\
+            nothingness )
         thing that go bump in the night
         the witching hour:hour
         + moonless night
         dark:darkness|blackness @copula @adverb|to|be*3 suffocating|oppressive|alive|absolute|\
             endless|consuming|overwhelming
-        dark:shadows seem to ( verb:move|shift|reach|grow|come|breathe|follow|watch / be alive|\
+        dark:shadows seem to ( verb:move|shift|reach|grow|breathe|follow|watch / verb:follow|watch \
+            @object / verb:reach out? for @object / come alive|closer / come to life / be alive|\
             moving )
         inky|suffocating|oppressive|endless|encroaching|consuming|enveloping ( / @comma? \
             @adjective|@gerund ) darkness|blackness
@@ -56,7 +63,7 @@ pub(super) static RULE: Rule = Rule {
         dark:shadows @link|@adverb*2 verb:gather|pool|cling|huddle|deepen|leap|twist|coil|caper
         dark:darkness|blackness @link|@adverb*2 verb:yawn|beckon|loom|reign|breathe
         dark:darkness|blackness|dark @link|@adverb*2 verb:press|wrap|close down|itself? on|upon|\
-            against|around|over @object|@possessive
+            against|around|over ( @object / @possessive {@noun} )
         dark:darkness|blackness|abyss|void @link|@adverb*2 verb:stare|gaze back
         yawning|gaping|fathomless|unfathomable|stygian|velvety|velvet|unrelenting|unending|\
             smothering|stifling|cloying darkness|blackness|abyss|void
@@ -68,8 +75,9 @@ pub(super) static RULE: Rule = Rule {
         + motion:step|loom|lunge|leap|slink|crawl ( from / out of ) the gloom|darkness|blackness|\
             murk
         + motion:disappear|vanish|melt|fade|retreat|slink|slip back|off|away? into the darkness|\
-            gloom|blackness|mist|fog
-        surrender|succumb|give in? to the darkness|blackness|void
+            gloom|blackness
+        + motion:vanish|melt|fade back|off|away? into the mist|fog
+        surrender|succumb|give in? to the metaphor:darkness|blackness|void
         + something @link|@adjective|@adverb*2 stir|shift|move|lurk|slither|wait in|within the \
             @darkness|depths
         + dark:darkness|blackness @link|@adverb*2 verb:surround|descend|stretch|deepen|seep|creep
@@ -81,7 +89,7 @@ pub(super) static RULE: Rule = Rule {
         met|greeted only? with|by @adjective|only? darkness|blackness
         darkness|blackness|dark @copula? so thick|dense|complete|absolute
         ( coal|ink|jet|tar black night|sky|darkness|water / inky black )
-        darkness|blackness @link|@adverb*2 verb:surround|fill ( @object / the room )
+        darkness|blackness @link|@adverb*2 verb:surround|fill ( @object / her {@noun} / the room )
         surround by the? @adjective? darkness|blackness
         complete|total|absolute and utter|total darkness|blackness
         @dwelling|room|street|hallway|everything|it be completely|totally|utterly black $
@@ -94,8 +102,7 @@ pub(super) static RULE: Rule = Rule {
             become @adverb? [ pitch black|dark ]
         + it be|go|get @adverb? [ pitch black|dark ] ( $ / outside|inside|out|in|down|except )
         pitch black|dark @location|sky|abyss
-        + drag|pull @object|@name? back|down|away|off? [ motion:into the darkness|shadows|abyss|\
-            void ] $
+        + motion:drag|pull @object|@name? back|down|away|off? into the darkness|shadows|abyss|void $
         + then there be only|just? darkness|blackness $
         verb:swallow|engulf|consume|envelop|devour @object? up|whole? by|in the? @adjective? \
             dark:@darkness
@@ -103,26 +110,26 @@ pub(super) static RULE: Rule = Rule {
         + oppressive|suffocating|encroaching|gathering gloom
         + shadow @link*2 hide|conceal|hold some|a @adjective|@gerund? horror|threat|secret|monster|\
             danger
-        darker|blacker than the void|abyss
     ",
     select_matches: select_outside_similes,
     reasons: &[
-        "{?hour}“{quote}” tells the time by formula, and the reader passes over it. Name the hour, \
-         or show it by what has stopped.",
+        "{?hour}“{quote}” tells the time by formula, and the reader passes over it. Name the hour \
+         in plain words, or leave it out.",
         "{?motion}“{quote}” is the standard way to arrive or vanish in dark fiction. The reader \
          has met it too often to attend. Find words that fit only this arrival or departure.",
-        "{?view}“{quote}” is the stock wording for a blackout. The reader notes the device and \
-         feels no loss. Stop on the last exact thing perceived.",
-        "“{quote}” is the dark of a thousand other stories, and nobody sees it any more. What is \
-         that familiar holds no threat. Replace it with something that only this scene could \
-         supply.",
+        "{?view}“{quote}” is the stock wording for the moment when sight or sense gives out. The \
+         reader notes the device and feels no loss. Give the last exact thing perceived.",
+        "“{quote}” is the dark of a thousand other stories, and nobody sees it any more. Replace \
+         it with something that only this story could supply.",
         "“{quote}” is a ready-made phrase, and the reader skims it. This genre cannot afford \
          second-hand darkness. Cut it, or state the plain fact.",
-        "“{quote}” is a formula, and a reader who meets a formula feels safe. Put it in words of \
-         your own.",
-        "“{verb}” is one of the stock verbs for “{dark}”, and the image is dead from use. A \
-         darkness that the reader already knows holds no threat. Find a verb of your own, or \
-         state the fact plainly.",
+        "“{quote}” is a formula, and a reader who meets a formula stops imagining. Put it in words \
+         of your own.",
+        "“{verb}” is one of the stock verbs for “{dark}”, and the image is dead from use. The \
+         reader passes it without seeing anything. Find an image of your own, or state the fact \
+         plainly.",
+        "{?metaphor}“{quote}” is a figure too worn to call up anything. The reader translates it \
+         and moves on. Say what you mean in plain words.",
     ],
 };
 
@@ -176,6 +183,25 @@ mod tests {
             &RULE,
             "They entered the all-consuming blackness.",
             &["all-consuming blackness"],
+        );
+    }
+
+    #[test]
+    fn accepts_black_clothing() {
+        assert_no_finding(&RULE, "She wore nothing but black.");
+    }
+
+    #[test]
+    fn accepts_eyesight_that_fades_with_age() {
+        assert_no_finding(&RULE, "Her vision faded with age.");
+    }
+
+    #[test]
+    fn quotes_noun_after_a_possessive() {
+        assert_quotes(
+            &RULE,
+            "The darkness wrapped around my legs.",
+            &["darkness wrapped around my legs"],
         );
     }
 }

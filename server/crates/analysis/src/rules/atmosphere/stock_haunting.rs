@@ -7,24 +7,30 @@ use crate::rules::{Rule, Severity};
 pub(super) static RULE: Rule = Rule {
     id: "stock_haunting",
     dimension: Dimension::Atmosphere,
-    title: "A haunting by the book",
+    title: "Horror by the book",
     essay_id: EssayId::House,
     severity: Severity::Major,
     patterns: "
-        ( rumour:legend|rumour have it / ^ the? rumour:legend|rumour say )
+        ( rumour:legend have it / ^ the? rumour:legend say )
+        + ( rumour:rumour have it / ^ the? rumour:rumour say )
         rumour:legend|story go ] that
         + rumour:rumoured|said|supposed|supposedly|believed|reputed to? be? haunted|cursed
         ( no one|body? / nobody|anyone|everyone|those ) who|that _*4 ever|never ( come out|back / \
             return )
-        eyes @link|seeming|@adverb*4 follow ( @object $ / @object ] wherever|everywhere|around / \
-            @possessive every move )
-        watch @possessive every move
-        mere|just|only? ( inches / a inch ) away? from ( mine / my|your|his|her face )
-        no cell|phone*2 device:signal|reception|service $
-        + open|lock|move|turn|rock|play|slam|spin|swing|switch|type|start on|off|up|shut|open|back|\
-            and|forth|slowly*3 all? ( by itself|themselves / on its|their own !@noun )
-        monster|something|thing|creature _*2 under|in my|your|the|his|her bed|closet
-        something|voice|whisper @link|@adverb*2 whisper|call out? my|your|his|her name
+        eyes @link|seeming|@adverb*4 follow ( @object ] wherever|everywhere|around / @possessive \
+            every move )
+        ( <!my|his|her|our|their eyes @link|@adverb*4 / eyes _? seem to ) follow @object $
+        + watch @possessive every move
+        + mere|just|only? ( inches / a inch ) away? from ( mine / my|your|his|her face )
+        ( no cell|phone phone? / have|get [ no ) device:signal|reception|service $
+        + <!give|make no device:signal|reception|service $
+        + <!@person open|lock|move|turn|rock|play|slam|spin|swing|switch|type|start on|off|up|shut|\
+            open|back|and|forth|slowly*3 all? ( by itself|themselves / on its|their own !@noun )
+        <!hide|put|keep|leave|find|for monster|something|thing|creature!things _*2 under|in my|\
+            your|the|his|her bed|closet
+        ( something|whisper @link|@adverb*2 whisper|call / voice @link|@adverb*2 whisper ) out? my|\
+            your|his|her name
+        + voice @link|@adverb*2 call out? my|your|his|her name
         like|as if|though? it|he|she|they have|'d never be there
         ancient @name? burial ground
         ancient evil|curse
@@ -46,9 +52,9 @@ pub(super) static RULE: Rule = Rule {
         + candle|light|flame|lamp|bulb|flashlight|torch @link|@adverb*2 flicker|sputter|gutter \
             once? @comma? and? then? ( die / go out )
         @dwelling|town|village|place|wall|family|woods|school|hotel|it @link|@adverb*2 harbour|\
-            hide|hold|have|keep a|many? dark|terrible|sinister|deadly|troubled secret|past|history
-        ( haunt|roam|stalk|wander its|these|those / still haunt|roam|wander the ) @adjective? \
-            halls|corridors|grounds|woods
+            hide|hold|have|keep a|many? dark|terrible|sinister|deadly secret|past|history
+        <!i|we|you ( haunt|roam|stalk|wander its|these|those / still haunt|roam|wander the ) \
+            @adjective? halls|corridors|grounds|woods
         from beyond the grave|veil
         veil|barrier between the? ( worlds / living and the dead )
         vengeful|tormented|tortured|malevolent spirit|souls|ghost
@@ -56,21 +62,26 @@ pub(super) static RULE: Rule = Rule {
         bound in human skin|flesh
         arcane|occult|cryptic|eldritch|satanic symbol|rune|sigil|glyph
         unholy|unspeakable|blasphemous|forbidden|dark ritual|rite
-        locals|villagers|townsfolk|townspeople @link|@adverb*2 ( whisper|avoid|shun / refuse to \
-            go|speak|talk )
-        no one dare to? go|enter|venture|speak|approach
+        taboo:locals|villagers|townsfolk|townspeople @link|@adverb*2 ( avoid|shun it|@object / \
+            avoid|shun {@dwelling|place|area|woods|forest|lake|road} / refuse to go|speak|talk )
+        locals|villagers|townsfolk|townspeople @link|@adverb*2 rumour:whisper
+        no one taboo:dare to? ( go|enter|venture|approach / speak ] of|about|@possessive )
         people|locals|they|everyone|villagers|townsfolk|some @adverb? rumour:say|claim|whisper|\
             believe|swear that? ( it / the @noun ) be haunted|cursed
         radio|television|tv|screen|phone @link|@adverb*2 go|turn|cut|crackle|burst|switch|fill|\
             dissolve|erupt|hiss to|into|with static
         nothing but static
-        rocking chair @link|@adverb*3 rock|move|creak
-        built _*2 on|over top? of? a @adjective|@name*2 cemetery|graveyard|burial
+        empty rocking chair @link|@adverb*3 rock|move|creak
+        + rocking chair @link|@adverb*3 rock|move|creak
+        built _*2 on|over top? of? a @adjective|@name*2 cemetery|graveyard|burial ground|site?
         as if|though by a|some unseen|invisible hand
-        door @link|@adverb*2 slam|swing|lock shut|closed? behind me|us ] @period|@exclamation_mark
+        door @link|@adverb*2 slam|lock shut|closed? behind me|us ] @period|@exclamation_mark
+        + door @link|@adverb*2 swing shut|closed behind me|us ] @period|@exclamation_mark
+        door ( slowly open|swing open? $ / @link|@adverb*2 swing slowly open )
         lights @link|@adverb*2 flicker on and off
         eyes @link|@adverb*2 stare|look into my soul
-        phone|flashlight|torch|battery @link|@adverb*2 device:die ] @period
+        flashlight|torch @link|@adverb*2 device:die ] @period
+        + phone|battery @link|@adverb*2 device:die ] @period
         be|probably|perhaps|maybe [ just|only my|his|her|your excuse:imagination ]
         @possessive mind|eyes|imagination|brain|ears @link|@adverb*2 play excuse:tricks
         just|only|merely a excuse:trick of the light
@@ -83,16 +94,18 @@ pub(super) static RULE: Rule = Rule {
             / all|just in @possessive excuse:head )
         spirit|ghost|soul ( still linger / @link|@adverb|said*4 haunt|roam|wander the|this|these \
             @adjective? @location|place )
-        can still rumour:hear @possessive|the @adjective? screams|cries|screaming|crying|laughter
-        if you listen closely|carefully @comma? you can|will still? rumour:hear
+        ( <!i|we|he|she|@name can still rumour:hear / i|we|he|she|@name [ can still memory:hear ) \
+            @possessive|the @adjective? screams|cries|screaming|crying|laughter
+        if you listen closely|carefully @comma? you can|will still? hear ( / {@noun} )
         candle @link|@adverb|all*3 blow|go out ( all? at once / by itself|themselves / on its|\
             their own )
         blood|dripping red letters|text|writing
         walls @link|@adverb*3 bleed $
         + @possessive reflection @link|@adverb*3 smile|grin|wink|blink !back
         voice that? be not ( @possessive own / his|hers|mine ) $
-        chant|whisper|mutter|speak something? in some|a @adjective|@comma*2 ancient|unknown|\
-            strange language
+        chant|whisper|mutter something? in some|a @adjective|@comma*2 ancient|unknown|strange \
+            language
+        + speak something? in some|a @adjective|@comma*2 ancient|unknown|strange language
         + phone|line @link|@adverb*2 go device:dead
         + ^ the [ lights flicker ] $
         + blink @comma? and it|he|she|they be gone
@@ -102,19 +115,23 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
-        "{?rumour}“{quote}” is how every haunted place is introduced. Hearsay in the usual words \
-         persuades nobody. Give the tale to one teller who has something to lose by it.",
+        "{?rumour}“{quote}” is the stock way to bring in hearsay. A tale in the usual words \
+         persuades nobody. Give it to one teller who has something to lose by it.",
         "{?device}“{quote}” is the failure that every horror story arranges, and the reader sees \
-         the plot being set up. Let the thing work, and be of no use.",
-        "“{quote}” is a stock device of the ghost story. The reader knows the routine and waits \
+         the author’s hand in it. Let the thing work, and be of no use.",
+        "“{quote}” is a stock device of the horror story. The reader knows the routine and waits \
          comfortably for the next step. Put something in its place that they cannot predict.",
-        "“{quote}” turns up in a great many ghost stories. What is familiar cannot be uncanny. \
-         Alter it until it could occur only here.",
+        "“{quote}” turns up in a great many tales of suspense. What is that familiar cannot hold \
+         the reader. Alter it until it could occur only here.",
         "The reader has met “{quote}” many times, and will supply those stories in place of \
          yours. Give them a circumstance that they have not met.",
         "{?excuse}“{quote}” is how people in ghost stories always explain things away. The reader \
-         knows the formula, and knows that it will prove false. Give this person an excuse that \
-         might really be true.",
+         knows the formula, and expects it to prove false. Supply an explanation that might really \
+         be true.",
+        "{?memory}“{quote}” is what every survivor in fiction reports. The reader accepts the \
+         claim and hears nothing. Give the one thing about the sound that has stayed.",
+        "{?taboo}“{quote}” is the stock way to give something a bad name. The wariness of a crowd \
+         frightens nobody. Show one person paying a price to keep clear of it.",
     ],
 };
 
@@ -186,5 +203,20 @@ mod tests {
             "She blinked and it was gone.",
             &["blinked and it was gone"],
         );
+    }
+
+    #[test]
+    fn accepts_ordinary_gaze() {
+        assert_no_finding(&RULE, "His eyes followed her.");
+    }
+
+    #[test]
+    fn accepts_stored_belongings() {
+        assert_no_finding(&RULE, "I kept my things in the closet.");
+    }
+
+    #[test]
+    fn flags_door_that_opens_slowly() {
+        assert_quotes(&RULE, "The door slowly opened.", &["door slowly opened"]);
     }
 }

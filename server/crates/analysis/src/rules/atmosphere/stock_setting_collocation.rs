@@ -14,7 +14,7 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Major,
     patterns: "
-        noun:@fog @link|@adverb*3 word:@fog_verb!hang!drift
+        noun:@fog @link|@adverb*3 word:@fog_verb!hang!drift ( / in $ / @object / the {@noun} )
         word:tendril|wisp|blanket|veil|shroud|finger|curtain|wall of @adjective? noun:@fog
         word:tendril of noun:smoke|darkness|shadow
         word:swirling|creeping|rolling|ghostly noun:@fog
@@ -32,7 +32,8 @@ pub(super) static RULE: Rule = Rule {
         word:gnarled|skeletal|twisted|towering ( / @comma? @adjective ) noun:tree|branch|oak|\
             root|pine
         noun:leaves|tree|branch @link|@adverb*2 word:whisper|dance|claw
-        ~ leaves|gravel|snow|twig @link|@adverb*2 crunch @adverb? ( underfoot / ] under|beneath )
+        ~ leaves|gravel|snow|twig @link|@adverb*2 crunch @adverb? ( underfoot / ] under|beneath / \
+            under|beneath {@noun} )
         rustle|rustling of the? leaves
         sway|rustle|dance|flutter|billow @adverb? in the gentle|soft|cool|cold|night? breeze|wind
         + noun:wave @link|@adverb*2 word:crash|lap @adverb? against|on|at|onto {@concrete}
@@ -56,9 +57,11 @@ pub(super) static RULE: Rule = Rule {
         cold|dark|rainy|stormy|foggy|gloomy @comma|and? dark|cold|rainy|stormy|windy|foggy|gloomy|\
             dreary|moonless @name|winter|autumn? night
         + stormy night
-        cover|coat|cake in ( @adjective? / a thick layer of ) dust|cobwebs ( / and cobwebs|dust|\
-            grime )
-        deep in|into|within the woods|forest
+        cover|coat|cake in ( @adjective? cobwebs / a thick layer of dust|cobwebs ) ( / and cobwebs|\
+            dust|grime )
+        cover|coat|cake in @adjective? dust and cobwebs|grime
+        + cover|coat|cake in @adjective? dust
+        + deep in|into|within the woods|forest
         rain @link|@adverb*2 pour|come down in sheets|buckets|torrents
         dark|storm|ominous|black clouds @link|@adverb*2 gather|loom|roll
         not a cloud in the sky
@@ -77,18 +80,18 @@ pub(super) static RULE: Rule = Rule {
         the ravages of time
         ~ rusty|rusted|wrought iron gate
         <!the|@possessive|@demonstrative|@number prop:@gothic_prop
-        word:@temper_adjective noun:sky|cloud|wind|sea|wave|storm|rain|thunder|moon
+        word:@temper_adjective noun:sky|cloud|wind|sea|waves|storm|rain|thunder|moon
         noun:@dwelling @link|@adverb*2 word:loom|brood|crouch|squat|glower
         @dwelling @link? stand @adverb? silent|dark|grim|proud|tall and silent|dark|brooding|\
             foreboding|imposing|forbidding
         word:brooding|looming|foreboding|forbidding noun:@dwelling|trees|forest
         + word:crumbling|decaying|decrepit|dilapidated|ramshackle|derelict|sprawling old? \
             noun:@dwelling
-        nestle @adverb? in|among|between|amid|within {valley|hill|mountain|woods|forest|tree|\
-            pine|countryside|heart}
+        nestle @adverb? in|among|between|amid|within ( {valley|hill|mountain|woods|forest|trees|\
+            pines|countryside} / the heart of {@noun} )
         ( @location|place that? time have? forget / forgotten|untouched|abandoned by time ) $
-        cloud @link|@adverb*2 ( blot out / cover|obscure|swallow|smother / scud|race across ) the \
-            moon|stars
+        cloud @link|@adverb*2 ( blot out / swallow|smother / scud|race across ) the moon|stars
+        + cloud @link|@adverb*2 cover|obscure the moon|stars
         moon @link|@adverb*2 peek|peep|peer out? ( from? behind / through / between ) the? \
             @adjective? cloud|tree|branch
         ( blood red moon|sky|sunset / moon|sky be|turn a? blood red )
@@ -102,8 +105,8 @@ pub(super) static RULE: Rule = Rule {
             crack
         noun:wind|cold @link|@adverb*2 word:bite|nip|cut|slice at|into|through @possessive \
             @adjective? skin|face|cheek|flesh|bone|coat
-        noun:branch|bough|tree @link|@adverb*2 word:reach|grasp|clutch|snatch|stretch out|up|\
-            down? ] like|for|at
+        noun:branch|bough|tree @link|@adverb*2 word:reach|grasp|clutch|snatch|stretch out|up|down? \
+            ( ] like / for|at @object / like|for|at {@noun!mile!@measure_unit} )
         branch ( / of {@noun} ) @link|@adverb*2 ( scrape|scratch|tap at|against|on the|@possessive \
             window|glass|pane / whip|lash at? @possessive face )
         word:grasping|clawing|gnarly noun:branch|bough|tree|root|vine
@@ -147,12 +150,12 @@ pub(super) static RULE: Rule = Rule {
         + noun:storm|gale @link|@adverb*2 word:howl|batter|lash|unleash
         + noun:thunder!@gerund @link|@adverb*2 word:roll|growl|grumble|clap|shake
         + noun:cobweb @link|@adverb*2 word:hang|cling|drape|festoon|adorn|cover|dangle
-        + noun:dust @link|@adverb*2 word:coat|blanket|cover every|everything
+        + noun:dust @link|@adverb*2 word:coat|blanket|cover ( everything / every {@noun} )
         + noun:leaves @link|@adverb*2 word:skitter|swirl
         tree|oak|pine|gargoyle|statue|tower|yew @link? [ ( stand silent? guard|watch|vigil / \
             keep silent watch|vigil ) ]
         @possessive former glory|grandeur
-        be|become|like @adverb? a [ ghost town ]
+        ( <!@name be / become|like ) @adverb? a [ ghost town ]
         hustle and bustle
         word:bustling noun:city|town|market|metropolis|street|cafe|marketplace
         word:lush|verdant green? noun:greenery|forest|vegetation|foliage|grass|garden|valley
@@ -164,41 +167,41 @@ pub(super) static RULE: Rule = Rule {
         + @adjective? [ miles from anywhere|civilisation ]
         dead|bare|leafless @comma? twisted|gnarled tree|branch
         cut off from the rest|outside of? the? world|civilisation
-        + word:thick|dense|cold ( / layer of ) noun:@fog @link|@adverb*2 cover|surround|fill|\
+        + word:thick|dense|cold ( / layer of ) noun:@fog ] @link|@adverb*2 cover|surround|fill|\
             settle|hang
         + noun:trees @link|@adverb*2 word:tower ] over|above
         hallway|hall|corridor|tunnel|road|forest|woods|stairs|path|trees|maze @link|@adverb*3 go|\
             stretch on? ( forever|endlessly / for ever )
         seemingly endless|infinite @location|maze
         noun:trees|forest|woods @link|@adverb*3 close in ] on|around
-        + word:gentle|soft|light noun:breeze @link|@adverb*2 rustle|stir|ruffle|carry
+        + word:gentle|soft|light noun:breeze ] @link|@adverb*2 rustle|stir|ruffle|carry
         + rain @link? beat|tap|drum a @adjective? rhythm|tattoo
         + long @comma? winding road|driveway|path
         + noun:chimneys|branches|spires|towers|trees @link? word:claw at the @adjective? sky|heavens
         + windows @link? stare|gaze sightlessly|blindly|blankly|vacantly
         + somewhere ( in the distance / ) @comma? a dog bark
-        + noun:lightning word:flash @comma? and? illuminate
+        + noun:lightning word:flash ( ] @comma? and? illuminate / @comma? and? illuminate {@noun} )
         + it be dark and foggy|cold|stormy|rainy|gloomy
     ",
     select_matches,
     reasons: &[
-        "{?word}“{quote}” is a pairing from so many stories that nobody sees it any more. \
-         Borrowed scenery makes the place feel safe. Describe what is particular to this one.",
+        "{?word}“{quote}” is a pairing from so many stories that nobody sees it any more. Borrowed \
+         scenery makes everything near it look painted. Break the pair, or do without it.",
         "“{word}” is one of the first words that any writer puts with “{noun}”. What is expected \
-         goes unseen. Replace it with something observed.",
-        "“{quote}” is stock description. A place that could be anywhere has no hold on the \
-         reader. Replace the phrase with a detail that belongs to this one.",
+         goes unseen. Find a word of your own, or state the plain fact.",
+        "“{quote}” is stock description. What could be in any story has no hold on the reader. \
+         Replace the phrase with a detail that belongs to this one.",
         "“{quote}” has been written too often to call up a picture. Cut it, or look until you \
          find what other writers missed.",
         "The reader has met “{quote}” many times, and gets no picture from meeting it again. \
-         Atmosphere starts with what they did not expect. Look at the place afresh.",
+         Atmosphere starts with what they did not expect. Look at the subject afresh.",
         "{list} arrive within a few lines of each other. So many stock props together make the \
          place look staged. Keep one and have somebody use it.",
         "You furnish this stretch with {count} of the genre’s stock props, among them {list}. \
          Each makes the others less alarming. Replace them with one object that should not be \
          there.",
-        "{list} are there to certify that the place is gothic. A house frightens by being lived \
-         in. Show what its occupant has left lying about.",
+        "{list} are there to certify that the place is gothic. An inventory frightens nobody. Show \
+         one trace of whoever was here last.",
     ],
 };
 
@@ -307,5 +310,15 @@ mod tests {
             "Somewhere in the distance, a dog barked.",
             &["Somewhere in the distance, a dog barked"],
         );
+    }
+
+    #[test]
+    fn accepts_wave_of_a_hand() {
+        assert_no_finding(&RULE, "She gave an angry wave.");
+    }
+
+    #[test]
+    fn accepts_extent_of_a_forest() {
+        assert_no_finding(&RULE, "The trees stretched for miles.");
     }
 }

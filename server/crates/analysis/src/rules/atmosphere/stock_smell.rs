@@ -11,46 +11,51 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Moderate,
     patterns: "
-        @smell_noun of @adjective? source:death|decay|rot|fear|evil|despair|desperation|\
+        @smell_noun of @adjective!dry? source:death|decay|rot|fear|evil|despair|desperation|\
             decomposition!@gerund
-        @smell_noun of @word*6 [ fill|hang|cling|linger|permeate heavy|thick|@adverb? in|to? the \
-            @adjective? air|room ]
-        air @link|hang|@adverb*2 thick|heavy|alive with the @adjective? @smell_noun
-        fill|assault|hit|invade|sting|burn|flood @possessive nostrils|nose
-        metallic|coppery tang|taste|smell|scent
-        sickly|sickeningly sweet !voice|tone|smile
+        @smell_noun of @word*6 [ motion:fill|hang|cling|linger|permeate heavy|thick|@adverb? in|\
+            to? the @adjective? air|room ]
+        air @link|hang|@adverb*2 thick|heavy|alive with the @adjective? @smell_noun ( / of {@noun} \
+            / of {@noun} and !@determiner {@noun} )
+        <!water fill|assault|hit|invade|sting|burn|flood|assail|attack|reach|meet|permeate \
+            @possessive nose:nostrils
+        ( assault|invade / @smell_noun @word|@comma*8 [ fill|hit|sting|burn|flood ) @possessive \
+            nose:nose
+        metal:metallic|coppery tang|taste|smell|scent
+        sickly|sickeningly sweet @comma|@adjective*2 @smell_noun|air|breath|rot|decay
+        @smell_noun|smell|air|breath @word|@comma|@dash|@colon*6 [ sickly|sickeningly sweet ]
         smell|reek|stink like|of source:death|decay!@gerund
         @smell_noun|smell|reek of|like rotting|rotten|decaying|burning|burnt flesh|meat|eggs
         musty ( / @comma? @adjective ) smell|odour|scent !of
-        ~ @smell_noun ( / of @word @word*3 ) @link|@adverb*2 waft|assault
-        @smell_noun ( / inside / of|in @word @word? ) @copula @adverb? @foul_adjective|@bad_label|\
-            unbelievable
+        ~ @smell_noun ( / of @word @word*3 ) @link|@adverb*2 ( motion:waft / assault @object|\
+            senses? )
+        <!of @smell_noun ( / inside / of|in @word @word? ) @copula @adverb? @foul_adjective|\
+            @bad_label|unbelievable
         @smell_noun @link|@adverb*2 ( make @object|@name want? to? gag|retch|vomit / make @object \
-            want to throw up / hit @object|@name )
+            want to throw up / hit @object|@name !nose|nostrils )
         @foul_adjective|rotten|rotting ( / @comma? @adjective ) @smell_noun!perfume!fragrance
         metallic|coppery|iron stench|odour|reek|stink
         smell|reek|stink @adverb? like|of source:rot|evil|fear|despair|corruption|neglect!@gerund
         smell|reek|stink|@smell_noun like|as|of if|though? something have? die|dead
         @smell_noun|smell|reek of sulphur and brimstone
         @smell_noun @link|@adverb*2 ( make @possessive eyes water / turn @possessive stomach )
-        assail|attack|reach|meet|permeate @possessive nostrils
         smell|reek|stink|@smell_noun of|like @adjective? @noun @comma? @noun? and source:death|\
             decay|rot|despair|fear|neglect|misery|evil!@gerund
         wave|blast|wall|gust of @foul_adjective|stale|musty|rotten air|breath
         + rancid|putrid|fetid|foul|rotten breath
-        @smell_noun ( / of @word @word*3 ) @link|@adverb*2 waft @adverb? through|in|into|on the \
-            @adjective? air
+        @smell_noun ( / of @word @word*3 ) @link|@adverb*2 motion:waft @adverb? through|in|into|on \
+            the @adjective? air
         smell|stench|odour be so bad|strong|foul|awful|horrible ] that|@personal
         the worst|foulest smell|stench|odour
         + horrible|awful|terrible|horrid|disgusting|vile smell|stench|odour !of
         + @smell_noun of freshly @past_participle @noun
-        + @smell_noun of @word*5 [ waft|drift ( on|in the breeze|air|wind / ] through|from|up|in|\
-            into|over )
-        + @smell_noun of @word*5 [ envelop|embrace|wrap|greet around? @object ] $
+        + @smell_noun of @word*5 [ motion:waft|drift ( on|in|through the breeze|air|wind / ] \
+            through|from|up|in|into|over )
+        + @smell_noun of @word*5 [ motion:envelop|embrace|wrap|greet around? @object ] $
         + faint|lingering @smell_noun of @word*4 linger|cling
         + @smell_noun of @word*5 mingle with {@smell_noun|tang|air}
         + like a thousand|hundred? rotting corpse|carcass|body
-        + @smell_noun of @word*5 [ fill the|@possessive kitchen|house|apartment|lungs ]
+        + @smell_noun of @word*5 [ motion:fill the|@possessive kitchen|house|apartment|lungs ]
     ",
     select_matches: select_all,
     reasons: &[
@@ -61,7 +66,13 @@ pub(super) static RULE: Rule = Rule {
         "“{quote}” is the standard wording for a smell, and the reader passes over it. Keep the \
          source, if there is one, and find your own words for it.",
         "“{quote}” is too familiar to make the reader smell anything. Drop the formula and keep \
-         only what is particular to this place.",
+         only what is particular to this smell.",
+        "{?motion}“{quote}” has the smell do what every smell in fiction does. The reader gets the \
+         formula and no odour. Say where it is strongest, or what it gets into.",
+        "{?nose}“{quote}” is the stock way to deliver a smell or a breath of air. The reader knows \
+         what a nose is for. Cut the anatomy and give the thing itself.",
+        "{?metal}“{quote}” is what fiction gives to blood, fear and machinery alike. The reader \
+         has had it too often to taste or smell it. Find a comparison of your own.",
     ],
 };
 
@@ -111,5 +122,15 @@ mod tests {
             "The aroma of freshly brewed coffee woke her.",
             &["aroma of freshly brewed coffee"],
         );
+    }
+
+    #[test]
+    fn accepts_blow_to_the_nose() {
+        assert_no_finding(&RULE, "The ball hit his nose.");
+    }
+
+    #[test]
+    fn accepts_sweet_drink() {
+        assert_no_finding(&RULE, "The tea was sickly sweet.");
     }
 }

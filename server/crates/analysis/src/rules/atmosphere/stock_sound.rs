@@ -14,10 +14,13 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Major,
     patterns: "
-        ( blood curdling / bloodcurdling / ear piercing|splitting|shattering / earsplitting / \
-            gut wrenching ) @noun?
-        piercing|deafening|guttural|thunderous|agonizing|bloody scream|shriek|screech|roar|growl|\
-            wail|howl|crash|bang|moan|sound|noise|boom
+        ( blood curdling / bloodcurdling ) @noun!@function?
+        ( ear piercing|splitting|shattering / earsplitting / gut wrenching ) @comma|@adjective*2 \
+            @sound|@cry|@noise|@grin|sob|volume|pitch
+        @copula @adverb? [ ( ear piercing|splitting|shattering / earsplitting ) $
+        piercing|deafening|guttural|thunderous|agonizing scream|shriek|screech|roar|growl|wail|\
+            howl|crash|bang|moan|sound|noise|boom
+        bloody scream|shriek|screech
         + sickening|resounding|dull thud|crunch|crack|snap|thump|squelch|sound
         footstep|footfall|@cry|@grin|sound|shot|gunshot|step|bang|knock @link|@adverb!be*2 echo|\
             reverberate|resonate ] @adverb? through|throughout|off|down|in|across|around \
@@ -30,7 +33,8 @@ pub(super) static RULE: Rule = Rule {
         fluorescent light @link|@adverb*2 hum|buzz
         floorboard|floor|stair @link|@adverb*2 creak|groan ] @adverb? ( under|beneath / with every|\
             each )
-        creak|groan|scream|squeal|screech|shriek|whine @adverb? in protest
+        <!@person|@personal|@name|@body creak|groan|scream|squeal|screech|shriek|whine @adverb? in \
+            protest
         door @link? slowly creak open
         + creaking floorboard|door|stair|step
         ~ clink|clinking|clatter of {glass|cutlery|silverware|dish|plate|cup}
@@ -44,7 +48,8 @@ pub(super) static RULE: Rule = Rule {
         scream|cry|shriek of agony
         + door ( / behind @object ) @link|@adverb|all*2 slam|bang shut
         door @link|@adverb*2 creak loudly? $
-        twig|branch @link? snap $
+        twig @link? snap $
+        + branch @link? snap $
         + snap|snapping|crack of a twig
         + creak|creaking of the|a @adjective? floorboard|stair
         rustle|rustling in the bushes|leaves|trees|undergrowth
@@ -52,8 +57,7 @@ pub(super) static RULE: Rule = Rule {
         owl|wolf|dog|coyote|crow @link? hoot|howl|bark|caw somewhere? in the distance
         creak|groan|squeal|screech on its|their? rusty|rusted hinges
         lightning flash and thunder roar|boom|crash|roll|rumble
-        door @link|@adverb*2 ( groan|creak|swing slowly / groan|squeak ) open
-        door slowly open|swing open? $
+        door @link|@adverb*2 ( groan|creak slowly / groan|squeak ) open
         ^ [ noise:bang|thud|thump|crash|boom|crack|creak|slam|crunch ] @exclamation_mark
         + ( slowly creak / creak slowly ) open
         maniacal|demonic|sinister|evil laughter
@@ -62,9 +66,9 @@ pub(super) static RULE: Rule = Rule {
         @cry_adjective ( / @comma? @cry_adjective ) @cry
         @cry|gasp|sob|whimper @link|@adverb*2 ( escape from? / tear|rip|erupt|burst itself? from \
             ) @possessive lips|throat|lungs
-        hinge @link|@adverb*2 shriek|scream|squeal|groan|screech|protest|whine
+        hinge @link|@adverb*2 shriek|scream|squeal|groan|screech|protest|whine ( / in protest )
         @dwelling|floorboard|timber|stair @link|@adverb*2 creak|groan and creak|groan|moan
-        voice|whisper|laugh _*2 like @adjective|@gerund? leaves|gravel|glass|sandpaper|stone|\
+        voice:voice|whisper|laugh _*2 like @adjective|@gerund? leaves|gravel|glass|sandpaper|stone|\
             thunder|ice|parchment
         tick|ticking of the|a @adjective|grandfather*2 clock ] echo|fill|seem
         + wet|meaty|nauseating|ominous|hollow thud|thump|crunch|squelch|smack
@@ -74,7 +78,7 @@ pub(super) static RULE: Rule = Rule {
         + ghostly|phantom|spectral|mournful|disembodied|unearthly|agonized weeping|sobbing|\
             wailing|moaning|singing|chanting|whispering|laughter|footsteps|howl|cry
         + low|dark|throaty|menacing|raspy|cold|humourless ( / @comma? @adjective ) chuckle|cackle
-        + voice|whisper @copula? @adverb? a @adjective|@comma*3 purr|rasp|growl|hiss|rumble
+        + voice:voice|whisper @copula? @adverb? a @adjective|@comma*3 purr|rasp|growl|hiss|rumble
         + hoarse|harsh|strangled|choked whisper|sob|gasp|cry|scream
         + rattle|rattling|clank|clanking of chains
         + chains @link? rattle|clank
@@ -104,18 +108,19 @@ pub(super) static RULE: Rule = Rule {
     select_matches,
     reasons: &[
         "“{noise}” is lettering from a comic strip. The name of a noise, however loudly printed, \
-         is not heard. Say what shook, and who stopped moving.",
-        "“{quote}” is a stock sound effect. The reader registers that there is a noise and does \
-         not hear it. Drop the ready-made words and keep what only this listener would notice.",
-        "“{quote}” is the usual wording for this noise, so the reader no longer hears it. A sound \
-         reaches them when it is exact. Say what sets this one apart from others of its kind.",
-        "“{quote}” is a set phrase, and the reader skims it. Listen to the scene again and write \
-         down the part of the sound that you did not expect.",
-        "{?padding}“{quote}” is the stock way to report a cry, and it takes several words to do \
-         one verb’s work. The sound arrives late and muffled. Use the verb alone.",
-        "{?voice}“{quote}” is how fiction usually marks a speaker as strange or threatening. The \
-         reader recognises the type and hears nobody. Give one habit of speech or breath that is \
-         this speaker’s own.",
+         is not heard. Describe it, or show what it disturbs.",
+        "“{quote}” is a stock sound effect. The reader registers that there is a sound and does \
+         not hear it. Drop the ready-made words and keep what only a close listener would \
+         notice.",
+        "“{quote}” is the usual wording for such a sound, so the reader no longer hears it. A \
+         sound reaches them when it is exact. Say what sets this one apart, or cut the phrase.",
+        "“{quote}” is a set phrase, and the reader skims it. Imagine the sound again, and write \
+         down the part of it that you did not expect.",
+        "{?padding}“{quote}” is the stock way to get a sound out of a throat, and it takes several \
+         words to do one verb’s work. The sound arrives late and muffled. Find the one verb.",
+        "{?voice}“{quote}” comes from the small stock of voices that fiction hands out. The reader \
+         recognises the type and hears nobody. Give one habit of speech or breath that belongs to \
+         this one alone.",
     ],
 };
 
@@ -182,5 +187,15 @@ mod tests {
             "It gave a cry no human throat could make.",
             &["cry no human throat could make"],
         );
+    }
+
+    #[test]
+    fn accepts_modifier_on_a_soundless_noun() {
+        assert_no_finding(&RULE, "He had an ear-splitting headache.");
+    }
+
+    #[test]
+    fn accepts_protest_by_a_person() {
+        assert_no_finding(&RULE, "The baby screamed in protest.");
     }
 }
