@@ -13,14 +13,17 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Moderate,
     patterns: "
-        + <!to|@modal lesson:@insight_verb that @word @word @word @word @word*14 $
-        + <!to|@modal lesson:realise|understand|recognise|learn @personal|how|the|to|it @word \
-            @word*14 $
-        + lesson:teach|remind|show @object|@name that|how|about|more|the @word @word*14 $
+        + <!to|@modal lesson:@insight_verb that @word @word @word @word @word*14 ( / and|or a|the? \
+            _!@concrete!@past ) $
+        + <!to|@modal lesson:realise|understand|recognise|learn @personal|how|the|to|it !way @word \
+            @word*14 ( / and|or a|the? _!@concrete!@past ) $
+        + lesson:teach|remind|show @object|@name that|how|about|more|the !way @word @word*14 ( / \
+            and|or a|the? _!@concrete!@past ) $
         + lesson:know|sense @personal|the|this|@possessive @word*5 would|'d|will @word @word*10 $
         + @comma|@dash [ a @adjective|@gerund|@comma*3 gloss:@generality|@gloss_noun|@vehicle|\
-            gesture @word @word*18 ] @period
-        + outcome:feeling|felt|feels !no|like|of @word @word @word*10 $
+            gesture !later|earlier|ago|after|before|off|from|too @word @word*18 ] @period
+        + outcome:feeling|felt|feels !no|like|of|for ( !@possessive @word / @possessive !way ) \
+            @word @word*10 $
         + outcome:leaving|left @object|@name with|feeling|@adjective @word @word*10 $
         + <!to outcome:find a|the|@possessive? @adjective? @abstract|sense @word*10 $
         + that|which [ forecast:would|will @adverb? @base_form @word @word*10 ] $
@@ -39,24 +42,30 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches,
     reasons: &[
-        "{?lesson}In the paragraph’s last sentence, “{quote}” states the conclusion that the rest \
-         was leading to. A reader who is handed the point has nothing to carry into the next \
-         paragraph. Cut it and end on something that happens.",
-        "{?lesson}“{quote}” rounds the paragraph off by spelling out what has been understood. \
-         That closes the question, and unease needs it left open. Stop before the explanation.",
+        "{?lesson}In the paragraph’s last sentence, “{quote}” states a conclusion outright. A \
+         reader who is handed the point has nothing to carry away. Cut it and let what happens \
+         make the point.",
+        "{?lesson}“{quote}” spells out what has been understood, just as the paragraph closes. \
+         That settles the question, and tension needs it left open. Do without the explanation.",
         "{?gloss}The last sentence of the paragraph goes on to “{quote}”, which is comment in \
          general terms. The strongest position on the page is spent on an abstraction. Cut it and \
          let the paragraph stop sooner.",
         "{?gloss}“{quote}” is added to the paragraph’s closing sentence to say what it all amounts \
          to. The reader would have got there alone, and been more troubled for it. Remove it.",
-        "{?outcome}“{quote}” winds the paragraph up with a summary of its emotional result. A \
-         feeling that has been totalled is finished with. End on an act or an object that implies \
-         it.",
-        "{?forecast}“{quote}” closes the paragraph by promising that all this will matter. A \
-         promise of significance creates none. Let the consequences show when they come.",
-        "{?summary}With “{quote}” the paragraph closes on a verdict about itself. What has been \
-         summed up cannot go on troubling the reader. Cut the verdict and end on something seen or \
+        "{?outcome}“{quote}” sums up a result in general terms, in the paragraph’s last sentence. \
+         What has been totalled is finished with. Give an act or an object that implies it.",
+        "{?forecast}“{quote}” spends the paragraph’s last sentence on a forecast in general terms. \
+         A promise of consequences creates none. Let them show when they come.",
+        "{?summary}With “{quote}” the paragraph’s last sentence passes a verdict. What has been \
+         summed up cannot go on troubling the reader. Cut the verdict and trust what is seen or \
          done.",
+        "“{quote}” turns to general terms in the paragraph’s last sentence. That is the sentence \
+         that the reader keeps, and these words give them nothing to hold. Put a particular in \
+         their place.",
+        "The paragraph is nearly over when “{quote}” steps back to comment. Comment releases \
+         whatever pressure has built up. Strike it out.",
+        "“{quote}” explains, at the point where the paragraph should stop. The reader is left \
+         nothing to work out in the pause. Leave it unsaid.",
     ],
 };
 
@@ -118,5 +127,23 @@ mod tests {
     #[test]
     fn accepts_lesson_in_prose_without_other_faults() {
         assert_no_finding(&RULE, &format!("{EVENTS} {LESSON}"));
+    }
+
+    #[test]
+    fn accepts_time_adverbial_that_ends_a_paragraph() {
+        assert_quotes_among_faults(
+            &RULE,
+            &format!("{EVENTS} It came again, a moment later."),
+            &[],
+        );
+    }
+
+    #[test]
+    fn quotes_both_coordinated_nouns() {
+        assert_quotes_among_faults(
+            &RULE,
+            &format!("{EVENTS} She knew that grief has a beginning and an end."),
+            &["knew that grief has a beginning and an end"],
+        );
     }
 }

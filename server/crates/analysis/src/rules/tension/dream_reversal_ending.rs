@@ -4,7 +4,7 @@ use crate::document::Document;
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
 use crate::pattern::Match;
-use crate::rules::context::is_followed_by;
+use crate::rules::context::{is_followed_by, select_asserted};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -14,16 +14,19 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Critical,
     patterns: "
-        it|this|everything|thing @link|all*3 just|only|all a @adjective? \
-            dream|nightmare|hallucination
-        it|this|everything have all be a @adjective? dream|nightmare|hallucination
+        <!wish|hope|pray|think|believe|assume|@reflexive|maybe|perhaps|like|though it|this|\
+            everything|thing @link|all*3 just|only|all a @adjective? dream|nightmare|hallucination
+        <!wish|hope|pray|think|believe|assume|@reflexive|maybe|perhaps|like|though it|this|\
+            everything have all be a @adjective? dream|nightmare|hallucination
     ",
     select_matches,
     reasons: &[
         "“{quote}” refunds everything that the reader has paid in. What did not happen cannot \
          haunt anyone. Let the events stand, or leave evidence that they did.",
-        "Ending on “{quote}” tells the reader that they were foolish to care. Keep the \
-         consequences and cut the waking.",
+        "So near the end, “{quote}” tells the reader that they were foolish to care. Keep the \
+         consequences and cut the excuse.",
+        "“{quote}” is the oldest way out of a story. It spares you an ending and costs you the \
+         reader’s trust. Let it have happened.",
     ],
 };
 
@@ -38,7 +41,7 @@ fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
         100 * remaining_word_count <= ENDING_PERCENTAGE * document.word_count
             && !is_followed_by(document, found, &[Category::Contrast], 3)
     });
-    matches
+    select_asserted(document, matches)
 }
 
 #[cfg(test)]
@@ -66,5 +69,15 @@ mod tests {
                     to the harbour, as they did on any morning of the week. It was only a dream. \
                     But the sheets were wet.";
         assert_no_finding(&RULE, text);
+    }
+
+    #[test]
+    fn accepts_self_reassurance() {
+        assert_no_finding(&RULE, "She told herself that it was only a dream.");
+    }
+
+    #[test]
+    fn accepts_wish() {
+        assert_no_finding(&RULE, "He hoped it was all a bad dream.");
     }
 }

@@ -11,9 +11,9 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Major,
     patterns: "
-        SPEECH [ as you well|already? know|remember|recall ] @comma? @word*6 our|your \
-            @adjective? @person
-        SPEECH [ as we both|all know ]
+        SPEECH <!soon|far|long|well [ as you well|already? ( know ] @comma? / remember|recall ] \
+            @comma ) @word*6 our|your @adjective? @person
+        SPEECH <!soon|far|long [ as we both|all know ]
         SPEECH [ you know as well as i do? ] that? @word*4 our|your @adjective? @person
         SPEECH ^ [ as you well|already? know ] @comma @name @comma
         SPEECH [ you will recall|remember ] @comma as you
@@ -21,9 +21,11 @@ pub(super) static RULE: Rule = Rule {
     select_matches: select_all,
     reasons: &[
         "“{quote}” admits that the listener does not need to be told. The speech is aimed at the \
-         reader, who can tell. Let the history surface in what these people avoid saying.",
-        "After “{quote}”, one character briefs another on what both know. People who share a \
-         past refer to it in fragments. Give the fragment and let the reader work.",
+         reader, who can tell. Let the fact surface in what these people avoid saying.",
+        "With “{quote}”, one character briefs another on what both know. People refer to shared \
+         knowledge in fragments. Give the fragment and let the reader work.",
+        "“{quote}” is an excuse for handing the reader information. The speaker turns into your \
+         mouthpiece. Move the fact into the narration, or give them a reason to argue over it.",
     ],
 };
 
@@ -58,5 +60,10 @@ mod tests {
             "“As you know, Lucian, the treaty forbids it.”",
             &["As you know"],
         );
+    }
+
+    #[test]
+    fn accepts_temporal_clause() {
+        assert_no_finding(&RULE, "“As soon as you know, ring your mother.”");
     }
 }

@@ -9,26 +9,28 @@ use crate::rules::{Rule, Severity};
 pub(super) static RULE: Rule = Rule {
     id: "inceptive_verb_cluster",
     dimension: Dimension::Tension,
-    title: "Actions that never happen",
+    title: "The long way to the verb",
     essay_id: EssayId::Dread,
     severity: Severity::Minor,
     patterns: "
         onset:begin|start @adverb? ( to @base_form!@gradual_verb / @gerund!@gradual_verb )
         onset:make @possessive way
-        ~ can|could not help but @base_form
+        ~ can|could not compulsion:help but ( @base_form / be @adverb? @past_participle|@adjective )
     ",
     select_matches,
     reasons: &[
-        "Close together you have {list}. Each puts a spare verb ahead of the action, and the \
-         habit slows the scene. Let things simply happen.",
-        "You approach the action through an extra verb {count} times here: {list}. The \
-         repetition slows the scene. Go straight to the verb that matters.",
-        "“{quote}” takes the long way to a plain act. The delay adds words and no suspense. Use \
-         the main verb alone.",
-        "“{quote}” puts a stock phrase in front of the verb. The act is weaker for being \
-         introduced. Cut to the verb.",
-        "“{quote}” pads the one word that matters. Strike out the rest and the sentence will \
+        "Close together you have {list}. Each spends extra words where one verb would do, and the \
+         habit slows the prose. Let things simply happen.",
+        "You take a detour to the action {count} times here: {list}. The repetition drags. Give \
+         each act one exact verb.",
+        "{?compulsion}“{quote}” puts a stock phrase in front of the verb. It claims a struggle \
+         that takes no part in the sentence. Cut to the verb.",
+        "“{quote}” takes the long way to a plain statement. The delay adds words and no suspense. \
+         Use one verb.",
+        "“{quote}” is a verb with padding round it. Strike out the padding and the sentence will \
          move.",
+        "“{quote}” spreads one verb’s work over several words. The force leaks out between them. \
+         Say it directly.",
     ],
 };
 

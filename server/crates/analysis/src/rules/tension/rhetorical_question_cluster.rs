@@ -10,18 +10,18 @@ use crate::rules::{Rule, Severity};
 pub(super) static RULE: Rule = Rule {
     id: "rhetorical_question_cluster",
     dimension: Dimension::Tension,
-    title: "Questions in place of dread",
+    title: "A volley of questions",
     essay_id: EssayId::Dread,
     severity: Severity::Moderate,
     patterns: "",
     select_matches,
     reasons: &[
-        "“{quote}” opens a run of {count} questions that the reader should be asking. Put into \
-         words for them, the questions stop being theirs. Give the fact that raises them.",
-        "From “{quote}” you ask {count} questions in a row, and the scene stands still for all \
-         of them. Cut them and show what the character does without answers.",
-        "The {count} questions that start at “{quote}” display bewilderment without adding to \
-         it. Keep the strangest, if any, and delete the rest.",
+        "“{quote}” opens a run of {count} short questions. A reader who is handed the questions \
+         stops asking any. Give the fact that raises them.",
+        "From “{quote}” you ask {count} questions in a row, and the story stands still for all of \
+         them. Cut them and show what is done next.",
+        "The {count} questions that start at “{quote}” wear each other out, and each presses less \
+         than the last. Keep the sharpest and delete the rest.",
     ],
 };
 

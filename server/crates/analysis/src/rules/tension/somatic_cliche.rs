@@ -13,28 +13,31 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Major,
     patterns: "
-        @pulse ( / feel like it ) @link|@adverb|about*3 ( @pulse_verb!beat!throb!tighten / go|pump|\
-            @pulse_verb so|even|a|little|bit|much|@intensifier*3 @pulse_manner / @pulse_verb more \
-            @pulse_manner / miss a beat / @pulse_verb @pulse_manner and @pulse_manner / \
-            @pulse_verb like crazy|mad ) ( / a beat / in|inside|into|to|from|against|through|out \
-            of? @possessive chest|ribs|ears|throat|ribcage|stomach|feet )
-        pounding|racing|hammering|thudding|thumping @pulse
+        <!the organ:@pulse ( / feel like it ) @link|@adverb|about*3 ( \
+            @pulse_verb!beat!throb!tighten / go|pump|@pulse_verb so|even|a|little|bit|much|\
+            @intensifier*3 @pulse_manner / @pulse_verb more @pulse_manner / miss a beat / \
+            @pulse_verb @pulse_manner and @pulse_manner / @pulse_verb like crazy|mad ) ( / a beat \
+            / in|inside|into|to|from|against|through|out of? @possessive chest|ribs|ears|throat|\
+            ribcage|stomach|feet )
+        pounding|racing|hammering|thudding|thumping organ:@pulse
         heart @link|beat|stuck|lodged*2 in @possessive throat|mouth|ears
-        <!his|her|'s|their heart ( / feel like it have? ) @adverb|about|all|but*2 stop ( dead|\
-            cold? $ / ] when|as|for )
+        <!his|her|'s|their|the|its|whose heart ( / feel like it have? ) @adverb|about|all|but*2 \
+            stop ( dead|cold? $ / ] when|as / ] for a )
         + heart @link? heavy
         blood ( / in @possessive body|veins ) @link|@adverb*2 ( run|go|turn|grow ice|icy? cold / \
-            turn to|into ice / freeze|boil|curdle )
+            turn to|into ice / freeze|boil|curdle !in|on / freeze|boil|curdle in @possessive|the \
+            veins|body / freeze|boil|curdle in @emotion )
         blood|colour @link|@adverb*2 ( drain|rush from / drain|rush|go out of / leave ) {face|\
             cheeks}
         blood|pulse @link|@adverb*2 pound|rush|roar|pump @adverb? in|through|to @possessive ears
-        stomach|gut|insides @link|@adverb*3 @gut_verb
+        organ:stomach|gut|insides @link|@adverb*3 @gut_verb ( / over $ / to|into ice|water|lead|\
+            stone )
         + turn|churn @possessive stomach
         heart|stomach|gut @link? give|do a? @adjective|@comma*3 flip? @gut_motion
-        knot|pit|butterflies|lump|tightness|ache|weight|flutter|hollow _*2 in|of @possessive \
-            stomach|throat|gut|chest
+        ( knot|pit|butterflies|lump|tightness|ache|weight|flutter|hollow _*2 in / knot|pit|\
+            tightness|flutter of ) @possessive stomach|throat|gut|chest
         sick to @possessive stomach
-        + throat|chest @link|@adverb*2 tighten|constrict|clench|tight|ache|heave
+        + throat|chest @link|@adverb*2 tighten|constrict|clench|tight|ache|heave !from
         mouth|throat @link|@adverb*2 go|turn|run @adverb|bone? dry
         bile|vomit @link*2 rise ( / up? in|to|into? @possessive throat )
         breath @link|@adverb|get*2 catch|hitch|quicken|stuck ( $ / in @possessive throat|chest / ] \
@@ -43,8 +46,8 @@ pub(super) static RULE: Rule = Rule {
             realise ( / @personal @link|'d*2 holding )
         breath|breathing @link? come out? in @adjective|@comma|and*3 gasp|burst|pant|gulp|huff|\
             rasp|sob|spurt
-        knees|legs @link|@adverb*3 ( buckle|wobble / go|feel|grow|turn to|into|like? weak|water|\
-            @limb_substance / give out )
+        <!the|@concrete knees|legs @link|@adverb*3 ( buckle|wobble / go|feel|grow|turn to|into|\
+            like? weak|water|@limb_substance / give out )
         + hand|finger|lip|voice|body @link|@adverb*3 tremble|quiver|shaking ( $ / slightly / so? \
             @symptom_degree / so bad|hard|much / ] as )
         ( palms @link|@adverb|grow|get|become*3 sweat|sweaty|slick|clammy / hands @link|@adverb|\
@@ -52,23 +55,24 @@ pub(super) static RULE: Rule = Rule {
         shake|tremble|sob|shiver|cry|weep|sweat @symptom_degree!badly!violently
         ( cold sweat / break out in|into a cold? sweat )
         ~ bead of sweat
-        sweat @link|@adverb*3 bead|drip|trickle|pour|roll|run|form|slide|stream @adverb? on|down|\
+        + sweat @link|@adverb*3 bead|drip|trickle|pour|roll|run|form|slide|stream @adverb? on|down|\
             from ( {@body} / $ )
         knuckles @link|turn|go*2 white|whiten
-        + tear @link|@adverb*3 stream|roll|well|prick|sting|spill|slide|slip|trickle|pour|run|blur|\
-            fill|form|fall|flow|drip|build|pool|swell|escape|leak ( @adverb|up|out? down|up|in|at|\
-            from|of? the|corner|side|of*3 @name? @possessive @adjective? face|cheek|eyes|vision / \
-            up )
+        + tears:tear @link|@adverb*3 stream|roll|well|prick|sting|spill|slide|slip|trickle|pour|\
+            run|blur|fill|form|fall|flow|drip|build|pool|swell|escape|leak ( @adverb|up|out? down|\
+            up|in|at|from|of? the|corner|side|of*3 @name? @possessive @adjective? face|cheek|eyes|\
+            vision / <!run up )
         eyes @link|@adverb*2 well|brim|glisten|sting ( up / with @adjective|unshed? tears )
-        single|lone|solitary tear
-        unshed tears
-        blink|fight|choke|hold back the? tears
+        single|lone|solitary tears:tear ( !in / in @possessive eye )
+        unshed tears:tears
+        blink|fight|choke|hold back the? tears:tears
         eyes @link|@adverb*2 ( widen / go|grow|get|become @adverb? wide|wider|big|huge )
-        + jaw|mouth @link|@adverb*2 ( drop / hang|fall open / hit the floor )
+        + <!the|@concrete jaw|mouth @link|@adverb*2 ( drop / hang|fall open / hit the floor )
         adrenaline @link|@adverb*2 pump|course|surge|rush
         + rush|surge|burst|shot of adrenaline
         course through @possessive veins
-        searing|blinding|excruciating|shooting pain
+        searing|blinding|excruciating pain:pain
+        + shooting pain:pain
         face @link|@adverb*2 ( drain of all? colour|blood / lose all its? colour / go|turn \
             completely|ghost|sheet|paper? white|pale )
         heart @link|@modal|@adverb|feel|like|as|if|though|it|going|about|ready*8 ( explode $ / to|\
@@ -79,8 +83,10 @@ pub(super) static RULE: Rule = Rule {
         stop @possessive heart $
         @possessive whole|entire body @link|@adverb*3 ( shake|tremble|tense|freeze / go numb|cold|\
             stiff|rigid )
-        + shake|tremble|shiver ( so? violently / from head to toe / in @possessive boots )
-        + eyes @link|@adverb*2 fill up? with tears
+        + @personal|@object|@name|@person|@body|@comma|and|there @link|@adverb*3 [ shake|tremble|\
+            shiver so? violently ]
+        + shake|tremble|shiver ( from head to toe / in @possessive boots )
+        + eyes @link|@adverb*2 fill up? with tears:tears
         + with tears in @possessive eyes
         ~ shaky|wobbly legs|voice|breath
         scream|word|voice|cry|sob|laugh|laughter @link|@adverb|get*2 catch|die|stick|lodge|trapped|\
@@ -97,34 +103,34 @@ pub(super) static RULE: Rule = Rule {
         forget|dare how? to breathe
         fight|resist|suppress|swallow back|down? the urge to vomit|gag|retch|scream|run|cry
         taste|swallow back|down? the? bile
-        gorge @link? rise
+        @possessive [ gorge @link? rise ]
         stifle|suppress|swallow|muffle|smother a scream|sob|gasp|shriek
         bite|choke|hold back a scream|sob|gasp|cry
         sob|tremor|shudder|shiver @link|@adverb*2 rack|wrack|shake @possessive @adjective? body|\
             frame
-        + hot|salty|silent tears
+        + hot|salty|silent tears:tears
         tear @link|@adverb*2 ( burn|cloud|flood|spring at|to|behind|in? @possessive eyes|vision \
             / threaten to spill|fall )
         + tear stained|streaked face|cheek
-        legs|muscles|calves|thighs @link|@adverb*2 scream|burn $
-        every muscle|nerve|cell|bone in @possessive body
+        legs|muscles|calves|thighs @link|@adverb*2 ( pain:scream|burning / <!be pain:burn ) $
+        <!break every muscle|nerve|cell|bone in @possessive body ( / @link*2 scream|ache|tense|\
+            burn|hurt )
         nerves @link|@adverb*2 fray|jangle|scream|shot|taut
-        teeth @link|@adverb*2 chatter ] with|in|uncontrollably
-        knees @link|@adverb*2 ( knock / give way )
+        teeth @link|@adverb*2 chatter ( uncontrollably / with|in @adjective? @emotion )
+        knees @link|@adverb*2 ( knock !against|under|on|into|@determiner together? / give way )
         tongue @link? stick|cleave to the roof
         eyes @link|@adverb*2 bulge|pop out? of|from @possessive head|skull|socket
-        sheets|shirt|pyjamas @link? soaked|drenched in|with sweat
-        bile @link|@adverb*2 burn|sting|fill|creep|climb|surge|flood
+        + sheets|shirt|pyjamas @link? soaked|drenched in|with sweat
+        bile @link|@adverb*2 burn|sting|fill|creep|climb|surge|flood ( / up|in|at|into*2 {@body} )
         + heat|warmth|colour|blood|blush @link|@adverb*2 flood|rush|creep|rise|bloom|flare to|into|\
             up|in? @possessive cheeks|face|neck
         hardly|barely|scarcely|not dare to breathe
         + head|vision @link|@adverb*2 swim
         legs|limbs|feet @link|feel|@adverb*2 ( like / made of / heavy as ) concrete|@limb_substance
-        + make @possessive blood run cold
         freeze the|@possessive blood right? in the|@possessive veins
         pounding|hammering|racing|thudding of @possessive heart
         bring a lump to @possessive|@name 's? throat
-        pain @link|@adverb*2 rack|wrack @possessive @adjective? body
+        pain:pain @link|@adverb*2 rack|wrack @possessive @adjective? body
         wake|awake @word|@comma*7 [ drenched|soaked|covered|dripping in|with sweat ]
         + ( @pulse!heart / heart rate|beat ) @link|@adverb*2 ( increase|quicken|spike|accelerate / \
             speed|pick|go|shoot up )
@@ -144,12 +150,12 @@ pub(super) static RULE: Rule = Rule {
             stomach|gut|chest
         + hands|legs|knees @link|@adverb*2 ( not stop shaking|trembling / shake|tremble so hard|\
             much|bad|badly )
-        tears @link|@adverb*2 stream|well|prick up? down|in|at? @possessive face|cheek|eyes
+        tears:tears @link|@adverb*2 stream|well|prick up? down|in|at? @possessive face|cheek|eyes
         turn @possessive blood to|into ice
         quake in @possessive boots
         white knuckle|knuckled grip
         body @link? rack|wrack with|by sobs
-        + voice @link|@adverb*2 crack|break|catch ] $
+        + voice @link|@adverb*2 crack|break|catch!broken ] $
         + throat @link|@adverb*2 close up
         + hand fly to @possessive mouth|throat|chest
         + the rising bile
@@ -160,14 +166,20 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches,
     reasons: &[
-        "“{quote}” is one of fiction’s standard bodily reactions. It could belong to any \
+        "{?organ}“{quote}” is one of fiction’s standard bodily reactions. It could belong to any \
          character, so it tells nothing about this one. Show a reaction that is theirs alone.",
+        "{?organ}“{quote}” takes a reading from the same organ that every story consults. The \
+         reader notes the result and feels nothing. Keep them looking at the cause.",
+        "{?tears}“{quote}” gives tears in the words that always come with them. Tears so familiar \
+         move nobody. Show what the person does, or tries not to do.",
+        "{?pain}“{quote}” is pain in its standard wording, and it does not hurt to read. Say \
+         exactly what it is like, or what it stops the person doing.",
         "“{quote}” is a symptom that fiction has given to too many characters. The reader \
-         recognises it and does not feel it. Find what this person alone would do.",
-        "“{quote}” is a stock physical response. It stands in for a feeling and adds no tension. \
-         Keep the reader looking at the cause.",
+         recognises it and does not feel it. Find the detail that belongs to this body alone.",
+        "“{quote}” describes the body in stock terms. It would fit anyone, so it brings the reader \
+         no closer to this person. Be exact, or leave the body out of it.",
         "“{quote}” has been written so often that it is read as shorthand and not felt. Give a \
-         particular reaction, or none.",
+         particular sensation or act, or none.",
     ],
 };
 
@@ -248,5 +260,20 @@ mod tests {
             "She let out a breath she didn’t know she was holding.",
             &["let out a breath she didn’t know she was holding"],
         );
+    }
+
+    #[test]
+    fn accepts_anatomical_hollow() {
+        assert_no_finding(&RULE, "She kissed the hollow of his throat.");
+    }
+
+    #[test]
+    fn accepts_furniture_legs() {
+        assert_no_finding(&RULE, "The chair legs wobbled.");
+    }
+
+    #[test]
+    fn accepts_chattering_from_cold() {
+        assert_no_finding(&RULE, "Her teeth chattered in the wind.");
     }
 }

@@ -16,44 +16,52 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Major,
     patterns: "
         ( ^ / then|when|and|but|@comma|@personal|@name ) [ marker:suddenly ]
-        all of a|the sudden
+        all of a|the surprise:sudden
         + ( suddenly @comma? / appear|come ) [ out of ( nowhere / no where ) ]
-        + out of the blue
+        + out of the blue !@noun!@function!@name
         + ( ^ and|but? / @comma|and ) [ that be ( pointer:when / the pointer:moment ) @personal|\
             @name @adverb? hear|notice|feel|spot ( it|him|her|them $ / ) ]
-        before @personal|@name know ( it / what be happening )
-        before @personal|@name|anyone ( could / even? have time to / even? have a|the chance to ) \
-            even? react|blink
-        the? next thing @personal|@name know
-        in the blink of a eye
-        + then|when @comma? suddenly ] @comma
+        speed:before @personal|@name know ( it !@auxiliary|by|well / what be happening )
+        speed:before @personal|@name|anyone ( could / even? have time to / even? have a|the chance \
+            to ) even? react|blink
+        the? speed:next thing @personal|@name know
+        in the speed:blink of a eye
+        + then|when @comma? surprise:suddenly ] @comma
         ^ and|but? [ pointer:then @comma? @personal|@name see|hear|feel|notice it ] @period|\
             @ellipsis|@colon|@dash|@comma|@semicolon
-        + ^ and|but? [ then|when @comma? suddenly ]
-        + ^ [ suddenly ] @comma? @determiner|@possessive|@subject|@name|there|something
+        + ^ and|but? [ then|when @comma? surprise:suddenly ]
+        + ^ [ surprise:suddenly ] @comma? @determiner|@possessive|@subject|@name|there|something
         ^ it be ( pointer:then / at that|this pointer:moment ) that|when? @personal|@name notice|\
-            see|hear
+            see|hear ( it|him|her|them $ / )
         then|when @comma? something pointer:strange|weird|odd|terrible|horrible|unexpected happen
         ^ and|but? [ that be pointer:when @personal|@name see|hear|notice it|him|her|them ] \
             @period|@ellipsis|@colon|@dash
-        + ( ^ / then|and|@comma ) [ without any? warning whatsoever? ] @comma
+        + ( ^ / then|and|@comma ) [ without any? surprise:warning whatsoever? ] @comma
         + @comma|@ellipsis|and [ pointer:then @personal|@name see|hear it ] @period|@comma|\
             @ellipsis|@colon|@dash
     ",
     select_matches,
     reasons: &[
         "{?pointer}“{quote}” is a stock signal that the turn has come. A reader who has been \
-         signalled has nothing left to discover. Cut it and begin with what changes.",
+         signalled has nothing left to discover. Drop the signal and begin with the thing itself.",
         "{?pointer}“{quote}” points at the event and says that it matters. The announcement \
          softens it. Start with what happens.",
         "“{marker}” ushers in {count} events, one soon after another. The word warns the reader \
-         and then delivers the shock late. Cut it and let the event interrupt the sentence.",
+         and then delivers the news late. Cut it and let the event interrupt the sentence.",
         "You announce {count} surprises with “{marker}”, and each one lands softer than the \
          last. An event is sudden when nothing introduces it.",
-        "“{quote}” announces the surprise before it arrives. Nothing that has been announced can \
-         startle. Begin with the event.",
-        "“{quote}” tells the reader to be surprised, and gives them time not to be. Delete it \
-         and put the thing itself first.",
+        "{?surprise}“{quote}” announces the surprise. Nothing that has been announced can startle. \
+         Give the event alone.",
+        "{?surprise}“{quote}” tells the reader to be surprised, and gives them time not to be. \
+         Delete it and put the thing itself first.",
+        "{?speed}“{quote}” is a stock way to say that events outran notice. It takes longer than \
+         the jump that it describes. Cut straight to the result.",
+        "“{quote}” asserts abruptness in a worn phrase. The reader is informed of a jolt and feels \
+         none. Let the order of the sentences deliver it.",
+        "“{quote}” is a cushion where there should be an edge. Take it out, and the event will \
+         land harder.",
+        "With “{quote}” you comment on how the event arrives, in the usual words. The comment \
+         slows it down. Let it happen without remark.",
     ],
 };
 
@@ -124,5 +132,15 @@ mod tests {
             "Without warning, the shelf fell.",
             &["Without warning"],
         );
+    }
+
+    #[test]
+    fn accepts_blue_as_a_modifier() {
+        assert_quotes_among_faults(&RULE, "He stepped out of the blue car.", &[]);
+    }
+
+    #[test]
+    fn accepts_knowing_with_a_clause() {
+        assert_no_finding(&RULE, "She smiled before she knew it was him.");
     }
 }
