@@ -21,8 +21,8 @@ pub(super) static RULE: Rule = Rule {
          force that the words lack. Write the sentence, and save the fragment for one real blow.",
         "From “{opening}” you drop {count} fragments in a row. The device announces intensity, \
          and the reader hears the announcement. Keep one at most.",
-        "The {count} fragments that start with “{opening}” give labels and no event. Put a verb \
-         among them.",
+        "The {count} fragments that start with “{opening}” give labels and no event. Join them \
+         into a sentence in which something happens.",
     ],
 };
 

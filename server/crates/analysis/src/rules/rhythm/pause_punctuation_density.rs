@@ -22,16 +22,16 @@ pub(super) static RULE: Rule = Rule {
     reasons: &[
         "{?last}“{quote}” relies on stacked marks for its force. They look excited and excite \
          nobody. Use one.",
-        "{?last}The stacked marks in “{quote}” raise the narrator’s voice. Volume is the \
-         opposite of dread, and the reader steps back from it. Use one, and put the force in the \
-         words.",
-        "“{quote}” is the first of {count} places in a short stretch where the narration pauses on \
-         dots. The mark asks for a suspense that only words can make. End the sentences and let \
-         the facts hang.",
+        "{?last}The stacked marks in “{quote}” raise the narrator’s voice. The reader steps back \
+         from anyone who shouts. Use one, and put the force in the words.",
+        "{?last}“{quote}” ends in a pile of marks. They ask for a reaction that only the words can \
+         earn. Keep one.",
+        "“{quote}” is the first of {count} places within about a page where the narration pauses \
+         on dots. The mark asks for a weight that only words can give. Use ordinary punctuation.",
         "The narration breaks into dots {count} times from “{quote}” onward. A pause that is typed \
-         out is not felt. Use full stops.",
-        "Starting at “{quote}”, the narration uses {count} ellipses close together. Repeated, \
-         the pause becomes a mannerism and stops creating suspense. Keep one at most.",
+         out is not felt. Finish each sentence, or let it run on unbroken.",
+        "Starting at “{quote}”, the narration uses {count} ellipses within about a page. Repeated, \
+         the pause becomes a mannerism and stops being heard. Keep one at most.",
     ],
 };
 

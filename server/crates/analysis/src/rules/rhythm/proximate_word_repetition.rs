@@ -16,12 +16,12 @@ pub(super) static RULE: Rule = Rule {
     patterns: "",
     select_matches,
     reasons: &[
-        "“{quote}” is heard {count} times within a few lines. The repetition reads as an \
-         oversight. Keep the use that matters.",
+        "“{quote}” is heard {count} times in quick succession. The repetition reads as an \
+         oversight. Keep it only where it is needed.",
         "You lean on “{quote}” {count} times in one part of the passage. The ear starts to wait \
-         for it. Recast the sentences so that it is needed once.",
-        "“{quote}” recurs {count} times in a short stretch. Repetition is one of this genre’s \
-         best tools, and accidents blunt it. Cut all but one.",
+         for it. Recast the sentences so that they need it less.",
+        "“{quote}” recurs {count} times in a short stretch. Repetition is a strong tool, and \
+         accidents blunt it. Cut or replace the spare uses.",
     ],
 };
 

@@ -18,8 +18,8 @@ pub(super) static RULE: Rule = Rule {
     reasons: &[
         "You open on “{opener}” {count} times running: {list}. The prose turns into a list, and \
          everything else drops out of it. Let something else be the subject.",
-        "“{opener}” starts {count} consecutive sentences. The pattern drowns the events. Begin \
-         one with what is seen, and join two others.",
+        "“{opener}” starts {count} consecutive sentences. The pattern drowns what they say. Give \
+         one a different subject, and join two others.",
         "Starting at “{quote}”, {count} sentences in a row begin with “{opener}”. The repetition \
          makes the passage monotonous. Vary how the sentences begin.",
     ],

@@ -17,7 +17,7 @@ pub(super) static RULE: Rule = Rule {
         ^ [ opener:as @personal|@name @word*8 ] @comma
         @word!@gerund @comma [ tail:@gerund!@noun!@adjective!@function!including @word \
             @word!@honorific*9 ] @period
-        @comma [ pivot:but @subject ] @word*14 @period
+        @comma [ pivot:but @subject @word*14 ] @period
         ^ existential:there be !@negator {@noun!@name!@person}
         ^ and|but? [ link:then @comma? @personal|@name|it ]
     ",
@@ -38,6 +38,10 @@ pub(super) static RULE: Rule = Rule {
         "{count} sentences in a short stretch open on “{link}”. The story starts to sound like a \
          statement to the police, in which nothing can startle. Drop the links, since the order is \
          already plain.",
+        "“{quote}” is the first of {count} uses of one construction in a short stretch. The reader \
+         starts to hear the pattern instead of the sense. Rebuild all but one.",
+        "From “{quote}” onward, {count} nearby sentences share one construction. A cadence that \
+         can be predicted lulls the reader. Change the shape of the one that matters most.",
     ],
 };
 
@@ -105,7 +109,7 @@ mod tests {
         assert_quotes(
             &RULE,
             "I knocked, but she slept. I called, but it was late. I left, but I came back.",
-            &["but she"],
+            &["but she slept"],
         );
     }
 

@@ -15,20 +15,22 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Moderate,
     patterns: "
-        not just ( about @word @word*6 ] @comma|@dash? / a @word @word*6 ] @comma|@dash ) but
-        not about @word @word*14 ] @comma|@dash? but about|rather|a
+        not just ( about @word @word*6 ] @comma|@dash? / a @word @word*6 ] @comma|@dash ) but \
+            !@number
+        not about @word!to @word*14 ] @comma|@dash? but about|rather|a
         be not just|only|merely a|about @word @word*6 ] @comma|@semicolon|@dash it|they|she|he be
         ~ be not just|only|merely @word @word*6 ] @comma|@semicolon|@dash it|they|she|he be
         be not about @word @word*6 ] @comma|@semicolon|@dash it be about
         be|become [ more than just|mere {@noun!friend!@gerund} ] @comma|@dash|@semicolon
-        less about @word @word*10 ] and more about
-        pair:both a @adjective? @noun and a @adjective? @noun ( / of {@noun} )
+        <!care|know|think|worry|talk less about @word @word*10 ] and more about
+        <!@verb|@preposition!@copula!as!like!into pair:both a @adjective? @noun!@person and a \
+            @adjective? @noun ( / of {@noun} )
         + <!@dash|@object pair:both @adjective|@gerund and @adjective|@gerund $
         ^ denial:it|this be not @word @word*5 ] @period
         + at pair:once @adjective|@gerund and @adverb? @adjective|@gerund
         + <!@copula|@comma|@adverb @adjective!@noun pair:yet @adverb? @adjective!@noun!@verb
         + be|as|feel|like [ not a|the @word!@concrete @word!@concrete*4 @comma|@dash? but rather? \
-            {@noun!@concrete!@person!@name!way} ( / of {@noun} ) ]
+            {@noun!@concrete!@person!@name!@sound!way} ( / of {@noun} ) ]
         + [ not as|through|with|out @word!@concrete @word!@concrete*5 @comma|@dash? but as|through|\
             with|out of? {@generality} ]
         + do not just @verb @word*6 ] @comma|@semicolon|@dash it|they|she|he @verb
@@ -40,17 +42,18 @@ pub(super) static RULE: Rule = Rule {
     reasons: &[
         "“{quote}” starts a pattern that you use {count} times: deny one thing, then supply \
          another. Once is a correction, and more is a mannerism. Say what it was.",
-        "“{quote}” sets up one account only so that the sentence can trade it for another. The \
-         cadence is a speechwriter’s, and the reader hears the turn coming. State the half that \
-         you mean.",
-        "“{quote}” opens a stock frame that makes any remark sound like an insight. Its balance \
-         is too comfortable for this genre. Say the main thing plainly.",
-        "With “{quote}” the sentence weighs two accounts instead of giving one. The rhythm \
-         belongs to an argument. Cut the frame and keep the fact.",
+        "With “{quote}” the sentence raises one account only to outdo it with another. The cadence \
+         is a speechwriter’s, and the reader hears the turn coming. State the half that you mean.",
+        "“{quote}” relies on a stock frame that makes any remark sound like an insight. The reader \
+         hears the formula before the point. Say the main thing plainly.",
+        "With “{quote}” the sentence weighs two accounts instead of giving one. The rhythm belongs \
+         to an argument. Cut the frame and say one exact thing.",
         "{?pair}“{quote}” balances two labels in a stock frame. The neat cadence sums up a mixed \
          impression and does not convey it. Choose the stronger, or show each in a detail.",
         "{?pair}“{quote}” is a ready-made way to sound complex. It pairs two labels, and the \
          sentence turns tidy without showing either. Keep the one that matters.",
+        "{?pair}“{quote}” gives two verdicts for the sake of the balance. The reader hears the \
+         symmetry and pictures neither half. Find one detail that holds both.",
     ],
 };
 
@@ -123,5 +126,15 @@ mod tests {
             "She had a gentle yet stern manner.",
             &["gentle yet stern"],
         );
+    }
+
+    #[test]
+    fn accepts_two_physical_objects() {
+        assert_no_finding(&RULE, "She carried both a knife and a lamp.");
+    }
+
+    #[test]
+    fn accepts_refusal_to_act() {
+        assert_no_finding(&RULE, "He was not about to go in, but a dog barked.");
     }
 }

@@ -17,12 +17,12 @@ pub(super) static RULE: Rule = Rule {
     select_matches,
     reasons: &[
         "“{quote}” is the first of {count} short lines that each get a paragraph to themselves. \
-         White space is a drumroll, and it works once. Fold all but the worst news back into the \
+         White space is a drumroll, and it works once. Fold all but the strongest back into the \
          prose.",
         "From “{quote}” onward you set {count} short sentences apart as paragraphs. Emphasis \
          that is used so often stops being emphasis. Keep one at most.",
         "“{quote}” stands alone on its line, as {count} sentences do in this stretch. The layout \
-         is asking for a gasp that the words should earn. Let the fact arrive in mid-paragraph.",
+         is claiming a weight that the words should earn. Let it arrive in mid-paragraph.",
     ],
 };
 

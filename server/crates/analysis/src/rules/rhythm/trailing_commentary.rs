@@ -13,40 +13,48 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Moderate,
     patterns: "
-        + @comma [ participle:contemplating|pondering @word @word*10 ] $
+        + @comma [ thought:contemplating|pondering @word!@concrete @word!@concrete*10 ] $
         + @comma [ @adverb? participle:@comment_participle!oblivious !little|no|to @word*6 \
-            @abstract|@emotion_adjective|sense|uncertain|world!time!helpless!miserable @word*5 ] $
-        @comma [ participle:wondering|unsure if|whether @word*4 ever|truly|really|always @word*8 \
-            ] $
-        @comma [ participle:knowing|sensing|understanding that @word @word*11 ] $
-        @comma [ @possessive @adjective? feeling:@emotion|tension|resolve|confidence @adverb? \
-            @gerund|@past_participle|@adjective!@past @word*8 ] $
+            @abstract|@emotion_adjective|sense|uncertain|world!time!helpless!miserable!apology \
+            !@concrete @word*5 ] $
+        @comma [ thought:wondering|unsure if|whether @word*4 ever|truly|really|always @word*8 ] $
+        @comma [ thought:knowing|sensing|understanding that @word!@concrete @word!@concrete*11 ] $
+        @comma [ @possessive @adjective? feeling:@emotion|tension|resolve|confidence!alarm \
+            @adverb? @gerund|@past_participle|@adjective!@past @word*8 ] $
         @comma [ @possessive @adjective? feeling:@emotion|tension|resolve|confidence @adverb? \
             @past_participle by|with @word*7 ] $
-        @comma [ participle:leaving|making @object|@name to? wonder|question|ponder!@gerund \
-            @word*8 ] $
+        @comma [ thought:leaving|making @object|@name to? wonder|question|ponder!@gerund @word*8 ] $
         @comma [ participle:meaning|indicating|showing|signalling|signifying|proving|implying that|\
             how @subject|@determiner|whoever|someone|@emotion_adjective @word*3 be|have @word*9 ] $
         @comma [ a sure|clear participle:sign of @possessive @emotion ]
         + @comma [ \
-            participle:@gerund!@noun!@adjective!@function!@speech_verb!@action_verb!including!\
-            trying!searching @word!@concrete*6 @abstract!time @word!@concrete*6 @abstract!time \
-            @word!@concrete*4 ] $
-        + @comma [ participle:unsure|uncertain of|how|what|whether|if @word @word*9 ] $
-        + @comma [ participle:feeling !@preposition|@possessive @word!@concrete!@emotion_unit*4 \
+            @gerund!@noun!@adjective!@function!@speech_verb!@action_verb!including!trying!\
+            searching @word!@concrete*6 first:@abstract!time @word!@concrete*6 \
+            second:@abstract!time @word!@concrete*4 ] $
+        + @comma [ thought:unsure|uncertain of|how|what|whether|if @word @word*9 ] $
+        + @comma [ thought:feeling !@preposition|@possessive @word!@concrete!@emotion_unit*4 \
             @emotion|@emotion_adjective|@felt_state|sense @word!@concrete*9 ] $
-        + @comma [ participle:leaving @object|@name !@determiner|@possessive @word!@concrete*4 \
-            @abstract|@emotion_adjective|@felt_state|sense|feeling @word!@concrete*9 ] $
+        + @comma [ thought:leaving @object|@name !@determiner|@possessive @word!@concrete*4 \
+            @abstract|@emotion_adjective|@felt_state|sense|feeling!pain @word!@concrete*9 ] $
         @comma [ participle:making it clear|obvious that? @personal @word @word*8 ] $
     ",
     select_matches,
     reasons: &[
-        "The sentence has made its point when “{quote}” is hung on the end of it. The stress \
-         falls on the label “{feeling}” and the act is muffled. Stop at the comma.",
+        "The main clause is over when “{quote}” is hung on the end of it. The stress falls on the \
+         label “{feeling}”, and what came before is muffled. Stop at the comma, and show the \
+         feeling in a sentence of its own.",
         "The sentence is complete before “{participle}”, and what follows is commentary. The \
          stress falls on the afterthought and the main clause is muffled. Stop at the comma.",
-        "“{quote}” trails after the main clause to explain it. A sentence that ends on the fact \
-         leaves the reader alone with it. Cut the explanation.",
+        "“{quote}” trails after a sentence that was already complete. The end is where the stress \
+         falls, and you have spent it on an afterthought. Stop at the comma.",
+        "The sentence could have ended before “{quote}”. The added phrase tells instead of \
+         showing, and the cadence sags. Cut it, or make it a concrete sentence of its own.",
+        "{?thought}“{quote}” tacks a state of mind onto a finished sentence. The reader is told \
+         what they should have been left to infer, and the ending goes slack. Stop at the comma.",
+        "{?thought}The sentence runs on into “{quote}” to report what is going on inside someone. \
+         As an afterthought it carries no weight. Cut it, or give it a sentence and a particular.",
+        "The sentence trails off through “{first}” and “{second}” after its main clause has ended. \
+         It closes on abstractions, and the cadence sags. End on something concrete.",
         "{?participle}“{quote}” hangs an explanation on the end of a complete sentence, and the \
          cadence sags. If the point matters, give it a sentence, and if not, drop it.",
     ],
@@ -111,5 +119,10 @@ mod tests {
             &RULE,
             "He turned over his hand, showing the scar he had got at sea.",
         );
+    }
+
+    #[test]
+    fn accepts_knowledge_of_a_concrete_fact() {
+        assert_no_finding(&RULE, "She left, knowing that the gate was locked.");
     }
 }

@@ -7,12 +7,12 @@ use crate::rules::{Rule, Severity};
 pub(super) static RULE: Rule = Rule {
     id: "abstract_diction",
     dimension: Dimension::Voice,
-    title: "Summary in place of scene",
+    title: "Too abstract to feel",
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
         + <!@modal term:@jargon_verb with? {@abstract|@jargon_noun|challenge|sense|feeling|unknown|\
-            world|role|situation} ( / of {@noun} )
+            world|role|situation!confession!secret!grievance} ( / of {@noun} )
         term:@jargon_noun of {@generality|family|emotion|culture|situation|identity}
         term:@softener!quiet ( / @comma? @adjective ) noun:@virtue
         term:quiet noun:strength|resolve|desperation|resilience|reverence|dignity
@@ -32,7 +32,8 @@ pub(super) static RULE: Rule = Rule {
         term:conflicting|mixed|complex|raw noun:emotions|feelings
         the @adjective? @abstract|@jargon_noun|absurdity|irony|strangeness of it all
         sensory overload
-        best|better|new|true|truest|authentic version of @reflexive
+        best|better|true|truest|authentic version of @reflexive
+        + new version of @reflexive
         personal|emotional|spiritual growth|journey
         journey|process|path of self discovery
         comfort zone
@@ -44,7 +45,7 @@ pub(super) static RULE: Rule = Rule {
         + deep seated @abstract|need|sense ( / of {@noun} )
         + @jargon_adjective ( / @comma? @adjective ) @abstract|@jargon_noun|perspective|approach|\
             need|norm|struggle|growth|depth|\
-            divide!time!life!thought!choice!pain!history!manipulation
+            divide!time!life!thought!choice!pain!history!manipulation @abstract!@verb?
         torn|caught|trapped|suspended dilemma:between {@abstract|urge|need} @word*7 and {@noun} ( \
             / of|to @word @word*3 ) $
         <!the|@possessive struggle to reconcile
@@ -55,19 +56,18 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_in_narrative,
     reasons: &[
-        "“{noun}” is a general term, and “{term}” does not make it a particular one. The reader \
-         cannot feel a generality. Let an instance do the work, and drop the label.",
-        "“{term}” makes “{noun}” sound closely observed, but the pair could be said of almost \
-         anyone. A voice earns trust by being exact. Cut the phrase or make it particular.",
-        "“{quote}” is the wording of a summary. It tells the reader about an experience without \
-         letting them have it. Come down to what was said, touched or done.",
-        "“{quote}” is abstract wording, and it holds the reader at a distance, where they are \
-         safe. Use words for things that can be seen or done.",
-        "“{quote}” is a general formula, and would fit countless other lives. Nobody is frightened \
-         or moved at that level. Say it as the person concerned would.",
-        "{?dilemma}“{quote}” sets the conflict out as a tidy diagram, in a stock frame. The reader \
-         understands it and feels no pull. Let the character hesitate over something that they \
-         must do.",
+        "“{noun}” is an abstraction, and “{term}” gives it no body. The reader cannot feel a \
+         generality. Let an instance do the work, and drop the label.",
+        "“{term}” makes “{noun}” sound closely observed, but the pair would fit almost any story. \
+         A voice earns trust by being exact. Cut the phrase or make it particular.",
+        "“{quote}” is the wording of a summary. The reader gets the category and none of the \
+         particulars that would make them care. Come down to a single instance.",
+        "“{quote}” is abstract wording, and it holds the reader at a distance. Use words for \
+         things that can be seen or done.",
+        "“{quote}” is a general formula, and would fit countless other cases. Nobody is moved at \
+         that level. Say in plain words what it amounts to here.",
+        "{?dilemma}“{quote}” sets two sides out as a tidy diagram, in a stock frame. The reader \
+         understands it and feels no pull. Show each side in something particular.",
     ],
 };
 

@@ -11,15 +11,15 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        ^ after|while|upon|before|@manner_adverb? action:@agent_participle !time|back|onto|on \
-            @word!@subject!@subordinator!@auxiliary!@modal!@past*9 @comma the|a|my|his|her|our|\
-            their|its|@number @adjective*2 subject:@concrete|@sound|@smell_noun|@emotion|@chill|\
-            air|\
-            thought!@person!@apparition!@animate!@dwelling!eye!hand!finger!foot!window!road!path ] \
-            @adverb? @past
+        ^ after|while|upon|before|@manner_adverb? action:@agent_participle !time|back|onto|on|off|\
+            with @word!@subject!@subordinator!@auxiliary!@modal!@past*9 @comma the|a|my|his|her|\
+            our|their|its|@number @adjective*2 subject:@concrete|@sound|@smell_noun|@emotion|\
+            @chill|air|\
+            thought!@person!@apparition!@animate!@dwelling!eye!hand!finger!foot!window!road!path!\
+            face!arm!doll!statue!portrait!curtain!branch!terrace!balcony ] @adverb? @past
         ^ after|while|upon|before|@manner_adverb? action:@agent_participle @determiner|@possessive|\
             inside|around|up|down @word!@subject!@subordinator!@auxiliary!@modal!@past*8 @comma \
-            there|everything|nothing @past ] ( !@determiner|someone|somebody / \
+            there|everything|nothing @past ( !@determiner|someone|somebody @adjective|nothing? / \
             {@noun!@person!@apparition!@animate} )
     ",
     select_matches: select_all,
@@ -29,7 +29,9 @@ pub(super) static RULE: Rule = Rule {
         "“{action}” is attached by the grammar to “{subject}”, which cannot do it. The reader \
          stops to repair the sentence, and the scene loses its hold. Make the person the subject.",
         "In “{quote}” the person who acts has dropped out of the main clause. The reader has to \
-         put them back, and stops believing the scene while doing so. Give the action its subject.",
+         put them back, and loses the thread while doing so. Give the action its subject.",
+        "“{quote}” starts on “{action}” and then changes subject. The opening is left attached to \
+         nobody. Name the one who acts straight after the comma.",
     ],
 };
 
@@ -52,7 +54,7 @@ mod tests {
         assert_quotes(
             &RULE,
             "Opening the box, there was a tooth.",
-            &["Opening the box, there was"],
+            &["Opening the box, there was a tooth"],
         );
     }
 
@@ -84,5 +86,10 @@ mod tests {
     #[test]
     fn accepts_retrospective_idiom() {
         assert_no_finding(&RULE, "Looking back, the garden was never ours.");
+    }
+
+    #[test]
+    fn accepts_object_that_performs_the_action() {
+        assert_no_finding(&RULE, "Opening with a creak, the door swung in.");
     }
 }

@@ -12,38 +12,51 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Moderate,
     patterns: "
         + <!@determiner|@possessive|@adjective|of verb:@handling_verb idea:{@abstract|@jargon_noun|\
-            challenge|demand!time!life!pain!thought!lie} ( / of {@noun} )
-        <!@determiner|@possessive verb:navigate through|between? \
-            {@noun!@concrete!@name!@person!interface!way!crowd!traffic!terrain!route!space} ( / of \
+            challenge|demand!evil!time!life!pain!thought!lie} ( / of {@noun} )
+        <!@determiner|@possessive verb:navigate through|between? {@abstract|@intangible|\
+            @jargon_noun|challenge|situation|world} ( / of {@noun} )
+        + <!@determiner|@possessive verb:navigate through|between? \
+            {@noun!@concrete!@name!@person!@weather!@darkness!interface!way!crowd!traffic!terrain!\
+            route!space!debris} ( / of {@noun} )
+        + verb:grapple|wrestle with \
+            idea:{@noun!@concrete!@name!@person!@apparition!@animate!thing!controls} ( / of \
             {@noun} )
-        + verb:grapple|wrestle with idea:{@noun!@concrete!@name!@person} ( / of {@noun} )
-        verb:delve deeper|further|deep? into ( / {@noun} )
-        + <!@preposition|own idea:@abstract|rift|word|marriage|\
-            romance!past!time!life!lie!pain!dream!thought ( / between them|us ) @link|@adverb*3 \
-            verb:@animating_verb!@noun !@determiner|@possessive
+        verb:delve deeper|further|deep? into ( {@noun!@concrete!@darkness} / {archive|book|journal|\
+            diary} ) ( / of {@noun} )
+        + <!@preposition|own idea:@abstract|rift|marriage|\
+            romance!evil!magic!past!time!life!lie!pain!dream!thought ( / between them|us ) @link|\
+            @adverb*3 verb:@animating_verb!@noun !@determiner|@possessive ( / into|through {@noun} )
+        + <!@preposition|own idea:word ( / between them|us ) @link|@adverb*3 \
+            verb:@animating_verb!@noun!echo!falter!whisper!shimmer!dance !@determiner|@possessive
         idea:danger|evil|death|doubt|fear|threat|horror|unknown @link|@adverb*2 verb:lurk
-        threaten to verb:consume|engulf|overwhelm|crush|suffocate|smother|swallow|unravel|drown|\
-            shatter ( @object $ / {@abstract|balance} )
-        simmer|bubble|lurk|brew|run|hide|hum just? beneath|below the surface ( $ / of \
+        <!@personal|@name|@person|water|sea|wave|tide|current|flame|fire|smoke|mud threaten to \
+            verb:consume|engulf|overwhelm|crush|suffocate|smother|swallow|unravel|drown|shatter ( \
+            @object $ / {@abstract|balance} )
+        <!@concrete simmer|bubble|brew @adverb? beneath|below the surface ( $ / of \
             {@noun!@concrete} )
-        the key to verb:unlock
+        + <!@concrete|@apparition|@animate|@person|something|thing lurk|run|hide|hum just? beneath|\
+            below the surface ( $ / of {@noun!@concrete} )
+        the key to ( verb:unlocking / verb:unlock {@noun!@concrete} )
         relationship|friendship|marriage|bond with @word*4 [ begin|start to verb:fray|unravel|\
             crumble ]
         words|story|voice @link? verb:paint a? @adjective? picture
         verb:paint a vivid|bleak|grim|rosy picture
-        verb:carve out? a|@possessive own? @adjective? space|place|life|niche|moment
-        verb:confront|face|battle|fight the|@possessive own|inner|personal*2 demons ] that|and|\
-            @period
-        @abstract|simmer|bubble|lurk|brew|lie|hide _*2 [ beneath|below the surface ] $
+        verb:carve out? a|@possessive own? @adjective? space|place|life|niche|moment ] ( !in|into \
+            / in|into {@noun!@concrete} / in {@location} )
+        verb:confront|face|battle|fight ( @possessive own|inner|personal*2 / the inner|personal ) \
+            demons ] that|and|@period
+        @abstract!lie!life that? [ _*2 beneath|below the surface ] $
         + beneath the surface of {@generality|exterior|conversation|banter}
         hum|buzz|vibrate|thrum with a @adjective|@comma*2 energy|tension
         + verb:haunted by the? {@generality|echo|ghost} ( / of {@noun} )
         verb:buried under|beneath years|layers|decades of {@abstract}
-        build up? walls ] around|to
-        shed @possessive @adjective? armour
-        crack the|@possessive @adjective? facade
+        build up? walls ( around @reflexive / around @possessive heart / to protect|shield|guard \
+            @reflexive / to keep people|everyone|others out )
+        + shed @possessive @adjective? armour
+        <!@concrete|@weather crack the|@possessive @adjective? facade
         + @possessive paths @link? diverge
-        stand|be|find @reflexive? at a|the @adjective? crossroads ] @comma|of|in
+        stand|be|find @reflexive? at a|the @adjective? crossroads of|in {@abstract|@intangible}
+        + <!@concrete stand|be|find @reflexive? at a @adjective? crossroads ] @comma
         weather life|'s|many|countless|so|their|the|share|of*4 storms
         + struggle|begin to [ find @possessive footing|stride ] !on
         stir|awaken|ignite|reignite|rekindle|spark|unlock something deep? in|inside|within @object
@@ -52,7 +65,7 @@ pub(super) static RULE: Rule = Rule {
         strike fear|terror|awe into @possessive heart
         + ground|earth @link|@adverb*3 verb:shift|tilt|drop|fall out|away? from? beneath|under \
             @possessive feet
-        world|universe|life @link|@adverb*3 verb:shift|tilt|spin on|off its axis
+        world|universe|life @link|@adverb*3 ( verb:shift|tilt on|off / verb:spin off ) its axis
         @possessive [ idea:heart|world|soul @link|@adverb*3 verb:crack|break|shatter|splinter|\
             bleed|crumble|collapse|split ( wide? open / apart / in two / into @word*2 pieces ) ]
         something deep? in|inside|within|between ( of? @object|@name / @possessive chest ) @link|\
@@ -77,18 +90,19 @@ pub(super) static RULE: Rule = Rule {
         time|years|age|@abstract|illness have|@adverb*2 verb:carve|etch|write|leave ( itself|\
             themselves / its|their|deep? lines|mark|fingerprints|signature ) into|on|across|around|\
             in|at {@body|@facial_feature}
-        verb:pour all? of? idea:{@abstract|self|soul} ] into
+        verb:pour all? of? idea:{@abstract|self|soul} ( ] into / into it|them / into !@past \
+            {@noun} )
         verb:carry|wear|wield idea:{@abstract|silence} like {@vehicle|@plain_vehicle|badge|coat}
         @emotion|feeling|memory @word*6 [ verb:rush|bubble|rise|boil|claw back|up? to the surface ]
         + verb:wash|chase|melt|peel away ( years of / ) idea:{@abstract|shadow|darkness|year!sin}
         verb:stitch|knit|piece|glue|sew ( @reflexive|me|us / {@abstract|family|heart|marriage} ) \
             back together
         verb:dance|tiptoe|skirt|circle around idea:{@abstract|subject|topic|issue|question}
-        verb:seep|settle|burrow|ring|echo deep? into|through|in @possessive @adjective? idea:soul|\
-            heart|being
+        <!@concrete|poison|venom verb:seep|settle|burrow|ring|echo deep? into|through|in \
+            @possessive @adjective? idea:soul|heart|being
         floodgates @link|@adverb*2 verb:open|burst|break
         idea:bond|friendship|love|strength|resolve be? verb:forged in|by|through {@noun}
-        + verb:ring hollow
+        + <!@concrete|footstep|knock verb:ring hollow
         <!@preposition idea:@abstract|@intangible|@utterance|news|\
             moment!@emotion!time!life!lie!name!voice!smile!pain!cancer!disease!illness ( / of it \
             all? / of {@noun} ) @link|@adverb*3 verb:settle|press|sit|lodge|seep|hang|coil|bloom|\
@@ -111,7 +125,8 @@ pub(super) static RULE: Rule = Rule {
         + verb:lock|bury|tuck|bottle {@emotion} away|deep|up ( / inside|within @object? / down )
         + verb:turn the page on {@abstract}
         + memories @link|@adverb*2 verb:rise|bubble|float|swim back|up? to the surface
-        + verb:unravel|fray at the seams|edges
+        + <!@concrete verb:unravel at the seams|edges
+        + @personal|@name|nerves @link|@adverb*3 [ verb:fray at the seams|edges ]
         + verb:snap|pull|jolt|shake|draw @object|@name? ( out of / from ) @possessive reverie|\
             thoughts|trance|daze
         + verb:pull|snap|jolt|yank|bring @object|@name? back to ( reality / the present )
@@ -125,9 +140,9 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_in_narrative,
     reasons: &[
-        "“{verb}” was once a picture, but beside “{idea}” it has been used too often to show \
-         anything. The sentence sounds physical and stays abstract. Use the plain verb, or give \
-         the act that you mean.",
+        "Beside “{idea}”, “{verb}” is a figure of speech, and one too familiar to show anything. \
+         The phrase sounds physical and stays abstract. Drop the figure and give the fact behind \
+         it.",
         "“{quote}” is a metaphor that nobody sees any more. It makes the narrator sound like any \
          other, and a voice that can be predicted cannot unsettle. Say it literally.",
         "In “{quote}” a worn figure of speech is doing the work of a fact. The reader takes the \
@@ -182,5 +197,20 @@ mod tests {
             "The bell snapped her out of her reverie.",
             &["snapped her out of her reverie"],
         );
+    }
+
+    #[test]
+    fn accepts_physical_key() {
+        assert_no_finding(&RULE, "She used the key to unlock the door.");
+    }
+
+    #[test]
+    fn accepts_physical_threat() {
+        assert_no_finding(&RULE, "The sea threatened to drown us.");
+    }
+
+    #[test]
+    fn accepts_object_under_water() {
+        assert_no_finding(&RULE, "The body lay just beneath the surface.");
     }
 }

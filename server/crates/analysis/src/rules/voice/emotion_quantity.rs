@@ -7,7 +7,7 @@ use crate::rules::{Rule, Severity};
 pub(super) static RULE: Rule = Rule {
     id: "emotion_quantity",
     dimension: Dimension::Voice,
-    title: "Feeling by the spoonful",
+    title: "Feeling by formula",
     essay_id: EssayId::Complicity,
     severity: Severity::Major,
     patterns: "
@@ -15,13 +15,14 @@ pub(super) static RULE: Rule = Rule {
             !@noun!@verb!@function
         + unit:@mixture of ( @adjective? emotions|feelings / @adjective? @emotion and @adjective|\
             a*2 @word!@function )
-        @mixture of @adjective? @noun and @adjective? @emotion
+        unit:@mixture of @adjective? @noun and @adjective? @emotion
         + @stock_degree? unit:@emotion_unit!sense!shred!whispers of @stock_degree? \
             feeling:@emotion|calm|peace|recognition|nausea|understanding|warmth|loss|connection|\
             mischief|familiarity|clarity|disconnection|resolve|tension|trust|\
             reassurance!concerns!worries
-        + @stock_degree unit:sense of feeling:@abstract
-        a [ unit:pang|twinge|flicker|surge|glimmer of @abstract ]
+        + @stock_degree unit:sense of feeling:@abstract!humour!time!duty!honour!irony!vibrancy
+        a [ unit:pang|twinge|flicker|surge|glimmer of \
+            @abstract!life!truth!violence!strength!magic!beauty ]
         feel [ a @stock_degree? frame:sense|feeling of @stock_degree? @abstract ]
         unit:sense|feeling of @stock_degree? feeling:dread|unease|foreboding|panic|doom
         unit:sense|feeling of both first:@abstract and second:@noun
@@ -37,7 +38,7 @@ pub(super) static RULE: Rule = Rule {
         + unit:@mixture of @adjective? @emotion @word|@comma*6 and @word|@comma*5 @emotion|\
             understanding
         @stock_degree? unit:wave|pang|surge|flicker|twinge|rush|stab|jolt|flood of @stock_degree? \
-            feeling:@emotion|calm|peace|nausea!concerns!worries
+            feeling:@emotion|calm|peace|nausea!concerns!worries !letter|attack
         + equal parts first:@emotion|@emotion_adjective and second:@word!@function
     ",
     select_matches: select_asserted,
@@ -47,14 +48,15 @@ pub(super) static RULE: Rule = Rule {
          done.",
         "Naming “{first}” and “{second}” as a blend is a stock way to report mixed feeling. \
          Mixed feeling shows as contradiction in what someone does. Write the contradiction.",
-        "“{quote}” names a feeling in a stock frame. “{unit}” does not make “{feeling}” any less \
-         of a label. Show what the feeling makes this person notice or do.",
-        "“{quote}” names the emotion in a stock phrase. The reader learns of it and does not feel \
-         it. Replace the name with a sign that they can read for themselves.",
-        "In “{quote}”, “{unit}” is a stock word for introducing a feeling that is then simply \
-         named. A voice convinces by what it lets slip. Cut the phrase and let the feeling show.",
+        "“{quote}” is a stock frame with a label inside it. “{unit}” does not make “{feeling}” any \
+         easier to feel. Give the detail that would convey it.",
+        "“{quote}” names an inner state in a stock phrase. The reader learns of it and does not \
+         feel it. Replace the name with a sign that they can read for themselves.",
+        "In “{quote}”, “{unit}” is a stock word for introducing an inner state that is then simply \
+         named. A voice convinces by what it lets slip. Put something observed in place of the \
+         formula.",
         "With “{quote}” the narrator diagnoses what the reader ought to catch. Withhold the \
-         diagnosis and show the behaviour.",
+         diagnosis and give the evidence.",
         "{?frame}“{quote}” reports a state of mind by its name, in a stock frame. The reader is \
          told of it and has nothing to experience. Give the thought or act that shows it.",
     ],
@@ -96,5 +98,10 @@ mod tests {
             "He turned with a mixture of confusion and hurt.",
             &["mixture of confusion and hurt"],
         );
+    }
+
+    #[test]
+    fn accepts_unit_of_a_non_emotion() {
+        assert_no_finding(&RULE, "There was a flicker of life in the calf.");
     }
 }

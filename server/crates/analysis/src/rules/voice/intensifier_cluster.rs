@@ -13,7 +13,7 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Minor,
     patterns: "
-        + intensifier:@strong_intensifier word:@absolute_adjective
+        + <!almost|nearly intensifier:@strong_intensifier word:@absolute_adjective
         <!the|this|that|@possessive [ member:@intensifier!perfectly!seriously!highly!definitely ] \
             @adjective|@adverb|@past_participle|@verb
         completely|totally|utterly and utterly|totally|completely @adjective|@past_participle
@@ -25,11 +25,18 @@ pub(super) static RULE: Rule = Rule {
     reasons: &[
         "You insist with {list} within a few lines. Each intensifier admits that the word after \
          it was not enough. Find the words that are, and lower your voice.",
+        "{list} come close together, and each only turns up the volume. A voice that keeps \
+         insisting is believed less. Cut them, and strengthen any word that cannot stand alone.",
+        "You add emphasis {count} times in a short stretch: {list}. Where so much is stressed, \
+         nothing stands out. Keep one at most.",
         "“{intensifier}” adds volume to “{word}” and no information. Insistence makes a reader \
          doubt the witness. Use the bare word, or a more exact one.",
-        "“{quote}” insists where the plain word would do. The frightening narrators are the ones \
-         who understate. Cut the intensifier.",
-        "In “{quote}” the emphasis stands in for a measure. Show how much by what it causes.",
+        "“{quote}” insists where the plain word would do. The narrators who are believed are the \
+         ones who understate. Cut the emphasis.",
+        "In “{quote}” the emphasis stands in for evidence. The reader hears the effort and learns \
+         nothing more. State it once, without the stress.",
+        "“{quote}” raises its voice and adds no fact. Insistence weakens the word that it props \
+         up. Let that word stand alone, or find a stronger one.",
     ],
 };
 

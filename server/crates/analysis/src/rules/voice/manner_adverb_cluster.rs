@@ -15,23 +15,26 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         <!be|have|more|most|so|very member:@manner_adverb|@emotion_adverb @verb!@auxiliary!believe
         + @personal|and [ adverb:quickly|hurriedly|swiftly|hastily verb:@generic_verb|\
-            @action_verb!look ] !@noun!@function
-        ^ member:@manner_adverb|@emotion_adverb ] @comma
+            @action_verb!look!run ( / up|out|down|back|away|off !@determiner|@possessive|of ) ] \
+            !@noun!@function
+        ^ member:@manner_adverb|@emotion_adverb!sadly!happily!unhappily!annoyingly ] @comma
     ",
     select_matches,
     reasons: &[
-        "{list} come close together, and in each an adverb announces the verb. The reader is \
-         told how before they are shown what. Find verbs that need no help.",
+        "{list} come close together, and in each an adverb announces the verb. The reader gets the \
+         comment before the act. Find verbs that need no help.",
         "You put an adverb ahead of an action {count} times in a short stretch: {list}. They read \
          as stage directions, and the acts lose their force. Cut every one that the scene already \
          implies.",
         "In {list} the adverbs have become a habit of the voice. A bare verb is quicker and \
          colder. Keep an adverb only where it contradicts what the reader expects.",
         "“{adverb}” is a stage direction for “{verb}”, and one of the commonest. It gives no \
-         picture, so the moment gains no tension. Cut it, or find a verb or a detail that shows \
-         the manner.",
+         picture, and it slows the act that it calls fast. Cut it, or find a verb or a detail that \
+         shows the manner.",
         "{?adverb}“{quote}” tells the reader how the thing was done without letting them see it. A \
          bare, exact verb is quicker and colder. Choose one that needs no adverb.",
+        "In “{quote}” the speed is only asserted. “{adverb}” is an extra word at the point where \
+         the sentence should be shortest. Cut it.",
     ],
 };
 

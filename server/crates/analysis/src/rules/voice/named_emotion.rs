@@ -17,15 +17,17 @@ pub(super) static RULE: Rule = Rule {
             depressed!scared !of|to|that|at|by|with|about|for|into|enough|shitless|stiff|\
             @determiner|@possessive|@subject !@noun!@function
         + @personal|@name!you @adverb? [ feel @adverb|both|a|bit|little!more*3 \
-            feeling:@emotion_adjective!relieved!puzzled ] !@noun!@function
-        + @personal|@name|@object|@comma [ feel @adverb|more!@hedge!pretty*2 \
-            feeling:@felt_state!crushed!torn!alive ( / and @felt_state|@emotion_adjective ) ] \
+            feeling:@emotion_adjective!relieved!puzzled ( / and @felt_state|@emotion_adjective ) ] \
             !@noun!@function
+        + @personal|@name|@object|@comma [ feel @adverb|more!@hedge!pretty*2 \
+            feeling:@felt_state!crushed!torn!alive!sick ( / and @felt_state|@emotion_adjective|\
+            uncertain ) ] !@noun!@function
         + <!from|to feel a @stock_degree @stock_degree? feeling:@emotion|lightness|ache|warmth !of
-        + ^ feeling:@emotion_adjective ( / and a|little|bit|@adverb*3 @emotion_adjective|\
+        + ^ feeling:@emotion_adjective!guilty ( / and a|little|bit|@adverb*3 @emotion_adjective|\
             @past_participle ) ] @comma @personal|@name
         ^ it|this|that @adverb? terrify|scare|unnerve|unsettle|horrify me|her|him
-        @possessive|a [ growing|mounting|rising|creeping|lingering feeling:@emotion ]
+        @possessive [ growing|mounting|rising|creeping|lingering feeling:@emotion ]
+        a [ growing|mounting|rising|creeping|lingering feeling:@emotion!concern!suspicion ]
         @personal|@name be @adverb? in @stock_degree? feeling:shock|disbelief|awe $
         @personal|@name be|@adverb*2 ( start|begin to feeling:panic / start|begin? \
             feeling:panicked|panicking ) $
@@ -43,17 +45,17 @@ pub(super) static RULE: Rule = Rule {
         never have? @personal? know|feel|experience ( such|true / so|this|that much ) \
             feeling:@emotion
         to say @personal be feeling:@emotion_adjective @word*3 understatement
-        pure|sheer @comma? unadulterated feeling:@emotion
-        + begin|start to? feel|grow|get|become @adverb|more|and|a|little|bit*3 \
-            feeling:@emotion_adjective|tense
-        + grow|become|get|growing ( increasingly / more and more / visibly ) \
-            feeling:@emotion_adjective|tense
-        + stand|sit|lie|watch|stare|wait there|@object? @comma? [ feeling:terrified|horrified|\
-            petrified|stunned|dumbfounded ] $
+        pure|sheer @comma? unadulterated @emotion
+        + <!@concrete|it|thing begin|start to? feel|grow|get|become @adverb|more|and|a|little|\
+            bit*3 feeling:@emotion_adjective|tense
+        + <!@concrete|it|thing|situation|atmosphere|silence grow|become|get|growing ( increasingly \
+            / more and more / visibly ) feeling:@emotion_adjective|tense
+        + ( stand|sit|watch|stare|wait there|@object? @comma? / lie there? @comma? !stunned ) [ \
+            feeling:terrified|horrified|petrified|stunned|dumbfounded ] $
         + ^ still|slightly|visibly|now more? feeling:@emotion_adjective|surprised|shaken ] @comma
         + ^ feeling:@emotion_adjective|surprised by this|that ] @comma
         + with growing|mounting|great|grim|weary|barely @past_participle? feeling:@emotion $
-        + both @adverb? feeling:@emotion_adjective|@acute_emotion|fascinated|humbled|comforted and \
+        + pair:both @adverb? @emotion_adjective|@acute_emotion|fascinated|humbled|comforted and \
             @adverb? @adjective|@past_participle
         + @possessive feeling:@emotion barely contained|concealed|hidden
         + add to @possessive @adjective? feeling:@emotion $
@@ -62,12 +64,12 @@ pub(super) static RULE: Rule = Rule {
         + <!@verb much? to @possessive @stock_degree? feeling:horror|dismay|disbelief|shock|terror \
             ] @comma|@subject|there|the
         + realise with @stock_degree? feeling:horror|dread|terror
-        + pure|sheer|utter|absolute|complete @comma? utter? feeling:terror|panic|horror|fear|shock|\
-            dread
+        + <!a pure|sheer|utter|absolute|complete @comma? utter? feeling:terror|panic|horror|fear|\
+            shock|dread
         beyond feeling:terrified|scared|horrified|frightened
         + @personal be really|very|extremely|incredibly feeling:scared|frightened|nervous|afraid|\
             worried|shocked !of|that
-        <!to|@modal feel very|really|extremely|incredibly|terribly|unbearably \
+        <!to|@modal|@concrete|it|place feel very|really|extremely|incredibly|terribly|unbearably \
             feeling:@emotion_adjective !@noun!@function
         ^ he|she|they|@name [ feel feeling:afraid|scared|frightened|terrified|sad|angry|lonely|\
             anxious|nervous ] @period
@@ -77,7 +79,7 @@ pub(super) static RULE: Rule = Rule {
         + @personal|@name be getting|becoming|growing|feeling @adverb|a|little|bit*3 \
             feeling:@emotion_adjective $
         + @personal|@name be so feeling:scared|terrified|frightened ] that|@personal
-        + @personal|@name be feeling:@emotion_adjective and|but also|a|little|bit|@adverb*3 \
+        + @personal|@name be @emotion_adjective pair:and|but also|a|little|bit|@adverb*3 \
             @emotion_adjective
         + @past @word*4 @comma [ feeling:terrified|horrified|petrified|scared|frightened|shocked|\
             startled ( / and @emotion_adjective ) ] @period
@@ -90,31 +92,35 @@ pub(super) static RULE: Rule = Rule {
             second / with every @noun )
         ^ @personal|@name!you was|were @intensifier|so? feeling:terrified|petrified|horrified|\
             scared|frightened ] @period|@exclamation_mark
-        + obviously|visibly|clearly feeling:@emotion_adjective|shaken $
+        + obviously|visibly|clearly feeling:@emotion_adjective|shaken!guilty!disturbed!vulnerable $
         + a bittersweet|hollow|familiar feeling:ache|longing|pang !in|of
         + with great|utter|absolute feeling:@fear
         + @personal|@name!you [ feel kind|sort of feeling:@emotion_adjective ]
         + @personal|@name!you [ was|were very feeling:surprised|sad|angry|upset|shocked|happy ] \
             @period
         feeling:@emotion_adjective do not even? begin to describe|cover
-        + @comma [ feeling:@emotion_adjective and|but|yet @adverb? @emotion_adjective|@felt_state \
-            ] $
+        + @comma [ @emotion_adjective!uncomfortable pair:and|but|yet @adverb? @emotion_adjective|\
+            @felt_state ] $
         + drown|wallow in @possessive? own? feeling:@emotion
     ",
     select_matches: select_asserted,
     reasons: &[
         "“{feeling}” is a conclusion that the reader should have been left to reach. Stated \
-         outright, it is only information. Show what this person does that they would not \
+         outright, it is only information. Show what it makes someone do that they would not \
          otherwise do.",
-        "“{feeling}” is the name of a feeling, and the name does not pass the feeling on. The \
-         reader catches it from the situation or not at all. Cut the statement and trust the \
-         scene.",
+        "“{feeling}” names a feeling, and the name does not pass the feeling on. The reader \
+         catches it from the situation or not at all. Give the cause exactly and leave the name \
+         out.",
         "“{quote}” states the feeling outright. The reader is informed of it and does not share \
-         it. Show it in what the person notices or gets wrong.",
+         it. Show it in what someone notices or gets wrong.",
         "With “{feeling}” you tell the reader the feeling, so they have no need to sense it. Let \
          an action or a stray thought give the state away.",
-        "“{quote}” could be said of anyone in any story. Find the form that it takes in this \
-         person.",
+        "“{quote}” would fit any story. A feeling that is given in general terms moves nobody. \
+         Find the form that it takes here.",
+        "“{quote}” declares an emotion instead of causing one. No amount of naming will make the \
+         reader feel it. Cut the declaration and give the evidence.",
+        "{?pair}“{quote}” hands the reader two labels in place of a reaction. Neither is felt, and \
+         each blurs the other. Find one act that shows both.",
     ],
 };
 
@@ -189,5 +195,15 @@ mod tests {
     #[test]
     fn accepts_single_named_feeling_in_clean_prose() {
         assert_no_finding(&RULE, "I was thunderstruck, and put down the tray.");
+    }
+
+    #[test]
+    fn accepts_physical_sickness() {
+        assert_quotes_among_faults(&RULE, "I felt sick and threw up.", &[]);
+    }
+
+    #[test]
+    fn accepts_property_of_an_object() {
+        assert_no_finding(&RULE, "The bed felt very uncomfortable.");
     }
 }

@@ -48,12 +48,14 @@ pub(super) static RULE: Rule = Rule {
          an accident, and breaks the spell. Bring it into line.",
         "“{quote}” is in one tense, and “{before}” and “{after}” on either side of it are in the \
          other. The reader loses the moment while working out when it is. Hold one tense.",
+        "The narration changes tense at “{quote}” and has changed back by “{after}”. The lurch \
+         makes the teller look careless. Keep the actions in one tense.",
         "“{first}” and “{second}” share a subject and disagree about when this is happening. The \
          reader is thrown out of the scene to repair it. Choose one tense.",
         "The sentence sets out with “{first}” and arrives at “{second}”. A slip of tense reads \
          as an accident, and dread needs a teller in control. Make the verbs agree.",
-        "“{quote}” changes tense in mid-action. Put both verbs in the tense of the surrounding \
-         narration.",
+        "{?first}“{quote}” changes tense in mid-action. Put both verbs in the tense of the \
+         surrounding narration.",
     ],
 };
 

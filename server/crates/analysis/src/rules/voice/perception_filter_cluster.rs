@@ -13,7 +13,8 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Minor,
     patterns: "
-        + @personal|@name can|could @adverb? verb:hear the sound|noise ] of
+        + @personal|@name can|could @adverb? verb:hear the sound|noise ( ] of / of {@noun} \
+            @gerund? )
         <!think|when|if|until [ @personal can|could? filter:@perception_verb!feel ] @determiner|\
             @possessive|something|someone!no
         + @noun [ could be passive:heard ]
@@ -24,12 +25,14 @@ pub(super) static RULE: Rule = Rule {
          The reader ends up watching someone watch. State what happens.",
         "You report the act of perceiving {count} times in a few lines: {list}. The point of \
          view is already established. State what happens, and the reader will be closer to it.",
-        "“{quote}” reports the perceiving before the thing perceived. That keeps the reader one \
-         step from it, where it is safe. Let the event be the subject of the sentence.",
+        "“{quote}” makes the perceiving the action of the sentence. That keeps the reader one step \
+         from the thing perceived. Give that thing a verb of its own.",
+        "“{quote}” tells the reader that something was perceived, which they would assume. The \
+         words only muffle it. State what is there.",
         "“{quote}” spends its words on the act of hearing before the noise has arrived. Whatever \
          is narrated has been perceived, so “{verb}” can go. Start with what makes the noise.",
         "{?passive}“{quote}” reports a sound as if nobody were there to hear it. The passive \
-         drains it of threat. Give the noise an active verb.",
+         drains it of force. Give the sound an active verb.",
     ],
 };
 

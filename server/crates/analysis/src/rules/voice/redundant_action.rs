@@ -11,34 +11,37 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Minor,
     patterns: "
-        + verb:nod ( @possessive extra:head / extra:yes )
+        + verb:nod ( @possessive extra:head !towards|at|to / extra:yes )
         + verb:shrug @possessive extra:shoulders
-        verb:blink|squint @possessive extra:eyes
+        verb:blink|squint @possessive extra:eyes !open|clear|shut|closed|free
         + think|wonder to inward:@reflexive
-        extra:quickly|swiftly|hurriedly|rapidly|hastily verb:@fast_verb|snatch|scramble|glance|\
-            flee|jump|gulp|grab|spin|whip
-        + verb:@fast_verb|glance extra:quickly|swiftly|hurriedly
-        extra:slowly verb:@slow_verb|shuffle|drift!crawl
+        extra:quickly|swiftly|hurriedly|rapidly|hastily verb:snatch|scramble|glance|flee|jump|gulp|\
+            grab|spin|whip
+        extra:quickly|swiftly|hurriedly|rapidly|hastily verb:@fast_verb ] ( !@determiner|\
+            @possessive|it|out|dry|low / out of? {@location|door} / out into|to|onto )
+        + <!water|river|stream|tide|blood|time verb:@fast_verb|glance extra:quickly|swiftly|\
+            hurriedly
+        extra:slowly verb:@slow_verb|shuffle|drift!crawl !@determiner
         + verb:@slow_verb extra:slowly
         extra:quietly|silently verb:creep|sneak|tiptoe|whisper
         verb:creep|sneak|tiptoe extra:quietly|silently
-        verb:clutch|grip|clench _*3 extra:tightly
+        verb:clutch|grip|clench _*3 <!more|less|so|too|as extra:tightly !@past_participle
         extra:tightly verb:clutch|grip|clench
-        verb:slam|bang|crash _*2 extra:loudly
+        <!@determiner verb:slam|bang|crash _*2 <!more|less|so|too|as extra:loudly
         extra:gently|softly verb:caress
-        extra:completely|totally verb:destroy|vanish|disappear|engulf
+        <!almost|nearly extra:completely|totally verb:destroy|vanish|disappear|engulf
         verb:return|retreat|revert|reply extra:back
-        verb:repeat _? extra:again
+        verb:repeat _? extra:again !and
         verb:pause|hesitate extra:momentarily|briefly
         verb:rise|raise|lift|ascend extra:upward
         verb:smile|grin extra:happily
         verb:descend|kneel|crouch extra:downward
         verb:descend extra:down
         verb:enter extra:inside
-        verb:slam|smash|yank|shove|thrash|hurl _*2 extra:violently|forcefully
+        verb:slam|smash|yank|shove|thrash|hurl _*2 <!more|less|so|too|as extra:violently|forcefully
         extra:violently|forcefully verb:slam|smash|yank|shove|thrash|hurl
         extra:suddenly|abruptly verb:jerk|jolt|burst|snap|lunge
-        verb:freeze extra:instantly
+        <!@concrete!@body verb:freeze extra:instantly
         extra:silently verb:wonder|think
         verb:fidget extra:impatiently|restlessly
         verb:creep up? on|upon? @object? extra:gradually
@@ -58,7 +61,7 @@ pub(super) static RULE: Rule = Rule {
         sigh a @adjective? sigh of relief
         suddenly @comma? ( out of nowhere / without any? warning )
         beg and plead
-        + verb:enter extra:into ] {@location}
+        + verb:enter extra:into {@location}
         + audible to @possessive ears
         tall|short in stature|height
         round|square|circular|rectangular|oval in shape
@@ -90,8 +93,10 @@ pub(super) static RULE: Rule = Rule {
          something that the verb does not imply.",
         "{?inward}“{quote}” spells out what needs no saying, since nobody thinks to anyone else. \
          The spare words slacken the sentence. Keep the verb alone.",
-        "“{quote}” uses more words than the sense needs. Padding slows a scene that should be \
-         tightening. Cut what is already implied.",
+        "“{quote}” uses more words than the sense needs. Padding blunts the word that matters. Cut \
+         what is already implied.",
+        "Part of “{quote}” only repeats the rest. The reader hears the slack and starts to skim. \
+         Say it once.",
     ],
 };
 
@@ -127,5 +132,20 @@ mod tests {
             "The reason I stayed was because of the dog.",
             &["The reason I stayed was because"],
         );
+    }
+
+    #[test]
+    fn accepts_adverb_of_degree() {
+        assert_no_finding(&RULE, "She gripped the rail so tightly that it bent.");
+    }
+
+    #[test]
+    fn accepts_exhausted_supply() {
+        assert_no_finding(&RULE, "We quickly ran out of oil.");
+    }
+
+    #[test]
+    fn accepts_object_with_a_result() {
+        assert_no_finding(&RULE, "She blinked her eyes open.");
     }
 }

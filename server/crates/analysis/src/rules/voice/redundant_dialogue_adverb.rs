@@ -7,28 +7,34 @@ use crate::rules::{Rule, Severity};
 pub(super) static RULE: Rule = Rule {
     id: "redundant_dialogue_adverb",
     dimension: Dimension::Voice,
-    title: "The overworked tag",
+    title: "An overworked verb of speech",
     essay_id: EssayId::Silence,
     severity: Severity::Minor,
     patterns: "
-        whisper|murmur|mutter|mumble @intensifier? adverb:quietly|softly
-        shout|yell|scream|bellow|roar|exclaim|shriek out|@intensifier? adverb:loudly
-        + @speech_verb!@gerund!laugh @object|@name|@comma|out|back? adverb:@emotion_adverb|\
-            @tag_adverb !of|about|that
+        <!@concrete|@weather|@animate verb:whisper|murmur|mutter|mumble @intensifier? \
+            extra:quietly|softly
+        <!@concrete|@weather|@animate verb:shout|yell|scream|bellow|roar|exclaim|shriek out|\
+            @intensifier? extra:loudly
+        + \
+            @speech_verb!@gerund!laugh!begin!continue!return!observe!cry!sob!sigh!gasp!groan!growl!\
+            hiss!roar @object|@name|@comma|out|back? adverb:@emotion_adverb|@tag_adverb !of|about|\
+            that
         + @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person|voice ) \
             tag:@ornate_tag ] !@determiner|@possessive|@object
         @comma @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person ) \
-            tag:@mute_tag ] @period
-        shout|yell|scream|snap|snarl|growl|roar|bellow|demand back? adverb:angrily|furiously $
+            act:@mute_tag ] @period
+        <!@concrete|@weather|@animate verb:shout|yell|scream|snap|snarl|growl|roar|bellow|demand \
+            back? extra:angrily|furiously $
         + @speech_verb in|with a @adjective|@comma*2 manner:@emotion_adjective|concerned \
             @adjective|@gerund|@comma*2 voice|tone
         @double_quote @personal|@name [ stammer|stutter|sob|whimper|beg|plead \
             adverb:@emotion_adverb ]
-        ( whisper in a quiet|soft|hushed|low / shout|yell|scream in a loud ) voice|tone
+        ( verb:whisper in a extra:quiet|soft|hushed|low / verb:shout|yell|scream in a extra:loud ) \
+            voice|tone
         + @double_quote ( @personal|@name / {@person} ) [ @speech_verb|@occasional_tag @comma \
             @adverb? manner:@emotion_adjective|concerned|surprised|curious ] @period
-        + @double_quote ( @personal|@name / {@person|voice} ) [ @occasional_tag|laugh|@mute_tag \
-            out|back|@object? adverb:@emotion_adverb|@tag_adverb ]
+        + @double_quote|@single_quote ( @personal|@name / {@person|voice} ) [ @speech_verb|\
+            @occasional_tag|@mute_tag out|back|@object? adverb:@emotion_adverb|@tag_adverb ]
         @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person|voice ) \
             tag:opine|query|vocalise|verbalise|expostulate|articulate|enunciate|pontificate|\
             enthuse|utter|greet ] @period|@comma
@@ -47,8 +53,16 @@ pub(super) static RULE: Rule = Rule {
          flat. Drop “{adverb}”.",
         "“{tag}” draws the eye from the speech to your vocabulary. A plain tag is invisible, \
          which is its use. Let the line do the work.",
-        "“{quote}” works harder than a tag should. The reader hears the author and loses the \
-         speaker. Use the plainest verb, or none.",
+        "“{quote}” works harder than a verb of speech should. The reader hears the author and \
+         loses the speaker. One plain verb is enough.",
+        "“{quote}” draws attention to your wording and away from the voice. Decoration at this \
+         point is only noise. Pare it back to a plain verb.",
+        "“{verb}” already suggests “{extra}”. The spare word weakens the verb that it was meant to \
+         help. Let the verb stand alone.",
+        "In “{quote}”, “{extra}” tells the reader what they had already heard in the verb. Saying \
+         it twice makes it fainter. Keep the verb and cut the rest.",
+        "“{act}” is attached to the line as its tag, and it is not a way of producing words. The \
+         reader trips on the join. Give the act its own sentence, or cut it.",
         "“{manner}” tells the reader how to hear the line. A feeling that comes labelled disturbs \
          nobody. Let the words carry it, and keep the tag flat.",
     ],
@@ -57,7 +71,7 @@ pub(super) static RULE: Rule = Rule {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_entailed_adverb() {
@@ -101,5 +115,15 @@ mod tests {
     #[test]
     fn flags_single_extravagant_tag() {
         assert_quotes(&RULE, "“It is late,” she opined.", &["she opined"]);
+    }
+
+    #[test]
+    fn accepts_sound_of_an_object() {
+        assert_no_finding(&RULE, "The engine roared loudly.");
+    }
+
+    #[test]
+    fn accepts_speech_verb_used_for_motion() {
+        assert_quotes_among_faults(&RULE, "He returned triumphantly.", &[]);
     }
 }

@@ -7,14 +7,14 @@ use crate::rules::{Rule, Severity};
 pub(super) static RULE: Rule = Rule {
     id: "redundant_emotion_explanation",
     dimension: Dimension::Voice,
-    title: "The gesture, subtitled",
+    title: "Subtitled with a feeling",
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
         gesture:@shaking_verb|stare|watch|gaze|cry|shout|yell|nod|frown|furrow|clench|exclaim \
             @adverb|out|down|up|on|back? in|with @stock_degree? feeling:@fear|shock|disbelief|\
             disgust|rage|anger|fury|frustration|relief|excitement|confusion|surprise|awe|pride|\
-            glee|understanding|concentration!@adjective
+            glee|understanding|concentration!@adjective ( / and @emotion!@verb )
         + gesture:@shaking_verb|frown|furrow|blink|flush|redden|contort!jump @adverb|out|back? in|\
             with @stock_degree? \
             feeling:@emotion!@adjective!emotions!hope!love!agony!exhaustion!sympathy!derision
@@ -26,17 +26,20 @@ pub(super) static RULE: Rule = Rule {
             tap|fidget|chuckle|wait|watch|search|wave|check
         + gesture:look of feeling:horror|terror|fear|panic|shock|disbelief|concern|confusion|worry
         eyes|gaze|voice|smile|face|expression @adverb? hold|carry|reflect|reveal|convey \
-            feeling:{@abstract}
+            feeling:{@abstract!confession!chaos!time!life}
         + sick|numb|pale|white|weak|rigid|stiff|dizzy with feeling:@fear|worry!@adjective
-        + @personal|@name|and [ feeling:@emotion_adverb!desperately gesture:@verb!@auxiliary ]
+        + @personal|@name|and [ \
+            feeling:@emotion_adverb!desperately!happily!sadly!annoyingly!soothingly \
+            gesture:@verb!@auxiliary ]
         + gesture:@action_verb|watch|hug|back|shake|cover|rub|bang|pound|punch|kick|clap|collapse|\
             fall|stagger|breathe!wake!walk!stand!freeze @word!@verb*5 in|with a? @stock_degree? \
             feeling:@fear|shock|disbelief|disgust|confusion|awe|anger|rage|frustration|desperation|\
             despair|excitement|joy|satisfaction|relief|defeat|glee|revulsion|bewilderment ( / and \
             @emotion ) ( $ / ] as|until|when )
-        + gesture:@action_verb|@shaking_verb|@sound|grin|gaze|pace|tap|fidget|chuckle|giggle|wait|\
-            watch|shift|search|dart!@speech_verb @object|around|up|down|back? \
-            feeling:@emotion_adverb!sympathetically!furiously !@adjective
+        + <!@concrete|@weather!@body!@animate gesture:@action_verb|@shaking_verb|@sound|grin|gaze|\
+            pace|tap|fidget|chuckle|giggle|wait|watch|shift|search|dart!@speech_verb @object|\
+            around|up|down|back? \
+            feeling:@emotion_adverb!sympathetically!furiously!annoyingly!soothingly !@adjective
         eyes|voice|face @adverb? betray !no feeling:{@emotion}
         + a|this|the|exchange same|@adverb? feeling:@emotion_adjective|concerned|surprised \
             gesture:look|expression|glance ( on|in @possessive face|eyes / $ )
@@ -63,14 +66,14 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
-        "“{gesture}” is the act and “{feeling}” is its label. The reader who is given both has \
-         nothing to infer. Make the act exact and drop the label.",
-        "“{quote}” attaches the name of a feeling to its outward sign. The reader would rather \
-         infer it. Make the sign exact and lose “{feeling}”.",
-        "With “{feeling}” you tell the reader how to read the moment. A feeling that comes \
-         labelled does not disturb anyone. Leave only what could be seen or heard.",
-        "“{quote}” labels the reaction. If the scene is doing its work, the reader does not need \
-         “{feeling}”. Keep to what an onlooker would notice.",
+        "“{gesture}” is what shows, and “{feeling}” is its label. The reader who is given both has \
+         nothing to infer. Make what shows exact and drop the label.",
+        "“{quote}” gives an outward sign together with its meaning. The reader would rather infer \
+         the meaning. Make the sign exact and lose “{feeling}”.",
+        "With “{feeling}” you tell the reader how to read the moment. What comes labelled moves \
+         nobody. Leave only what could be seen or heard.",
+        "“{quote}” does the reader’s interpreting for them. Given an exact detail, they would not \
+         need “{feeling}”. Keep to what an onlooker would notice.",
     ],
 };
 
@@ -115,5 +118,15 @@ mod tests {
             "Pain flashed in his eyes.",
             &["Pain flashed in his eyes"],
         );
+    }
+
+    #[test]
+    fn accepts_adverb_on_an_object() {
+        assert_quotes_among_faults(&RULE, "The flag waved proudly.", &[]);
+    }
+
+    #[test]
+    fn accepts_sentence_adverb() {
+        assert_quotes_among_faults(&RULE, "He sadly died in May.", &[]);
     }
 }

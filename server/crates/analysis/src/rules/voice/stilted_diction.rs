@@ -22,8 +22,8 @@ pub(super) static RULE: Rule = Rule {
         + on|upon further|closer inspection|examination|investigation
         a @adjective? period of time
         on a daily|nightly|regular|weekly|monthly basis
-        be [ in the process of ] @gerund
-        + for the purpose of ] @gerund
+        be [ in the process of @gerund ]
+        + for the purpose of @gerund
         + @comma [ at which point|time ]
         + proceed to act:@base_form!@noun!do
         + then [ proceed to act:@base_form ]
@@ -42,14 +42,13 @@ pub(super) static RULE: Rule = Rule {
         + events|what that? have? transpire
         + incident|event|occurrence have? occur $
         + the night|day|evening|house|room in question
-        conduct a @adjective? search|investigation|inspection of
+        conduct a @adjective? search|investigation|inspection ] of
         sustain @adjective? injuries
         verbal|physical altercation
         + assess the|my|our situation
         + make the decision to act:@base_form
         + in a @adjective manner|fashion $
         + in a northerly|southerly|easterly|westerly direction
-        + upon my|our|his|her|their arrival
         + my|our current predicament|situation|location
         + without further? incident $
         + bring it|this? to my|our attention
@@ -61,10 +60,10 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_in_narrative,
     reasons: &[
-        "“{quote}” is the wording of an official report. It holds the event at a distance, where \
+        "“{quote}” is the wording of an official report. It holds its subject at a distance, where \
          it can trouble nobody. Use the everyday words.",
-        "“{quote}” is a stiff and roundabout way to say a plain thing. The teller starts to sound \
-         like someone filling in a form. Say it as they would aloud.",
+        "“{quote}” is a stiff way to say a plain thing. The teller starts to sound like someone \
+         filling in a form. Say it as they would aloud.",
         "With “{quote}” the voice turns formal for no gain in meaning. A reader who hears \
          paperwork stops hearing a person. Put it simply.",
         "“{quote}” takes the long way round to “{act}”. The extra words make the teller sound \

@@ -12,49 +12,53 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Moderate,
     patterns: "
         let out a @adjective|@comma*3 sigh|breath !@personal|that
-        swallow hard
+        swallow hard !@noun!@function
         + brow|forehead @link|@adverb*2 furrow|crease|knit
         furrow @possessive? brow
         raise|arch|cock|quirk a|one @adjective? eyebrow|brow
         run|rake|drag a|@possessive @adjective? hand|fingers through @possessive @adjective? hair
         smile|smirk|grin @link|@adverb*2 play|tug|spread|creep|curl|ghost|dance|flicker @adverb? \
-            at|on|across|onto {@body|corner|feature}
+            at|on|across|onto {@body|corner|feature} ( / of {@body} )
         smile that? do|@link*2 not|never quite? reach|touch|meet @possessive eyes
         barely|hardly|scarcely ( above / more|louder than ) a whisper
         with practised ease|precision|efficiency
-        ~ roll @possessive eyes
-        + jaw|fist @link|@adverb*2 clench|tighten
+        ~ roll @possessive eyes !back
+        + jaw|fist @link|@adverb*2 clench|tighten !on|around|round
         + shoulders @link|@adverb*2 slump|sag
         + square @possessive shoulders
         + steel @reflexive
         + shift uncomfortably
-        + eyes|face light up
+        + <!clock|watch eyes|face light up !in|by|@colour
         + force|offer|manage|flash|muster|plaster on|@object? a @adjective @adjective|@comma*2 \
             smile|grin
         stare blankly
         ( far away? / faraway ) look in @possessive eye
         distant look in @possessive eye
         gulp nervously|audibly|hard|loudly
-        swallow down|back|past? the @adjective? lump|knot
+        swallow down|back|past? the @adjective? lump|knot ( !of / of @emotion / in @possessive \
+            throat )
         smile|smirk|grin @link|@adverb*2 curve|curl|grace|touch|quirk @possessive lips|mouth
         corner of @possessive mouth|lips @link|@adverb*2 twitch|quirk|curl|lift
         pinch the bridge of @possessive nose
         bosom @link? heave
         heaving bosom
         nails @link|@adverb*2 dig|bite @adverb|deep? into @possessive palm
-        sink|crumple|collapse to @possessive knees
+        sink|crumple|collapse to @possessive knees ] ( !in|into / in {@abstract|@location|prayer|\
+            front} )
         ~ bury @possessive face|head in @possessive hands
         + rub the back of @possessive neck
         ~ wring @possessive hands
         ~ narrow @possessive eyes
         glint|twinkle|sparkle in @possessive eye
         eyes @link? crinkle at the corners
-        search @possessive face|eyes for {@abstract|sign|answer|clue|hint|trace}
+        search @possessive face|eyes for {@abstract|sign|answer|clue|hint|trace} ( !of / of \
+            {@abstract!life} )
         voice @link|@adverb*2 trail off
         + voice barely audible !over|above
         breathe|heave a @adjective? sigh of relief
-        eyes|gaze @link|@adverb*2 lock onto
-        eyes @link? cloud over
+        eyes|gaze @link|@adverb*2 lock ( ] onto / onto @object|it|his|hers|mine|theirs / onto \
+            {@noun} / onto @noun? @name 's )
+        + eyes @link? cloud over
         voice barely|just rising? above a whisper
         expression|face @copula? unreadable
         smile @link? ghost @possessive lips
@@ -101,12 +105,12 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” could be given to any character in any book. A borrowed mannerism makes the \
-         person seem borrowed too. Find one that is theirs alone, or do without.",
-        "“{quote}” is one of fiction’s stock mannerisms. The reader passes over it without seeing \
-         anyone. Give the character something that only this scene would prompt.",
-        "The reader has met “{quote}” too often to learn anything from it. Nobody fears for a \
-         person made of such parts. Cut it or observe something better.",
+        "“{quote}” could be written of any character in any book. Borrowed wording makes the \
+         person seem borrowed too. Find a detail that is theirs alone, or do without.",
+        "“{quote}” is one of fiction’s stock stage directions. The reader passes over it without \
+         seeing or hearing anyone. Replace it with something observed.",
+        "The reader has met “{quote}” too often to learn anything from it. A character made of \
+         such parts leaves no mark. Cut it or observe something better.",
     ],
 };
 
@@ -149,6 +153,20 @@ mod tests {
             &RULE,
             "She tucked a strand of hair behind her ear.",
             &["tucked a strand of hair behind her ear"],
+        );
+    }
+
+    #[test]
+    fn accepts_sinking_into_soft_ground() {
+        assert_no_finding(&RULE, "He sank to his knees in the mud.");
+    }
+
+    #[test]
+    fn quotes_the_object_of_a_preposition() {
+        assert_quotes(
+            &RULE,
+            "His eyes locked onto mine.",
+            &["eyes locked onto mine"],
         );
     }
 }

@@ -45,4 +45,23 @@ mod tests {
             &["threw caution to the wind"],
         );
     }
+
+    #[test]
+    fn accepts_physical_bucket() {
+        assert_no_finding(&RULE, "He kicked the bucket across the yard.");
+    }
+
+    #[test]
+    fn accepts_physical_depth() {
+        assert_no_finding(&RULE, "They found the pipe six feet under the lawn.");
+    }
+
+    #[test]
+    fn quotes_the_object_of_a_preposition() {
+        assert_quotes(
+            &RULE,
+            "It took every ounce of her strength.",
+            &["every ounce of her strength"],
+        );
+    }
 }

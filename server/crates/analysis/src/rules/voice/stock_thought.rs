@@ -7,36 +7,41 @@ use crate::rules::{Rule, Severity};
 pub(super) static RULE: Rule = Rule {
     id: "stock_thought",
     dimension: Dimension::Voice,
-    title: "A mind on autopilot",
+    title: "A mind in stock phrases",
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
         @mind @link|@adverb*3 race|reel|spin|swirl|whirl|churn|spiral
         mind|brain @link|@adverb*2 go @adverb? blank
         mind a @adjective? jumble|whirlwind|blur|maze|tangle|whirlpool|storm|mess
-        memory|image|emotion|thought|question|it ( / of {@noun} ) @link|@adverb|all|come*3 flood|\
-            rush back|in
-        memory|image|thought|question|word|warning|possibility|doubt|idea|scenario|voice @link|\
-            @adverb*3 flood|swirl|race|run|echo|linger|replay|ring|dance|spin|tumble|play|whirl|\
-            churn|swarm|ricochet|reverberate|rattle|repeat @adverb? through|in|into|around? \
-            @possessive mind|head|brain|ears
+        memory|image|emotion|thought|question ( / of {@noun} ) @link|@adverb|all|come*3 flood|rush \
+            back|in
+        it ( @link? all @link|@adverb|come*3 flood|rush back|in / @link|@adverb|all*2 come \
+            flooding|rushing back !@preposition!to )
+        memory|image|thought|question|word|warning|possibility|doubt|idea|scenario @link|@adverb*3 \
+            flood|swirl|race|run|echo|linger|replay|ring|dance|spin|tumble|play|whirl|churn|swarm|\
+            ricochet|reverberate|rattle|repeat @adverb? through|in|into|around? @possessive mind|\
+            head|brain|ears
+        + voice @link|@adverb*3 echo|linger|replay|ring|play|reverberate @adverb? through|in \
+            @possessive mind|head|brain
         memory @link|@adverb*3 surface|resurface|linger|haunt|stir|wash
         lost in ( thought / @possessive own? thought|world|memory )
         + the back|recesses|corners of @possessive mind
         rack|wrack @possessive brain
         wrap @possessive head|mind around
         burn|sear|etch|engrave _*2 in|into @possessive mind|memory|brain|retina
-        transport @object|@name? back
-        head @link|@adverb*2 spin|swirl|buzz|reel ] with
+        <!@personal|@name|@person|@animate transport @object|@name? back
+        head @link|@adverb*2 spin|swirl|buzz|reel with ( {@noun!@concrete!pain!drink!hunger} / it \
+            all )
         flood|rush|torrent of memories
         ~ bring|trigger|stir back|up? @adjective? memories !of
         mind|brain @link|@adverb*2 refuse|struggle|fail|unable|try? to process|comprehend|register|\
             accept
         mind|brain can|could not @adverb? process|comprehend
         gears|wheels|cogs @link|@adverb*2 turn|spin in @possessive head|mind|brain
-        a thousand|million different? ( thoughts|questions|scenarios / things @link? run|race|go \
-            through @possessive mind|head )
-        mind|thought @link|@adverb*3 return|circle|turn|flash back to
+        <!ask|answer|@object a thousand|million different? ( thoughts|questions|scenarios / things \
+            @link? run|race|go through @possessive mind|head )
+        mind|thought @link|@adverb*3 return|circle|turn|flash back ] to
         mind be elsewhere $
         + mind|head @link? heavy|clouded|foggy|full|filled|flooded of|with {@abstract|question}
         nag|tug|gnaw at the back|edge|corner of @possessive mind|memory|consciousness
@@ -47,7 +52,7 @@ pub(super) static RULE: Rule = Rule {
         + try to process what @auxiliary|just|@personal*3 happen|see
         + mind|thoughts @link|@adverb*3 drift|wander back
         + memory|image|thought|words @link|@adverb*2 rise|come|surface|spring @comma? unbidden
-        + flash|race through @possessive mind|head
+        + <!pain|light flash|race through @possessive mind|head
         + pull|carry|take @object back ( through the years / in time )
     ",
     select_matches: select_all,
@@ -93,5 +98,15 @@ mod tests {
             "Her thoughts drifted back to the farm.",
             &["thoughts drifted back"],
         );
+    }
+
+    #[test]
+    fn accepts_physical_entry() {
+        assert_no_finding(&RULE, "I opened the door and it came rushing in.");
+    }
+
+    #[test]
+    fn accepts_physical_transport() {
+        assert_no_finding(&RULE, "The van transported him back to the prison.");
     }
 }
