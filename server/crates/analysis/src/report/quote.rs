@@ -7,12 +7,13 @@ use crate::lexicon::Category;
 const MIN_TOKEN_COUNT: usize = 5;
 
 /// Extends `span` over the complement of its last noun, if the complement ends the clause, as in
-/// "a monument to the glories [of empire]".
+/// "a monument to the glories [of empire]". A concrete noun is complete without one.
 pub(super) fn complete_quote(document: &Document, span: &Span) -> Span {
-    let ends_in_noun = document.tokens[span.end - 1].is(Category::Noun);
+    let last_token = &document.tokens[span.end - 1];
     if let [marker, phrase @ ..] = document.get_following_tokens(span, 0)
         && span.len() >= MIN_TOKEN_COUNT
-        && ends_in_noun
+        && last_token.is(Category::Noun)
+        && !last_token.is(Category::Concrete)
         && marker.is(Category::ComplementMarker)
         && let Some(head_index) = find_noun_phrase_head(phrase)
         && phrase
@@ -47,6 +48,14 @@ mod tests {
         assert_eq!(
             complete_opening("Fear ran down her spine and the door opened.", 5),
             "Fear ran down her spine"
+        );
+    }
+
+    #[test]
+    fn omits_complement_of_a_concrete_noun() {
+        assert_eq!(
+            complete_opening("Light seeped through the curtains of the flat.", 5),
+            "Light seeped through the curtains"
         );
     }
 

@@ -31,8 +31,8 @@ pub(super) static RULE: Rule = Rule {
             @adverb*3 ( grow|get|turn|become|go @adverb|ice|much|freezing*2 cold|colder|icy|frigid|\
             freezing / feel much? colder / turn to ice )
         ~ cold|icy|sudden chill
-        chill|cold|damp|coldness|@fear @link|@adverb*3 seep|creep|settle|sink deep? into \
-            @possessive very? bones
+        chill|cold|damp|coldness|@fear ( / in|of {@location} ) @link|@adverb*3 seep|creep|settle|\
+            sink deep? into @possessive very? bones
         cold|hot|icy ( / @comma @adjective ) breath on|against|down the? back? of? @possessive \
             neck|ear
         + warm ( / @comma @adjective ) breath on|against|down the? back? of? @possessive neck|ear

@@ -149,6 +149,7 @@ pub(super) static RULE: Rule = Rule {
         trapped|caught|drown like rats $
         like lambs to the? slaughter
         + <!look|feel|smell like ( it be / ) tissue|wet paper $
+        like two? ships passing? in the night
     ",
     select_matches: select_all,
     reasons: &[

@@ -60,6 +60,7 @@ pub(super) static RULE: Rule = Rule {
         + truth @link|@adverb*2 dawn on|upon @object|@name
         with sudden|startling|terrible|blinding|painful @comma? @adjective? clarity:clarity
         know|understand|realise @word|@comma*2 [ with perfect @comma? @adjective? clarity:clarity ]
+        it suddenly|slowly|finally dawn on|upon @object|@name
     ",
     select_matches: select_all,
     reasons: &[

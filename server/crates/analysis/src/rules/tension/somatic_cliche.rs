@@ -150,7 +150,8 @@ pub(super) static RULE: Rule = Rule {
             stomach|gut|chest
         + hands|legs|knees @link|@adverb*2 ( not stop shaking|trembling / shake|tremble so hard|\
             much|bad|badly )
-        tears:tears @link|@adverb*2 stream|well|prick up? down|in|at? @possessive face|cheek|eyes
+        tears:tears @link|@adverb*2 stream|well|prick up? ( down|in|at? / at the corners of ) \
+            @possessive face|cheek|eyes
         turn @possessive blood to|into ice
         quake in @possessive boots
         white knuckle|knuckled grip
@@ -163,6 +164,9 @@ pub(super) static RULE: Rule = Rule {
         + run on pure? adrenaline
         heart nearly|almost stop $
         + something @adverb? twist|tighten|clench|loosen @adverb? in @possessive chest|gut|stomach
+        jaw @adverb? hit the floor
+        @adjective? knot of @emotion @link|@adverb*2 form|tighten|twist|settle in @possessive \
+            stomach|gut|chest
     ",
     select_matches,
     reasons: &[

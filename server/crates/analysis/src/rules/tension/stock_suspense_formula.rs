@@ -147,6 +147,8 @@ pub(super) static RULE: Rule = Rule {
         + ground|floor|water @link*2 rush up to meet @object
         + and? then they|it be upon @object
         + this ends tonight|now|here $
+        muster|summon up? all|every|what|whatever last|of|the|bit|little|@possessive*3 courage|\
+            bravery
     ",
     select_matches: select_all,
     reasons: &[

@@ -46,8 +46,8 @@ pub(super) static RULE: Rule = Rule {
         "You list “{first}” and “{second}” as if feelings came labelled. A list informs the \
          reader and does not move them. Let one show in what is said and the other in what is \
          done.",
-        "Naming “{first}” and “{second}” as a blend is a stock way to report mixed feeling. \
-         Mixed feeling shows as contradiction in what someone does. Write the contradiction.",
+        "Naming “{first}” and “{second}” as a blend is a stock way to report mixed feeling. The \
+         reader gets two labels and feels neither. Write the act in which both show.",
         "“{quote}” is a stock frame with a label inside it. “{unit}” does not make “{feeling}” any \
          easier to feel. Give the detail that would convey it.",
         "“{quote}” names an inner state in a stock phrase. The reader learns of it and does not \

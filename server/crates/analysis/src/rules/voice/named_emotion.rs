@@ -91,7 +91,7 @@ pub(super) static RULE: Rule = Rule {
         more feeling:@emotion_adjective ( than @personal have|'d ever be|feel / by the minute|\
             second / with every @noun )
         ^ @personal|@name!you was|were @intensifier|so? feeling:terrified|petrified|horrified|\
-            scared|frightened ] @period|@exclamation_mark
+            scared|frightened ] @period|@exclamation_mark|as
         + obviously|visibly|clearly feeling:@emotion_adjective|shaken!guilty!disturbed!vulnerable $
         + a bittersweet|hollow|familiar feeling:ache|longing|pang !in|of
         + with great|utter|absolute feeling:@fear

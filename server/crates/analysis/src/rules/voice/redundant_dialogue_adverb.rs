@@ -36,8 +36,8 @@ pub(super) static RULE: Rule = Rule {
         + @double_quote|@single_quote ( @personal|@name / {@person|voice} ) [ @speech_verb|\
             @occasional_tag|@mute_tag out|back|@object? adverb:@emotion_adverb|@tag_adverb ]
         @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person|voice ) \
-            tag:opine|query|vocalise|verbalise|expostulate|articulate|enunciate|pontificate|\
-            enthuse|utter|greet ] @period|@comma
+            tag:opine|query|quip|postulate|vocalise|verbalise|expostulate|articulate|enunciate|\
+            pontificate|enthuse|utter|greet ] @period|@comma
         ~ @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person|voice ) \
             tag:@ornate_tag ] !@determiner|@possessive|@object
         + @double_quote ( @personal|@name / {@person} ) [ adverb:@emotion_adverb|@tag_adverb \

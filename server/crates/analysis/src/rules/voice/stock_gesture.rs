@@ -94,7 +94,8 @@ pub(super) static RULE: Rule = Rule {
         + mask @link|@adverb*2 slam|slide|slip|fall back into place
         chuckle|laugh darkly
         smile @comma? but it do? not|never quite? reach @possessive eyes
-        exhale|release|let out? a|the breath @personal @link|not|know|realise|@personal*6 holding
+        exhale|release|let out? a|the @adjective|@comma*3 breath @personal @link|not|know|realise|\
+            aware|@personal*6 holding
         + shadow|cloud pass|cross|flit over|across? @possessive face|features
         + brush|push|sweep a @adjective? strand|lock|wisp of hair from|off @possessive face|\
             forehead|eyes
