@@ -57,6 +57,7 @@ pub(crate) enum Category {
     Contrast,
     NarrativeMarker,
     EnglishMarker,
+    CommonWord,
     Attribution,
     SimileMarker,
     // Meanings.

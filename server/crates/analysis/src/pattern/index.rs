@@ -10,10 +10,12 @@ use super::{Element, Match, Pattern, WordSet};
 use crate::document::{Document, MAX_NOUN_PHRASE_LENGTH, Token};
 use crate::lexicon::{Category, CategorySet, Entry, LEXICON};
 
-/// The assumed frequency of a function word relative to any other word.
-const FUNCTION_WORD_FREQUENCY: usize = 150;
+/// The assumed frequency of one of the commonest words, relative to a content word.
+const COMMON_WORD_FREQUENCY: usize = 2000;
+/// The assumed frequency of any other function word.
+const FUNCTION_WORD_FREQUENCY: usize = 100;
 /// The assumed frequency of a category that has no entries, such as `@comma` or `@name`.
-const UNLISTED_CATEGORY_FREQUENCY: usize = 1000;
+const UNLISTED_CATEGORY_FREQUENCY: usize = 2000;
 
 struct AnchoredPattern {
     pattern: Pattern,
@@ -173,7 +175,9 @@ fn list_required_terms(pattern: &Pattern) -> Vec<(&WordSet, RangeInclusive<usize
 }
 
 fn estimate_word_frequency(entry: &Entry) -> usize {
-    if entry.categories.contains(Category::Function) {
+    if entry.categories.contains(Category::CommonWord) {
+        COMMON_WORD_FREQUENCY
+    } else if entry.categories.contains(Category::Function) {
         FUNCTION_WORD_FREQUENCY
     } else {
         1
