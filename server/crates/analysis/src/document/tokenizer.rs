@@ -54,6 +54,8 @@ impl<'a> Tokenizer<'a> {
         let mut attachment = Attachment::None;
         for part in normalized.split('-') {
             let (stem, clitic) = split_contraction(part.trim_matches('\''));
+            // U+02BC is a letter, so a plural possessive written with it is part of the word.
+            let clitic = clitic.or(part.ends_with("s'").then_some("'s"));
             let entry = LEXICON
                 .get_entry(stem)
                 .copied()

@@ -204,10 +204,13 @@ mod tests {
 
     #[test]
     fn noun_phrase_continues_after_a_plural_possessive() {
-        assert_eq!(
-            find_quotes("of {@emotion}", "She spoke of her parents’ grief."),
-            ["of her parents’ grief"]
-        );
+        for apostrophe in ['\'', '’', '\u{2BC}'] {
+            let phrase = format!("of her parents{apostrophe} grief");
+            assert_eq!(
+                find_quotes("of {@emotion}", &format!("She spoke {phrase}.")),
+                [&phrase]
+            );
+        }
     }
 
     #[test]

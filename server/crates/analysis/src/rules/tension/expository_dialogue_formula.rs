@@ -1,4 +1,4 @@
-//! A character tells another a family fact that both already know.
+//! A character tells another what both already know.
 
 use crate::finding::{Dimension, EssayId};
 use crate::rules::selection::select_all;
