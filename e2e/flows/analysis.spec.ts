@@ -98,7 +98,7 @@ test('a finding and its highlight each bring the other into view', async ({ page
   const lastHighlight = getHighlights(page).filter({ hasText: 'darkness swallowed' });
   await expect(lastHighlight).not.toBeInViewport();
 
-  await pressButton(page, /^“darkness swallowed”/);
+  await pressButton(page, /^“darkness swallowed the light”/);
   await expect(lastHighlight).toBeInViewport();
 
   await getHighlights(page).filter({ hasText: 'eerie silence' }).click();

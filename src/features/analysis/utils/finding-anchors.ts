@@ -24,6 +24,16 @@ function getQuoteKey({ quote }: FindingAnchor): string {
   return splitWords(quote).join(' ');
 }
 
+/** Whether one quote extends the other in the same context, as a server release can make it. */
+function isResizedQuote(left: FindingAnchor, right: FindingAnchor): boolean {
+  const [shorter, longer] = left.quote.length < right.quote.length ? [left, right] : [right, left];
+  return (
+    left.ruleId === right.ruleId &&
+    ((left.prefix === right.prefix && longer.quote.startsWith(shorter.quote)) ||
+      (left.suffix === right.suffix && longer.quote.endsWith(shorter.quote)))
+  );
+}
+
 function countLeadingMatches(left: string[], right: string[]): number {
   const mismatchIndex = left.findIndex((word, index) => word !== right[index]);
   return mismatchIndex === -1 ? left.length : mismatchIndex;
@@ -37,7 +47,7 @@ function countSharedContextWords(left: FindingAnchor, right: FindingAnchor): num
 }
 
 /**
- * Returns, for each of `anchors`, the candidate with the same quote. A candidate is used once: it
+ * Returns, for each of `anchors`, the candidate for the same phrase. A candidate is used once: it
  * goes to the anchor that shares the most context with it. `ruleId` only breaks a tie, since a
  * server release can move a phrase to another rule.
  */
@@ -49,7 +59,10 @@ export function matchAnchors<Candidate extends FindingAnchor>(
   const pairs = anchors.flatMap((anchor, index) => {
     const key = getQuoteKey(anchor);
     return candidates
-      .filter((_, candidateIndex) => candidateKeys[candidateIndex] === key)
+      .filter(
+        (candidate, candidateIndex) =>
+          candidateKeys[candidateIndex] === key || isResizedQuote(anchor, candidate),
+      )
       .map((candidate) => ({
         index,
         candidate,

@@ -24,3 +24,21 @@ test('an anchor does not match another phrase of the same rule', () => {
 
   expect(matchAnchors([ANCHOR], [stored])).toEqual([undefined]);
 });
+
+test('a stored anchor matches its phrase after the quote gains words at its end', () => {
+  const stored = { ...ANCHOR, quote: 'like a forgotten', suffix: ' promise until the thaw.' };
+
+  expect(matchAnchors([ANCHOR], [stored])).toEqual([stored]);
+});
+
+test('a stored anchor matches its phrase after the quote loses words at its start', () => {
+  const stored = { ...ANCHOR, prefix: 'The letter ', quote: 'lay there like a forgotten promise' };
+
+  expect(matchAnchors([ANCHOR], [stored])).toEqual([stored]);
+});
+
+test('an anchor does not match a shorter quote elsewhere in the passage', () => {
+  const stored = { ...ANCHOR, prefix: 'He stood ', quote: 'like a forgotten', suffix: ' guest.' };
+
+  expect(matchAnchors([ANCHOR], [stored])).toEqual([undefined]);
+});
