@@ -152,7 +152,7 @@ mod tests {
 
     #[test]
     fn ignores_feeling_that_only_modifies_the_subject() {
-        assert_no_finding(&RULE, "A sigh of relief rippled round the staff.");
+        assert_no_finding(&RULE, "A murmur of dismay rippled along the pews.");
     }
 
     #[test]

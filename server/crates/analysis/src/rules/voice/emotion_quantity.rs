@@ -95,8 +95,8 @@ mod tests {
     fn quotes_both_halves_of_a_blend() {
         assert_quotes_among_faults(
             &RULE,
-            "He turned with a mixture of confusion and hurt.",
-            &["mixture of confusion and hurt"],
+            "He turned with a mixture of pity and hurt.",
+            &["mixture of pity and hurt"],
         );
     }
 
