@@ -48,8 +48,8 @@ function countSharedContextWords(left: FindingAnchor, right: FindingAnchor): num
 
 /**
  * Returns, for each of `anchors`, the candidate for the same phrase. A candidate is used once: it
- * goes to the anchor that shares the most context with it. `ruleId` only breaks a tie, since a
- * server release can move a phrase to another rule.
+ * goes to the anchor that shares the most context with it. For equal quotes `ruleId` only breaks a
+ * tie, since a server release can move a phrase to another rule.
  */
 export function matchAnchors<Candidate extends FindingAnchor>(
   anchors: FindingAnchor[],

@@ -92,6 +92,11 @@ impl<'a> Document<'a> {
         self.tokens[span.start].word_number
     }
 
+    /// Returns the range of `word_number` over the tokens of `span`.
+    pub fn get_word_number_range(&self, span: &Span) -> Range<usize> {
+        self.get_word_number(span)..self.tokens[span.end - 1].word_number + 1
+    }
+
     /// Returns the sentence in which `span` starts.
     pub fn get_sentence(&self, span: &Span) -> &Sentence {
         &self.sentences[self.tokens[span.start].sentence_index]

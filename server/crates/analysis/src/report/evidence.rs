@@ -21,9 +21,8 @@ pub(super) fn rank_by_evidence(document: &Document, matches_by_rule: &mut [Vec<M
     let weights = MatchWeights::new(document, matches_by_rule.iter().flatten());
     for matches in matches_by_rule {
         matches.retain(|found| {
-            let last_word_number = document.tokens[found.span.end - 1].word_number;
-            let word_numbers = document.get_word_number(&found.span)..last_word_number + 1;
-            found.evidence != Evidence::Contextual || weights.supports_match(&word_numbers)
+            found.evidence != Evidence::Contextual
+                || weights.supports_match(&document.get_word_number_range(&found.span))
         });
         remove_overlaps(matches);
         matches.sort_by_key(|found| found.evidence);

@@ -196,7 +196,7 @@ mod tests {
     }
 
     #[test]
-    fn quotes_the_whole_caption() {
+    fn quotes_the_whole_gloss_clause() {
         assert_quotes(
             &RULE,
             "The chair stood empty, a reminder that nobody was coming.",

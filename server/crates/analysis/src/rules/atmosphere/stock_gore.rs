@@ -192,7 +192,7 @@ mod tests {
     }
 
     #[test]
-    fn flags_blood_that_blooms() {
+    fn flags_flower_metaphor_for_blood() {
         assert_quotes(
             &RULE,
             "A crimson flower bloomed on his shirt.",

@@ -60,7 +60,7 @@ fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
         .collect()
 }
 
-/// A run with no modifier, abstraction, sight or sound is a list or a broken thought.
+/// A run with no modifier, abstraction, sight or sound is a list or an unfinished sentence.
 fn has_descriptive_word(document: &Document, sentence: &Sentence) -> bool {
     document.get_tokens(&sentence.words).iter().any(|token| {
         token.is_any(&[

@@ -187,7 +187,7 @@ pub(super) static RULE: Rule = Rule {
     ],
 };
 
-/// A first-person witness whose prose is otherwise sound may report one symptom in plain words.
+/// A first-person witness whose prose has no other fault may report one symptom in plain words.
 fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
     if let [only] = matches.as_mut_slice()
         && document.has_category(&only.span, Category::PlainSymptom)
@@ -258,7 +258,7 @@ mod tests {
     }
 
     #[test]
-    fn quotes_the_whole_held_breath() {
+    fn quotes_the_relative_clause_after_breath() {
         assert_quotes(
             &RULE,
             "She let out a breath she didn’t know she was holding.",

@@ -126,7 +126,7 @@ mod tests {
     }
 
     #[test]
-    fn flags_warning_that_there_was_no_warning() {
+    fn flags_without_warning_among_other_faults() {
         assert_quotes_among_faults(
             &RULE,
             "Without warning, the shelf fell.",

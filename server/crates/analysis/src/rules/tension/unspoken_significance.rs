@@ -99,7 +99,7 @@ mod tests {
     }
 
     #[test]
-    fn flags_subtext_that_is_translated() {
+    fn flags_explicit_subtext() {
         assert_quotes_among_faults(
             &RULE,
             "What she really meant was stay.",

@@ -41,7 +41,7 @@ mod tests {
     use crate::rules::testing::{assert_no_finding, assert_quotes};
 
     #[test]
-    fn flags_action_given_to_a_place() {
+    fn flags_location_as_subject() {
         assert_quotes(
             &RULE,
             "Looking through the keyhole, the hallway was empty.",
@@ -50,7 +50,7 @@ mod tests {
     }
 
     #[test]
-    fn flags_action_with_no_subject_at_all() {
+    fn flags_existential_main_clause() {
         assert_quotes(
             &RULE,
             "Opening the box, there was a tooth.",

@@ -92,7 +92,7 @@ mod tests {
     }
 
     #[test]
-    fn quotes_both_halves_of_a_blend() {
+    fn quotes_both_coordinated_emotions() {
         assert_quotes_among_faults(
             &RULE,
             "He turned with a mixture of pity and hurt.",

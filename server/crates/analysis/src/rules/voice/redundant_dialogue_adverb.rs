@@ -113,7 +113,7 @@ mod tests {
     }
 
     #[test]
-    fn flags_single_extravagant_tag() {
+    fn flags_single_ornate_tag() {
         assert_quotes(&RULE, "“It is late,” she opined.", &["she opined"]);
     }
 
