@@ -1,5 +1,6 @@
 //! Parses a passage once into the paragraphs, sentences and tokens that every rule reads.
 
+mod clause;
 mod headings;
 mod noun_phrase;
 mod paragraphs;
@@ -15,6 +16,7 @@ mod wraps;
 
 use std::ops::Range;
 
+pub(crate) use clause::is_main_clause;
 pub(crate) use noun_phrase::{MAX_NOUN_PHRASE_LENGTH, find_noun_phrase_head};
 pub(crate) use paragraphs::split_lines;
 pub(crate) use token::{Attachment, Token};

@@ -60,6 +60,11 @@ pub(crate) enum Category {
     CommonWord,
     Attribution,
     SimileMarker,
+    Connective,
+    ResultMarker,
+    Reflexive,
+    HabitMarker,
+    PastMarker,
     // Meanings.
     Sight,
     Sound,
@@ -70,6 +75,8 @@ pub(crate) enum Category {
     Concrete,
     Generality,
     SpeechVerb,
+    ReportingVerb,
+    TimeUnit,
     FillerAdverb,
     PlainSymptom,
 }

@@ -82,6 +82,10 @@ impl Matcher<'_> {
                     head_index..head_index + 1,
                 ))
             }
+            Element::LiteralCapture { name, text } => {
+                let found = self.match_elements(rest, index)?;
+                Some(found.with_capture(name, Capture::Literal(text)))
+            }
             Element::NotBefore(term) => {
                 match_rest_if(!remaining.first().is_some_and(|next| term.matches(next)))
             }

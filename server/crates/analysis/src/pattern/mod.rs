@@ -13,6 +13,7 @@
 //! | `{@emotion}` | A noun phrase whose head matches the term. |
 //! | `term?`, `term*3` | The term at most once, or at most three times. `_` and `@word` are lazy. |
 //! | `name:term` | The term, captured for `{name}` in a reason. Of a noun phrase, its head. |
+//! | `name=text` | Nothing. It captures `text` for `{name}` in a reason. |
 //! | `( a b / c )` | Either sequence. Groups do not nest. |
 //! | `[` and `]` | Nothing. They limit the quote, which is otherwise the whole match. |
 //! | `^` | The start of the sentence. |
@@ -66,6 +67,7 @@ pub(crate) enum Capture {
     Phrase(Span),
     PhraseList(Vec<Span>),
     Number(usize),
+    Literal(&'static str),
 }
 
 impl Match {
@@ -80,6 +82,14 @@ impl Match {
 
     pub fn with_capture(mut self, name: &'static str, capture: Capture) -> Self {
         self.captures.push((name, capture));
+        self
+    }
+
+    /// Lowers the evidence to [`Evidence::Contextual`] if `condition` holds.
+    pub fn mark_contextual_if(mut self, condition: bool) -> Self {
+        if condition {
+            self.evidence = Evidence::Contextual;
+        }
         self
     }
 
@@ -112,6 +122,10 @@ enum Element {
     NounPhrase {
         head: Term,
         capture_name: Option<&'static str>,
+    },
+    LiteralCapture {
+        name: &'static str,
+        text: &'static str,
     },
     NotBefore(Term),
     NotAfter(Term),

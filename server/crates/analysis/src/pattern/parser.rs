@@ -52,6 +52,9 @@ fn parse_element(source: &'static str) -> Element {
         "]" => return Element::QuoteEnd,
         _ => {}
     }
+    if let Some((name, text)) = source.split_once('=') {
+        return Element::LiteralCapture { name, text };
+    }
     if let Some(term) = source.strip_prefix("<!") {
         return Element::NotAfter(parse_term(term));
     }

@@ -18,6 +18,7 @@ pub(super) fn format_capture(document: &Document, capture: &Capture) -> String {
         Capture::Phrase(span) => format_phrase(document, span),
         Capture::PhraseList(spans) => format_phrase_list(document, spans),
         Capture::Number(number) => format_number(*number),
+        Capture::Literal(text) => (*text).to_owned(),
     }
 }
 

@@ -27,6 +27,17 @@ fn identical_faults_get_different_reasons() {
 }
 
 #[test]
+fn reason_for_a_misused_word_names_the_intended_word() {
+    let findings = get_findings("She waited with baited breath.");
+
+    assert!(
+        findings[0].reason.contains("“bated”"),
+        "{}",
+        findings[0].reason
+    );
+}
+
+#[test]
 fn worst_finding_comes_first() {
     assert_findings(
         "He nodded his head. An eerie silence fell.",

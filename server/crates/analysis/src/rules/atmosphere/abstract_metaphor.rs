@@ -11,8 +11,9 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Major,
     patterns: "
-        vehicle:@vehicle!whispers!echo!facade!residue!well!embrace!pull!layer!thread of \
-            tenor:{@abstract|@intangible|unknown|years|decades|moment|situation|story|\
+        + \
+            vehicle:@vehicle!whispers!echo!facade!residue!well!embrace!pull!layer!thread!void!epicentre \
+            of tenor:{@abstract|@intangible|unknown|years|decades|moment|situation|story|\
             heart!voice!word!music!distance!melody!disease!cancer}
         vehicle:thread of tenor:{@abstract|@intangible|\
             stories!conversation!thought!voice!word!music!melody}
@@ -38,7 +39,7 @@ pub(super) static RULE: Rule = Rule {
         drown|drowning|adrift|trapped|suspended|lost in a @adjective? vehicle:sea|ocean|web|\
             cycle|fog|haze|bubble|world|maze|quicksand of {@noun!@concrete}
         + <!there be|become|@comma|@dash @adverb!just!only? [ a @adjective|@gerund|@comma*3 \
-            vehicle:@figurative_vehicle|blur ( / of|against {@noun} ) ]
+            vehicle:@figurative_vehicle|blur!@past_participle ( / of|against {@noun} ) ]
         become|@comma|@dash [ a @adjective? vehicle:anchor|beacon|sanctuary|battlefield|cage|\
             prison ( !@past / of {@noun} ) ]
         vehicle:veneer|composure @link|@adverb*2 crack|crumble|slip
@@ -54,7 +55,7 @@ pub(super) static RULE: Rule = Rule {
         feel [ the @adjective? vehicle:weight|pulse|pull of \
             {@noun!@concrete!@person!@name!@apparition!thing!object!current!tide!gravity} ]
         ( carry|hold|bear a / carry its own? ) @adjective? vehicle:weight ( $ / ] that )
-        peel back|away the? vehicle:layers ( !of / of {@noun!@concrete} )
+        + peel back|away the? vehicle:layers ( !of / of {@noun!@concrete} )
         teeter|hover|balance on the ( vehicle:brink|verge of {@noun!@concrete} / vehicle:edge of \
             {@generality|@intangible|sleep|collapse|death|ruin|disaster} )
         vehicle:seed of tenor:{@abstract}
@@ -108,7 +109,7 @@ pub(super) static RULE: Rule = Rule {
             @adjective? connection )
         @possessive [ vehicle:fractured|frayed|shattered|tangled bond|relationship|psyche|soul|\
             emotions|past|trust ]
-        vehicle:armour|shield|bulwark|buffer against {@abstract|world|storm}
+        + vehicle:armour|shield|bulwark|buffer against {@abstract|world|storm}
         vehicle:chip away at {@abstract|@intangible|facade|armour|defences|spirit|sense}
         vehicle:spark|ignite|kindle a @adjective? fire|flame|spark in|within|inside ( @object \
             !@noun / her @body|soul|mind )
@@ -136,8 +137,8 @@ pub(super) static RULE: Rule = Rule {
             @adjective? @plural!@concrete
         a vehicle:bridge|thread|mirror|key|anchor|blanket|shield|spark|void ( between two? worlds|\
             cultures|generations / that @word*6 @abstract!time!lie !@concrete )
-        emotional|mental|moral|ideological vehicle:@vehicle|@faded_vehicle|baggage|toll|territory|\
-            playground!depth!map!language!warmth!boundary!embrace!whisper!melody
+        + emotional|mental|moral|ideological vehicle:@vehicle|@faded_vehicle|baggage|toll|\
+            territory|playground!depth!map!language!warmth!boundary!embrace!whisper!melody
         vehicle:storm|fire|void|demons|war|tempest ( / brewing|raging ) inside|within of? @object $
         vehicle:weight of {@noun!@concrete!@name!@person!@apparition!@weather!thing!object} @link|\
             @adverb*2 press|settle|bear|sink|hang|crush down?
@@ -231,6 +232,8 @@ pub(super) static RULE: Rule = Rule {
             and @adjective? @noun ) @comma? and @adjective|@past_participle? blend:@abstract|\
             home!time!life
         + vehicle:sting|layers|puzzle|wreckage of tenor:{@abstract|self!complexity!life}
+        vehicle:weight|tapestry|web|labyrinth|maze|prison of tenor:{@abstract|@intangible|unknown|\
+            years|decades|moment|situation|story|heart!voice!word!music!distance!melody}
     ",
     select_matches: select_all,
     reasons: &[
@@ -356,5 +359,10 @@ mod tests {
             "She was the glue that held her family together.",
             &["the glue that held her family together"],
         );
+    }
+
+    #[test]
+    fn accepts_void_as_an_adjective() {
+        assert_quotes_among_faults(&RULE, "The letter was void of feeling.", &[]);
     }
 }

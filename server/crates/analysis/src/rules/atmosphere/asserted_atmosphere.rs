@@ -65,7 +65,7 @@ pub(super) static RULE: Rule = Rule {
         a @adjective? shift in the atmosphere|air
         air @copula|turn @adverb? ( thick|heavy and thick|heavy|oppressive|suffocating / cold|\
             still|colder and thick|heavy|heavier ) !with
-        feel|sense|be the|a? @adjective? [ mood:@mood|@fear in the air ]
+        + feel|sense|be the|a? @adjective? [ mood:@mood|@fear in the air ]
         place|@location|air @link|@adverb*2 scream|ooze|radiate mood:danger|death|evil|@fear
         @odd_label|@bad_label|heavy|dark|evil|uneasy|tense feeling|energy in the air
         dark|heavy|oppressive @comma|and dark|heavy|oppressive feeling|presence|energy

@@ -14,13 +14,13 @@ pub(super) static RULE: Rule = Rule {
         + @copula ( @adverb|pretty|kind|of|beyond*3 / @adverb? a little|bit bit? ) label:bizarre|\
             gross|disgusting|horrific|gruesome|sickening|revolting|horrendous|breathtaking|\
             gorgeous|stunning ( $ / ] @personal|to )
-        the ( most label:@bad_label|@mood_label|@odd_label / label:ugliest|grossest|weirdest|\
+        + the ( most label:@bad_label|@mood_label|@odd_label / label:ugliest|grossest|weirdest|\
             nastiest ) @noun? @noun|thing ( that? the? @personal|@person|police have|'d? ever \
             @past_participle|@past / imaginable|possible )
         + the label:strangest|weirdest|weird ( announcement:thing|part / noun:look|feeling|sound|\
             noise )
-        + placeholder:something @intensifier? label:@odd_label|@bad_label|monstrous|unusual !about|\
-            in|@dash|@colon
+        + <!ache|hurt|itch|stink|burn placeholder:something @intensifier? label:@odd_label|\
+            @bad_label|monstrous|unusual !about|in|@dash|@colon
         + <!@copula label:@odd_label|@bad_label ( / @comma? @adjective|@noise @adjective|looking*2 \
             ) noun:noise|sound|smell|odour|stench|sensation|symbol|marking|scream|screech|shriek|\
             whisper|substance|liquid|energy|nightmare|grin!@past !of|like|as
@@ -35,19 +35,15 @@ pub(super) static RULE: Rule = Rule {
         + label:strange|weird|odd placeholder:things|stuff @link*2 happen
         + first:@generic_adjective @comma|and? second:@generic_adjective ( / @comma? \
             @generic_adjective ) setting:@location|place!town
-        + about|around|roughly|approximately|maybe|least|over|nearly|almost|easily [ @number ( / \
-            and a half / or|to @number ) measure:@measure_unit tall ]
         noun:sound|noise|sight|@apparition|face|thing|scene|@cry|voice|smile be @adverb? \
             label:@bad_label|inhuman|unnatural ( $ / ] that|@personal )
         be a [ label:horrible|terrible|awful|gruesome|hideous|grisly noun:sight ]
         + label:weird|freaky ( / little|old|looking ) \
             noun:@noun!@function!@name!@adjective!@body!@person
-        smell|taste|sound|look @adverb? label:demonic|horrible|awful|disgusting|horrid|hideous|\
+        + smell|taste|sound|look @adverb? label:demonic|horrible|awful|disgusting|horrid|hideous|\
             nasty|revolting $
-        devastatingly|breathtakingly|stunningly|impossibly|achingly|incredibly label:handsome|\
+        + devastatingly|breathtakingly|stunningly|impossibly|achingly|incredibly label:handsome|\
             beautiful
-        + label:horrible|awful|terrible|horrid|hideous|bizarre|grotesque|vile|strange|odd ( \
-            noun:stuff|sight|experience|event|behaviour|incident / <!strange|odd noun:place )
         + @copula @adverb|pretty*2 label:horrid|hideous|grotesque|frightening|disconcerting|\
             chilling|ominous|sinister|surreal $
         + placeholder:something @adverb? label:amazing|incredible|weird|strange|odd|horrible|\
@@ -58,9 +54,6 @@ pub(super) static RULE: Rule = Rule {
             gash|mask|form|mess|scene|sight
         + label:@odd_label|@bad_label|evil|sinister|funny looking|sounding @adjective? \
             noun:@noun!@function!@adjective
-        + <!@copula|so|how|something label:@odd_label|@bad_label ( / @comma? @adjective|@noise|\
-            @past_participle ) noun:@noise|@cry|@grin|squeal|creak|music|footage|video!@past !of|\
-            like|as|@determiner|@possessive
         the|this|that|these|those|its [ label:grisly|monstrous|ghoulish|dreaded|horrid|hideous|\
             horrific|enigmatic|nightmarish|unholy|vile noun:thing|creature|sound|hand|face|\
             spectacle|figure|woman|man|stranger|gesture|smile|being|form ]
@@ -95,8 +88,6 @@ pub(super) static RULE: Rule = Rule {
     ",
     select_matches: select_all,
     reasons: &[
-        "“{quote}” reads like an entry on a form. A height in “{measure}” makes the reader \
-         calculate when they should see. Show the size against something that they know.",
         "“{quote}” describes a type. Neither “{first}” nor “{second}” could help anyone \
          recognise it. Say what a visitor would notice first.",
         "“{first}” and “{second}” are among the first adjectives that anyone would give \

@@ -20,11 +20,12 @@ pub(super) static RULE: Rule = Rule {
             @adjective @adjective? ) noun:@cry|@noise|@depiction|feeling|building|setting|warning \
             !@noun!@verb!@function
         label:eerie|ominous|unsettling|unnerving|creepy noun:calm|quiet|light|cold
-        label:eerie|creepy|spooky looking|sounding? ( / @comma? @adjective @adjective? ) ( \
+        label:eerie|creepy|spooky looking|sounding? !music ( / @comma? @adjective @adjective? ) ( \
             noun:@noun!@function!@name!@adjective!story!movie!film / @concrete!@plural noun:mask|\
             eyes|smile|face|voice|doll|statue|@depiction|tape|music|song!@third_person!@past )
-        label:@mood_adverb !accurate|clever|intelligent|competent|efficient|easy|simple|good|\
-            common|young|blonde ( @adjective|@past_participle!@function / still )
+        label:@mood_adverb!unnaturally !close|clear|accurate|clever|intelligent|competent|\
+            efficient|easy|simple|good|common|young|blonde ( @adjective|\
+            @past_participle!@function / still )
         + @verb!@auxiliary!@copula label:unnaturally|eerily|ominously|creepily|menacingly|spookily
         @copula|something|all|both ( @adverb|pretty|kind|sort|of|more|most|beyond|plain*4 / \
             @adverb? a little|bit bit|more|too? ) label:creepy|eerie|spooky|unsettling|unnerving|\
@@ -67,7 +68,7 @@ pub(super) static RULE: Rule = Rule {
         dark and label:foreboding|ominous|forbidding|threatening|menacing|scary|sinister
         + label:evil|malevolent|malicious|sinister noun:force
         + there|@object [ label:eerily|ominously|creepily|menacingly ] $
-        @copula|@object|it|things|everything|and|the|even @adverb|much|way|a|lot|all|the*3 [ \
+        + @copula|@object|it|things|everything|and|the|even @adverb|much|way|a|lot|all|the*3 [ \
             label:@mood_comparative ]
         make|find it|things|everything|this|@object @adverb|more|pretty|kind|of|a|bit|little*3 [ \
             label:@mood_label ] ( $ / that|how )
@@ -83,6 +84,7 @@ pub(super) static RULE: Rule = Rule {
         + label:baleful|unholy|unwholesome noun:glow|light|glare|aura|radiance
         + act|look|get all @adjective and [ label:@mood_label ]
         + @determiner|@demonstrative [ label:@mood_label!haunting noun:@name ] !@noun
+        + label:unnaturally @adjective|still
     ",
     select_matches: select_all,
     reasons: &[
@@ -108,7 +110,7 @@ pub(super) static RULE: Rule = Rule {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_label_on_generic_noun() {
@@ -140,11 +142,11 @@ mod tests {
     }
 
     #[test]
-    fn flags_comparative_label() {
-        assert_quotes(
+    fn flags_comparative_label_among_other_faults() {
+        assert_quotes_among_faults(
             &RULE,
             "The lane got creepier after the ford.",
-            &["creepier"],
+            &["eerie light", "creepier"],
         );
     }
 

@@ -33,7 +33,7 @@ pub(super) static RULE: Rule = Rule {
         modifier:foul|bad|nasty noun:stink
         + first:@dark_synonym @comma|and and? second:@dark_synonym
         first:@big_synonym @comma|and? second:@big_synonym
-        first:@small_synonym @comma|and second:@small_synonym
+        + first:@small_synonym @comma|and second:@small_synonym
         first:@cold_synonym @comma|and almost? second:@cold_synonym
         first:@empty_synonym @comma|and second:@empty_synonym
         + first:@quiet_synonym @comma|and second:@quiet_synonym
@@ -63,9 +63,10 @@ pub(super) static RULE: Rule = Rule {
         first:decrepit|dilapidated|rickety|rundown|old @comma|and second:decrepit|dilapidated|\
             rundown|ancient
         modifier:screeching|wailing|shrieking noun:scream|shriek
-        first:crimson|scarlet second:red
+        + first:crimson|scarlet second:red
         first:musty|mouldy @comma|and second:musty|mouldy
-        first:strange|odd|weird @comma|and second:mysterious|bizarre|unusual|strange
+        first:strange|odd|weird @comma|and second:mysterious|bizarre|unusual|strange|weird|odd|\
+            peculiar
         first:sharp @comma|and second:pointy|pointed
         first:tiny|small @comma? second:tiny|small
         first:twisted|deformed|mangled|distorted @comma|and second:deformed|disfigured|distorted|\
@@ -78,6 +79,15 @@ pub(super) static RULE: Rule = Rule {
         first:@dark_synonym @comma second:@dark_synonym @comma|and and? @dark_synonym
         first:sudden @comma|and second:abrupt|unexpected
         modifier:dark noun:black ] @noun
+        modifier:darkened noun:shadow
+        modifier:wet|damp noun:moisture|wetness
+        first:small second:little ] @noun
+        first:huge|giant|enormous|massive second:big|large
+        modifier:exact noun:precision
+        modifier:bright|shiny noun:brightness
+        modifier:loud|noisy noun:din|racket|cacophony
+        modifier:fragrant noun:aroma|fragrance
+        modifier:sharp noun:razor !@noun
     ",
     select_matches,
     reasons: &[

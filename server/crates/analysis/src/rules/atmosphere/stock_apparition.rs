@@ -17,7 +17,7 @@ pub(super) static RULE: Rule = Rule {
         + <!her|his|my|have red eyes
         eyes @link|@adverb*3 glow|flash|burn|shine a? @adjective|@adverb|@comma|blood*3 ( / shade \
             of ) red|crimson|yellow
-        ( / one of @possessive ) eyes @link|@adverb*2 ( be a? !still|very|so|rather|slightly|\
+        + ( / one of @possessive ) eyes @link|@adverb*2 ( be a? !still|very|so|rather|slightly|\
             always|already @adverb|pitch|jet|pure|solid|blood|bright|deep|milky|cloudy / turn|go|\
             become a? @adverb|pitch|jet|pure|solid|blood|bright|deep ) black|red|white|crimson \
             !with|from
@@ -31,7 +31,7 @@ pub(super) static RULE: Rule = Rule {
             talon !of
         mouth|@grin|reveal|show|bare|expose @link|full|filled|lined|of|with|its*3 @adjective|\
             @comma*2 [ sharp ( / @comma? @adjective ) teeth|fangs ]
-        ( rows / row and|upon row ) of @adjective|@comma|razor|needle|like*5 teeth|fangs
+        + ( rows / row and|upon row ) of @adjective|@comma|razor|needle|like*5 teeth|fangs
         row of @adjective|@comma|razor|needle*3 ( sharp @adjective|@comma*2 teeth / fangs )
         teeth|nails|claws|fingernails be @adverb? ( razor sharp / @adjective and razor? sharp|\
             jagged|pointed|pointy / sharp|jagged|pointed and @adjective ) $
@@ -55,7 +55,6 @@ pub(super) static RULE: Rule = Rule {
         face|features @link|@adverb*2 contort|twist @adverb? in|into|with {@noun}
         twist|bend @adverb|@possessive|@body|@reflexive|around*2 at|in a? @odd_label|@bad_label|\
             impossible|awkward angle
-        + wide|@big_synonym|crooked ( / @comma? @adjective ) grin
         degree:unnaturally|impossibly|inhumanly|abnormally|freakishly long|wide|tall|large|\
             @thin_synonym|fast|pale|big|strong
         where @possessive|the eyes|face|mouth|nose should|once|used have|to? be
@@ -64,34 +63,31 @@ pub(super) static RULE: Rule = Rule {
         + stand _*2 at the foot|end of my position:bed
         degree:inhuman|supernatural|unnatural|superhuman|impossible|ungodly speed|strength|grace
         the very? depths|pits|bowels of idiom:hell
-        long @adjective|@comma*4 claw|fangs|talons
+        + long @adjective|@comma*4 claw|fangs|talons
         + hair @link? cover|obscure|hide|hang over? her|its face
         little girl in a white dress|nightgown
         @grin|smile|grin @link|@adverb|@comma|@dash|stretch|wide|a|little|bit|far|much|way*5 too \
             wide|widely|big|large
-        @grin @link|@adverb*3 ( widen / grow|get|stretch|spread even? wider|bigger )
+        + @grin @link|@adverb*3 ( widen / grow|get|stretch|spread even? wider|bigger )
         mouth|lips|face @link|@adverb*2 twist|curl|curve|stretch|contort|split|spread up|@adverb? \
             into a @adjective|@comma*3 @grin|snarl|grimace
         + dress|clad ( all|entirely|completely in / in all ) black
         horribly|hideously|grotesquely deformed|disfigured|mutilated|twisted|distorted|mangled|\
             burned
-        twisted|distorted|disfigured|deformed|contorted|featureless|eyeless ( / @comma @adjective \
-            ) face|features
-        eyes @link|@adverb*2 roll ( back / back in|into @possessive head|skull / into|to the back \
-            of @possessive head|skull )
+        + twisted|distorted|disfigured|deformed|contorted|featureless|eyeless ( / @comma \
+            @adjective ) face|features
         + eyes|mouth|lips @link|@adverb*3 ( gouged out / sewn|stitched shut )
         cold @comma? dead eyes|hand|stare|finger
         eyes like burning|hot|glowing? coals|embers
         beauty:emerald|sapphire|azure|cerulean|chocolate|amethyst|onyx|obsidian @colour? eyes|orbs
         @possessive @colour|dark synonym:orbs
-        beauty:porcelain|alabaster|flawless|ivory skin|complexion
+        + beauty:porcelain|alabaster|flawless|ivory skin|complexion
         beauty:chiselled jaw|features
         the raven|golden|flame|silver haired man|woman|girl|boy|beauty
         beauty:raven black? hair|locks|tresses
         + hollow|sunken|bloodshot|glassy|milky ( / @comma? @adjective ) eyes
-        eyes be|like|@comma|two|twin|just|now|only|replaced|by|with|nothing|more|than*4 @adjective|\
-            @comma*3 pits|voids|pools|orbs|coals|holes ( / of {@noun} )
-        <!@animate motion:tilt|cock its @adjective? head
+        eyes be|like|@comma|two|twin|just|now|only|replaced|by|with|nothing|more|than*4 \
+            @adjective|@comma*3 pits|voids|pools|orbs|coals|holes ( / of {@noun} )
         crimson|ruby|scarlet red? lips
         gaping ( / @comma? @adjective ) maw|mouth|jaws !of
         @grin @link? plastered on|across @possessive face
@@ -99,14 +95,13 @@ pub(super) static RULE: Rule = Rule {
         + arms|limbs|fingers|neck @copula|far|much|way|@comma|just|that|a|little|bit*5 too long ( \
             $ / for @possessive|a|the @adjective? body|frame|torso|hand|human|person )
         + crooked|rotted|black|blackened @comma? yellow|yellowed? teeth
-        <!be the|this|a @adjective? figure:monstrosity|abomination $
         dark|black figure:shape|form|mass _*2 in the corner
         skin @link|@adverb*2 stretch|pull tight|taut|tightly|thin? over|across its|his|her|the? \
             bones|skull|skeleton|ribs|frame
         insatiable|unquenchable|unholy hunger|thirst ( !for / for human? blood|flesh|souls )
         far|way? too many teeth
         flowing|billowing|tattered|torn|ragged|bloody|dirty @comma? white gown|dress|robe|nightgown
-        ashen|leathery|pallid|papery|waxy|pasty ( / @comma? @colour ) skin
+        + ashen|leathery|pallid|papery|waxy|pasty ( / @comma? @colour ) skin
         + hulking|looming|towering|skeletal|wraithlike|shrouded|misshapen|monstrous|amorphous ( / \
             @comma? @adjective ) figure:figure|shape|form|silhouette !@noun!@verb!@function !of
         eyes @link|@adverb*2 burn|blaze|glow|gleam|smoulder|glitter ( like @adjective? fire|coal|\
@@ -128,11 +123,11 @@ pub(super) static RULE: Rule = Rule {
             grotesque angle
         skin _*2 ( like / the colour of ) @adjective? parchment|porcelain|alabaster|marble|ash|\
             wax|leather|paper
-        translucent|porcelain|alabaster|milky ( / white ) skin
+        + translucent|porcelain|alabaster|milky ( / white ) skin
         beauty:hair|locks|tresses|curls @link|@adverb*2 cascade|tumble|flow|spill down|over|past \
             @possessive @adjective? back|shoulders
         + beauty:ebony|silken|lustrous|flowing|cascading @colour? hair|locks|tresses|curls
-        old|wizened|withered|toothless crone|hag
+        + old|wizened|withered|toothless crone|hag
         <!@animate|canoe|owl|swan motion:glide|float silently|soundlessly|effortlessly|noiselessly \
             ] across|towards|through|down
         <!helicopter|drone|balloon|bird motion:float|hover _*3 inches|feet above|off the ground|\
@@ -192,12 +187,12 @@ pub(super) static RULE: Rule = Rule {
             way|direction|position|manner|motion|movement
         sickly|ghostly|deathly @comma? white $
         its [ eyes @link|@adverb*2 glow ]
-        @adjective|@adverb than should|be|have*3 humanly possible
+        + @adjective|@adverb than should|be|have*3 humanly possible
         wider|further|farther|longer than any|a human|normal|mouth|smile @noun? should|could
         + look|sound|be ( human @comma|@dash|@ellipsis? but not quite / barely human / no longer \
             human / not quite|entirely human ) $
         + ( do not / barely / no longer ) @adverb? look|sound @adverb? human $
-        faceless|eyeless figure:@apparition|man|woman!men !from|of
+        + faceless|eyeless figure:@apparition|man|woman!men !from|of
         two @adjective|@comma*2 glowing @colour? dots|orbs|pinpricks|pinpoints
         two @adjective|@comma*2 black|bottomless|empty|dark|gaping pits|voids
         instead of eyes @word|@comma*4 [ black|empty|dark|gaping holes ]
@@ -220,8 +215,8 @@ pub(super) static RULE: Rule = Rule {
         eyes be a? @adjective? glowing @colour
         black|dark|shadowy tendrils|tentacles !of
         + blank|vacant|empty|emotionless|dead|lifeless stare
-        eyes @link|@adverb*2 ( turn|go|become all? / be all / be @adjective and completely|pitch|\
-            pure ) black $
+        + eyes @link|@adverb*2 ( turn|go|become all? / be all / be @adjective and completely|\
+            pitch|pure ) black $
         face @link|@adverb*2 hidden|obscured|concealed by|under|beneath a|@possessive @adjective? \
             hood
         grotesque|twisted|hideous|cruel|horrible|sick|ghastly parody|mockery|imitation of a \
@@ -234,7 +229,6 @@ pub(super) static RULE: Rule = Rule {
         + eyes be the colour of @adjective? silver|honey|storm|sea|whisky|amber|emerald|ice
         + eyes completely|entirely|pitch|pure black
         + eyes be @adverb? sunken ( / in|into @possessive sockets|skull|head )
-        + blank|emotionless|vacant expression|look on @possessive face
         + hardly|barely look|sound human anymore?
         + large|huge|big|two|bright @comma? yellow eyes
     ",

@@ -17,7 +17,8 @@ pub(super) static RULE: Rule = Rule {
         + @chill @link|@adverb*2 run|go|creep|crawl|shoot|pass|wash|race|sweep|course through|over|\
             down @object|@name @body?
         spine|skin|scalp|flesh @link|@adverb*2 tingle|crawl|prickle|creep !from|where|after
-        hair _!@personal*7 stand|rise|prickle|bristle ( on end / straight? up !at|in )
+        <!of hair _!@personal*7 ( stand|rise on end / prickle|bristle )
+        <!of hairs _!@personal*7 stand|rise straight? up !at|in
         hair on the back|nape of @possessive neck ( / @link|@adverb*2 rise|raise|prickle|bristle|\
             lift|stir )
         goosebumps|gooseflesh
@@ -37,7 +38,6 @@ pub(super) static RULE: Rule = Rule {
             neck|ear
         + warm ( / @comma @adjective ) breath on|against|down the? back? of? @possessive neck|ear
         ice|freezing|icy|stone cold ( arm|hand|finger|grip|breath|touch )
-        + cold|icy|freezing to the touch
         icy @adjective? finger|grip|hand|grasp|breath|touch ( / of metaphor:{@emotion|@abstract|\
             @weather|winter} )
         + air:cold spot
@@ -46,10 +46,10 @@ pub(super) static RULE: Rule = Rule {
         chill @object $
         give @object chills|shivers|goosebumps
         get|have the? chills|shivers !and|from
-        @cold_synonym|chill|sudden ( air:wind|breeze|draught / gust of air:wind ) @link|@adverb*2 \
-            blow|sweep|rush|brush ] through|past
+        + @cold_synonym|chill|sudden ( air:wind|breeze|draught / gust of air:wind ) @link|\
+            @adverb*2 blow|sweep|rush|brush ] through|past
         ice water? ( _*2 through|in / flood|fill ) @possessive veins
-        ( @chill _? / ice|cold _!@concrete!@weather!air ) _*3 along|up|down|across|over \
+        + ( @chill _? / ice|cold _!@concrete!@weather!air ) _*3 along|up|down|across|over \
             @possessive nerves|skin|arms|scalp|flesh
         hair on @possessive arm|neck|nape @link|@adverb*2 rise|prickle|bristle|lift|stir
         raise the hair on @possessive arm|neck|nape
@@ -147,5 +147,10 @@ mod tests {
     #[test]
     fn accepts_person_who_stands_up() {
         assert_no_finding(&RULE, "She brushed her hair before she stood up.");
+    }
+
+    #[test]
+    fn accepts_untidy_hair() {
+        assert_no_finding(&RULE, "A tuft of hair stood up at the back.");
     }
 }

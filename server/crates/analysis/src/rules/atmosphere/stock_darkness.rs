@@ -31,11 +31,11 @@ pub(super) static RULE: Rule = Rule {
         motion:disappear|vanish|melt|fade into the night
         <!have view:everything|world|vision|all @link|@adverb*2 ( go|turn / fade to ) black
         + dead of the? hour:night
-        under the? cover of darkness|night
+        + under the? cover of darkness|night
         darker|blacker than the? ( darkness|dark|black|night|void|abyss / darkest|blackest \
             @noun!@function? )
-        <!wear|in nothing there? but @adjective? ( darkness|blackness / black $ )
-        @possessive [ view:vision @link|@adverb*2 ( fade|darken / go black|dark ) !with|over
+        + <!wear|in nothing there? but @adjective? ( darkness|blackness / black $ )
+        + @possessive [ view:vision @link|@adverb*2 ( fade|darken / go black|dark ) !with|over
         stare|peer|gaze out|off|down? into the void|abyss|blackness|nothingness
         + stare|peer|gaze out|off|down? into the darkness
         ( / deepest @comma? ) darkest ( corners|recesses|depths / corner|recesses|depths of \
@@ -60,7 +60,7 @@ pub(super) static RULE: Rule = Rule {
         dark:shadow @link|@adverb*2 verb:dart|flit
         @light|beam|flashlight|torch|headlight|lantern @link|@adverb*3 ( cut|slice|stab through \
             / pierce|penetrate ) the @adjective? dark:@darkness
-        dark:shadows @link|@adverb*2 verb:gather|pool|cling|huddle|deepen|leap|twist|coil|caper
+        + dark:shadows @link|@adverb*2 verb:gather|pool|cling|huddle|deepen|leap|twist|coil|caper
         dark:darkness|blackness @link|@adverb*2 verb:yawn|beckon|loom|reign|breathe
         dark:darkness|blackness|dark @link|@adverb*2 verb:press|wrap|close down|itself? on|upon|\
             against|around|over ( @object / @possessive {@noun} )
@@ -92,11 +92,11 @@ pub(super) static RULE: Rule = Rule {
         darkness|blackness @link|@adverb*2 verb:surround|fill ( @object / her {@noun} / the room )
         surround by the? @adjective? darkness|blackness
         complete|total|absolute and utter|total darkness|blackness
-        @dwelling|room|street|hallway|everything|it be completely|totally|utterly black $
+        @dwelling|room|street|hallway|everything be completely|totally|utterly black $
         night @link? be ( dark and @adjective / cold and dark ) $
         dark|black as hell|sin
         dark @comma|and? cold|lonely|empty|gloomy|endless night|void|abyss
-        pitch blackness|darkness
+        + pitch blackness|darkness
         pitch black darkness|night|void
         @location|everything|night|sky|outside|inside|place|world @link|@adverb*2 be|go|turn|\
             become @adverb? [ pitch black|dark ]
@@ -203,5 +203,10 @@ mod tests {
             "The darkness wrapped around my legs.",
             &["darkness wrapped around my legs"],
         );
+    }
+
+    #[test]
+    fn accepts_black_object() {
+        assert_no_finding(&RULE, "He drew the sword. It was completely black.");
     }
 }

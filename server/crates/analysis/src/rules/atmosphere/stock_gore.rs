@@ -23,12 +23,11 @@ pub(super) static RULE: Rule = Rule {
         rip|tear ( @object / {@person|@body|@name|@animate} ) @adverb? to shreds
         gaping ( / @comma? @adjective ) ( wound / hole in @possessive chest|stomach|head )
         blood and gore|guts
-        splatter|spatter|smear|spray|splash of @adjective? @gore
+        + splatter|spatter|smear|spray|splash of @adjective? @gore
         blood splatter|spatter!@past
-        ( guts|intestines|entrails|organs|brains|insides|innards / body parts ) @link|@adverb*3 \
+        + ( guts|intestines|entrails|organs|brains|insides|innards / body parts ) @link|@adverb*3 \
             spill|hang|splatter|scatter|strew|litter|ripped|torn out?
-        chunk|pieces|bits of @adjective? flesh
-        + piece|bit of @adjective? flesh
+        + chunk|pieces|bits of @adjective? flesh
         drip|ooze with @adjective? @gore
         + dripping|oozing|gushing blood
         <!lose so much blood|gore
@@ -36,7 +35,7 @@ pub(super) static RULE: Rule = Rule {
             ribbons $ )
         spill|ooze|leak|dripping|oozing|gushing ( crimson / black liquid|ooze )
         crimson trail|stain|pool|river|spray|streak
-        adverb:brutally|savagely|gruesomely|viciously murder|kill|stab|slaughter|mutilate
+        + adverb:brutally|savagely|gruesomely|viciously murder|kill|stab|slaughter|mutilate
         + adverb:brutally|savagely|viciously attack
         body|face|head|corpse @comma|@dash|@ellipsis? [ or rather? what be left of it|@object ]
         blood|gore @link|@adverb*2 paint|coat|decorate|soak|drench|smear|splash|spatter|streak|\
@@ -85,7 +84,7 @@ pub(super) static RULE: Rule = Rule {
         lie|lay|lying|dead|find @word*3 in a [ pool|puddle of @adjective? @gore ]
         @coating_verb from? head to toe in|with @adjective? @gore
         ( death:lifeless / mangled|mutilated ) @adjective? corpse|carcass
-        @possessive @adjective|@comma*2 [ ( death:lifeless / mangled|mutilated ) body|form ]
+        + @possessive @adjective|@comma*2 [ ( death:lifeless / mangled|mutilated ) body|form ]
         pool|puddle|trail of @adjective*2 member:@gore
         @coating_verb in|with @possessive? own? @adjective*2 member:@gore
         blood member:soaked|drenched|splattered|spattered|covered|caked|stained

@@ -19,7 +19,7 @@ pub(super) static RULE: Rule = Rule {
             return )
         eyes @link|seeming|@adverb*4 follow ( @object ] wherever|everywhere|around / @possessive \
             every move )
-        ( <!my|his|her|our|their eyes @link|@adverb*4 / eyes _? seem to ) follow @object $
+        + ( <!my|his|her|our|their eyes @link|@adverb*4 / eyes _? seem to ) follow @object $
         + watch @possessive every move
         + mere|just|only? ( inches / a inch ) away? from ( mine / my|your|his|her face )
         ( no cell|phone phone? / have|get [ no ) device:signal|reception|service $
@@ -86,7 +86,7 @@ pub(super) static RULE: Rule = Rule {
         @possessive mind|eyes|imagination|brain|ears @link|@adverb*2 play excuse:tricks
         just|only|merely a excuse:trick of the light
         be just|simply|only|probably excuse:imagining|seeing|hearing things $
-        overactive excuse:imagination
+        + overactive excuse:imagination
         @possessive excuse:imagination @link|@adverb*2 ( run wild|riot|away / get the best|better \
             of / work overtime )
         have|must|got to? be a|some perfectly? logical|rational|reasonable excuse:explanation
@@ -106,7 +106,6 @@ pub(super) static RULE: Rule = Rule {
         chant|whisper|mutter something? in some|a @adjective|@comma*2 ancient|unknown|strange \
             language
         + speak something? in some|a @adjective|@comma*2 ancient|unknown|strange language
-        + phone|line @link|@adverb*2 go device:dead
         + ^ the [ lights flicker ] $
         + blink @comma? and it|he|she|they be gone
         + voice|sound|scream|laugh that be not quite? human

@@ -14,7 +14,7 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Moderate,
     patterns: "
-        ornament:@ornament of {@noun!@name!@concrete!field} ( / and @noun!@past )
+        ornament:@ornament of {@noun!@name!@concrete!field!material} ( / and @noun!@past )
         rich|vibrant|complex|cultural ornament:tapestry|mosaic|dance|web|\
             symphony!tapestries!mosaics !hang|cover|on
         intricate|delicate ( ornament:dance|symphony / ornament:tapestry|mosaic|web of \

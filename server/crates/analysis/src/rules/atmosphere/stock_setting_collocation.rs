@@ -25,7 +25,7 @@ pub(super) static RULE: Rule = Rule {
         + noun:rain|raindrop @link|@adverb*3 word:lash|pelt|pound|patter|drum|hammer|batter|tap
         + word:pouring|torrential|relentless noun:rain|downpour
         noun:thunder @link|@adverb*2 word:rumble|boom|crash|crack|roar
-        noun:lightning @link|@adverb*2 word:split|illuminate|streak|light|flash up|across? the \
+        + noun:lightning @link|@adverb*2 word:split|illuminate|streak|light|flash up|across? the \
             night|dark? sky
         noun:storm @link|@adverb*2 word:rage|brew
         dark and? stormy
@@ -37,7 +37,7 @@ pub(super) static RULE: Rule = Rule {
         rustle|rustling of the? leaves
         sway|rustle|dance|flutter|billow @adverb? in the gentle|soft|cool|cold|night? breeze|wind
         + noun:wave @link|@adverb*2 word:crash|lap @adverb? against|on|at|onto {@concrete}
-        word:crashing|lapping noun:wave
+        + word:crashing|lapping noun:wave
         word:crisp ( / morning|autumn|fall|night|evening|winter|mountain ) noun:air
         word:rolling noun:hill
         noun:building|mountain|trees|forest @link|@adverb*2 word:loom
@@ -47,13 +47,14 @@ pub(super) static RULE: Rule = Rule {
         stand sentinel|sentry
         frozen|suspended in time
         vast|endless expanse ( !of / of {@concrete|@weather|@colour} )
-        old @comma|and? ( @derelict_adjective|creepy / run|broken down ) looking|wooden? @location
+        + old @comma|and? ( @derelict_adjective|creepy / run|broken down ) looking|wooden? \
+            @location
         @derelict_adjective @comma? old @location
         ~ word:abandoned noun:house|building|asylum|hospital|mansion|cabin|warehouse|factory|\
             school
-        sleepy|quaint little? town|village
+        + sleepy|quaint little? town|village
         small @comma? quiet little? town
-        chill in the air
+        + chill in the air
         cold|dark|rainy|stormy|foggy|gloomy @comma|and? dark|cold|rainy|stormy|windy|foggy|gloomy|\
             dreary|moonless @name|winter|autumn? night
         + stormy night
@@ -70,7 +71,7 @@ pub(super) static RULE: Rule = Rule {
         small town where everyone|everybody know
         noun:@fog @link|@adverb*2 word:hang heavy|heavily|thick|low
         cobwebs @link? hang|cling|drape from|in|to the|every ceiling|corner|rafter
-        velvet|velvety|inky|starry|starless @colour? sky|night
+        + velvet|velvety|inky|starry|starless @colour? sky|night
         windows _*2 like @adjective*2 eyes
         word:creaky old|wooden|porch*2 noun:floorboard|floor|door|stair|staircase|step
         choke|strangle with|by ivy|weeds|vines
@@ -80,7 +81,7 @@ pub(super) static RULE: Rule = Rule {
         the ravages of time
         ~ rusty|rusted|wrought iron gate
         <!the|@possessive|@demonstrative|@number prop:@gothic_prop
-        word:@temper_adjective noun:sky|cloud|wind|sea|waves|storm|rain|thunder|moon
+        word:@temper_adjective!lonely noun:sky|cloud|wind|sea|waves|storm|rain|thunder|moon
         noun:@dwelling @link|@adverb*2 word:loom|brood|crouch|squat|glower
         @dwelling @link? stand @adverb? silent|dark|grim|proud|tall and silent|dark|brooding|\
             foreboding|imposing|forbidding
@@ -163,7 +164,7 @@ pub(super) static RULE: Rule = Rule {
         word:blanket|carpet of fresh|white|fallen|dead? noun:snow|leaves|stars
         crystal clear water|lake|sky|stream
         noun:sun @link|@adverb*2 word:beat|blaze down
-        word:scorching|blistering|sweltering|blazing summer|desert? noun:sun|heat
+        + word:scorching|blistering|sweltering|blazing summer|desert? noun:sun|heat
         + @adjective? [ miles from anywhere|civilisation ]
         dead|bare|leafless @comma? twisted|gnarled tree|branch
         cut off from the rest|outside of? the? world|civilisation

@@ -25,8 +25,8 @@ pub(super) static RULE: Rule = Rule {
             @adjective? horror fiction:movie|film
         <!@subject|@modal|@negator|do|to|shaped|look|smell|taste|sound|seem|something|disease|\
             illness|animals|things|tool|weapon|people like a|some? @stock_modifier|\
-            @stock_participle|@comma|rag|freight|jigsaw|life!wet*3 vehicle:@stock_vehicle !'s \
-            !@noun!@verb!@function!@adjective ( / of {@noun} )
+            @stock_participle|@comma|rag|freight|jigsaw|life!wet*3 vehicle:@stock_vehicle !'s|\
+            that|might|@third_person!@auxiliary !@noun!@verb!@function!@adjective ( / of {@noun} )
         like a ton of bricks
         like a @adjective? punch|blow|slap|kick ( / to|in the gut|stomach|face|chest )
         like a second skin
@@ -81,7 +81,7 @@ pub(super) static RULE: Rule = Rule {
         like a @adjective? ( weight on @possessive chest|shoulders / pebble|stone _*3 pond / ship \
             _*2 storm|night|sea / thief in the night / coiled spring / kid in a candy store )
         <!look like a @adjective? dark|storm|black cloud !of
-        like a second home|heartbeat
+        + like a second home|heartbeat
         like a slap|splash|bucket of cold|ice|icy water
         <!look|sound like a living|physical @adjective? barrier|blow|thing|weight|presence|force|\
             entity|creature|being
@@ -150,6 +150,21 @@ pub(super) static RULE: Rule = Rule {
         like lambs to the? slaughter
         + <!look|feel|smell like ( it be / ) tissue|wet paper $
         like two? ships passing? in the night
+        sleep _? [ like a log|rock ] $
+        spread _*3 [ like wildfire ]
+        stick _*3 [ like crazy? glue ]
+        + <!sound|look like clockwork $
+        swear|curse [ like a sailor|trooper ]
+        sweat|bleed|squeal [ like a stuck? pig ] $
+        scream|shriek|wail|howl [ like a ( banshee / little girl ) ] $
+        fit @object? [ like a glove ]
+        drop|die|fall [ like flies ] $
+        watch _*2 [ like a hawk ] $
+        + @verb!@copula _? [ like a maniac|madman|lunatic ] $
+        shake|tremble|shiver [ like a leaf ] $
+        light up [ like a @name tree ]
+        flat as a pancake
+        avoid _*2 [ like the plague ]
     ",
     select_matches: select_all,
     reasons: &[
@@ -253,5 +268,10 @@ mod tests {
             "He waited like a cat toying with its prey.",
             &["like a cat toying with its prey"],
         );
+    }
+
+    #[test]
+    fn flags_proverbial_simile() {
+        assert_quotes(&RULE, "The news spread like wildfire.", &["like wildfire"]);
     }
 }

@@ -19,14 +19,14 @@ pub(super) static RULE: Rule = Rule {
             / of {@noun} and !@determiner {@noun} )
         <!water fill|assault|hit|invade|sting|burn|flood|assail|attack|reach|meet|permeate \
             @possessive nose:nostrils
-        ( assault|invade / @smell_noun @word|@comma*8 [ fill|hit|sting|burn|flood ) @possessive \
+        + ( assault|invade / @smell_noun @word|@comma*8 [ fill|hit|sting|burn|flood ) @possessive \
             nose:nose
         metal:metallic|coppery tang|taste|smell|scent
         sickly|sickeningly sweet @comma|@adjective*2 @smell_noun|air|breath|rot|decay
         @smell_noun|smell|air|breath @word|@comma|@dash|@colon*6 [ sickly|sickeningly sweet ]
         smell|reek|stink like|of source:death|decay!@gerund
         @smell_noun|smell|reek of|like rotting|rotten|decaying|burning|burnt flesh|meat|eggs
-        musty ( / @comma? @adjective ) smell|odour|scent !of
+        + musty ( / @comma? @adjective ) smell|odour|scent !of
         ~ @smell_noun ( / of @word @word*3 ) @link|@adverb*2 ( motion:waft / assault @object|\
             senses? )
         <!of @smell_noun ( / inside / of|in @word @word? ) @copula @adverb? @foul_adjective|\

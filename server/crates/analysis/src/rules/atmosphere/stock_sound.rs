@@ -21,7 +21,7 @@ pub(super) static RULE: Rule = Rule {
         piercing|deafening|guttural|thunderous|agonizing scream|shriek|screech|roar|growl|wail|\
             howl|crash|bang|moan|sound|noise|boom
         bloody scream|shriek|screech
-        + sickening|resounding|dull thud|crunch|crack|snap|thump|squelch|sound
+        + resounding|dull thud|crunch|crack|snap|thump|squelch
         footstep|footfall|@cry|@grin|sound|shot|gunshot|step|bang|knock @link|@adverb!be*2 echo|\
             reverberate|resonate ] @adverb? through|throughout|off|down|in|across|around \
             !@possessive
@@ -38,16 +38,14 @@ pub(super) static RULE: Rule = Rule {
         door @link? slowly creak open
         + creaking floorboard|door|stair|step
         ~ clink|clinking|clatter of {glass|cutlery|silverware|dish|plate|cup}
-        padding:let out a @adjective|@comma*3 scream|shriek|screech|gasp|groan|moan|growl|yelp|cry|\
-            howl|roar|whimper|wail !of
+        padding:let out a @adjective @adjective|@comma*2 scream|shriek|screech|gasp|groan|moan|\
+            growl|yelp|cry|howl|roar|whimper|wail !of
         nail on a chalkboard|blackboard
-        raspy|scratchy|gravelly|demonic|booming|guttural|distorted|disembodied ( / @comma? \
+        + raspy|scratchy|gravelly|demonic|booming|guttural|distorted|disembodied ( / @comma? \
             @adjective ) voice:voice|whisper|laugh|breathing !like
         + low|deep ( / @comma? @adjective|@gerund ) growl
         + ( ragged|laboured breathing / raspy|rasping breath )
         scream|cry|shriek of agony
-        + door ( / behind @object ) @link|@adverb|all*2 slam|bang shut
-        door @link|@adverb*2 creak loudly? $
         twig @link? snap $
         + branch @link? snap $
         + snap|snapping|crack of a twig

@@ -13,8 +13,8 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Fog,
     severity: Severity::Moderate,
     patterns: "
-        + <!like some hedge:kind|sort|type of {@concrete|@generic_noun|animal|monster|beast|object|\
-            liquid|substance|force|entity|demon|ritual|device}
+        + <!like some hedge:kind|sort|type of {@apparition|animal|object|liquid|substance|force|\
+            energy|thing|noise}
         something ( deep? in|inside|within|between of? @object|@name / in the air ) have|be|\
             @adverb*2 change:shift|change|unravel|soften|loosen
         something have|be|@adverb*2 change:shift|change|unravel|soften|loosen ( !@determiner|\
@@ -33,13 +33,11 @@ pub(super) static RULE: Rule = Rule {
         + ^ impression:something about {@noun} ] @adverb? make|feel|unsettle|bother|give
         vague:something deep? in|inside|within of? @object|@name have|@adverb*2 stir|awaken
         + hear a|some|this? loud|faint|small|slight|soft|little? sound:noise !of|like|as|that|which
-        + see|hear|notice vague:something move|moving
-        black|dark|thick|sticky|strange|viscous ( / @comma? @adjective ) substance
         + what i can|could only hedge:describe ( ] as / as {@noun} )
         member:something|somewhere|somehow|thing|stuff
         + <!hate|like|of|any loud|faint sound:noise|sound !of|like|as|that|which
         something hedge:akin|close to @abstract!time
-        start|begin|keep to? [ hear sound:noises|sounds ] !of|like|as
+        start|begin|keep to? [ hear sound:noises|sounds ] !of|like|as|@colon
         some|a|by [ label:unknown|unseen|invisible force|entity|horror ]
         feel [ something change:stir|shift|change|loosen ( within|inside $ / within|inside|in|\
             between of? @object|@reflexive !@noun / within|inside|in @possessive {@noun!@location} \

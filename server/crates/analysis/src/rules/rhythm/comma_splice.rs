@@ -1,8 +1,8 @@
-//! Two main clauses are joined by nothing but a comma, in prose that has other faults.
+//! Two main clauses are joined by nothing but a comma.
 
 use std::ops::Range;
 
-use crate::document::{Document, Span, Token, find_noun_phrase_head};
+use crate::document::{Document, Span, Token, is_main_clause};
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
 use crate::pattern::Match;
@@ -15,12 +15,14 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Moderate,
     patterns: "
-        + @comma he|she|they|it|this @adverb? @past!@reporting_verb!@speech_verb @function*3 \
-            @word!@function!@reporting_verb!sure!certain @word*12 ] @period
-        + @comma !whose ( there|nobody|nothing / no one / {@noun!@name} ) @adverb? was|were|did \
-            @word @word*11 ] @period
-        + @comma he|she|they|it would|could @function*3 \
-            @word!@function!@reporting_verb!@speech_verb @word*12 ] @period
+        @comma he|she|they|it @adverb? @past|\
+            @third_person!@auxiliary!@reporting_verb!@speech_verb @word @word*16 ] @period
+        @comma he|she|they|it|this|there @adverb? @auxiliary!@gerund @function*3 \
+            @word!@function!@reporting_verb!@speech_verb!sure!certain!afraid @word*16 ] @period
+        @comma he|she|they|it @auxiliary|not|@adverb*3 @reporting_verb!@gerund @determiner|\
+            @possessive|@subject|@object|@demonstrative|what|like @word @word*16 ] @period
+        + @comma !whose|that ( nobody|nothing / no one / {@noun!@name} ) @adverb? was|were|did|is|\
+            are|had|could|would @word @word*16 ] @period
     ",
     select_matches,
     reasons: &[
@@ -35,19 +37,47 @@ pub(super) static RULE: Rule = Rule {
 
 /// Shorter clauses in a row, as in "I came, I saw", are a deliberate figure.
 const CLAUSE_TOKEN_COUNTS: Range<usize> = 4..25;
+/// A splice of fewer words may be a clipped thought, so it counts only among other faults.
+const MIN_SUFFICIENT_WORD_COUNT: usize = 12;
+/// A passage runs on by design if a comma precedes a subject at least this many times, and at least
+/// once in `SENTENCES_PER_STYLE_COMMA` sentences.
+const MIN_STYLE_COMMA_COUNT: usize = 4;
+const SENTENCES_PER_STYLE_COMMA: usize = 2;
 
 fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
-    matches.retain(|found| {
-        find_clause_before(document, &found.span).is_some_and(|clause| {
-            is_main_clause(clause)
-                && !introduces_result(document, clause)
-                && !is_idiomatic(clause, &document.get_tokens(&found.span)[1..])
-        })
-    });
-    for found in &mut matches {
-        found.span.start = document.get_sentence(&found.span).words.start;
+    matches.retain(|found| is_splice(document, &found.span));
+    if matches.is_empty() || has_run_on_style(document) {
+        return Vec::new();
     }
     matches
+        .into_iter()
+        .map(|found| {
+            let sentence = document.get_sentence(&found.span);
+            let span = sentence.words.start..found.span.end;
+            Match { span, ..found }
+                .mark_contextual_if(sentence.word_count < MIN_SUFFICIENT_WORD_COUNT)
+        })
+        .collect()
+}
+
+/// Whether `span`, a comma and a main clause, is spliced to the clause before it.
+fn is_splice(document: &Document, span: &Span) -> bool {
+    !document.get_sentence(span).has_speech
+        && find_clause_before(document, span).is_some_and(|clause| {
+            is_main_clause(clause) && !is_idiomatic(clause, &document.get_tokens(span)[1..])
+        })
+}
+
+fn has_run_on_style(document: &Document) -> bool {
+    let comma_count = document
+        .tokens
+        .array_windows()
+        .filter(|[mark, next]| {
+            mark.is(Category::Comma) && next.is(Category::Subject) && !next.is_speech
+        })
+        .count();
+    comma_count >= MIN_STYLE_COMMA_COUNT
+        && SENTENCES_PER_STYLE_COMMA * comma_count >= document.sentences.len()
 }
 
 /// Returns the tokens of the sentence before `span`, without an opening connective, or `None` if
@@ -55,7 +85,7 @@ fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
 fn find_clause_before<'a>(document: &'a Document, span: &Span) -> Option<&'a [Token]> {
     let sentence_start = document.get_sentence(span).words.start;
     let clause = match document.tokens.get(sentence_start..span.start)? {
-        [first, rest @ ..] if is_connective(document, first) => rest,
+        [first, rest @ ..] if is_connective(first) => rest,
         tokens => tokens,
     };
     CLAUSE_TOKEN_COUNTS
@@ -63,67 +93,26 @@ fn find_clause_before<'a>(document: &'a Document, span: &Span) -> Option<&'a [To
         .then_some(clause)
 }
 
-/// Whether `token` is a conjunction, "then" or an adverb that cannot open a subordinate clause.
-fn is_connective(document: &Document, token: &Token) -> bool {
-    token.is(Category::Conjunction)
-        || token.is(Category::Adverb) && !token.is_any(&[Category::Function, Category::Adjective])
-        || is_word(document, token, "then")
+/// Whether `token` can open a sentence without making its clause subordinate.
+fn is_connective(token: &Token) -> bool {
+    token.is_any(&[Category::Conjunction, Category::Connective])
+        || token.is(Category::Adverb)
+            && !token.is_any(&[Category::Function, Category::Adjective, Category::Contrast])
 }
 
-fn is_word(document: &Document, token: &Token, word: &str) -> bool {
-    document.text[token.start..token.end].eq_ignore_ascii_case(word)
-}
-
-/// Whether `tokens` start with a subject and a finite verb, and do not open a further clause.
-fn is_main_clause(tokens: &[Token]) -> bool {
-    let subject_index = if tokens[0].is(Category::Subject) {
-        Some(0)
-    } else {
-        find_noun_phrase_head(tokens)
-            .filter(|_| !tokens[0].is_any(&[Category::Verb, Category::Adverb]))
-    };
-    let verb = subject_index.and_then(|index| {
-        tokens[index + 1..]
-            .iter()
-            .find(|token| !token.is(Category::Adverb))
-    });
-    let has_boundary = tokens.iter().any(|token| {
-        token.is(Category::Punctuation)
-            || token.is(Category::Subordinator) && !token.is(Category::Demonstrative)
-    });
-    let has_fronted_phrase = tokens.array_windows().any(|[token, next]| {
-        token.is_any(&[Category::Conjunction, Category::Subordinator])
-            && !next.is_any(&[Category::Subject, Category::Noun, Category::Past])
-    });
-    let lacks_complement = tokens
-        .last()
-        .is_some_and(|token| token.is(Category::Auxiliary));
-    let may_be_absolute = tokens[0].is(Category::Possessive)
-        && verb.is_some_and(|verb| verb.is(Category::PastParticiple));
-    verb.is_some_and(Token::can_be_finite_verb)
-        && !(has_boundary || has_fronted_phrase || lacks_complement || may_be_absolute)
-}
-
-/// Whether `clause` contains "so" or "such", after which a comma stands for an omitted "that".
-fn introduces_result(document: &Document, clause: &[Token]) -> bool {
-    clause
-        .iter()
-        .skip(1)
-        .any(|token| is_word(document, token, "so") || is_word(document, token, "such"))
-}
-
-/// Whether the first clause is the narrator's own, or both clauses open with the same word. Such a
-/// splice belongs to a speaking voice or to a deliberate figure.
+/// Whether the splice is accepted usage: both clauses open with the same word, the narrator speaks
+/// in the first person, or the comma stands for an omitted "that".
 fn is_idiomatic(clause: &[Token], next_clause: &[Token]) -> bool {
-    let opener = &clause[0];
-    opener.form == next_clause[0].form
-        || opener.is(Category::Subject) && opener.is(Category::FirstPerson)
+    clause[0].form == next_clause[0].form
+        || clause
+            .iter()
+            .any(|token| token.is_any(&[Category::FirstPerson, Category::ResultMarker]))
 }
 
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes_among_faults};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn accepts_splice_in_clean_prose() {
@@ -201,5 +190,58 @@ mod tests {
     #[test]
     fn accepts_second_clause_with_the_same_subject() {
         assert_quotes_among_faults(&RULE, "He did not say anything, he lifted the lid.", &[]);
+    }
+
+    #[test]
+    fn flags_long_splice_in_clean_prose() {
+        assert_quotes(
+            &RULE,
+            "The warden carried the lamp down to the cellar, he wanted a look at the drain.",
+            &["The warden carried the lamp down to the cellar, he wanted a look at the drain"],
+        );
+    }
+
+    #[test]
+    fn flags_splice_in_the_present_tense() {
+        assert_quotes_among_faults(
+            &RULE,
+            "The door is open, she crosses the hall.",
+            &["The door is open, she crosses the hall"],
+        );
+    }
+
+    #[test]
+    fn accepts_passage_that_runs_on_by_design() {
+        assert_no_finding(
+            &RULE,
+            "It rained, it stopped, it rained again, we stayed in. The warden carried the lamp down to the cellar, he wanted a look at the drain.",
+        );
+    }
+
+    #[test]
+    fn accepts_absolute_phrase() {
+        assert_quotes_among_faults(
+            &RULE,
+            "The job finished at last, there was time for tea.",
+            &[],
+        );
+    }
+
+    #[test]
+    fn accepts_subordinate_clause_after_a_conjunction() {
+        assert_quotes_among_faults(
+            &RULE,
+            "Tom locked the gate and while he was there, it began to snow.",
+            &[],
+        );
+    }
+
+    #[test]
+    fn accepts_reported_condition() {
+        assert_quotes_among_faults(
+            &RULE,
+            "Tom thought if he kept still, it would pass the door.",
+            &[],
+        );
     }
 }

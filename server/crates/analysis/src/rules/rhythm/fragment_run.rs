@@ -5,7 +5,7 @@ use crate::document::{Document, Sentence};
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
 use crate::pattern::{Capture, Match};
-use crate::rules::sentence_runs::{build_run_match, find_sentence_runs};
+use crate::rules::sentence_runs::{build_run_match, find_sentence_runs, is_anaphora};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -50,14 +50,17 @@ fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
             run.iter()
                 .any(|sentence| has_descriptive_word(document, sentence))
         })
-        .map(|run| {
-            build_run_match(
-                run,
-                run[0].words.start..run[MIN_FRAGMENT_COUNT - 1].words.end,
-            )
-            .with_capture("opening", Capture::Phrase(run[0].words.clone()))
-        })
+        .filter(|run| !is_anaphora(document, run))
+        .map(build_match)
         .collect()
+}
+
+/// The shortest run is a common figure, so it counts only among other faults.
+fn build_match(run: &[Sentence]) -> Match {
+    let span = run[0].words.start..run[MIN_FRAGMENT_COUNT - 1].words.end;
+    build_run_match(run, span)
+        .with_capture("opening", Capture::Phrase(run[0].words.clone()))
+        .mark_contextual_if(run.len() == MIN_FRAGMENT_COUNT)
 }
 
 /// A run with no modifier, abstraction, sight or sound is a list or an unfinished sentence.
@@ -76,7 +79,7 @@ fn has_descriptive_word(document: &Document, sentence: &Sentence) -> bool {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_run_of_adjectives() {
@@ -102,11 +105,21 @@ mod tests {
     }
 
     #[test]
-    fn flags_run_of_sense_nouns() {
-        assert_quotes(
+    fn flags_run_of_sense_nouns_among_other_faults() {
+        assert_quotes_among_faults(
             &RULE,
             "Silence. Darkness. Nothing.",
             &["Silence. Darkness. Nothing"],
         );
+    }
+
+    #[test]
+    fn accepts_repeated_sound() {
+        assert_no_finding(&RULE, "Knock. Knock. Knock. Knock.");
+    }
+
+    #[test]
+    fn accepts_three_fragments_in_clean_prose() {
+        assert_no_finding(&RULE, "Dark. Cold. Alone.");
     }
 }

@@ -18,8 +18,8 @@ pub(super) static RULE: Rule = Rule {
         @word!@gerund @comma [ tail:@gerund!@noun!@adjective!@function!including @word \
             @word!@honorific*9 ] @period
         @comma [ pivot:but @subject @word*14 ] @period
-        ^ existential:there be !@negator {@noun!@name!@person}
-        ^ and|but? [ link:then @comma? @personal|@name|it ]
+        + ^ existential:there be !@negator {@noun!@name!@person}
+        + ^ and|but? [ link:then @comma? @personal|@name|it ]
     ",
     select_matches,
     reasons: &[

@@ -1,10 +1,10 @@
 //! Short sentences of narration are repeatedly set as paragraphs of their own.
 
-use crate::document::{Document, Sentence, Token};
+use crate::document::{Document, Sentence, Span, Token};
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
 use crate::pattern::Match;
-use crate::rules::selection::{Window, select_clusters};
+use crate::rules::selection::{Window, get_members, select_clusters};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -42,12 +42,22 @@ fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
         })
         .map(|(_, sentence)| Match::new(sentence.words.clone()))
         .collect();
-    select_clusters(
+    let mut clusters = select_clusters(
         document,
         &paragraphs,
         MIN_PARAGRAPH_COUNT,
         Window::Words(200),
-    )
+    );
+    clusters.retain(|cluster| !has_refrain(document, cluster));
+    clusters
+}
+
+/// Whether two consecutive members of `cluster` have the same words.
+fn has_refrain(document: &Document, cluster: &Match) -> bool {
+    let iter_forms = |span: &Span| document.get_tokens(span).iter().map(|token| token.form);
+    get_members(cluster)
+        .array_windows()
+        .any(|[span, next]| iter_forms(span).eq(iter_forms(next)))
 }
 
 /// Whether half of the longer narrated sentences stand alone too, so that a break is no emphasis.
@@ -184,6 +194,14 @@ mod tests {
             &RULE,
             "The witness was sworn at ten and gave her name. She sat.\n\nQ. You saw it?\n\nA. I \
              did.\n\nQ. Was it moving?\n\nA. It was.",
+        );
+    }
+
+    #[test]
+    fn accepts_refrain() {
+        assert_no_finding(
+            &RULE,
+            "The bed had been made and the lamp was still lit. I waited.\n\nShe walked.\n\nShe walked.\n\nShe walked.\n\nShe stopped.",
         );
     }
 }

@@ -18,10 +18,11 @@ pub(super) static RULE: Rule = Rule {
             @abstract|@emotion_adjective|sense|uncertain|world!time!helpless!miserable!apology \
             !@concrete @word*5 ] $
         @comma [ thought:wondering|unsure if|whether @word*4 ever|truly|really|always @word*8 ] $
-        @comma [ thought:knowing|sensing|understanding that @word!@concrete @word!@concrete*11 ] $
+        + @comma [ thought:knowing|sensing|understanding that @word!@concrete @word!@concrete*11 \
+            ] $
         @comma [ @possessive @adjective? feeling:@emotion|tension|resolve|confidence!alarm \
             @adverb? @gerund|@past_participle|@adjective!@past @word*8 ] $
-        @comma [ @possessive @adjective? feeling:@emotion|tension|resolve|confidence @adverb? \
+        + @comma [ @possessive @adjective? feeling:@emotion|tension|resolve|confidence @adverb? \
             @past_participle by|with @word*7 ] $
         @comma [ thought:leaving|making @object|@name to? wonder|question|ponder!@gerund @word*8 ] $
         @comma [ participle:meaning|indicating|showing|signalling|signifying|proving|implying that|\

@@ -37,7 +37,7 @@ pub(super) static RULE: Rule = Rule {
         feeling:@emotion|nerves|temper @link|@adverb*2 get the best|better of @object
         verb:paralyse|frozen|consumed|gripped|wracked|racked|riddled|plagued|crippled with|by \
             @stock_degree? state:@emotion
-        @possessive @adjective? feeling:@emotion !to @link|@adverb*2 ( verb:melt|dissolve|\
+        + @possessive @adjective? feeling:@emotion !to @link|@adverb*2 ( verb:melt|dissolve|\
             evaporate|peak|spike|dissipate|morph|boil|crumble / give way ] to / give way to \
             {@noun} )
         @possessive|the @adjective? [ feeling:@emotion|tension!love !to @link|@adverb*2 verb:grow|\

@@ -14,8 +14,8 @@ pub(super) static RULE: Rule = Rule {
         @personal|@name!you suddenly realise|understand
         it be just|only? ( then / in|at that|this|those|these very|exact? moment ) that|when? \
             @personal|@name realise|understand|know
-        the|a|this modifier:sudden|horrible|terrible|chilling|sickening|startling|profound|quiet|\
-            dawning realisation|epiphany
+        + the|a|this modifier:sudden|horrible|terrible|chilling|sickening|startling|profound|\
+            quiet|dawning realisation|epiphany
         the|a|this realisation|epiphany have|@adverb*2 hit|dawn|strike|wash|creep|settle|sink ( / \
             in !@determiner|@possessive / on|upon|over? @object|@name / in|into|over {@noun} )
         + it @adverb|@link*3 dawn on|upon @object|@name
@@ -23,7 +23,6 @@ pub(super) static RULE: Rule = Rule {
         ( everything / it all|finally|suddenly / then|now|finally|suddenly @comma? [ it ) finally|\
             suddenly? made sense
         piece|puzzle|everything @link|@adverb*3 fall|click into place
-        @personal|@name finally|suddenly understand
         ~ i|he|she|@name understand|know then|now
         in that|this very|exact? moment|instant @comma? @personal|@name @adverb? ( know|understand|\
             realise / see ] that|how|what|why )

@@ -53,7 +53,7 @@ pub(super) static RULE: Rule = Rule {
         it all opening:start|begin !to|@gerund
         set off|in motion? a chain|series of events
         forecast:calm before the storm
-        seal @possessive consequence:fate
+        + seal @possessive consequence:fate
         consequence:fateful day|night|evening|morning|decision|encounter
         it|that all turn:change
         all of? that turn:change $
@@ -66,7 +66,7 @@ pub(super) static RULE: Rule = Rule {
         + i hindsight:should have|of? know|listen ( better / then / $ )
         ^ that be @comma? reversal:until @word @word*24 $
         ^ [ reversal:until now|today|tonight|yesterday ] ( @punctuation!@comma / @comma that be $ )
-        ^ reversal:until one @adjective? day|night
+        + ^ reversal:until one @adjective? day|night
         ^ [ reversal:until ( that @adjective? / last ) day|night ] ( @punctuation!@comma / @comma? \
             when / @comma that be $ )
         that be the last time? @personal|anyone ever? see|hear of|from? ( @object|it / {@noun} )
@@ -87,10 +87,10 @@ pub(super) static RULE: Rule = Rule {
             haunt|freeze|scar @object|@possessive @word*6 $
         ^ but|and|then*2 [ it gets|got even? worse ] @period
         that|everything|life be all? forecast:about to change
-        consequence:fate|doom @link|@adverb*3 sealed
+        + consequence:fate|doom @link|@adverb*3 sealed
         nightmare|horror|terror|ordeal @link|@adverb*3 ( just forecast:begin / far from \
             forecast:over )
-        what @personal|@name do|could not ignorance:know|realise ] ( be|then|yet / @comma \
+        + what @personal|@name do|could not ignorance:know|realise ] ( be|then|yet / @comma \
             !@subject )
         @personal would forecast:soon come? to? regret|discover|learn !to
         @personal forecast:would live|come to regret
@@ -113,7 +113,7 @@ pub(super) static RULE: Rule = Rule {
             @adverb? think too? dismissal:much|anything of it )
         but all of? that turn:change
         but ( tonight|today / this|that|last night|day ) be turn:different
-        life|forest|night|sea|house|weather have other reversal:plans
+        + life|forest|night|sea|house|weather have other reversal:plans
         this be no ordinary @noun
         + turn:mark a turning point
         consequence:alter|change the course of {life|marriage|relationship|history|future}

@@ -1,5 +1,7 @@
 //! The narration asks a run of short questions with nothing concrete in them.
 
+use std::ops::RangeInclusive;
+
 use crate::document::{Document, Sentence};
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
@@ -27,6 +29,9 @@ pub(super) static RULE: Rule = Rule {
 
 const MIN_QUESTION_COUNT: usize = 3;
 const MAX_WORD_COUNT: usize = 10;
+/// A shorter question is often a speaker's echo, and a longer one is often particular, so a run
+/// with either counts only among other faults.
+const STOCK_WORD_COUNTS: RangeInclusive<usize> = 3..=5;
 
 fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
     let is_bare_question = |sentence: &Sentence| {
@@ -35,7 +40,12 @@ fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
             && !document.has_category(&sentence.tokens, Category::Concrete)
     };
     find_sentence_runs(document, MIN_QUESTION_COUNT, is_bare_question)
-        .map(|run| quote_first_sentence(document, run))
+        .map(|run| {
+            let is_stock = run
+                .iter()
+                .all(|sentence| STOCK_WORD_COUNTS.contains(&sentence.word_count));
+            quote_first_sentence(document, run).mark_contextual_if(!is_stock)
+        })
         .collect()
 }
 
@@ -64,5 +74,10 @@ mod tests {
             &RULE,
             "Why the salt? Who had moved the ladder? Was that his boot?",
         );
+    }
+
+    #[test]
+    fn accepts_echoed_words_in_clean_prose() {
+        assert_no_finding(&RULE, "Wolves? Here? In May?");
     }
 }

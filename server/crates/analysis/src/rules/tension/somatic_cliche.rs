@@ -46,7 +46,7 @@ pub(super) static RULE: Rule = Rule {
             realise ( / @personal @link|'d*2 holding )
         breath|breathing @link? come out? in @adjective|@comma|and*3 gasp|burst|pant|gulp|huff|\
             rasp|sob|spurt
-        <!the|@concrete knees|legs @link|@adverb*3 ( buckle|wobble / go|feel|grow|turn to|into|\
+        + <!the|@concrete knees|legs @link|@adverb*3 ( buckle|wobble / go|feel|grow|turn to|into|\
             like? weak|water|@limb_substance / give out )
         + hand|finger|lip|voice|body @link|@adverb*3 tremble|quiver|shaking ( $ / slightly / so? \
             @symptom_degree / so bad|hard|much / ] as )
@@ -55,8 +55,6 @@ pub(super) static RULE: Rule = Rule {
         shake|tremble|sob|shiver|cry|weep|sweat @symptom_degree!badly!violently
         ( cold sweat / break out in|into a cold? sweat )
         ~ bead of sweat
-        + sweat @link|@adverb*3 bead|drip|trickle|pour|roll|run|form|slide|stream @adverb? on|down|\
-            from ( {@body} / $ )
         knuckles @link|turn|go*2 white|whiten
         + tears:tear @link|@adverb*3 stream|roll|well|prick|sting|spill|slide|slip|trickle|pour|\
             run|blur|fill|form|fall|flow|drip|build|pool|swell|escape|leak ( @adverb|up|out? down|\
@@ -70,7 +68,7 @@ pub(super) static RULE: Rule = Rule {
         + <!the|@concrete jaw|mouth @link|@adverb*2 ( drop / hang|fall open / hit the floor )
         adrenaline @link|@adverb*2 pump|course|surge|rush
         + rush|surge|burst|shot of adrenaline
-        course through @possessive veins
+        + course through @possessive veins
         searing|blinding|excruciating pain:pain
         + shooting pain:pain
         face @link|@adverb*2 ( drain of all? colour|blood / lose all its? colour / go|turn \
@@ -117,7 +115,7 @@ pub(super) static RULE: Rule = Rule {
             burn|hurt )
         nerves @link|@adverb*2 fray|jangle|scream|shot|taut
         teeth @link|@adverb*2 chatter ( uncontrollably / with|in @adjective? @emotion )
-        knees @link|@adverb*2 ( knock !against|under|on|into|@determiner together? / give way )
+        + knees @link|@adverb*2 ( knock !against|under|on|into|@determiner together? / give way )
         tongue @link? stick|cleave to the roof
         eyes @link|@adverb*2 bulge|pop out? of|from @possessive head|skull|socket
         + sheets|shirt|pyjamas @link? soaked|drenched in|with sweat

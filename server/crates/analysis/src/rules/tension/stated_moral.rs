@@ -34,7 +34,7 @@ pub(super) static RULE: Rule = Rule {
         let go of {@abstract}
         what truly|really matter
         part of something bigger|larger|greater
-        @possessive place in the world
+        + @possessive place in the world
         the person|woman|man|girl @personal ( once|truly be / used to be / have|'d become / be \
             meant to be|become )
         <!@concrete!@body!@person would|will never truly|fully|quite|really @base_form ( / _ _*4 $ )
@@ -56,11 +56,11 @@ pub(super) static RULE: Rule = Rule {
         learn to ( let go $ / embrace {@noun} )
         a place|space|world where @personal can|could @adverb? be ( @reflexive / free|safe|\
             vulnerable )
-        the only thing that @adverb? ( matter|mattered / keep @object going|sane / make sense )
+        + the only thing that @adverb? ( matter|mattered / keep @object going|sane / make sense )
         @comma [ ready to face|embrace|confront ( whatever / {@abstract|world|day|challenge} ) ]
         a small|tiny victory
         the true|real meaning|value|power|strength|cost of {@abstract}
-        ^ and|but? [ for the first time ] @comma? @personal|@name @adverb? feel|understand|allow
+        + ^ and|but? [ for the first time ] @comma? @personal|@name @adverb? feel|understand|allow
         @personal be? finally|truly feel? free|alive|home|seen|whole $
         at peace with {@abstract|world}
         at peace with @reflexive
@@ -68,10 +68,10 @@ pub(super) static RULE: Rule = Rule {
         who @personal truly be $
         @possessive true|authentic self
         find @possessive own voice|path $
-        <!river|stream|water forge|carve|chart out? a|@possessive!its own|new path|course|identity|\
-            future
+        + <!river|stream|water forge|carve|chart out? a|@possessive!its own|new path|course|\
+            identity|future
         even in the darkest|bleakest ( / of ) times|moments|places|days
-        ( ^ / but|and|yet ) [ it be a start|beginning ] @period
+        + ( ^ / but|and|yet ) [ it be a start|beginning ] @period
         full|filled|alive of|with endless|infinite|new? possibility|promise $
         endless|infinite|limitless possibilities
         bond|connection|love|friendship that transcend {@noun}
@@ -83,7 +83,7 @@ pub(super) static RULE: Rule = Rule {
         lesson:some things|doors|secrets|questions|places be not|never meant to be @past_participle
         lesson:some things|doors|secrets should never|stay|remain be? @past_participle
         the real|true monster ( ] be / be @word @word*6 $ )
-        be careful what you wish for
+        + be careful what you wish for
         something worth fighting|living for
         a? renewed sense of purpose|hope
         would|could? never let go of the past

@@ -22,7 +22,6 @@ pub(super) static RULE: Rule = Rule {
             together / ] into / into {@noun} / into each|one other|another )
         time:seconds|minutes|hours|days|weeks|months turn|stretch into|to minutes|hours|days|\
             weeks|months|years
-        + split second
         world|room|everything ( / else / around @object ) @link|@adverb*3 ( spin|tilt|fall|fade|\
             melt|blur|narrow|shrink away / spin|tilt|fade|blur|shrink $ / <!room narrow $ )
         <!@auxiliary|@concrete!@body!@animate!@person @auxiliary*2 [ stillness:freeze|frozen|root|\
@@ -38,7 +37,7 @@ pub(super) static RULE: Rule = Rule {
         for dear life
         at the top of @possessive cry:lungs
         cry:scream bloody murder
-        jump|leap out of @possessive skin|boots
+        + jump|leap out of @possessive skin|boots
         + <!tear|blood|sleep|grit|form|well|gather|slip|slide|leak|trickle|roll|fall|escape|\
             glisten ( out of / from / in ) the corner of @possessive eye
         + muster|gather|summon|work|build up? the|@possessive|enough|all|every|what|whatever last|\
@@ -46,7 +45,6 @@ pub(super) static RULE: Rule = Rule {
         + muster|gather|summon up? the|@possessive|enough|all|every|what|whatever!its last|of|the|\
             bit|little|@possessive*3 strength
         + with all of? @possessive might|strength
-        + it be already? too late $
         + vanishing:never to? be? seen|heard ( / or heard ) from|of? ever? again
         vanishing:without a trace !of
         into vanishing:thin air
@@ -64,24 +62,19 @@ pub(super) static RULE: Rule = Rule {
         ( never once? / without once / not|never dare to? ) look back $
         + without look back $
         cry @reflexive to sleep
-        ~ gasp for air|breath
         <!@possessive heart stopping @noun!@function?
         flight:run like ( hell / the wind )
-        ~ scramble to @possessive feet
         waking:wake up? screaming
-        pace:slowly ( / @comma? @personal|@name ) ( turn around / back away / open the door / make \
-            @possessive way )
-        feet|legs|body @adverb? ( would|will not / refuse to ) ( move|obey|budge|cooperate|listen \
-            / work $ / let @object $ )
+        + feet|legs|body @adverb? ( would|will not / refuse to ) ( move|obey|budge|cooperate|\
+            listen / work $ / let @object $ )
         try|want to move|run|speak @comma? but @personal can|could not $
-        lungs @link? ( burn|scream / on fire / beg for air / feel @word*6 burst|explode )
+        + lungs @link? ( burn|scream / on fire / beg for air / feel @word*6 burst|explode )
         for a small? time:eternity $
         the longest @number|few? time:@time_unit of @possessive entire|whole? life
         cry:scream @possessive ( head off / lungs out )
         + ( waking:wake|awake|awaken up? with a start|jolt / jolt|jerk waking:awake )
         ~ sit bolt upright
         pull the|@possessive covers|blanket|sheet up? over @possessive head
-        squeeze|clench @possessive eyes @adverb|tight? shut|closed
         stillness:stop @object dead? in @possessive tracks
         it|everything all? happen so fast|quickly
         open @possessive mouth to scream
@@ -98,9 +91,8 @@ pub(super) static RULE: Rule = Rule {
             never ) ( have? run? before? / thought possible )
         flight:run until|till ( @possessive lungs|legs @word*7 $ / @personal can|could not run? \
             anymore )
-        nowhere left? to run|hide ( !@determiner|@possessive|@object|it / or|and to? run|hide )
+        + nowhere left? to run|hide ( !@determiner|@possessive|@object|it / or|and to? run|hide )
         there be no escape $
-        clamp|clap|clasp|slap a|both|@possessive hand over @possessive own? mouth
         brace @reflexive? for ( the worst|inevitable|end|impact / what be to|about*2 come )
         wait for the inevitable $
         pray to whatever|any|every god
@@ -119,10 +111,7 @@ pub(super) static RULE: Rule = Rule {
         something @comma|@dash anything ] @comma|@dash? to|that
         can|could not tear @possessive eyes|gaze ( away / ] from / from @object|it / from {@noun} )
         <!@adjective!@function @comma [ and fast ] @period
-        + run|sprint|drive|race|bolt|rush|pedal|swim _*5 [ as flight:fast|quick|quickly as \
-            @personal possibly? could|can ]
         ^ what the? hell? be happening|going on? to? me|him|her? ] @question_mark
-        + scream|yell _*2 [ as cry:loud|loudly as @personal possibly? could|can ]
         + accept @possessive fate
         + too @fear|shocked|stunned to even? ( move|breathe|speak|scream / say a word ) $
         never run|scream|move|pray|cry ( so|that fast|loud|hard / faster|louder|harder ) in \
@@ -156,8 +145,6 @@ pub(super) static RULE: Rule = Rule {
          finish it for you. An absence is felt through what is left behind. Show that.",
         "{?vanishing}Whatever goes missing in a story goes with words like “{quote}”, so the \
          loss sounds routine. Say it plainly, or say what is there instead.",
-        "“{quote}” leans on “{pace}” to draw the act out. The word takes no time to read, so \
-         nothing slows. Fill the time with what is noticed during it.",
         "{?time}“{quote}” is a stock way of describing how time passes. The reader is told of the \
          duration and does not feel it. Mark it by one thing that changes.",
         "{?time}“{quote}” describes time by formula, so the reader does not live through it. Cut \
@@ -182,7 +169,7 @@ pub(super) static RULE: Rule = Rule {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_stretched_time() {
@@ -249,5 +236,10 @@ mod tests {
     #[test]
     fn accepts_trace_with_a_complement() {
         assert_no_finding(&RULE, "She said it without a trace of irony.");
+    }
+
+    #[test]
+    fn accepts_plain_report_of_speed() {
+        assert_quotes_among_faults(&RULE, "She ran home as fast as she could.", &[]);
     }
 }

@@ -17,14 +17,13 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         ( ^ / then|when|and|but|@comma|@personal|@name ) [ marker:suddenly ]
         all of a|the surprise:sudden
-        + ( suddenly @comma? / appear|come ) [ out of ( nowhere / no where ) ]
+        + appear|come [ out of ( nowhere / no where ) ]
+        suddenly @comma? out of nowhere
         + out of the blue !@noun!@function!@name
         + ( ^ and|but? / @comma|and ) [ that be ( pointer:when / the pointer:moment ) @personal|\
             @name @adverb? hear|notice|feel|spot ( it|him|her|them $ / ) ]
         speed:before @personal|@name know ( it !@auxiliary|by|well / what be happening )
-        speed:before @personal|@name|anyone ( could / even? have time to / even? have a|the chance \
-            to ) even? react|blink
-        the? speed:next thing @personal|@name know
+        + the? speed:next thing @personal|@name know
         in the speed:blink of a eye
         + then|when @comma? surprise:suddenly ] @comma
         ^ and|but? [ pointer:then @comma? @personal|@name see|hear|feel|notice it ] @period|\

@@ -14,7 +14,7 @@ pub(super) static RULE: Rule = Rule {
         label:unspoken|unsaid|unvoiced|unexpressed|unacknowledged @adjective? @emotion|@mood|word|\
             question|understanding|truth|thought|promise|bond|connection|weight|history|secret|\
             accusation|apology|language|acknowledgement|acknowledgment|feeling|thing|story|memory|\
-            pain|meaning|agreement|pact|plea|challenge|message|lesson|rule !@colon
+            pain|meaning|agreement|pact|plea|challenge|message|lesson !@colon
         leave|remain|go|hang|thing|word omission:unsaid|unspoken
         label:silent|tacit|wordless understanding|acknowledgement|acknowledgment|pact|plea|\
             language|accusation|apology|vow|recognition !of
@@ -115,5 +115,10 @@ mod tests {
     #[test]
     fn accepts_prayer_that_is_not_spoken() {
         assert_quotes_among_faults(&RULE, "She said a silent prayer.", &[]);
+    }
+
+    #[test]
+    fn accepts_unspoken_rule() {
+        assert_no_finding(&RULE, "By an unspoken rule they kept off the ice.");
     }
 }

@@ -20,7 +20,6 @@ pub(super) static RULE: Rule = Rule {
         bad hunch:feeling ( about this|it $ / in @possessive gut|stomach )
         something ( / about @object|it|@name / about {@noun} ) @adverb? @auxiliary @adverb? not \
             feel|seem|sit|look? quite? verdict:right
-        + not quite verdict:right
         feel|feeling|sense|sensation _*1 like|that|as|of if|though? ( @personal be? / @personal? \
             be? being ) threat:watched|followed
         feel threat:watched
@@ -42,8 +41,8 @@ pub(super) static RULE: Rule = Rule {
         intuition:instinct|gut|mind|brain @link|@adverb*2 scream|yell|telling at|for? @object? to \
             ( run|leave|flee|stop|move / turn|get out|back|away|around )
         sixth intuition:sense @link|@adverb*2 tell|warn|tingle @object?
-        ( little|small|tiny voice in|inside / voice in|at the back of ) @possessive intuition:head|\
-            mind
+        + ( little|small|tiny voice in|inside / voice in|at the back of ) @possessive \
+            intuition:head|mind
         unseen|invisible|unblinking eyes @link|@adverb*2 threat:watch|follow
         <!@preposition|@determiner|@possessive|@adjective!like @determiner|@possessive? \
             @adjective*2 [ threat:wall|tree|house|darkness|shadow|forest|woods @link|@adverb*3 ( \

@@ -13,8 +13,8 @@ pub(super) static RULE: Rule = Rule {
     patterns: "
         + <!@modal term:@jargon_verb with? {@abstract|@jargon_noun|challenge|sense|feeling|unknown|\
             world|role|situation!confession!secret!grievance} ( / of {@noun} )
-        term:@jargon_noun of {@generality|family|emotion|culture|situation|identity}
-        term:@softener!quiet ( / @comma? @adjective ) noun:@virtue
+        + term:@jargon_noun of {@generality|family|emotion|culture|situation|identity}
+        + term:@softener!quiet ( / @comma? @adjective ) noun:@virtue
         term:quiet noun:strength|resolve|desperation|resilience|reverence|dignity
         term:fragile|tenuous|fleeting|bittersweet|unbreakable noun:hope|truce|beauty|bond|\
             connection|freedom|clarity|respect|understanding
@@ -27,7 +27,7 @@ pub(super) static RULE: Rule = Rule {
         + @abstract!time!life!thought of @adjective? @abstract!time!thought and @adjective? \
             @abstract!time!thought !of
         hopes and dreams
-        term:renewed|deeper|profound noun:purpose|appreciation|resolve|determination|\
+        + term:renewed|deeper|profound noun:purpose|appreciation|resolve|determination|\
             understanding|connection
         term:conflicting|mixed|complex|raw noun:emotions|feelings
         the @adjective? @abstract|@jargon_noun|absurdity|irony|strangeness of it all
@@ -38,7 +38,7 @@ pub(super) static RULE: Rule = Rule {
         journey|process|path of self discovery
         comfort zone
         sense of normalcy|normality|closure|agency|worth|wholeness
-        on a deeper|profound|fundamental|emotional|visceral level
+        + on a deeper|profound|fundamental|emotional|visceral level
         resonate ( deeply with|within / deep within ) @object
         + family|power|group|social|shifting|new|easy|subtle 's? term:dynamic|dynamics
         + a @adjective? shift in {@jargon_noun|dynamic|energy|relationship|mood}
@@ -74,7 +74,7 @@ pub(super) static RULE: Rule = Rule {
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
+    use crate::rules::testing::{assert_no_finding, assert_quotes_among_faults};
 
     #[test]
     fn accepts_concrete_statement() {
@@ -105,8 +105,8 @@ mod tests {
     }
 
     #[test]
-    fn flags_stock_modifier_before_a_virtue_noun() {
-        assert_quotes(
+    fn flags_stock_modifier_before_a_virtue_noun_among_other_faults() {
+        assert_quotes_among_faults(
             &RULE,
             "He spoke with steely determination.",
             &["steely determination"],

@@ -13,13 +13,12 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Dread,
     severity: Severity::Minor,
     patterns: "
-        + <!almost|nearly intensifier:@strong_intensifier word:@absolute_adjective
+        + <!almost|nearly intensifier:@strong_intensifier!completely!literally \
+            word:@absolute_adjective
         <!the|this|that|@possessive [ member:@intensifier!perfectly!seriously!highly!definitely ] \
             @adjective|@adverb|@past_participle|@verb
         completely|totally|utterly and utterly|totally|completely @adjective|@past_participle
-        really @comma? really @adjective|@verb
         ~ intensifier:extremely|incredibly word:@adjective
-        + very @comma? very @adjective|@adverb
     ",
     select_matches,
     reasons: &[
@@ -62,8 +61,8 @@ mod tests {
     fn flags_intensified_absolute() {
         assert_quotes_among_faults(
             &RULE,
-            "The church was completely deserted.",
-            &["completely deserted"],
+            "The church was totally deserted.",
+            &["totally deserted"],
         );
     }
 
@@ -75,5 +74,10 @@ mod tests {
     #[test]
     fn accepts_one_intensifier_repeated() {
         assert_no_finding(&RULE, "I was very nervous, very cold and very tired.");
+    }
+
+    #[test]
+    fn accepts_repeated_intensifier() {
+        assert_quotes_among_faults(&RULE, "It moved very, very quickly.", &[]);
     }
 }

@@ -4,6 +4,7 @@ mod dead_metaphor_verb;
 mod emotion_quantity;
 mod intensifier_cluster;
 mod manner_adverb_cluster;
+mod misused_word;
 mod named_emotion;
 mod narrative_tense_inconsistency;
 mod narrator_aside;
@@ -34,6 +35,7 @@ pub(super) static RULES: &[&Rule] = &[
     &redundant_action::RULE,
     &manner_adverb_cluster::RULE,
     &stilted_diction::RULE,
+    &misused_word::RULE,
     &dangling_modifier::RULE,
     &narrative_tense_inconsistency::RULE,
 ];

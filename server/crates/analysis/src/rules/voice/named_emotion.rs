@@ -26,13 +26,14 @@ pub(super) static RULE: Rule = Rule {
         + ^ feeling:@emotion_adjective!guilty ( / and a|little|bit|@adverb*3 @emotion_adjective|\
             @past_participle ) ] @comma @personal|@name
         ^ it|this|that @adverb? terrify|scare|unnerve|unsettle|horrify me|her|him
-        @possessive [ growing|mounting|rising|creeping|lingering feeling:@emotion ]
+        + @possessive [ growing|mounting|rising|creeping|lingering feeling:@emotion ]
         a [ growing|mounting|rising|creeping|lingering feeling:@emotion!concern!suspicion ]
         @personal|@name be @adverb? in @stock_degree? feeling:shock|disbelief|awe $
         @personal|@name be|@adverb*2 ( start|begin to feeling:panic / start|begin? \
             feeling:panicked|panicking ) $
         be @adverb|more|so*2 feeling:@emotion_adjective in @possessive entire|whole? life
-        ^ @personal|@name be @intensifier? feeling:afraid|angry|sad|anxious|uneasy|upset ] @period
+        + ^ @personal|@name be @intensifier? feeling:afraid|angry|sad|anxious|uneasy|upset ] \
+            @period
         + a strange|odd|peculiar|profound|overwhelming|inexplicable feeling:@emotion|calm|comfort|\
             peace !of|to
         begin|start to grow|get|become @adverb|pretty|a|little|bit*3 feeling:@fear|worried!@noun \
@@ -53,7 +54,6 @@ pub(super) static RULE: Rule = Rule {
         + ( stand|sit|watch|stare|wait there|@object? @comma? / lie there? @comma? !stunned ) [ \
             feeling:terrified|horrified|petrified|stunned|dumbfounded ] $
         + ^ still|slightly|visibly|now more? feeling:@emotion_adjective|surprised|shaken ] @comma
-        + ^ feeling:@emotion_adjective|surprised by this|that ] @comma
         + with growing|mounting|great|grim|weary|barely @past_participle? feeling:@emotion $
         + pair:both @adverb? @emotion_adjective|@acute_emotion|fascinated|humbled|comforted and \
             @adverb? @adjective|@past_participle
@@ -75,7 +75,6 @@ pub(super) static RULE: Rule = Rule {
             anxious|nervous ] @period
         + feeling:scare|frighten|terrify @object? ( half? to death / stiff|shitless|witless|\
             senseless / out of @possessive mind|skin )
-        feeling:scare the living? hell|shit|life|crap|bejesus out of @object|@name
         + @personal|@name be getting|becoming|growing|feeling @adverb|a|little|bit*3 \
             feeling:@emotion_adjective $
         + @personal|@name be so feeling:scared|terrified|frightened ] that|@personal
@@ -154,8 +153,8 @@ mod tests {
     }
 
     #[test]
-    fn flags_sentence_that_only_names_a_feeling() {
-        assert_quotes(&RULE, "Tom was afraid.", &["Tom was afraid"]);
+    fn flags_sentence_that_only_names_a_feeling_among_other_faults() {
+        assert_quotes_among_faults(&RULE, "Tom was afraid.", &["Tom was afraid"]);
     }
 
     #[test]

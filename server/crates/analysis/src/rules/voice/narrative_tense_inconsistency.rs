@@ -1,10 +1,10 @@
 //! Two verbs with one subject are in different tenses, or the narration changes tense and changes
 //! back.
 
-use crate::document::Document;
+use crate::document::{Document, Token};
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
-use crate::pattern::{Capture, Match};
+use crate::pattern::{Capture, Evidence, Match};
 use crate::rules::{Rule, Severity};
 
 pub(super) static RULE: Rule = Rule {
@@ -20,9 +20,13 @@ pub(super) static RULE: Rule = Rule {
         he|she|@name @adverb? first:@third_person!@auxiliary!@copula!@reporting_verb \
             @word!@verb!@subordinator!@subject!@conjunction!@adjective*4 and then? \
             second:@past!@base_form!@auxiliary!@adjective!@noun ] @determiner|@possessive|@object
-        ( ^ / @comma|then|so|and|but|as ) [ i|he|she|we|they \
-            @adverb!always!never!often!usually!sometimes!still!now!once!just? \
-            act:@action_verb!@gerund ]
+        ( ^ / @comma|then|so|and|but|as|when ) [ ( i|he|she|we|they|@name @adverb!just? \
+            act:@action_verb|@event_verb|saw|heard|said!@base_form!@third_person!@gerund / i|we|\
+            they @adverb!just? act:@action_verb|\
+            @event_verb!@third_person!@gerund!@past_participle / he|she|@name @adverb!just? \
+            act:@action_verb|@event_verb|sees|hears!@base_form!@gerund ) ] !@past_participle|like
+        @double_quote|@single_quote [ i|he|she|@name act:@speech_verb!@gerund ] !@determiner|\
+            @possessive
         <!@auxiliary [ i|we|they @adverb? \
             first:@past!@base_form!@auxiliary!@reporting_verb!make!let!watch!help \
             @word!@verb!@subordinator!@subject!@conjunction*4 @comma? and then? \
@@ -56,35 +60,95 @@ pub(super) static RULE: Rule = Rule {
          as an accident, and dread needs a teller in control. Make the verbs agree.",
         "{?first}“{quote}” changes tense in mid-action. Put both verbs in the tense of the \
          surrounding narration.",
+        "The paragraph has “{previous}” in one tense and then “{quote}” in another. The reader \
+         has to stop and work out when this is happening. Tell it all in one tense.",
+        "After “{previous}”, the tense changes at “{quote}” without so much as a new paragraph. \
+         It reads as an accident, and dread needs a teller in control. Make the two agree.",
+        "“{quote}” does not keep the tense of “{previous}”, just before it. The lurch draws the \
+         eye from the scene to the grammar. Choose one tense and hold it.",
     ],
 };
 
-/// The most sentences from the first to the last of three acts that are compared.
-const MAX_SENTENCE_DISTANCE: usize = 6;
+/// The most sentences from one act to the next that is compared with it.
+const MAX_SENTENCE_DISTANCE: usize = 3;
+const MAX_MARKER_TOKEN_DISTANCE: usize = 30;
 
 fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
-    let (acts, mut selected): (Vec<Match>, Vec<Match>) = matches
+    let (mut acts, mut selected): (Vec<Match>, Vec<Match>) = matches
         .into_iter()
         .partition(|found| found.has_capture("act"));
-    for [before, act, after] in acts.array_windows() {
-        let verbs = [before, act, after].map(|found| &document.tokens[found.span.end - 1]);
-        let is_past = verbs.map(|verb| verb.is(Category::Past));
-        let is_near = verbs[2].sentence_index - verbs[0].sentence_index <= MAX_SENTENCE_DISTANCE;
-        if is_near && is_past[0] != is_past[1] && is_past[1] != is_past[2] {
-            selected.push(
-                act.clone()
-                    .with_capture("before", Capture::Phrase(before.span.clone()))
-                    .with_capture("after", Capture::Phrase(after.span.clone())),
-            );
+    acts.retain(|act| is_story_event(document, act));
+    let mut remaining = acts.as_slice();
+    while let [before, act, rest @ ..] = remaining {
+        match build_slip(document, before, act, rest.first()) {
+            Some(slip) => {
+                selected.push(slip);
+                remaining = rest;
+            }
+            None => remaining = &remaining[1..],
         }
     }
     selected
 }
 
+/// A change that is reversed at once is a slip. A change that lasts may be a move into the historic
+/// present, so it counts only within a paragraph and among other faults.
+fn build_slip(
+    document: &Document,
+    before: &Match,
+    act: &Match,
+    after: Option<&Match>,
+) -> Option<Match> {
+    if !changes_tense(document, before, act) {
+        return None;
+    }
+    let before_phrase = Capture::Phrase(before.span.clone());
+    if let Some(after) = after.filter(|after| changes_tense(document, act, after)) {
+        let slip = act.clone().with_capture("before", before_phrase);
+        return Some(slip.with_capture("after", Capture::Phrase(after.span.clone())));
+    }
+    share_paragraph(document, before, act).then(|| Match {
+        evidence: Evidence::Contextual,
+        ..act.clone().with_capture("previous", before_phrase)
+    })
+}
+
+fn changes_tense(document: &Document, act: &Match, next: &Match) -> bool {
+    let (verb, next_verb) = (get_verb(document, act), get_verb(document, next));
+    verb.is(Category::Past) != next_verb.is(Category::Past)
+        && next_verb.sentence_index - verb.sentence_index <= MAX_SENTENCE_DISTANCE
+}
+
+fn share_paragraph(document: &Document, act: &Match, next: &Match) -> bool {
+    get_verb(document, next).sentence_index - get_verb(document, act).sentence_index
+        <= document.get_sentence(&next.span).index_in_paragraph
+}
+
+/// Whether `act` has a finite verb, and no word near it in its sentence marks it as a habit or as
+/// an earlier event.
+fn is_story_event(document: &Document, act: &Match) -> bool {
+    let verb = get_verb(document, act);
+    let marker = if verb.is(Category::Past) {
+        Category::PastMarker
+    } else {
+        Category::HabitMarker
+    };
+    let words = &document.get_sentence(&act.span).words;
+    let start = words
+        .start
+        .max(act.span.start.saturating_sub(MAX_MARKER_TOKEN_DISTANCE));
+    let end = words.end.min(act.span.end + MAX_MARKER_TOKEN_DISTANCE);
+    verb.can_be_finite_verb() && !document.has_category(&(start..end), marker)
+}
+
+fn get_verb<'a>(document: &'a Document, act: &Match) -> &'a Token {
+    &document.tokens[act.span.end - 1]
+}
+
 #[cfg(test)]
 mod tests {
     use super::RULE;
-    use crate::rules::testing::{assert_no_finding, assert_quotes};
+    use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
     fn flags_tense_change_between_coordinated_verbs() {
@@ -134,5 +198,44 @@ mod tests {
     #[test]
     fn flags_change_from_present_to_past() {
         assert_quotes(&RULE, "I turn and grabbed it.", &["I turn and grabbed"]);
+    }
+
+    #[test]
+    fn flags_change_within_a_paragraph_among_other_faults() {
+        assert_quotes_among_faults(
+            &RULE,
+            "She opened the gate. She walks to the door.",
+            &["She walks"],
+        );
+    }
+
+    #[test]
+    fn accepts_change_at_a_new_paragraph() {
+        assert_quotes_among_faults(&RULE, "She opened the gate.\n\nShe walks to the door.", &[]);
+    }
+
+    #[test]
+    fn accepts_habit_between_past_events() {
+        assert_no_finding(
+            &RULE,
+            "I opened the gate. I walk there every night. I knocked twice.",
+        );
+    }
+
+    #[test]
+    fn accepts_earlier_event_between_present_events() {
+        assert_no_finding(
+            &RULE,
+            "I open the gate. He locked it years ago. I knock twice.",
+        );
+    }
+
+    #[test]
+    fn flags_speech_tag_in_the_other_tense() {
+        assert_quotes(
+            &RULE,
+            "She opened the gate. “Come in,” she says. She turned away.",
+            &["she says"],
+        );
     }
 }

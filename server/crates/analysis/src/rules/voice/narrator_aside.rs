@@ -14,19 +14,18 @@ pub(super) static RULE: Rule = Rule {
         <!@subject|@noun|@auxiliary|to aside:let me just? ( explain|clarify|start|begin|preface / \
             back up !the )
         i know what plea:you be all|probably? thinking
-        i plea:know!knew how? @adjective? this|it|that ( all? sounds / may|might|will|must all? \
+        + i plea:know!knew how? @adjective? this|it|that ( all? sounds / may|might|will|must all? \
             sound / be going to sound ) !when ( @adjective? / like {@noun} )
         you ( will|would not / will|would never / may|might|probably will? not / be not going to ) \
             plea:believe ( me|this / ] what / what @word @word*5 $ )
         you @auxiliary|@adverb*2 plea:think i be crazy|insane|lying|nuts
-        plea:believe it or not
+        + plea:believe it or not
         i digress
         ( get off topic / getting off track )
         + needless to say
-        + <!@verb|@adjective|@object|@name|@person to be honest|fair $
         + ^ truth be!is!was told
         i ( guess|suppose i / ) should probably? mention|clarify|explain|note|add
-        ( like i said|mentioned before|earlier? / as i said|mentioned before|earlier ) ] @comma
+        + ( like i said|mentioned before|earlier? / as i said|mentioned before|earlier ) ] @comma
         ( a little|bit of? / to give you? some / for some ) background|backstory|context \
             !@noun!@function
         + <!@verb for the record !of|player
@@ -70,7 +69,6 @@ pub(super) static RULE: Rule = Rule {
         aside:you have be warned
         do not say i do not warn aside:you
         + <!@subject|@name|@modal|to aside:hear!heard me out
-        + ^ now? @comma? [ aside:keep in mind ]
         + i will not ( go into detail / bore aside:you with the details )
         let me introduce myself
         before i begin|start!began!started ] @comma i|let

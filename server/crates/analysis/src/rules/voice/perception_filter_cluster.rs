@@ -18,6 +18,7 @@ pub(super) static RULE: Rule = Rule {
         <!think|when|if|until [ @personal can|could? filter:@perception_verb!feel ] @determiner|\
             @possessive|something|someone!no
         + @noun [ could be passive:heard ]
+        + @sound|voice|footsteps @word*3 [ was|were @adverb? passive:heard ]
     ",
     select_matches,
     reasons: &[

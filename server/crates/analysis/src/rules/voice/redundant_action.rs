@@ -11,17 +11,17 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Minor,
     patterns: "
-        + verb:nod ( @possessive extra:head !towards|at|to / extra:yes )
-        + verb:shrug @possessive extra:shoulders
+        verb:nod ( @possessive extra:head !towards|at|to / extra:yes )
+        verb:shrug @possessive extra:shoulders
         verb:blink|squint @possessive extra:eyes !open|clear|shut|closed|free
-        + think|wonder to inward:@reflexive
+        think|wonder to inward:@reflexive
         extra:quickly|swiftly|hurriedly|rapidly|hastily verb:snatch|scramble|glance|flee|jump|gulp|\
             grab|spin|whip
         extra:quickly|swiftly|hurriedly|rapidly|hastily verb:@fast_verb ] ( !@determiner|\
             @possessive|it|out|dry|low / out of? {@location|door} / out into|to|onto )
         + <!water|river|stream|tide|blood|time verb:@fast_verb|glance extra:quickly|swiftly|\
             hurriedly
-        extra:slowly verb:@slow_verb|shuffle|drift!crawl !@determiner
+        + extra:slowly verb:@slow_verb|shuffle|drift!crawl !@determiner
         + verb:@slow_verb extra:slowly
         extra:quietly|silently verb:creep|sneak|tiptoe|whisper
         verb:creep|sneak|tiptoe extra:quietly|silently
@@ -29,7 +29,6 @@ pub(super) static RULE: Rule = Rule {
         extra:tightly verb:clutch|grip|clench
         <!@determiner verb:slam|bang|crash _*2 <!more|less|so|too|as extra:loudly
         extra:gently|softly verb:caress
-        <!almost|nearly extra:completely|totally verb:destroy|vanish|disappear|engulf
         verb:return|retreat|revert|reply extra:back
         verb:repeat _? extra:again !and
         verb:pause|hesitate extra:momentarily|briefly
@@ -59,9 +58,8 @@ pub(super) static RULE: Rule = Rule {
         verb:exited|exiting extra:out
         verb:point _*3 with @possessive extra:finger ( $ / ] at|to|towards )
         sigh a @adjective? sigh of relief
-        suddenly @comma? ( out of nowhere / without any? warning )
         beg and plead
-        + verb:enter extra:into {@location}
+        verb:enter extra:into {@location}
         + audible to @possessive ears
         tall|short in stature|height
         round|square|circular|rectangular|oval in shape
@@ -82,6 +80,33 @@ pub(super) static RULE: Rule = Rule {
         exactly identical
         all? alone by @reflexive
         verb:kick _*2 with @possessive extra:foot $
+        verb:nod @possessive? head? in extra:agreement|affirmation
+        + verb:shrug|nod in extra:response
+        verb:gesture|wave|clap with @possessive extra:hand $
+        verb:smile a @adjective? extra:grin
+        verb:stand to @possessive extra:feet
+        verb:echo extra:out !of|from|into|over|across|through
+        verb:combine|merge|mingle|collaborate|collide extra:together
+        verb:advance extra:forward
+        verb:plummet extra:down|downward
+        verb:sob|weep extra:tearfully
+        extra:frantically verb:scramble|flail|thrash
+        extra:carefully verb:scrutinise
+        extra:briefly verb:glance|glimpse
+        + but yet ] @subject|@comma
+        even despite
+        also @word*6 as well $
+        about|around|approximately|roughly @number @time_unit|@measure_unit or so
+        @number am in the morning
+        @number pm at|in the? night|evening|afternoon
+        more worse|better|louder|darker|colder|closer|stronger|faster ] $
+        light lit up? ] @determiner|@possessive
+        sound that|which @adverb? sounded ] like
+        smell that|which @adverb? smelled ] like|of
+        feeling that? @personal felt $
+        looked at @object|@name with a look ] of
+        flash @possessive flashlight
+        suddenly @comma? without any? warning
     ",
     select_matches: select_all,
     reasons: &[
@@ -147,5 +172,10 @@ mod tests {
     #[test]
     fn accepts_object_with_a_result() {
         assert_no_finding(&RULE, "She blinked her eyes open.");
+    }
+
+    #[test]
+    fn flags_meaning_of_a_nod() {
+        assert_quotes(&RULE, "She nodded in agreement.", &["nodded in agreement"]);
     }
 }

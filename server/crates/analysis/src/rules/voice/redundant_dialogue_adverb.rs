@@ -19,8 +19,8 @@ pub(super) static RULE: Rule = Rule {
             @speech_verb!@gerund!laugh!begin!continue!return!observe!cry!sob!sigh!gasp!groan!growl!\
             hiss!roar @object|@name|@comma|out|back? adverb:@emotion_adverb|@tag_adverb !of|about|\
             that
-        + @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person|voice ) \
-            tag:@ornate_tag ] !@determiner|@possessive|@object
+        @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person|voice ) \
+            tag:@ornate_tag!muse!remonstrate ] !@determiner|@possessive|@object
         @comma @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person ) \
             act:@mute_tag ] @period
         <!@concrete|@weather|@animate verb:shout|yell|scream|snap|snarl|growl|roar|bellow|demand \
@@ -31,19 +31,14 @@ pub(super) static RULE: Rule = Rule {
             adverb:@emotion_adverb ]
         ( verb:whisper in a extra:quiet|soft|hushed|low / verb:shout|yell|scream in a extra:loud ) \
             voice|tone
-        + @double_quote ( @personal|@name / {@person} ) [ @speech_verb|@occasional_tag @comma \
+        @double_quote ( @personal|@name / {@person} ) [ @speech_verb|@occasional_tag @comma \
             @adverb? manner:@emotion_adjective|concerned|surprised|curious ] @period
         + @double_quote|@single_quote ( @personal|@name / {@person|voice} ) [ @speech_verb|\
             @occasional_tag|@mute_tag out|back|@object? adverb:@emotion_adverb|@tag_adverb ]
         @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person|voice ) \
-            tag:opine|query|quip|postulate|vocalise|verbalise|expostulate|articulate|enunciate|\
-            pontificate|enthuse|utter|greet ] @period|@comma
-        ~ @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person|voice ) \
-            tag:@ornate_tag ] !@determiner|@possessive|@object
+            tag:utter|greet|apologise|realise|counter ] @period|@comma
         + @double_quote ( @personal|@name / {@person} ) [ adverb:@emotion_adverb|@tag_adverb \
             @speech_verb|@occasional_tag ]
-        + @double_quote ( @personal|@name / {@person} ) [ tag:apologise|realise|counter ] @period|\
-            @comma
     ",
     select_matches: select_all,
     reasons: &[

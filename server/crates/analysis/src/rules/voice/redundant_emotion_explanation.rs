@@ -24,7 +24,7 @@ pub(super) static RULE: Rule = Rule {
             crease up? with|of|in feeling:{@emotion|@virtue|mischief|pain|warmth!exhaustion}
         + feeling:@emotion_adverb gesture:smile|grin|laugh|stare|look|glance|gaze|nod|sigh|pace|\
             tap|fidget|chuckle|wait|watch|search|wave|check
-        + gesture:look of feeling:horror|terror|fear|panic|shock|disbelief|concern|confusion|worry
+        gesture:look of feeling:horror|terror|fear|panic|shock|disbelief|concern|confusion|worry
         eyes|gaze|voice|smile|face|expression @adverb? hold|carry|reflect|reveal|convey \
             feeling:{@abstract!confession!chaos!time!life}
         + sick|numb|pale|white|weak|rigid|stiff|dizzy with feeling:@fear|worry!@adjective
@@ -33,20 +33,19 @@ pub(super) static RULE: Rule = Rule {
             gesture:@verb!@auxiliary ]
         + gesture:@action_verb|watch|hug|back|shake|cover|rub|bang|pound|punch|kick|clap|collapse|\
             fall|stagger|breathe!wake!walk!stand!freeze @word!@verb*5 in|with a? @stock_degree? \
-            feeling:@fear|shock|disbelief|disgust|confusion|awe|anger|rage|frustration|desperation|\
-            despair|excitement|joy|satisfaction|relief|defeat|glee|revulsion|bewilderment ( / and \
-            @emotion ) ( $ / ] as|until|when )
+            feeling:@fear|shock|disbelief|disgust|confusion|awe|anger|rage|frustration|\
+            desperation|despair|excitement|joy|satisfaction|relief|defeat|glee|revulsion|\
+            bewilderment ( / and @emotion ) ( $ / ] as|until|when )
         + <!@concrete|@weather!@body!@animate gesture:@action_verb|@shaking_verb|@sound|grin|gaze|\
             pace|tap|fidget|chuckle|giggle|wait|watch|shift|search|dart!@speech_verb @object|\
             around|up|down|back? \
             feeling:@emotion_adverb!sympathetically!furiously!annoyingly!soothingly !@adjective
         eyes|voice|face @adverb? betray !no feeling:{@emotion}
-        + a|this|the|exchange same|@adverb? feeling:@emotion_adjective|concerned|surprised \
+        a|this|the|exchange same|@adverb? feeling:@emotion_adjective|concerned|surprised \
             gesture:look|expression|glance ( on|in @possessive face|eyes / $ )
         + with @stock_degree? feeling:@emotion in @possessive voice|eyes
         feeling:@emotion be? @adverb? ( written|plastered|etched all? over|on|across / evident|\
             clear|obvious in|on ) @name? @possessive face|voice|eyes
-        + gesture:scream|shriek|yell|howl|cry|wince|groan out? in feeling:pain ( / and @emotion ) $
         gesture:look|expression of pure|sheer|utter|absolute|complete|total feeling:@emotion
         gesture:clench|roll|shake|grit|ball @possessive fists|eyes|head|teeth|jaw in|with \
             feeling:@emotion|denial!agony!pity
@@ -63,6 +62,9 @@ pub(super) static RULE: Rule = Rule {
             across|behind|over @name? @possessive @adjective? eyes|face|features
         + gesture:tremor|tremble|quiver|twitch|catch in @possessive @body|voice betray @possessive|\
             a|the @adjective? feeling:@emotion
+        gesture:@action_verb|watch|back|stagger|shake!wake!walk!stand!freeze!start \
+            @word!@verb!@subordinator*4 in feeling:horror|terror|fear|fright|shock|disbelief|\
+            disgust|confusion|awe|anger|frustration|excitement|surprise|alarm ( / and @emotion ) $
     ",
     select_matches: select_all,
     reasons: &[

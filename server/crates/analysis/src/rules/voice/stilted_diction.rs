@@ -22,14 +22,12 @@ pub(super) static RULE: Rule = Rule {
         + on|upon further|closer inspection|examination|investigation
         a @adjective? period of time
         on a daily|nightly|regular|weekly|monthly basis
-        be [ in the process of @gerund ]
+        + be [ in the process of @gerund ]
         + for the purpose of @gerund
         + @comma [ at which point|time ]
         + proceed to act:@base_form!@noun!do
         + then [ proceed to act:@base_form ]
-        + @personal|@name|and then? [ proceed towards|down|into|to {@concrete} ]
         + aforementioned
-        + approximately @number|midnight|noon @time_unit|@measure_unit?
         + the|this|that @adjective? individual ] @past|@modal
         + <!during|up|of my|our|his|her|their residence|domicile|abode|locale
         vacate|exit|leave|enter the premises
@@ -46,7 +44,6 @@ pub(super) static RULE: Rule = Rule {
         sustain @adjective? injuries
         verbal|physical altercation
         + assess the|my|our situation
-        + make the decision to act:@base_form
         + in a @adjective manner|fashion $
         + in a northerly|southerly|easterly|westerly direction
         + my|our current predicament|situation|location
@@ -57,6 +54,12 @@ pub(super) static RULE: Rule = Rule {
         + prior to @gerund
         + unable to locate
         + a male|female subject|individual
+        + begin|start to attempt|try to
+        + in a @adjective motion $
+        + in @possessive proximity|vicinity
+        + in regards to
+        + at the present moment
+        + the majority of the @concrete|@time_unit
     ",
     select_matches: select_in_narrative,
     reasons: &[

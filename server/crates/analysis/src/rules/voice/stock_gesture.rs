@@ -11,18 +11,18 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::House,
     severity: Severity::Moderate,
     patterns: "
-        let out a @adjective|@comma*3 sigh|breath !@personal|that
+        let out a @adjective|@past_participle @adjective|@comma*2 sigh|breath !@personal|that
         swallow hard !@noun!@function
         + brow|forehead @link|@adverb*2 furrow|crease|knit
         furrow @possessive? brow
         raise|arch|cock|quirk a|one @adjective? eyebrow|brow
-        run|rake|drag a|@possessive @adjective? hand|fingers through @possessive @adjective? hair
+        + run|rake|drag a|@possessive @adjective? hand|fingers through @possessive @adjective? \
+            hair
         smile|smirk|grin @link|@adverb*2 play|tug|spread|creep|curl|ghost|dance|flicker @adverb? \
             at|on|across|onto {@body|corner|feature} ( / of {@body} )
         smile that? do|@link*2 not|never quite? reach|touch|meet @possessive eyes
         barely|hardly|scarcely ( above / more|louder than ) a whisper
         with practised ease|precision|efficiency
-        ~ roll @possessive eyes !back
         + jaw|fist @link|@adverb*2 clench|tighten !on|around|round
         + shoulders @link|@adverb*2 slump|sag
         + square @possessive shoulders
@@ -43,10 +43,7 @@ pub(super) static RULE: Rule = Rule {
         bosom @link? heave
         heaving bosom
         nails @link|@adverb*2 dig|bite @adverb|deep? into @possessive palm
-        sink|crumple|collapse to @possessive knees ] ( !in|into / in {@abstract|@location|prayer|\
-            front} )
         ~ bury @possessive face|head in @possessive hands
-        + rub the back of @possessive neck
         ~ wring @possessive hands
         ~ narrow @possessive eyes
         glint|twinkle|sparkle in @possessive eye

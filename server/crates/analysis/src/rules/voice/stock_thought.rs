@@ -11,8 +11,8 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Complicity,
     severity: Severity::Moderate,
     patterns: "
-        @mind @link|@adverb*3 race|reel|spin|swirl|whirl|churn|spiral
-        mind|brain @link|@adverb*2 go @adverb? blank
+        @mind !to @link|@adverb*3 race|reel|spin|swirl|whirl|churn|spiral
+        + mind|brain @link|@adverb*2 go @adverb? blank
         mind a @adjective? jumble|whirlwind|blur|maze|tangle|whirlpool|storm|mess
         memory|image|emotion|thought|question ( / of {@noun} ) @link|@adverb|all|come*3 flood|rush \
             back|in
@@ -41,7 +41,6 @@ pub(super) static RULE: Rule = Rule {
         gears|wheels|cogs @link|@adverb*2 turn|spin in @possessive head|mind|brain
         <!ask|answer|@object a thousand|million different? ( thoughts|questions|scenarios / things \
             @link? run|race|go through @possessive mind|head )
-        mind|thought @link|@adverb*3 return|circle|turn|flash back ] to
         mind be elsewhere $
         + mind|head @link? heavy|clouded|foggy|full|filled|flooded of|with {@abstract|question}
         nag|tug|gnaw at the back|edge|corner of @possessive mind|memory|consciousness
@@ -108,5 +107,10 @@ mod tests {
     #[test]
     fn accepts_physical_transport() {
         assert_no_finding(&RULE, "The van transported him back to the prison.");
+    }
+
+    #[test]
+    fn accepts_decision_to_race() {
+        assert_no_finding(&RULE, "He made up his mind to race upstairs.");
     }
 }
