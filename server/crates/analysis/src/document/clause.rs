@@ -1,12 +1,16 @@
 //! Recognizes a main clause from its word classes.
 
-use super::{Token, find_noun_phrase_head};
+use super::{Token, contains_any, find_noun_phrase_head};
 use crate::lexicon::Category;
+
+const CLAUSE_LINKS: [Category; 2] = [Category::Conjunction, Category::Subordinator];
+/// The length of a link and a short adverbial, such as "and sure enough".
+const SHORT_PHRASE_TOKEN_COUNT: usize = 3;
 
 /// Whether `tokens` could stand as a sentence. A doubtful case is not a main clause.
 pub(crate) fn is_main_clause(tokens: &[Token]) -> bool {
     starts_with_subject_and_verb(tokens)
-        && !tokens.iter().any(|token| token.is(Category::Punctuation))
+        && !contains_any(tokens, &[Category::Punctuation])
         && !has_fronted_phrase(tokens)
         && !has_reported_condition(tokens)
         && !lacks_complement(tokens)
@@ -22,7 +26,7 @@ fn starts_with_subject_and_verb(tokens: &[Token]) -> bool {
     let (Some(verb), Some(next)) = (predicate.next(), predicate.next()) else {
         return false;
     };
-    verb.can_be_finite_verb() && !can_be_absolute_phrase(&tokens[subject_index], verb, next)
+    verb.can_be_finite_verb() && !can_be_absolute_phrase(&tokens[0], verb, next)
 }
 
 fn find_subject_head(tokens: &[Token]) -> Option<usize> {
@@ -36,12 +40,18 @@ fn find_subject_head(tokens: &[Token]) -> Option<usize> {
     }
 }
 
-/// Whether a common noun is followed by a participle with no object: "the job finished at last".
-fn can_be_absolute_phrase(subject: &Token, verb: &Token, next: &Token) -> bool {
-    !subject.is_any(&[Category::Subject, Category::Name])
-        && verb.is(Category::PastParticiple)
+/// Whether the noun phrase that starts at `first` may be followed by a modifier in place of a verb:
+/// "her cheeks wet with tears", "the job finished at last".
+fn can_be_absolute_phrase(first: &Token, verb: &Token, next: &Token) -> bool {
+    let has_object = next.is_any(&[Category::Determiner, Category::Possessive]);
+    !first.is_any(&[Category::Subject, Category::Name])
+        && verb.is_any(&[
+            Category::PastParticiple,
+            Category::Adjective,
+            Category::Noun,
+        ])
         && !verb.is(Category::Auxiliary)
-        && !next.is_any(&[Category::Determiner, Category::Possessive])
+        && (first.is(Category::Possessive) || !has_object)
 }
 
 /// Whether `tokens` may end in the opening phrase of a further clause: "I ate and after supper".
@@ -54,10 +64,11 @@ fn has_fronted_phrase(tokens: &[Token]) -> bool {
         Category::Past,
     ];
     let openings = [Category::Gerund, Category::TimeUnit, Category::Subordinator];
-    tokens.array_windows().any(|[token, next]| {
-        token.is_any(&[Category::Conjunction, Category::Subordinator])
-            && (next.is_any(&openings) || !next.is_any(&continuations))
-    })
+    let ending = &tokens[tokens.len().saturating_sub(SHORT_PHRASE_TOKEN_COUNT)..];
+    contains_any(ending, &CLAUSE_LINKS)
+        || tokens.array_windows().any(|[token, next]| {
+            token.is_any(&CLAUSE_LINKS) && (next.is_any(&openings) || !next.is_any(&continuations))
+        })
 }
 
 /// Whether a reported sentence opens on a subordinate clause: "he thought if he ran".
@@ -65,7 +76,10 @@ fn has_reported_condition(tokens: &[Token]) -> bool {
     tokens
         .iter()
         .skip_while(|token| !token.is(Category::ReportingVerb))
-        .any(|token| token.is(Category::Subordinator) && !token.is(Category::Demonstrative))
+        .any(|token| {
+            token.is_any(&[Category::Subordinator, Category::TimeUnit])
+                && !token.is(Category::Demonstrative)
+        })
 }
 
 /// Whether the last word leads into what follows it: "the odd thing was", "she told herself".

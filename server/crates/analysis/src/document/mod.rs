@@ -19,7 +19,7 @@ use std::ops::Range;
 pub(crate) use clause::is_main_clause;
 pub(crate) use noun_phrase::{MAX_NOUN_PHRASE_LENGTH, find_noun_phrase_head};
 pub(crate) use paragraphs::split_lines;
-pub(crate) use token::{Attachment, Token};
+pub(crate) use token::{Attachment, Token, contains_any};
 pub(crate) use tokenizer::split_contraction;
 
 use crate::lexicon::Category;
@@ -123,7 +123,7 @@ impl<'a> Document<'a> {
     }
 
     pub fn has_category(&self, span: &Span, category: Category) -> bool {
-        self.get_tokens(span).iter().any(|token| token.is(category))
+        contains_any(self.get_tokens(span), &[category])
     }
 
     /// Yields each run of consecutive sentences that contain no speech.

@@ -76,6 +76,10 @@ impl Token {
     }
 }
 
+pub(crate) fn contains_any(tokens: &[Token], categories: &[Category]) -> bool {
+    tokens.iter().any(|token| token.is_any(categories))
+}
+
 /// Counts the written words in `tokens`, in constant time.
 pub(crate) fn count_written_words(tokens: &[Token]) -> usize {
     let (Some(first), Some(last)) = (tokens.first(), tokens.last()) else {

@@ -2,7 +2,7 @@
 
 use std::ops::Range;
 
-use crate::document::{Document, Span, Token, is_main_clause};
+use crate::document::{Document, Span, Token, contains_any, is_main_clause};
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
 use crate::pattern::Match;
@@ -15,14 +15,12 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Silence,
     severity: Severity::Moderate,
     patterns: "
-        @comma he|she|they|it @adverb? @past|\
-            @third_person!@auxiliary!@reporting_verb!@speech_verb @word @word*16 ] @period
+        @comma he|she|they|it @adverb? @past|@third_person!@auxiliary \
+            @word!in!against!by!with!out @word*16 ] @period
         @comma he|she|they|it|this|there @adverb? @auxiliary!@gerund @function*3 \
-            @word!@function!@reporting_verb!@speech_verb!sure!certain!afraid @word*16 ] @period
-        @comma he|she|they|it @auxiliary|not|@adverb*3 @reporting_verb!@gerund @determiner|\
-            @possessive|@subject|@object|@demonstrative|what|like @word @word*16 ] @period
-        + @comma !whose|that ( nobody|nothing / no one / {@noun!@name} ) @adverb? was|were|did|is|\
-            are|had|could|would @word @word*16 ] @period
+            @word!@function!sure!certain!afraid!true @word*16 ] @period
+        + @comma ( nobody|nothing / no one / the|@possessive!whose? @adjective? @noun!@name ) \
+            @adverb? was|were|did|is|are|had|could|would @word @word*16 ] @period
     ",
     select_matches,
     reasons: &[
@@ -62,9 +60,13 @@ fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
 
 /// Whether `span`, a comma and a main clause, is spliced to the clause before it.
 fn is_splice(document: &Document, span: &Span) -> bool {
+    let next_clause = &document.get_tokens(span)[1..];
     !document.get_sentence(span).has_speech
+        && !can_be_attribution(next_clause)
         && find_clause_before(document, span).is_some_and(|clause| {
-            is_main_clause(clause) && !is_idiomatic(clause, &document.get_tokens(span)[1..])
+            is_main_clause(clause)
+                && !is_idiomatic(clause, next_clause)
+                && !corrects_denial(clause, next_clause)
         })
 }
 
@@ -85,7 +87,7 @@ fn has_run_on_style(document: &Document) -> bool {
 fn find_clause_before<'a>(document: &'a Document, span: &Span) -> Option<&'a [Token]> {
     let sentence_start = document.get_sentence(span).words.start;
     let clause = match document.tokens.get(sentence_start..span.start)? {
-        [first, rest @ ..] if is_connective(first) => rest,
+        [first, rest @ ..] if first.is_any(&[Category::Conjunction, Category::Connective]) => rest,
         tokens => tokens,
     };
     CLAUSE_TOKEN_COUNTS
@@ -93,20 +95,23 @@ fn find_clause_before<'a>(document: &'a Document, span: &Span) -> Option<&'a [To
         .then_some(clause)
 }
 
-/// Whether `token` can open a sentence without making its clause subordinate.
-fn is_connective(token: &Token) -> bool {
-    token.is_any(&[Category::Conjunction, Category::Connective])
-        || token.is(Category::Adverb)
-            && !token.is_any(&[Category::Function, Category::Adjective, Category::Contrast])
-}
-
 /// Whether the splice is accepted usage: both clauses open with the same word, the narrator speaks
 /// in the first person, or the comma stands for an omitted "that".
 fn is_idiomatic(clause: &[Token], next_clause: &[Token]) -> bool {
     clause[0].form == next_clause[0].form
-        || clause
-            .iter()
-            .any(|token| token.is_any(&[Category::FirstPerson, Category::ResultMarker]))
+        || contains_any(clause, &[Category::FirstPerson, Category::ResultMarker])
+}
+
+/// Whether `next_clause` repeats a verb that `clause` negates: "was not old, it was rotten".
+fn corrects_denial(clause: &[Token], next_clause: &[Token]) -> bool {
+    clause
+        .array_windows()
+        .any(|[verb, next]| verb.form == next_clause[1].form && next.is(Category::Negator))
+}
+
+/// Whether `clause` may attribute the clause before it: "she wrote to her sister".
+fn can_be_attribution(clause: &[Token]) -> bool {
+    contains_any(clause, &[Category::ReportingVerb, Category::SpeechVerb])
 }
 
 #[cfg(test)]
@@ -242,6 +247,38 @@ mod tests {
             &RULE,
             "Tom thought if he kept still, it would pass the door.",
             &[],
+        );
+    }
+
+    #[test]
+    fn accepts_absolute_phrase_with_an_adjective() {
+        assert_no_finding(
+            &RULE,
+            "Her cheeks wet with tears, she turned away from the open window.",
+        );
+    }
+
+    #[test]
+    fn accepts_trailing_attribution() {
+        assert_no_finding(
+            &RULE,
+            "The garden had gone to ruin, she wrote to her sister in June.",
+        );
+    }
+
+    #[test]
+    fn accepts_correction_of_a_denial() {
+        assert_no_finding(
+            &RULE,
+            "The house was not merely old, it was rotten to the very beams.",
+        );
+    }
+
+    #[test]
+    fn accepts_short_phrase_after_a_conjunction() {
+        assert_no_finding(
+            &RULE,
+            "She opened the drawer and sure enough, it was full of his letters.",
         );
     }
 }

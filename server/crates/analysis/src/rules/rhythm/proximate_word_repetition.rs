@@ -1,9 +1,10 @@
-//! A modifier or the name of an object recurs within a few lines, not in a deliberate figure.
+//! A word is doubled, or a modifier or the name of an object recurs within a few lines, not in a
+//! deliberate figure.
 
 use crate::document::{Document, Token};
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::{Category, LEXICON};
-use crate::pattern::{Evidence, Match};
+use crate::pattern::Match;
 use crate::rules::selection::{Window, select_clusters};
 use crate::rules::{Rule, Severity};
 
@@ -13,7 +14,11 @@ pub(super) static RULE: Rule = Rule {
     title: "An unmeant echo",
     essay_id: EssayId::House,
     severity: Severity::Minor,
-    patterns: "",
+    patterns: "
+        ( the doubled:the / of doubled:of / and doubled:and / from doubled:from / with \
+            doubled:with / into doubled:into ) ] @word
+        ( he doubled:he / she doubled:she / they doubled:they / we doubled:we ) ] @verb
+    ",
     select_matches,
     reasons: &[
         "“{quote}” is heard {count} times in quick succession. The repetition reads as an \
@@ -22,6 +27,12 @@ pub(super) static RULE: Rule = Rule {
          for it. Recast the sentences so that they need it less.",
         "“{quote}” recurs {count} times in a short stretch. Repetition is a strong tool, and \
          accidents blunt it. Cut or replace the spare uses.",
+        "“{doubled}” is written twice running. The reader trips on the stutter and falls out of \
+         the story. Delete one.",
+        "{?doubled}“{quote}” repeats a word by accident. The sentence stumbles just where it \
+         should pass unnoticed. Take one out.",
+        "There is a spare “{doubled}” in “{quote}”. It breaks the stride of the sentence for no \
+         purpose. Remove it.",
     ],
 };
 
@@ -35,7 +46,12 @@ const NOUN_WINDOW: Window = Window::Words(60);
 /// Uses this close together, as in "down, down, down", are a deliberate figure.
 const MAX_FIGURE_DISTANCE: usize = 4;
 
-fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
+fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
+    matches.extend(find_echoes(document));
+    matches
+}
+
+fn find_echoes(document: &Document) -> Vec<Match> {
     let tokens = &document.tokens;
     let mut indexes: Vec<usize> = (0..tokens.len())
         .filter(|&index| is_modifier(&tokens[index]) || is_definite_object(tokens, index))
@@ -54,31 +70,17 @@ fn select_matches(document: &Document, _: Vec<Match>) -> Vec<Match> {
             token if token.is(Category::Concrete) => (MIN_NOUN_USE_COUNT, NOUN_WINDOW),
             _ => (MIN_USE_COUNT, MODIFIER_WINDOW),
         };
-        let evidence = get_evidence(tokens, group);
+        // One form that is repeated exactly may be deliberate, so it counts only among other faults.
+        let is_one_form = group
+            .iter()
+            .all(|&index| tokens[index].form == tokens[group[0]].form);
         clusters.extend(
             select_clusters(document, &uses, min_count, window)
                 .into_iter()
-                .map(|cluster| Match {
-                    evidence,
-                    ..cluster
-                }),
+                .map(|cluster| cluster.mark_contextual_if(is_one_form)),
         );
     }
-    clusters.sort_by_key(|cluster| cluster.span.start);
     clusters
-}
-
-/// One form that is repeated exactly may be deliberate, so it counts only among other faults.
-fn get_evidence(tokens: &[Token], indexes: &[usize]) -> Evidence {
-    let first_form = tokens[indexes[0]].form;
-    if indexes
-        .iter()
-        .all(|&index| tokens[index].form == first_form)
-    {
-        Evidence::Contextual
-    } else {
-        Evidence::Sufficient
-    }
 }
 
 /// Whether the token at `index` is a narrated concrete noun after a determiner or a possessive.
@@ -161,5 +163,10 @@ mod tests {
             "She said she was dizzy, and he asked who else was dizzy today, and nobody had been \
              dizzy since May.",
         );
+    }
+
+    #[test]
+    fn flags_doubled_word() {
+        assert_quotes(&RULE, "She opened the the door.", &["the the"]);
     }
 }

@@ -16,6 +16,7 @@ pub(super) static RULE: Rule = Rule {
         onset:begin|start @adverb? ( to @base_form!@gradual_verb / @gerund!@gradual_verb )
         onset:make @possessive way
         ~ can|could not compulsion:help but ( @base_form / be @adverb? @past_participle|@adjective )
+        + slowly begin|start to @base_form
     ",
     select_matches,
     reasons: &[

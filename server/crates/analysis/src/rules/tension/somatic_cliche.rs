@@ -165,6 +165,9 @@ pub(super) static RULE: Rule = Rule {
         jaw @adverb? hit the floor
         @adjective? knot of @emotion @link|@adverb*2 form|tighten|twist|settle in @possessive \
             stomach|gut|chest
+        + pain:pain|agony @link|@adverb*2 shoot|sear|lance|rip|explode|stab|tear|surge|flare \
+            through|up|down|in ( @object $ / {@body} )
+        + @comma [ @possessive? eyes wide ] $
     ",
     select_matches,
     reasons: &[

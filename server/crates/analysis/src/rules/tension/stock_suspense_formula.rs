@@ -138,6 +138,7 @@ pub(super) static RULE: Rule = Rule {
         + this ends tonight|now|here $
         muster|summon up? all|every|what|whatever last|of|the|bit|little|@possessive*3 courage|\
             bravery
+        + in a desperate|futile|vain|feeble attempt|effort|bid
     ",
     select_matches: select_all,
     reasons: &[

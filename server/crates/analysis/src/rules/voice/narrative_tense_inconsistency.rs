@@ -15,16 +15,18 @@ pub(super) static RULE: Rule = Rule {
     severity: Severity::Major,
     patterns: "
         <!@auxiliary [ he|she|@name @adverb? first:@past!@base_form!@auxiliary!@reporting_verb \
-            @word!@verb!@subordinator!@subject!@conjunction*4 and then? \
-            second:@third_person!@noun!@auxiliary ]
-        he|she|@name @adverb? first:@third_person!@auxiliary!@copula!@reporting_verb \
+            @word!@verb!@subordinator!@subject!@conjunction*4 and then? second:@action_verb|\
+            @event_verb!@base_form!@past!@past_participle!@gerund ] @determiner|@possessive|\
+            @object|it
+        he|she|@name @adverb? first:@action_verb|\
+            @event_verb!@base_form!@past!@past_participle!@gerund!run \
             @word!@verb!@subordinator!@subject!@conjunction!@adjective*4 and then? \
             second:@past!@base_form!@auxiliary!@adjective!@noun ] @determiner|@possessive|@object
         ( ^ / @comma|then|so|and|but|as|when ) [ ( i|he|she|we|they|@name @adverb!just? \
-            act:@action_verb|@event_verb|saw|heard|said!@base_form!@third_person!@gerund / i|we|\
-            they @adverb!just? act:@action_verb|\
-            @event_verb!@third_person!@gerund!@past_participle / he|she|@name @adverb!just? \
-            act:@action_verb|@event_verb|sees|hears!@base_form!@gerund ) ] !@past_participle|like
+            act:@action_verb|@event_verb|saw!@base_form!@third_person!@gerund / i|we|they \
+            @adverb!just? act:@action_verb|@event_verb!@third_person!@gerund!@past_participle / \
+            he|she|@name @adverb!just? act:@action_verb|@event_verb!@base_form!@gerund ) ] \
+            !@past_participle|like
         @double_quote|@single_quote [ i|he|she|@name act:@speech_verb!@gerund ] !@determiner|\
             @possessive
         <!@auxiliary [ i|we|they @adverb? \
@@ -73,11 +75,11 @@ pub(super) static RULE: Rule = Rule {
 const MAX_SENTENCE_DISTANCE: usize = 3;
 const MAX_MARKER_TOKEN_DISTANCE: usize = 30;
 
-fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
-    let (mut acts, mut selected): (Vec<Match>, Vec<Match>) = matches
+fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
+    matches.retain(|found| is_story_event(document, found));
+    let (acts, mut selected): (Vec<Match>, Vec<Match>) = matches
         .into_iter()
         .partition(|found| found.has_capture("act"));
-    acts.retain(|act| is_story_event(document, act));
     let mut remaining = acts.as_slice();
     while let [before, act, rest @ ..] = remaining {
         match build_slip(document, before, act, rest.first()) {
@@ -91,8 +93,8 @@ fn select_matches(document: &Document, matches: Vec<Match>) -> Vec<Match> {
     selected
 }
 
-/// A change that is reversed at once is a slip. A change that lasts may be a move into the historic
-/// present, so it counts only within a paragraph and among other faults.
+/// One present act between past acts is a slip. One past act between present acts may be a memory,
+/// and a change that lasts may be the historic present, so those count only among other faults.
 fn build_slip(
     document: &Document,
     before: &Match,
@@ -105,7 +107,10 @@ fn build_slip(
     let before_phrase = Capture::Phrase(before.span.clone());
     if let Some(after) = after.filter(|after| changes_tense(document, act, after)) {
         let slip = act.clone().with_capture("before", before_phrase);
-        return Some(slip.with_capture("after", Capture::Phrase(after.span.clone())));
+        return Some(
+            slip.with_capture("after", Capture::Phrase(after.span.clone()))
+                .mark_contextual_if(get_verb(document, act).is(Category::Past)),
+        );
     }
     share_paragraph(document, before, act).then(|| Match {
         evidence: Evidence::Contextual,
@@ -113,9 +118,11 @@ fn build_slip(
     })
 }
 
+/// Whether `next` follows `act` closely, with the same subject and the other tense.
 fn changes_tense(document: &Document, act: &Match, next: &Match) -> bool {
     let (verb, next_verb) = (get_verb(document, act), get_verb(document, next));
     verb.is(Category::Past) != next_verb.is(Category::Past)
+        && get_subject(document, act).eq_ignore_ascii_case(get_subject(document, next))
         && next_verb.sentence_index - verb.sentence_index <= MAX_SENTENCE_DISTANCE
 }
 
@@ -139,6 +146,11 @@ fn is_story_event(document: &Document, act: &Match) -> bool {
         .max(act.span.start.saturating_sub(MAX_MARKER_TOKEN_DISTANCE));
     let end = words.end.min(act.span.end + MAX_MARKER_TOKEN_DISTANCE);
     verb.can_be_finite_verb() && !document.has_category(&(start..end), marker)
+}
+
+fn get_subject<'a>(document: &'a Document, act: &Match) -> &'a str {
+    let subject = &document.tokens[act.span.start];
+    &document.text[subject.start..subject.end]
 }
 
 fn get_verb<'a>(document: &'a Document, act: &Match) -> &'a Token {
@@ -237,5 +249,23 @@ mod tests {
             "She opened the gate. “Come in,” she says. She turned away.",
             &["she says"],
         );
+    }
+
+    #[test]
+    fn accepts_plural_noun_that_is_also_a_verb() {
+        assert_no_finding(&RULE, "She carried candles and matches.");
+    }
+
+    #[test]
+    fn accepts_standing_fact_about_another_subject() {
+        assert_no_finding(
+            &RULE,
+            "We reached the village. They lock their doors early there. We knocked at the inn.",
+        );
+    }
+
+    #[test]
+    fn accepts_past_event_with_a_present_result() {
+        assert_no_finding(&RULE, "She survived the fire and remembers the smell.");
     }
 }

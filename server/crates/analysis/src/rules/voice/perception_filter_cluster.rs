@@ -19,6 +19,7 @@ pub(super) static RULE: Rule = Rule {
             @possessive|something|someone!no
         + @noun [ could be passive:heard ]
         + @sound|voice|footsteps @word*3 [ was|were @adverb? passive:heard ]
+        + @personal|@name @adverb? verb:heard the sound ] of
     ",
     select_matches,
     reasons: &[

@@ -107,6 +107,7 @@ pub(super) static RULE: Rule = Rule {
         looked at @object|@name with a look ] of
         flash @possessive flashlight
         suddenly @comma? without any? warning
+        + still remain
     ",
     select_matches: select_all,
     reasons: &[

@@ -39,6 +39,8 @@ pub(super) static RULE: Rule = Rule {
             tag:utter|greet|apologise|realise|counter ] @period|@comma
         + @double_quote ( @personal|@name / {@person} ) [ adverb:@emotion_adverb|@tag_adverb \
             @speech_verb|@occasional_tag ]
+        @double_quote ( @personal|@name / {@person} ) [ @speech_verb @object|@adverb? with \
+            @adjective? manner:@emotion|authority|sarcasm ] $
     ",
     select_matches: select_all,
     reasons: &[
@@ -120,5 +122,14 @@ mod tests {
     #[test]
     fn accepts_speech_verb_used_for_motion() {
         assert_quotes_among_faults(&RULE, "He returned triumphantly.", &[]);
+    }
+
+    #[test]
+    fn flags_feeling_attached_to_a_tag() {
+        assert_quotes(
+            &RULE,
+            "“You again,” she said with contempt.",
+            &["said with contempt"],
+        );
     }
 }

@@ -100,6 +100,7 @@ pub(super) static RULE: Rule = Rule {
         + shift @possessive weight from ( foot to foot / one foot to the other )
         + place|put|lay|rest a reassuring|comforting|gentle hand on @possessive shoulder|arm
         + sigh heavily|deeply $
+        + smile|look|grin cross @possessive lips|face
     ",
     select_matches: select_all,
     reasons: &[
