@@ -32,6 +32,9 @@ pub(super) fn mark_speech(text: &str, tokens: &mut [Token], paragraphs: &[Range<
     for (index, token) in tokens.iter_mut().enumerate() {
         speech_end = speech_end.max(span_ends[index]);
         token.is_speech = index < speech_end;
+        if index + 1 == speech_end {
+            token.categories.insert(Category::SpeechEnd);
+        }
     }
 }
 

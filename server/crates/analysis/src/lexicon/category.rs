@@ -21,6 +21,8 @@ pub(crate) enum Category {
     ClosingBracket,
     DoubleQuote,
     SingleQuote,
+    /// The last token of a speech, whatever marks it off.
+    SpeechEnd,
     // Word classes and inflections.
     Noun,
     Verb,

@@ -14,6 +14,21 @@ fn dialogue_is_excluded_from_narration_rules() {
 }
 
 #[test]
+fn dialogue_tag_is_judged_after_any_style_of_speech() {
+    for speech in [
+        "“You again,”",
+        "‘You again,’",
+        "«You again,»",
+        "—You again,",
+    ] {
+        assert_findings(
+            &format!("{speech} she said with contempt."),
+            &[("redundant_dialogue_adverb", "said with contempt")],
+        );
+    }
+}
+
+#[test]
 fn dialect_speech_is_not_flagged() {
     assert_findings(
         "“Ah seen nowt, an’ them as has don’t tell,” the carter said.",

@@ -231,6 +231,7 @@ pub(super) static RULE: Rule = Rule {
         + eyes be @adverb? sunken ( / in|into @possessive sockets|skull|head )
         + hardly|barely look|sound human anymore?
         + large|huge|big|two|bright @comma? yellow eyes
+        + <!too wide|crooked ( / @comma? @adjective ) grin
     ",
     select_matches: select_outside_similes,
     reasons: &[

@@ -96,7 +96,7 @@ fn find_clause_before<'a>(document: &'a Document, span: &Span) -> Option<&'a [To
 }
 
 /// Whether the splice is accepted usage: both clauses open with the same word, the narrator speaks
-/// in the first person, or the comma stands for an omitted "that".
+/// in the first person, or the first clause sets up the second ("so cold, she kept her coat on").
 fn is_idiomatic(clause: &[Token], next_clause: &[Token]) -> bool {
     clause[0].form == next_clause[0].form
         || contains_any(clause, &[Category::FirstPerson, Category::ResultMarker])

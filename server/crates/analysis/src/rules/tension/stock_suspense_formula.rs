@@ -15,9 +15,9 @@ pub(super) static RULE: Rule = Rule {
             ages|lifetime|years|days|minutes
         seem|feel|last|stretch ( like|into a? time:eternity|hours|forever|lifetime / for a? \
             time:eternity|forever )
-        <!@determiner|@possessive|this|next|last|first!the time:time itself? !to @link|@adverb*3 ( \
-            stand still / slow down / slow to a crawl / stop|freeze|slow|stretch|crawl|blur \
-            !@determiner|@possessive|@object )
+        <!@determiner|@possessive|this|next|last|first!the time:time!times itself? !to @link|\
+            @adverb*3 ( stand still / slow down / slow to a crawl / stop|freeze|slow|stretch|\
+            crawl|blur !@determiner|@possessive|@object )
         time:seconds|minutes|hours|days|weeks @link*2 tick|drag|crawl|blur|bleed ( by|on|past|\
             together / ] into / into {@noun} / into each|one other|another )
         time:seconds|minutes|hours|days|weeks|months turn|stretch into|to minutes|hours|days|\
@@ -242,5 +242,10 @@ mod tests {
     #[test]
     fn accepts_plain_report_of_speed() {
         assert_quotes_among_faults(&RULE, "She ran home as fast as she could.", &[]);
+    }
+
+    #[test]
+    fn accepts_at_times() {
+        assert_no_finding(&RULE, "He was careful, at times even slow.");
     }
 }

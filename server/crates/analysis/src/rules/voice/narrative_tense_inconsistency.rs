@@ -27,8 +27,7 @@ pub(super) static RULE: Rule = Rule {
             @adverb!just? act:@action_verb|@event_verb!@third_person!@gerund!@past_participle / \
             he|she|@name @adverb!just? act:@action_verb|@event_verb!@base_form!@gerund ) ] \
             !@past_participle|like
-        @double_quote|@single_quote [ i|he|she|@name act:@speech_verb!@gerund ] !@determiner|\
-            @possessive
+        @speech_end [ i|he|she|@name act:@speech_verb!@gerund ] !@determiner|@possessive
         <!@auxiliary [ i|we|they @adverb? \
             first:@past!@base_form!@auxiliary!@reporting_verb!make!let!watch!help \
             @word!@verb!@subordinator!@subject!@conjunction*4 @comma? and then? \

@@ -19,27 +19,26 @@ pub(super) static RULE: Rule = Rule {
             @speech_verb!@gerund!laugh!begin!continue!return!observe!cry!sob!sigh!gasp!groan!growl!\
             hiss!roar @object|@name|@comma|out|back? adverb:@emotion_adverb|@tag_adverb !of|about|\
             that
-        @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person|voice ) \
+        @speech_end [ ( @personal|@name / the|@possessive @person|voice ) \
             tag:@ornate_tag!muse!remonstrate ] !@determiner|@possessive|@object
-        @comma @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person ) \
-            act:@mute_tag ] @period
+        @comma @speech_end [ ( @personal|@name / the|@possessive @person ) act:@mute_tag ] @period
         <!@concrete|@weather|@animate verb:shout|yell|scream|snap|snarl|growl|roar|bellow|demand \
             back? extra:angrily|furiously $
         + @speech_verb in|with a @adjective|@comma*2 manner:@emotion_adjective|concerned \
             @adjective|@gerund|@comma*2 voice|tone
-        @double_quote @personal|@name [ stammer|stutter|sob|whimper|beg|plead \
+        @speech_end @personal|@name [ stammer|stutter|sob|whimper|beg|plead \
             adverb:@emotion_adverb ]
         ( verb:whisper in a extra:quiet|soft|hushed|low / verb:shout|yell|scream in a extra:loud ) \
             voice|tone
-        @double_quote ( @personal|@name / {@person} ) [ @speech_verb|@occasional_tag @comma \
+        @speech_end ( @personal|@name / {@person} ) [ @speech_verb|@occasional_tag @comma \
             @adverb? manner:@emotion_adjective|concerned|surprised|curious ] @period
-        + @double_quote|@single_quote ( @personal|@name / {@person|voice} ) [ @speech_verb|\
-            @occasional_tag|@mute_tag out|back|@object? adverb:@emotion_adverb|@tag_adverb ]
-        @double_quote|@single_quote [ ( @personal|@name / the|@possessive @person|voice ) \
-            tag:utter|greet|apologise|realise|counter ] @period|@comma
-        + @double_quote ( @personal|@name / {@person} ) [ adverb:@emotion_adverb|@tag_adverb \
+        + @speech_end ( @personal|@name / {@person|voice} ) [ @speech_verb|@occasional_tag|\
+            @mute_tag out|back|@object? adverb:@emotion_adverb|@tag_adverb ]
+        @speech_end [ ( @personal|@name / the|@possessive @person|voice ) tag:utter|greet|\
+            apologise|realise|counter ] @period|@comma
+        + @speech_end ( @personal|@name / {@person} ) [ adverb:@emotion_adverb|@tag_adverb \
             @speech_verb|@occasional_tag ]
-        @double_quote ( @personal|@name / {@person} ) [ @speech_verb @object|@adverb? with \
+        @speech_end ( @personal|@name / {@person} ) [ @speech_verb @object|@adverb? with \
             @adjective? manner:@emotion|authority|sarcasm ] $
     ",
     select_matches: select_all,

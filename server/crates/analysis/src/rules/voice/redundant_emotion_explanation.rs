@@ -31,11 +31,11 @@ pub(super) static RULE: Rule = Rule {
         + @personal|@name|and [ \
             feeling:@emotion_adverb!desperately!happily!sadly!annoyingly!soothingly \
             gesture:@verb!@auxiliary ]
-        + gesture:@action_verb|watch|hug|back|shake|cover|rub|bang|pound|punch|kick|clap|collapse|\
-            fall|stagger|breathe!wake!walk!stand!freeze @word!@verb*5 in|with a? @stock_degree? \
-            feeling:@fear|shock|disbelief|disgust|confusion|awe|anger|rage|frustration|\
-            desperation|despair|excitement|joy|satisfaction|relief|defeat|glee|revulsion|\
-            bewilderment ( / and @emotion ) ( $ / ] as|until|when )
+        + gesture:@action_verb|watch|hug|shake|cover|rub|bang|pound|punch|kick|clap|\
+            collapse|fall|stagger|breathe!wake!walk!stand!freeze @word!@verb*5 in|with a? \
+            @stock_degree? feeling:@fear|shock|disbelief|disgust|confusion|awe|anger|rage|\
+            frustration|desperation|despair|excitement|joy|satisfaction|relief|defeat|glee|\
+            revulsion|bewilderment ( / and @emotion ) ( $ / ] as|until|when )
         + <!@concrete|@weather!@body!@animate gesture:@action_verb|@shaking_verb|@sound|grin|gaze|\
             pace|tap|fidget|chuckle|giggle|wait|watch|shift|search|dart!@speech_verb @object|\
             around|up|down|back? \
@@ -62,7 +62,7 @@ pub(super) static RULE: Rule = Rule {
             across|behind|over @name? @possessive @adjective? eyes|face|features
         + gesture:tremor|tremble|quiver|twitch|catch in @possessive @body|voice betray @possessive|\
             a|the @adjective? feeling:@emotion
-        gesture:@action_verb|watch|back|stagger|shake!wake!walk!stand!freeze!start \
+        gesture:@action_verb|watch|jerk|recoil|stagger|shake!wake!walk!stand!freeze!start \
             @word!@verb!@subordinator*4 in feeling:horror|terror|fear|fright|shock|disbelief|\
             disgust|confusion|awe|anger|frustration|excitement|surprise|alarm ( / and @emotion ) $
     ",

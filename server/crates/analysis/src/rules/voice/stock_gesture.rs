@@ -16,8 +16,7 @@ pub(super) static RULE: Rule = Rule {
         + brow|forehead @link|@adverb*2 furrow|crease|knit
         furrow @possessive? brow
         raise|arch|cock|quirk a|one @adjective? eyebrow|brow
-        + run|rake|drag a|@possessive @adjective? hand|fingers through @possessive @adjective? \
-            hair
+        run|rake|drag a|@possessive @adjective? hand|fingers through @possessive @adjective? hair
         smile|smirk|grin @link|@adverb*2 play|tug|spread|creep|curl|ghost|dance|flicker @adverb? \
             at|on|across|onto {@body|corner|feature} ( / of {@body} )
         smile that? do|@link*2 not|never quite? reach|touch|meet @possessive eyes
@@ -101,6 +100,7 @@ pub(super) static RULE: Rule = Rule {
         + place|put|lay|rest a reassuring|comforting|gentle hand on @possessive shoulder|arm
         + sigh heavily|deeply $
         + smile|look|grin cross @possessive lips|face
+        ~ roll @possessive eyes !back
     ",
     select_matches: select_all,
     reasons: &[
