@@ -1,5 +1,4 @@
-//! Two verbs with one subject are in different tenses, or the narration changes tense and changes
-//! back.
+//! Two verbs with one subject are in different tenses, in one sentence or within a few.
 
 use crate::document::{Document, Token};
 use crate::finding::{Dimension, EssayId};
