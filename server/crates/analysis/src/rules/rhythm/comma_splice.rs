@@ -120,18 +120,18 @@ mod tests {
     use crate::rules::testing::{assert_no_finding, assert_quotes, assert_quotes_among_faults};
 
     #[test]
-    fn accepts_splice_in_clean_prose() {
-        assert_no_finding(&RULE, "The door was open, I crossed the hall.");
+    fn accepts_short_splice_in_clean_prose() {
+        assert_no_finding(&RULE, "The door was open, she crossed the hall.");
     }
 
     #[test]
     fn accepts_opening_subordinate_clause() {
-        assert_quotes_among_faults(&RULE, "When the door opened, I crossed the hall.", &[]);
+        assert_quotes_among_faults(&RULE, "When the door opened, she crossed the hall.", &[]);
     }
 
     #[test]
     fn accepts_fronted_phrase_of_a_second_clause() {
-        assert_quotes_among_faults(&RULE, "I ate and after supper, I crossed the hall.", &[]);
+        assert_quotes_among_faults(&RULE, "Tom ate and after supper, he crossed the hall.", &[]);
     }
 
     #[test]
@@ -141,7 +141,7 @@ mod tests {
 
     #[test]
     fn accepts_series_of_short_clauses() {
-        assert_quotes_among_faults(&RULE, "I foamed, I swung the chair.", &[]);
+        assert_quotes_among_faults(&RULE, "Tom foamed, he swung the chair.", &[]);
     }
 
     #[test]
@@ -155,7 +155,7 @@ mod tests {
 
     #[test]
     fn ignores_result_clause_after_so() {
-        assert_quotes_among_faults(&RULE, "The room was so cold, I kept my coat on.", &[]);
+        assert_quotes_among_faults(&RULE, "The room was so cold, she kept her coat on.", &[]);
     }
 
     #[test]
@@ -219,7 +219,8 @@ mod tests {
     fn accepts_passage_that_runs_on_by_design() {
         assert_no_finding(
             &RULE,
-            "It rained, it stopped, it rained again, we stayed in. The warden carried the lamp down to the cellar, he wanted a look at the drain.",
+            "It rained, it stopped, it rained again, we stayed in. The warden carried the lamp \
+             down to the cellar, he wanted a look at the drain.",
         );
     }
 
