@@ -70,7 +70,7 @@ fn find_echoes(document: &Document) -> Vec<Match> {
             token if token.is(Category::Concrete) => (MIN_NOUN_USE_COUNT, NOUN_WINDOW),
             _ => (MIN_USE_COUNT, MODIFIER_WINDOW),
         };
-        // One form that is repeated exactly may be deliberate, so it counts only among other faults.
+        // An exact repetition may be deliberate, so it counts only among other faults.
         let is_one_form = group
             .iter()
             .all(|&index| tokens[index].form == tokens[group[0]].form);

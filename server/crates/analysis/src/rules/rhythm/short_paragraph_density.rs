@@ -201,7 +201,8 @@ mod tests {
     fn accepts_refrain() {
         assert_no_finding(
             &RULE,
-            "The bed had been made and the lamp was still lit. I waited.\n\nShe walked.\n\nShe walked.\n\nShe walked.\n\nShe stopped.",
+            "The bed had been made and the lamp was still lit. I waited.\n\nShe \
+             walked.\n\nShe walked.\n\nShe walked.\n\nShe stopped.",
         );
     }
 }
