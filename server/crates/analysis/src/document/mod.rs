@@ -155,9 +155,7 @@ fn build_sentence(
 
 /// Whether `tokens` contain a narrative marker, or a pronoun followed by a verb in the past tense.
 fn is_narrative(tokens: &[Token]) -> bool {
-    tokens
-        .iter()
-        .any(|token| token.is(Category::NarrativeMarker))
+    contains_any(tokens, &[Category::NarrativeMarker])
         || tokens.array_windows().any(|[subject, verb]| {
             subject.is(Category::Subject) && verb.is(Category::Past) && !verb.is(Category::BaseForm)
         })

@@ -4,7 +4,7 @@ use std::ops::Range;
 
 use super::quotation_marks::{MarkRole, classify_mark};
 use super::speech::starts_with_tag;
-use super::token::{LetterCase, Token};
+use super::token::{LetterCase, Token, contains_any};
 use crate::lexicon::Category;
 
 /// Returns the token range of each sentence in `paragraph`. Each sentence has at least one word.
@@ -53,7 +53,7 @@ fn is_boundary(text: &str, tokens: &[Token], gap: Range<usize>) -> bool {
     if marks.is_empty() {
         return false;
     }
-    let has_mark = |category: Category| marks.iter().any(|mark| mark.is(category));
+    let has_mark = |category: Category| contains_any(marks, &[category]);
     if has_mark(Category::Comma) || has_mark(Category::Semicolon) {
         return false;
     }

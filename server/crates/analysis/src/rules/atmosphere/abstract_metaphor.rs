@@ -11,10 +11,8 @@ pub(super) static RULE: Rule = Rule {
     essay_id: EssayId::Sea,
     severity: Severity::Major,
     patterns: "
-        + \
-            vehicle:@vehicle!whispers!echo!facade!residue!well!embrace!pull!layer!thread!\
-            void!epicentre of \
-            tenor:{@abstract|@intangible|unknown|years|decades|moment|situation|story|\
+        + vehicle:@vehicle!whispers!echo!facade!residue!well!embrace!pull!layer!thread!void!\
+            epicentre of tenor:{@abstract|@intangible|unknown|years|decades|moment|situation|story|\
             heart!voice!word!music!distance!melody!disease!cancer}
         vehicle:thread of tenor:{@abstract|@intangible|\
             stories!conversation!thought!voice!word!music!melody}

@@ -82,7 +82,6 @@ pub(super) static RULE: Rule = Rule {
         modifier:darkened noun:shadow
         modifier:wet|damp noun:moisture|wetness
         first:small second:little ] @noun
-        first:huge|giant|enormous|massive second:big|large
         modifier:exact noun:precision
         modifier:bright|shiny noun:brightness
         modifier:loud|noisy noun:din|racket|cacophony

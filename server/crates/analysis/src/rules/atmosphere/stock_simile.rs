@@ -26,7 +26,7 @@ pub(super) static RULE: Rule = Rule {
         <!@subject|@modal|@negator|do|to|shaped|look|smell|taste|sound|seem|something|disease|\
             illness|animals|things|tool|weapon|people like a|some? @stock_modifier|\
             @stock_participle|@comma|rag|freight|jigsaw|life!wet*3 vehicle:@stock_vehicle !'s|\
-            that|might|@third_person!@auxiliary !@noun!@verb!@function!@adjective ( / of {@noun} )
+            that|@third_person!@auxiliary !@noun!@verb!@function!@adjective ( / of {@noun} )
         like a ton of bricks
         like a @adjective? punch|blow|slap|kick ( / to|in the gut|stomach|face|chest )
         like a second skin

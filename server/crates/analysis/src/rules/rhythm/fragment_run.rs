@@ -1,7 +1,7 @@
 //! Three or more consecutive verbless sentences of a few words describe without naming anything
 //! concrete.
 
-use crate::document::{Document, Sentence};
+use crate::document::{Document, Sentence, contains_any};
 use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
 use crate::pattern::{Capture, Match};
@@ -65,15 +65,16 @@ fn build_match(run: &[Sentence]) -> Match {
 
 /// A run with no modifier, abstraction, sight or sound is a list or an unfinished sentence.
 fn has_descriptive_word(document: &Document, sentence: &Sentence) -> bool {
-    document.get_tokens(&sentence.words).iter().any(|token| {
-        token.is_any(&[
+    contains_any(
+        document.get_tokens(&sentence.words),
+        &[
             Category::Adjective,
             Category::Gerund,
             Category::Generality,
             Category::Sight,
             Category::Sound,
-        ])
-    })
+        ],
+    )
 }
 
 #[cfg(test)]

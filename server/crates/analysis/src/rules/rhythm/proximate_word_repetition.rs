@@ -47,11 +47,11 @@ const NOUN_WINDOW: Window = Window::Words(60);
 const MAX_FIGURE_DISTANCE: usize = 4;
 
 fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
-    matches.extend(find_echoes(document));
+    matches.extend(find_repeated_words(document));
     matches
 }
 
-fn find_echoes(document: &Document) -> Vec<Match> {
+fn find_repeated_words(document: &Document) -> Vec<Match> {
     let tokens = &document.tokens;
     let mut indexes: Vec<usize> = (0..tokens.len())
         .filter(|&index| is_modifier(&tokens[index]) || is_definite_object(tokens, index))

@@ -29,7 +29,7 @@ pub(super) static RULE: Rule = Rule {
 
 const MIN_QUESTION_COUNT: usize = 3;
 const MAX_WORD_COUNT: usize = 10;
-/// A shorter question is often a speaker's echo, and a longer one is often particular, so a run
+/// A shorter question often repeats another speaker, and a longer one is often particular, so a run
 /// with either counts only among other faults.
 const STOCK_WORD_COUNTS: RangeInclusive<usize> = 3..=5;
 
@@ -77,7 +77,7 @@ mod tests {
     }
 
     #[test]
-    fn accepts_echoed_words_in_clean_prose() {
+    fn accepts_very_short_questions_in_clean_prose() {
         assert_no_finding(&RULE, "Wolves? Here? In May?");
     }
 }

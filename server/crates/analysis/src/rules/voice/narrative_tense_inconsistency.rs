@@ -80,9 +80,9 @@ fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
         .partition(|found| found.has_capture("act"));
     let mut remaining = acts.as_slice();
     while let [before, act, rest @ ..] = remaining {
-        match build_slip(document, before, act, rest.first()) {
-            Some(slip) => {
-                selected.push(slip);
+        match find_tense_change(document, before, act, rest.first()) {
+            Some(change) => {
+                selected.push(change);
                 remaining = rest;
             }
             None => remaining = &remaining[1..],
@@ -91,9 +91,9 @@ fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
     selected
 }
 
-/// One present act between past acts is a slip. One past act between present acts may be a memory,
+/// One present act between past acts is a fault. One past act between present acts may be a memory,
 /// and a change that lasts may be the historic present, so those count only among other faults.
-fn build_slip(
+fn find_tense_change(
     document: &Document,
     before: &Match,
     act: &Match,
@@ -104,13 +104,14 @@ fn build_slip(
     }
     let before_phrase = Capture::Phrase(before.span.clone());
     if let Some(after) = after.filter(|after| changes_tense(document, act, after)) {
-        let slip = act.clone().with_capture("before", before_phrase);
+        let change = act.clone().with_capture("before", before_phrase);
         return Some(
-            slip.with_capture("after", Capture::Phrase(after.span.clone()))
+            change
+                .with_capture("after", Capture::Phrase(after.span.clone()))
                 .mark_contextual_if(get_verb(document, act).is(Category::Past)),
         );
     }
-    share_paragraph(document, before, act).then(|| Match {
+    are_in_same_paragraph(document, before, act).then(|| Match {
         evidence: Evidence::Contextual,
         ..act.clone().with_capture("previous", before_phrase)
     })
@@ -124,7 +125,7 @@ fn changes_tense(document: &Document, act: &Match, next: &Match) -> bool {
         && next_verb.sentence_index - verb.sentence_index <= MAX_SENTENCE_DISTANCE
 }
 
-fn share_paragraph(document: &Document, act: &Match, next: &Match) -> bool {
+fn are_in_same_paragraph(document: &Document, act: &Match, next: &Match) -> bool {
     get_verb(document, next).sentence_index - get_verb(document, act).sentence_index
         <= document.get_sentence(&next.span).index_in_paragraph
 }
