@@ -5,6 +5,7 @@ use crate::finding::{Dimension, EssayId};
 use crate::lexicon::Category;
 use crate::pattern::{Capture, Evidence, Match};
 use crate::rules::{Rule, Severity};
+use crate::words::normalize_word;
 
 pub(super) static RULE: Rule = Rule {
     id: "narrative_tense_inconsistency",
@@ -121,7 +122,7 @@ fn find_tense_change(
 fn changes_tense(document: &Document, act: &Match, next: &Match) -> bool {
     let (verb, next_verb) = (get_verb(document, act), get_verb(document, next));
     verb.is(Category::Past) != next_verb.is(Category::Past)
-        && get_subject(document, act).eq_ignore_ascii_case(get_subject(document, next))
+        && normalize_subject(document, act) == normalize_subject(document, next)
         && next_verb.sentence_index - verb.sentence_index <= MAX_SENTENCE_DISTANCE
 }
 
@@ -147,9 +148,11 @@ fn is_story_event(document: &Document, act: &Match) -> bool {
     verb.can_be_finite_verb() && !document.has_category(&(start..end), marker)
 }
 
-fn get_subject<'a>(document: &'a Document, act: &Match) -> &'a str {
+fn normalize_subject(document: &Document, act: &Match) -> String {
     let subject = &document.tokens[act.span.start];
-    &document.text[subject.start..subject.end]
+    let mut normalized = String::new();
+    normalize_word(&document.text[subject.start..subject.end], &mut normalized);
+    normalized
 }
 
 fn get_verb<'a>(document: &'a Document, act: &Match) -> &'a Token {
@@ -266,5 +269,23 @@ mod tests {
     #[test]
     fn accepts_past_event_with_a_present_result() {
         assert_no_finding(&RULE, "She survived the fire and remembers the smell.");
+    }
+
+    #[test]
+    fn accepts_earlier_event_of_the_same_subject_among_other_faults() {
+        assert_quotes_among_faults(
+            &RULE,
+            "I open the gate. I locked it years ago. I knock twice.",
+            &[],
+        );
+    }
+
+    #[test]
+    fn ignores_soft_hyphen_when_comparing_subjects() {
+        assert_quotes(
+            &RULE,
+            "Margaret opened the gate. Mar\u{AD}garet walks to the door. Margaret knocked twice.",
+            &["Mar\u{AD}garet walks"],
+        );
     }
 }
