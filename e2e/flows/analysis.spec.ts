@@ -127,6 +127,27 @@ test('a locked dimension comes into view with the way to unlock it', async ({ pa
   await expect(getButton(page, /^Read the other/)).toBeInViewport({ ratio: 1 });
 });
 
+test('an unlocked dimension unpins the subscribe button', async ({ page }) => {
+  await launchApp(page);
+  await analyzePassage(page, STORY);
+  await pressTab(page, /^Voice/);
+
+  await pressTab(page, /^Atmosphere/);
+
+  await expect(getButton(page, /^Read the other/)).not.toBeInViewport();
+});
+
+test('the subscribe button keeps focus when it scrolls into view', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await launchApp(page);
+  await analyzePassage(page, STORY);
+
+  await getButton(page, /^Read the other/).focus();
+
+  await expect(page.getByRole('tab', { name: /^Atmosphere/, selected: false })).toBeVisible();
+  await expect(getButton(page, /^Read the other/)).toBeFocused();
+});
+
 test('a result opens on the first dimension that has findings', async ({ page }) => {
   await launchAsSubscriber(page);
 

@@ -1,10 +1,11 @@
-import { useRef, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { View, type ScrollViewInstance } from 'react-native';
 
 import { ScreenFooter } from '@/components/screen/screen-footer';
 import { ScreenScrollView } from '@/components/screen/screen-scroll-view';
 import { StackHeader } from '@/components/screen/stack-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import type { Dimension } from '@/services/api/types';
 
 import { LIST_HEADER_KEY, useRowSelection } from '../../hooks/use-row-selection';
 import { DIMENSION_LABELS } from '../../utils/dimensions';
@@ -22,7 +23,7 @@ interface ResultLayoutProps extends SharedRowProps {
   headerAction: ReactNode;
   listHeader: ReactNode;
   listFooter: ReactNode;
-  /** Pinned while a locked section is selected; otherwise it follows the last section. */
+  /** Follows the last section. A locked tab pins it until an unlocked section is selected. */
   subscribeAction: ReactNode;
 }
 
@@ -38,7 +39,17 @@ export function ResultLayout({
 }: ResultLayoutProps): ReactElement {
   const listRef = useRef<ScrollViewInstance>(null);
   const { rows, selectedSection, selectedFinding, ...list } = useRowSelection(sections, listRef);
-  const isActionPinned = selectedSection?.isLocked;
+  // Scrolling never pins `subscribeAction`: that remounts it, which drops its focus or press.
+  const [isActionPinned, setIsActionPinned] = useState(false);
+  if (isActionPinned && !selectedSection?.isLocked) setIsActionPinned(false);
+
+  function selectDimension(dimension: Dimension): void {
+    list.scrollToRow(dimension);
+    setIsActionPinned(
+      sections.some((section) => section.dimension === dimension && section.isLocked),
+    );
+  }
+
   const segments = sections.map(({ dimension, findingCount }) => ({
     value: dimension,
     label: `${DIMENSION_LABELS[dimension]} ${findingCount}`,
@@ -49,7 +60,7 @@ export function ResultLayout({
         <SegmentedControl
           segments={segments}
           selectedValue={selectedSection?.dimension ?? 'atmosphere'}
-          onSelect={list.scrollToRow}
+          onSelect={selectDimension}
         />
       </StackHeader>
       <View className="flex-1">
