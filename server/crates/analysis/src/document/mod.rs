@@ -126,6 +126,13 @@ impl<'a> Document<'a> {
         contains_any(self.get_tokens(span), &[category])
     }
 
+    /// Whether the token before `span` has `category`, even if it is in the previous sentence.
+    pub fn follows_category(&self, span: &Span, category: Category) -> bool {
+        self.tokens[..span.start]
+            .last()
+            .is_some_and(|token| token.is(category))
+    }
+
     /// Yields each run of consecutive sentences that contain no speech.
     pub fn iter_narration_runs(&self) -> impl Iterator<Item = &[Sentence]> {
         self.sentences.split(|sentence| sentence.has_speech)

@@ -117,9 +117,8 @@ fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
 /// Whether `found` joins a predicate to a modifier of the next subject, as in "was [old and
 /// ancient] trees stood".
 fn spans_two_clauses(document: &Document, found: &Match) -> bool {
-    let previous = document.tokens[..found.span.start].last();
     document.has_category(&found.span, Category::Conjunction)
-        && previous.is_some_and(|token| token.is(Category::Auxiliary))
+        && document.follows_category(&found.span, Category::Auxiliary)
         && matches!(
             document.get_following_tokens(&found.span, 0),
             [subject, verb, ..] if subject.is(Category::Noun) && verb.can_be_finite_verb()

@@ -107,9 +107,8 @@ fn starts_with_label(tokens: &[Token]) -> bool {
 /// convention.
 fn is_short_paragraph(document: &Document, sentence: &Sentence) -> bool {
     let tokens = document.get_tokens(&sentence.tokens);
-    let previous = document.tokens[..sentence.tokens.start].last();
     sentence.is_whole_paragraph()
-        && !previous.is_some_and(|mark| mark.is(Category::Colon))
+        && !document.follows_category(&sentence.tokens, Category::Colon)
         && sentence.word_count <= MAX_WORD_COUNT
         && tokens
             .last()

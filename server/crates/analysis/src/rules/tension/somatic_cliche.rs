@@ -192,9 +192,7 @@ pub(super) static RULE: Rule = Rule {
 fn select_matches(document: &Document, mut matches: Vec<Match>) -> Vec<Match> {
     if let [only] = matches.as_mut_slice()
         && document.has_category(&only.span, Category::PlainSymptom)
-        && document.tokens[..only.span.start]
-            .last()
-            .is_some_and(|owner| owner.is(Category::FirstPerson))
+        && document.follows_category(&only.span, Category::FirstPerson)
     {
         only.evidence = Evidence::Contextual;
     }
